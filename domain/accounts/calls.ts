@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { codeSchema, pinSchema, signInCodeSchema } from '../family/codes';
+import { displayNameSchema, householdSettingsSchema } from '../family/commands';
+import { because, idSchema, setOf } from '../input';
+import { limits } from '../limits';
+
+export const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.nonEmpty(because('required')),
+  v.maxLength(254, because('tooLong')),
+  v.rfcEmail(because('emailInvalid')),
+  // The standard allows `jo@gmail`, which is always a slip of the thumb.
+  v.regex(/@.+\./, because('emailInvalid')),
+);
+
+export const newPasswordSchema = v.pipe(
+  v.string(),
+  v.minLength(8, because('passwordTooShort')),
+  v.maxLength(200, because('tooLong')),
+);
+
+/** Callables for someone who is not, or not only, acting as a member of one household. */
+export const accountCalls = {
+  requestSignInCode: v.object({ email: emailSchema }),
+  confirmSignInCode: v.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    newPassword: v.nullish(newPasswordSchema),
+  }),
+  createHousehold: v.object({
+    ...householdSettingsSchema.entries,
+    // The App Store takes nothing but a UUID as the account that a purchase is for.
+    householdId: v.pipe(v.string(), v.uuid(), v.toLowerCase()),
+    displayName: displayNameSchema,
+  }),
+  joinHousehold: v.object({ code: codeSchema, displayName: displayNameSchema }),
+  switchProfile: v.object({ householdId: idSchema, memberId: idSchema, pin: pinSchema }),
+  pairPhone: v.object({ code: codeSchema, pin: pinSchema }),
+  forgetPhone: v.object({ endpointId: idSchema }),
+  deleteAccount: v.object({ householdIdsToDelete: setOf(idSchema, limits.householdsPerAccount) }),
+};
+
+export interface AccountCallResults {
+  requestSignInCode: void;
+  confirmSignInCode: { token: string };
+  createHousehold: void;
+  joinHousehold: { householdId: string };
+  switchProfile: { token: string };
+  pairPhone: { token: string };
+  forgetPhone: void;
+  deleteAccount: void;
+}
+
+export type AccountCallName = keyof typeof accountCalls;
+export type AccountCallDraft<Name extends AccountCallName> = v.InferInput<
+  (typeof accountCalls)[Name]
+>;

@@ -1,0 +1,55 @@
+import { isParent, type Member } from '../family/member';
+
+/** The id of the chat that every household starts with, which follows its membership. */
+export const FAMILY_CHAT_ID = 'everyone';
+
+export interface Message {
+  id: string;
+  authorId: string;
+  text: string;
+  sentAt: Date;
+}
+
+export interface ChatGroup {
+  id: string;
+  householdId: string;
+  name: string;
+  memberIds: string[];
+  /** The link across which the chat is shared, if it is. */
+  linkId: string | null;
+  /** For a shared chat, as neither family can read the other's members. */
+  memberNames: Record<string, string>;
+  /** The keys of `memberNames`, by which a deleted account's name is found. */
+  namedIds: string[];
+  lastMessage: Message | null;
+  createdAt: Date;
+}
+
+/** Its id is the reader's. */
+export interface ReadMarker {
+  id: string;
+  /** When the newest message that they have seen was sent. */
+  readThrough: Date;
+}
+
+export function isInChat(member: Member, group: ChatGroup): boolean {
+  return (
+    member.active &&
+    group.memberIds.includes(member.id) &&
+    (group.linkId === null || isParent(member))
+  );
+}
+
+export function mayEditChat(member: Member, group: ChatGroup): boolean {
+  const isOwn = group.householdId === member.householdId;
+  return isOwn && group.id !== FAMILY_CHAT_ID && isParent(member) && isInChat(member, group);
+}
+
+export function hasUnread(
+  { lastMessage }: ChatGroup,
+  readerId: string,
+  marker: ReadMarker | null,
+): boolean {
+  if (lastMessage === null || lastMessage.authorId === readerId) return false;
+  return marker === null || marker.readThrough < lastMessage.sentAt;
+}

@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { idSchema, noInput, requiredText, timeZoneSchema, weekdaySchema } from '../input';
+import { textLimits } from '../limits';
+import { currencySchema } from '../wallet/currencies';
+import { pinSchema } from './codes';
+import { rewardModes } from './household';
+import { avatarColors, permissionNames } from './member';
+
+export const displayNameSchema = requiredText(textLimits.displayName);
+
+export const householdSettingsSchema = v.object({
+  name: requiredText(textLimits.name),
+  currency: currencySchema,
+  rewardMode: v.picklist(rewardModes),
+  weekStart: weekdaySchema,
+  timeZone: timeZoneSchema,
+});
+
+export const oneMemberSchema = v.object({ memberId: idSchema });
+
+export const grantableRoles = ['parent', 'child'] as const;
+export type GrantableRole = (typeof grantableRoles)[number];
+
+export const familyCommands = {
+  addChild: v.object({ displayName: displayNameSchema, pin: pinSchema }),
+  setPin: v.object({ memberId: idSchema, pin: pinSchema }),
+  createInvite: v.object({ role: v.picklist(grantableRoles) }),
+  createPairingCode: oneMemberSchema,
+  signOutPhones: oneMemberSchema,
+  updateProfile: v.object({
+    memberId: idSchema,
+    displayName: displayNameSchema,
+    avatarColor: v.picklist(avatarColors),
+  }),
+  setRole: v.object({ memberId: idSchema, role: v.picklist(grantableRoles) }),
+  setPermission: v.object({
+    memberId: idSchema,
+    permission: v.picklist(permissionNames),
+    granted: v.boolean(),
+  }),
+  transferOwnership: oneMemberSchema,
+  removeMember: v.object({ memberId: idSchema, eraseHistory: v.optional(v.boolean(), false) }),
+  leaveHousehold: noInput,
+  updateHousehold: v.partial(householdSettingsSchema),
+};
+
+export interface FamilyResults {
+  addChild: { memberId: string };
+  createInvite: { code: string };
+  createPairingCode: { code: string };
+}

@@ -1,0 +1,41 @@
+import type { Absence } from '../chores/absence';
+import type { Day, Weekday } from '../time/days';
+import type { Time } from '../time/zones';
+
+export const rewardModes = ['points', 'money', 'both'] as const;
+export type RewardMode = (typeof rewardModes)[number];
+
+export interface Household {
+  id: string;
+  name: string;
+  ownerId: string;
+  currency: string;
+  rewardMode: RewardMode;
+  weekStart: Weekday;
+  timeZone: string;
+  createdAt: Date;
+  absences: Absence[];
+  /** Goes up when something that all chores depend on changes: the zone, members or absences. */
+  planVersion: number;
+  premiumUntil: Date | null;
+  approvalByDefault: boolean;
+  quietStart: Time | null;
+  quietEnd: Time | null;
+  autoPayoutDay: Weekday | null;
+  autoPayoutAt: Date | null;
+  lastAutoPayoutOn: Day | null;
+}
+
+export interface User {
+  id: string;
+  /** Null for a child profile. */
+  email: string | null;
+  householdIds: string[];
+  /** Mirrors the member's, so that a phone that was signed out hears of it at once. */
+  signInVersion: number;
+  createdAt: Date;
+}
+
+export function isPremium(household: Pick<Household, 'premiumUntil'>, now: Date): boolean {
+  return household.premiumUntil !== null && household.premiumUntil > now;
+}

@@ -1,0 +1,113 @@
+import type { NotificationKind } from '../reminders/notification';
+
+export type Role = 'owner' | 'parent' | 'child';
+
+export const permissionNames = [
+  'assignChores',
+  'approve',
+  'editWallet',
+  'manageLists',
+  'chat',
+] as const;
+export type Permission = (typeof permissionNames)[number];
+export type Permissions = Record<Permission, boolean>;
+
+export const avatarColors = [
+  'indigo',
+  'rose',
+  'teal',
+  'amber',
+  'violet',
+  'sky',
+  'green',
+  'slate',
+] as const;
+export type AvatarColor = (typeof avatarColors)[number];
+
+export interface Member {
+  /** Also the uid that this member signs in with. */
+  id: string;
+  householdId: string;
+  /** Null for a child profile, which has no e-mail account. */
+  userId: string | null;
+  displayName: string;
+  role: Role;
+  avatarColor: AvatarColor;
+  permissions: Permissions;
+  active: boolean;
+  hasPin: boolean;
+  mutedNotifications: NotificationKind[];
+  /** A sign-in that carries a lower number no longer counts. */
+  signInVersion: number;
+  joinedAt: Date;
+}
+
+/** The claims in a child profile's custom token. */
+export interface ProfileClaims {
+  signInVersion: number;
+  /** The parent whose phone this is. Null on the child's own phone. */
+  handedOverBy: string | null;
+}
+
+export function isParent(member: Pick<Member, 'role'>): boolean {
+  return member.role !== 'child';
+}
+
+export function isProfile(member: Member): boolean {
+  return member.userId === null;
+}
+
+export function defaultPermissions(role: Role): Permissions {
+  const granted = isParent({ role });
+  return {
+    assignChores: granted,
+    approve: granted,
+    editWallet: granted,
+    manageLists: granted,
+    chat: true,
+  };
+}
+
+export function canHold(role: Role, permission: Permission): boolean {
+  return isParent({ role }) || (permission !== 'approve' && permission !== 'editWallet');
+}
+
+export function may(member: Member, permission: Permission): boolean {
+  return (
+    member.role === 'owner' || (canHold(member.role, permission) && member.permissions[permission])
+  );
+}
+
+/** Whether the actor may change the other's role and permissions, or remove them. */
+export function mayManage(actor: Member, other: Member): boolean {
+  return isParent(actor) && actor.id !== other.id && other.role !== 'owner';
+}
+
+/** Whether the actor may handle the other's name, colour and calendar feed. */
+export function looksAfter(actor: Member, other: Member): boolean {
+  return actor.id === other.id || (isParent(actor) && !isParent(other));
+}
+
+/** A child with an e-mail account has no PIN: it would open their other households too. */
+export function maySetPin(actor: Member, other: Member): boolean {
+  return looksAfter(actor, other) && (isParent(other) || isProfile(other));
+}
+
+/** Whether the other's PIN may switch the actor's phone over to them. */
+export function maySwitchTo(actor: Member, handedOverBy: string | null, other: Member): boolean {
+  if (actor.id === other.id) return false;
+  if (isParent(actor)) return isProfile(other);
+  return handedOverBy !== null && (isProfile(other) || other.id === handedOverBy);
+}
+
+/** Tokens outlive a removal by up to an hour, so the member documents decide. */
+export function isSignInValid(
+  member: Member,
+  claims: ProfileClaims,
+  handingParent: Member | null,
+): boolean {
+  const handoverHolds =
+    claims.handedOverBy === null ||
+    (handingParent !== null && handingParent.active && isParent(handingParent));
+  return member.active && claims.signInVersion >= member.signInVersion && handoverHolds;
+}

@@ -1,0 +1,43 @@
+import { isParent, may, type Member } from '../family/member';
+import type { Amount, Unit } from '../wallet/amount';
+
+export const listTypes = ['shopping', 'task', 'wish'] as const;
+export type ListType = (typeof listTypes)[number];
+
+export interface List {
+  id: string;
+  householdId: string;
+  type: ListType;
+  name: string;
+  /** Whose wishes these are. Null for the other types. */
+  ownerMemberId: string | null;
+  sharedWithLinkId: string | null;
+  itemCount: number;
+  createdAt: Date;
+}
+
+export interface ListItem {
+  id: string;
+  listId: string;
+  text: string;
+  done: boolean;
+  /** Sorts as text. There is always room for another between any two. */
+  position: string;
+  targetCost: Amount | null;
+  targetUnit: Unit | null;
+}
+
+type ListAccess = Pick<List, 'householdId' | 'type' | 'ownerMemberId'>;
+
+/** For a list that this member can see, which may be a linked family's. */
+export function mayEditItems(member: Member, list: ListAccess): boolean {
+  const isAtHome = list.householdId === member.householdId;
+  if (isAtHome && list.ownerMemberId === member.id) return true;
+  const isForParents = !isAtHome || list.type === 'wish';
+  return may(member, 'manageLists') && (isParent(member) || !isForParents);
+}
+
+/** Whether this member may create, rename or delete the list. */
+export function mayEditList(member: Member, list: ListAccess): boolean {
+  return list.householdId === member.householdId && mayEditItems(member, list);
+}

@@ -1,0 +1,152 @@
+/** What is wrong with one field of some input. */
+export type InputReason =
+  | 'invalidInput'
+  | 'required'
+  | 'tooLong'
+  | 'tooMany'
+  | 'tooSmall'
+  | 'tooLarge'
+  | 'notWholeNumber'
+  | 'emailInvalid'
+  | 'passwordTooShort'
+  | 'signInCodeFormat'
+  | 'codeFormat'
+  | 'pinFormat'
+  | 'currencyUnknown'
+  | 'timeZoneUnknown'
+  | 'dateInvalid'
+  | 'timeInvalid'
+  | 'dateInPast'
+  | 'endsBeforeStart'
+  | 'pickSomeone'
+  | 'pickADay'
+  | 'quietHoursEmpty'
+  | 'amountNotNumber'
+  | 'amountAmbiguous'
+  | 'amountTooPrecise'
+  | 'amountNegative'
+  | 'amountZero'
+  | 'amountTooLarge'
+  | 'pointsNotWhole';
+
+type AccessReason =
+  | 'notMember'
+  | 'notPermitted'
+  | 'ownerOnly'
+  | 'emailNotConfirmed'
+  | 'emailTaken'
+  | 'wrongPassword'
+  | 'tooManySignIns'
+  | 'signInCodeWrong'
+  | 'signInCodeExpired'
+  | 'tooManySignInCodes'
+  | 'mailNotSent'
+  | 'codeWrong'
+  | 'codeUsed'
+  | 'codeExpired'
+  | 'tooManyWrongCodes'
+  | 'pinWrong'
+  | 'pinLocked'
+  | 'parentPinNeeded';
+
+type FamilyReason =
+  | 'householdIdTaken'
+  | 'householdLimit'
+  | 'memberLimit'
+  | 'memberGone'
+  | 'alreadyMember'
+  | 'ownerMustTransfer'
+  | 'needsOwnAccount'
+  | 'confirmHouseholdDeletion'
+  | 'currencyInUse';
+
+type ChoreReason =
+  | 'choreGone'
+  | 'freeChoreLimit'
+  | 'choreLimit'
+  | 'tooEarlyToTick'
+  | 'takenByOther'
+  | 'alreadyReviewed'
+  | 'alreadyDone'
+  | 'nudgedRecently'
+  | 'nobodyToNudge'
+  | 'quietNow'
+  | 'awayThatDay'
+  | 'absenceLimit';
+
+type WalletReason =
+  | 'balanceTooLow'
+  | 'balanceReserved'
+  | 'rewardGone'
+  | 'rewardLimit'
+  | 'requestLimit'
+  | 'alreadyRequested'
+  | 'requestSettled';
+
+type SharingReason =
+  | 'listGone'
+  | 'itemGone'
+  | 'freeListLimit'
+  | 'listLimit'
+  | 'itemLimit'
+  | 'chatGone'
+  | 'chatLimit'
+  | 'sharedChatParentsOnly'
+  | 'reportLimit'
+  | 'linkGone'
+  | 'linkToSelf'
+  | 'alreadyLinked'
+  | 'linkLimit';
+
+type PremiumReason =
+  | 'premiumNeeded'
+  | 'challengeLimit'
+  | 'challengeOver'
+  | 'purchaseUnknown'
+  | 'purchaseEnded'
+  | 'purchaseElsewhere'
+  | 'storeUnavailable';
+
+type DeliveryReason = 'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting';
+
+/** A stable key that the app translates. */
+export type Reason =
+  | InputReason
+  | AccessReason
+  | FamilyReason
+  | ChoreReason
+  | WalletReason
+  | SharingReason
+  | PremiumReason
+  | DeliveryReason;
+
+export interface RefusalDetails {
+  reason: Reason;
+  /** The input field that the message belongs beside. */
+  field?: string;
+  limit?: number;
+  minutes?: number;
+  name?: string;
+}
+
+/** A final "no". Sending the same thing again would not help, unlike after any other error. */
+export class Refusal extends Error {
+  readonly details: RefusalDetails;
+
+  constructor(reason: Reason, facts: Omit<RefusalDetails, 'reason'> = {}) {
+    super(reason);
+    this.details = { ...facts, reason };
+  }
+}
+
+export function isRefusal(error: unknown, reason: Reason): boolean {
+  return error instanceof Refusal && error.details.reason === reason;
+}
+
+export function permit(isAllowed: boolean): asserts isAllowed {
+  if (!isAllowed) throw new Refusal('notPermitted');
+}
+
+export function requireRoom(count: number, limit: number, reason: Reason): void {
+  if (count >= limit) throw new Refusal(reason, { limit });
+}

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { idSchema } from '../input';
+
+/** Each member can turn each of these off. */
+export const notificationKinds = [
+  'reminders',
+  'submissions',
+  'reviews',
+  'messages',
+  'money',
+] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+export const platforms = ['ios', 'android'] as const;
+export type Platform = (typeof platforms)[number];
+
+export interface DeviceToken {
+  id: string;
+  memberId: string;
+  platform: Platform;
+  token: string;
+  /** The id of the app's installation. */
+  endpointId: string;
+}
+
+export function deviceTokenId(memberId: string, endpointId: string): string {
+  return `${memberId}_${endpointId}`;
+}
+
+/** Where a tap on a notification leads. Flat text, as FCM carries nothing else. */
+export const destinationSchema = v.variant('screen', [
+  v.object({ screen: v.picklist(['today', 'wallet']), householdId: idSchema }),
+  v.object({ screen: v.literal('chore'), householdId: idSchema, occurrenceId: v.string() }),
+  v.object({
+    screen: v.literal('chat'),
+    householdId: idSchema,
+    chatHouseholdId: idSchema,
+    groupId: idSchema,
+  }),
+]);
+
+export type Destination = v.InferOutput<typeof destinationSchema>;
+
+export interface Notification {
+  title: string;
+  body: string;
+  destination: Destination;
+}
+
+export const ANDROID_CHANNEL_ID = 'family';

@@ -1,0 +1,31 @@
+import type { Household } from '../family/household';
+import { addDays } from '../time/days';
+import { MINUTE, before } from '../time/durations';
+import { dayAt, instantOf, timeAt } from '../time/zones';
+
+interface Remindable {
+  dueAt: Date;
+  reminderOffsetsMin: number[];
+}
+
+/** The first reminder that is still ahead. Those that have passed are never made up for. */
+export function nextReminderAt({ dueAt, reminderOffsetsMin }: Remindable, now: Date): Date | null {
+  const ahead = reminderOffsetsMin.filter((minutes) => before(dueAt, minutes * MINUTE) > now);
+  return ahead.length === 0 ? null : before(dueAt, Math.max(...ahead) * MINUTE);
+}
+
+type QuietHours = Pick<Household, 'quietStart' | 'quietEnd' | 'timeZone'>;
+
+/** When the present quiet hours end, or null if it is not quiet now. */
+export function quietUntil({ quietStart, quietEnd, timeZone }: QuietHours, now: Date): Date | null {
+  if (quietStart === null || quietEnd === null) return null;
+  const time = timeAt(now, timeZone);
+  const hasStarted = time >= quietStart;
+  const endsToday = time < quietEnd;
+  const spansMidnight = quietStart > quietEnd;
+  const isQuiet = spansMidnight ? hasStarted || endsToday : hasStarted && endsToday;
+  if (!isQuiet) return null;
+  const end = instantOf(addDays(dayAt(now, timeZone), endsToday ? 0 : 1), quietEnd, timeZone);
+  // In the hour that a clock change repeats, the end may have passed already.
+  return end > now ? end : null;
+}

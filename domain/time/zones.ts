@@ -1,0 +1,39 @@
+import { DateTime, IANAZone } from 'luxon';
+import { addDays, type Day } from './days';
+
+/** A wall-clock time, such as `18:00`. Times compare correctly as text. */
+export type Time = string;
+
+export function isTimeZone(name: string): boolean {
+  return IANAZone.isValidZone(name);
+}
+
+/** ISO text, as it has the same digits and calendar whatever the phone's locale. */
+function wallClock(instant: Date, timeZone: string): string {
+  const text = DateTime.fromJSDate(instant, { zone: timeZone }).toISO();
+  if (text === null) throw new RangeError(`Unknown time zone: ${timeZone}`);
+  return text;
+}
+
+export function dayAt(instant: Date, timeZone: string): Day {
+  return wallClock(instant, timeZone).slice(0, 10);
+}
+
+export function timeAt(instant: Date, timeZone: string): Time {
+  return wallClock(instant, timeZone).slice(11, 16);
+}
+
+/** A time that a clock change skips moves forward by the gap. One that it repeats is the first. */
+export function instantOf(day: Day, time: Time, timeZone: string): Date {
+  const readings = DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  return new Date(Math.min(...readings.map((reading) => reading.toMillis())));
+}
+
+export function startOfDay(day: Day, timeZone: string): Date {
+  return instantOf(day, '00:00', timeZone);
+}
+
+/** The first instant that is no longer on that day. */
+export function endOfDay(day: Day, timeZone: string): Date {
+  return startOfDay(addDays(day, 1), timeZone);
+}

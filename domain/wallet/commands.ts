@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { verdictSchema } from '../chores/commands';
+import { oneMemberSchema } from '../family/commands';
+import { idSchema, requiredText, weekdaySchema, typedWholeNumber } from '../input';
+import { textLimits } from '../limits';
+import { allowancePeriods } from './allowance';
+import { cleanAmount, unitSchema } from './typedAmount';
+
+const amountFields = { unit: unitSchema, amount: v.string() };
+
+export const manualEntrySchema = v.object({
+  memberId: idSchema,
+  ...amountFields,
+  reason: requiredText(textLimits.reason),
+});
+
+export const walletCommands = {
+  adjustWallet: v.pipe(manualEntrySchema, cleanAmount('amount', 'unit', 'notZero')),
+  recordPayout: v.pipe(
+    v.object({ memberId: idSchema, ...amountFields }),
+    cleanAmount('amount', 'unit', 'aboveZero'),
+  ),
+  saveAllowance: v.pipe(
+    v.object({
+      memberId: idSchema,
+      ...amountFields,
+      period: v.picklist(allowancePeriods),
+      weekday: weekdaySchema,
+      dayOfMonth: typedWholeNumber(1, 31),
+    }),
+    cleanAmount('amount', 'unit', 'aboveZero'),
+  ),
+  stopAllowance: oneMemberSchema,
+  saveReward: v.pipe(
+    v.object({ rewardId: idSchema, title: requiredText(textLimits.title), ...amountFields }),
+    cleanAmount('amount', 'unit', 'aboveZero'),
+  ),
+  deleteReward: v.object({ rewardId: idSchema }),
+  askForReward: v.object({ rewardId: idSchema }),
+  askForWish: v.object({ listId: idSchema, itemId: idSchema }),
+  reviewRequest: v.object({ requestId: idSchema, verdict: verdictSchema }),
+  cancelRequest: v.object({ requestId: idSchema }),
+};
+
+export interface WalletResults {
+  askForReward: { requestId: string };
+  askForWish: { requestId: string };
+}
