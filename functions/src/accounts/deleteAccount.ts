@@ -1,0 +1,30 @@
+import { accountCalls } from '../../../domain/accounts/calls';
+import { parseInput } from '../../../domain/input';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { loadCaller } from '../command/caller';
+import { dismissMember } from '../family/departure';
+import { startFollowUp } from '../jobs/followUps';
+import { transact, type Run, type SignIn } from '../scope';
+import { closeHousehold } from './householdErasure';
+import { personErasure } from './personErasure';
+
+/** Access ends in this one transaction. The follow-ups that it records do the erasing. */
+export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Promise<void> {
+  const { householdIdsToDelete } = parseInput(accountCalls.deleteAccount, data);
+  await transact(run, async (base) => {
+    const { transaction } = base;
+    const user = await transaction.get(paths.users, signIn.uid);
+    // A child profile is deleted by a parent.
+    permit(user?.email !== null);
+
+    for (const householdId of user?.householdIds ?? []) {
+      const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
+      if (scope.caller.role !== 'owner') await dismissMember(scope, scope.caller);
+      else if (householdIdsToDelete.includes(householdId)) await closeHousehold(scope);
+      else throw new Refusal('confirmHouseholdDeletion', { name: scope.household.name });
+    }
+    transaction.delete(paths.users, signIn.uid);
+    startFollowUp(base, personErasure, { uid: signIn.uid });
+  });
+}

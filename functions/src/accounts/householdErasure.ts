@@ -1,0 +1,36 @@
+import { isProfile } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { feedTokensPath } from '../calendar/feedTokens';
+import { codesPath } from '../family/codes';
+import { activeMembers, endMembership } from '../family/members';
+import { startFollowUp, type FollowUp } from '../jobs/followUps';
+import { linksOf, removeLink } from '../links/links';
+import { purchasesPath } from '../premium/purchases';
+import type { HouseholdScope } from '../scope';
+import { signInRemoval } from './personErasure';
+
+export const householdErasure: FollowUp<{ householdId: string; profileIds: string[] }> = {
+  name: 'householdErasure',
+  async finish(run, { householdId, profileIds }) {
+    const { database } = run;
+    for (const uid of profileIds) await signInRemoval.finish(run, { uid });
+    await database.deleteAll(database.where(purchasesPath, { householdId }));
+    // The household's document goes last, or someone could create it anew over what is left.
+    await database.deleteBelow(paths.households, householdId);
+    await database.collection(paths.households).doc(householdId).delete();
+    // A job may have written more until that moment.
+    await database.deleteBelow(paths.households, householdId);
+  },
+};
+
+/** Shuts everyone out at once, and has the rest erased. */
+export async function closeHousehold(scope: HouseholdScope): Promise<void> {
+  const { transaction, household } = scope;
+  const members = await activeMembers(transaction, household.id);
+  for (const member of members) await endMembership(scope, member);
+  for (const link of await linksOf(scope)) removeLink(scope, link);
+  await transaction.deleteMatching(codesPath, { householdId: household.id });
+  await transaction.deleteMatching(feedTokensPath, { householdId: household.id });
+  const profileIds = members.filter(isProfile).map(({ id }) => id);
+  startFollowUp(scope, householdErasure, { householdId: household.id, profileIds });
+}

@@ -1,0 +1,55 @@
+import type { Member } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { eraseChatIdentity } from '../chats/eraseChatIdentity';
+import { receiptsPath } from '../command/receipts';
+import type { FollowUp } from '../jobs/followUps';
+import type { Run } from '../scope';
+import { ignoreUnknownUser } from './authUsers';
+
+export const signInRemoval: FollowUp<{ uid: string }> = {
+  name: 'signInRemoval',
+  async finish({ auth, database }, { uid }) {
+    await database.collection(paths.users).doc(uid).delete();
+    await auth.deleteUser(uid).catch(ignoreUnknownUser);
+  },
+};
+
+async function eraseMember(
+  { database }: Run,
+  { id: memberId, householdId }: Member,
+): Promise<void> {
+  await database.deleteAll(
+    database.where(paths.occurrences(householdId), { assigneeId: memberId }),
+  );
+  await database.deleteAll(database.where(receiptsPath(householdId), { callerId: memberId }));
+  for (const path of [paths.ledger, paths.tallies, paths.challenges, paths.spendRequests]) {
+    await database.deleteAll(database.where<{ memberId: string }>(path(householdId), { memberId }));
+  }
+
+  const wishLists = await database
+    .where(paths.lists(householdId), { ownerMemberId: memberId })
+    .get();
+  for (const list of wishLists.docs) {
+    await database.deleteBelow(paths.lists(householdId), list.id);
+    await list.ref.delete();
+  }
+
+  // The member's document goes last, as it is how a second try finds this household.
+  for (const path of [paths.wallets, paths.allowances, paths.members]) {
+    await database.collection<unknown>(path(householdId)).doc(memberId).delete();
+  }
+}
+
+/** Erases a person from every household that they are or were in. Other people's entries stay. */
+export const personErasure: FollowUp<{ uid: string }> = {
+  name: 'personErasure',
+  async finish(run, { uid }) {
+    await signInRemoval.finish(run, { uid });
+    await eraseChatIdentity(run, uid);
+    const memberships = await run.database
+      .everywhere<Member>('members')
+      .where('id', '==', uid)
+      .get();
+    for (const membership of memberships.docs) await eraseMember(run, membership.data());
+  },
+};

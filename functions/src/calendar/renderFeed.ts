@@ -1,0 +1,86 @@
+import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import type { Occurrence, Status } from '../../../domain/chores/occurrence';
+import { DAYS_AHEAD } from '../../../domain/chores/plan';
+import { paths } from '../../../domain/paths';
+import { addDays } from '../../../domain/time/days';
+import { MINUTE, after } from '../../../domain/time/durations';
+import { todayIn, type Run } from '../scope';
+import { feedTokensPath, tokenInPath } from './feedTokens';
+
+const DAYS_BACK = 30;
+const EVENT_LENGTH = 15 * MINUTE;
+const REFRESH_SECONDS = 60 * 60;
+
+/** A calendar must hold at least one component, so an empty one gets this. */
+const UTC_ZONE = [
+  'BEGIN:VTIMEZONE',
+  'TZID:UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+];
+
+const descriptions: Record<Status, string> = {
+  open: 'To do',
+  submitted: 'Waiting for approval',
+  approved: 'Done',
+  missed: 'Missed',
+  taken: 'Done by someone else',
+};
+
+/** iCalendar text may hold no control character but a tab and an escaped line break. */
+function asText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
+}
+
+function eventOf({ id, householdId, title, dueAt, status }: Occurrence, now: Date): ICalEventData {
+  return {
+    id: `${id}@${householdId}.chorelark`,
+    stamp: now,
+    start: dueAt,
+    end: after(dueAt, EVENT_LENGTH),
+    summary: asText(title),
+    description: descriptions[status],
+    // A chore should not make anyone look busy.
+    transparency: ICalEventTransparency.TRANSPARENT,
+  };
+}
+
+function calendarText(memberName: string, events: ICalEventData[]): string {
+  const name = `Chorelark: ${asText(memberName).replace(/[\s\\;,]+/g, ' ')}`;
+  const text = ical({
+    name,
+    prodId: '//Chorelark//Chores//EN',
+    ttl: REFRESH_SECONDS,
+    events,
+  }).toString();
+  const ending = [...(events.length === 0 ? UTC_ZONE : []), 'END:VCALENDAR', ''];
+  return text.replace(/END:VCALENDAR\s*$/, ending.join('\r\n'));
+}
+
+/** The feed at this URL path, or null if its token is unknown or has been reset. */
+export async function renderFeed({ database, now }: Run, path: string): Promise<string | null> {
+  const token = tokenInPath(path);
+  const feed = token === null ? null : await database.get(feedTokensPath, token);
+  if (!feed) return null;
+  const [household, member] = await Promise.all([
+    database.get(paths.households, feed.householdId),
+    database.get(paths.members(feed.householdId), feed.memberId),
+  ]);
+  if (!household || !member?.active) return null;
+
+  const today = todayIn({ household, now });
+  const occurrences = await database.list(paths.occurrences(household.id), (query) =>
+    query
+      .where('assigneeId', '==', member.id)
+      .where('dueDate', '>=', addDays(today, -DAYS_BACK))
+      .where('dueDate', '<=', addDays(today, DAYS_AHEAD)),
+  );
+  return calendarText(
+    member.displayName,
+    occurrences.map((occurrence) => eventOf(occurrence, now)),
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  HttpsError,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import { profileClaimsOf } from '../../domain/family/claims';
+import { Refusal, type Reason } from '../../domain/refusal';
+import type { SignIn } from './scope';
+
+const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
+  invalidInput: 'invalid-argument',
+  notMember: 'permission-denied',
+  notPermitted: 'permission-denied',
+  ownerOnly: 'permission-denied',
+};
+
+/** Sends a refusal on with its reason in `details`. Any other error reaches the app as `internal`. */
+export function rethrowForApp(error: unknown): never {
+  if (!(error instanceof Refusal)) throw error;
+  const { reason } = error.details;
+  throw new HttpsError(errorCodes[reason] ?? 'failed-precondition', reason, error.details);
+}
+
+export function signInOf({ auth }: CallableRequest): SignIn {
+  // Not a refusal: a phone whose token expired offline sends unsigned, and has to try again.
+  if (!auth) throw new HttpsError('unauthenticated', 'Sign in first');
+  return { uid: auth.uid, ...profileClaimsOf(auth.token) };
+}
+
+/** Google's front end adds the address that it saw at the end. Earlier ones are the caller's word. */
+export function networkAddressOf({ rawRequest }: CallableRequest): string {
+  return rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'direct';
+}

@@ -1,0 +1,72 @@
+import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import type { CommandInput } from '../../../domain/commands';
+import { isParent, type Member } from '../../../domain/family/member';
+import { limits } from '../../../domain/limits';
+import { otherFamily } from '../../../domain/links/link';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { activeMembers, requireMembers } from '../family/members';
+import { deleteWithContents } from '../jobs/followUps';
+import { requireActiveLink } from '../links/links';
+import type { CommandScope } from '../scope';
+import { emptyGroup } from './membership';
+
+async function newGroup(
+  scope: CommandScope,
+  { groupId, name, linkId }: CommandInput<'saveChatGroup'>,
+): Promise<ChatGroup> {
+  const count = await scope.transaction.count(paths.chatGroups(scope.household.id), {});
+  requireRoom(count, limits.chatGroups, 'chatLimit');
+  return { ...emptyGroup(scope, groupId, name), linkId, memberIds: [scope.caller.id] };
+}
+
+async function withOtherFamily(
+  scope: CommandScope,
+  group: ChatGroup,
+  linkId: string,
+  ours: Member[],
+): Promise<ChatGroup> {
+  if (!ours.every(isParent)) throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
+  const link = await requireActiveLink(scope, linkId);
+  const theirs = await activeMembers(scope.transaction, otherFamily(link, scope.household.id).id);
+  const names = Object.fromEntries(
+    [...theirs.filter(isParent), ...ours].map(({ id, displayName }) => [id, displayName]),
+  );
+  // Those who have left keep their names, for the messages that they wrote.
+  const memberNames = { ...group.memberNames, ...names };
+  return {
+    ...group,
+    memberIds: Object.keys(names),
+    memberNames,
+    namedIds: Object.keys(memberNames),
+  };
+}
+
+export async function saveChatGroup(
+  scope: CommandScope,
+  input: CommandInput<'saveChatGroup'>,
+): Promise<void> {
+  const { transaction, household, caller } = scope;
+  const path = paths.chatGroups(household.id);
+  const earlier = (await transaction.get(path, input.groupId)) ?? (await newGroup(scope, input));
+  permit(mayEditChat(caller, earlier));
+
+  const memberIds = [...new Set([caller.id, ...input.memberIds])];
+  const members = await requireMembers(scope, memberIds);
+  const group = { ...earlier, name: input.name, memberIds };
+  transaction.set(
+    path,
+    group.linkId === null ? group : await withOtherFamily(scope, group, group.linkId, members),
+  );
+}
+
+export async function deleteChatGroup(
+  scope: CommandScope,
+  { groupId }: CommandInput<'deleteChatGroup'>,
+): Promise<void> {
+  const path = paths.chatGroups(scope.household.id);
+  const group = await scope.transaction.get(path, groupId);
+  if (!group) throw new Refusal('chatGone');
+  permit(mayEditChat(scope.caller, group));
+  deleteWithContents(scope, path, groupId);
+}

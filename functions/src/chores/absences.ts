@@ -1,0 +1,91 @@
+import { isAway, type Absence } from '../../../domain/chores/absence';
+import { maySetAbsences } from '../../../domain/chores/chore';
+import { isUndone, undoneStatuses } from '../../../domain/chores/occurrence';
+import type { CommandInput } from '../../../domain/commands';
+import { limits } from '../../../domain/limits';
+import { paths } from '../../../domain/paths';
+import { permit, requireRoom } from '../../../domain/refusal';
+import { addDays, type Day } from '../../../domain/time/days';
+import { pagesOf } from '../database/pages';
+import { requireMember } from '../family/members';
+import { startFollowUp, type FollowUp } from '../jobs/followUps';
+import { todayIn, transactIn, type CommandScope } from '../scope';
+import { startReplanning } from './replanning';
+
+const PAST_TRIPS_KEPT_DAYS = 30;
+
+/** Clears the open and missed marks of an absence's past days, which replanning does not reach. */
+export const pastAbsenceClearance: FollowUp<{
+  householdId: string;
+  absence: Absence;
+  through: Day;
+}> = {
+  name: 'pastAbsenceClearance',
+  async finish(run, { householdId, absence, through }) {
+    const path = paths.occurrences(householdId);
+    const undone = run.database
+      .collection(path)
+      .where('status', 'in', undoneStatuses)
+      .where('dueDate', '>=', absence.from)
+      .where('dueDate', '<=', through);
+    for await (const page of pagesOf(undone)) {
+      await transactIn(run, householdId, async ({ transaction }) => {
+        for (const occurrence of await transaction.getAll(
+          path,
+          page.map(({ id }) => id),
+        )) {
+          const wasAway = isAway([absence], occurrence.assigneeId, occurrence.dueDate);
+          if (wasAway && isUndone(occurrence)) transaction.delete(path, occurrence.id);
+        }
+      });
+    }
+  },
+};
+
+/** The household's absences without this one, and without trips that are long over. */
+function otherAbsences(scope: CommandScope, absenceId: string): Absence[] {
+  const oldest = addDays(todayIn(scope), -PAST_TRIPS_KEPT_DAYS);
+  return scope.household.absences.filter(
+    (absence) => absence.id !== absenceId && (absence.kind !== 'trip' || absence.through >= oldest),
+  );
+}
+
+function storeAbsences(scope: CommandScope, absences: Absence[]): void {
+  permit(maySetAbsences(scope.caller));
+  scope.transaction.update(paths.households, scope.household.id, { absences });
+  startReplanning(scope);
+}
+
+async function saveAbsence(scope: CommandScope, absence: Absence, lastDay: Day): Promise<void> {
+  const others = otherAbsences(scope, absence.id);
+  storeAbsences(scope, [...others, absence]);
+  requireRoom(others.length, limits.absences, 'absenceLimit');
+  if (absence.memberId !== null) await requireMember(scope, absence.memberId);
+
+  const yesterday = addDays(todayIn(scope), -1);
+  if (absence.from > yesterday) return;
+  const through = lastDay < yesterday ? lastDay : yesterday;
+  startFollowUp(scope, pastAbsenceClearance, { householdId: scope.household.id, absence, through });
+}
+
+export function saveTrip(
+  scope: CommandScope,
+  { absenceId, ...trip }: CommandInput<'saveTrip'>,
+): Promise<void> {
+  return saveAbsence(scope, { ...trip, id: absenceId, kind: 'trip' }, trip.through);
+}
+
+/** A member has at most one pattern, so it takes their id. */
+export function saveTwoHomes(
+  scope: CommandScope,
+  pattern: CommandInput<'saveTwoHomes'>,
+): Promise<void> {
+  return saveAbsence(scope, { ...pattern, id: pattern.memberId, kind: 'twoHomes' }, todayIn(scope));
+}
+
+export function deleteAbsence(
+  scope: CommandScope,
+  { absenceId }: CommandInput<'deleteAbsence'>,
+): void {
+  storeAbsences(scope, otherAbsences(scope, absenceId));
+}

@@ -1,0 +1,27 @@
+import type { Chore } from '../../../domain/chores/chore';
+import { paths } from '../../../domain/paths';
+import { addDays } from '../../../domain/time/days';
+import { forEachDue } from '../jobs/forEachDue';
+import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
+import { carryOutPlan, occurrencesFrom } from './planChore';
+import { needsReplanning, replanChore } from './replanning';
+
+async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
+  const chore = await scope.transaction.get(paths.chores(scope.household.id), choreId);
+  if (!chore?.extendAt || chore.extendAt > scope.now) return;
+  if (needsReplanning(scope, chore)) return replanChore(scope, chore);
+
+  const from = addDays(chore.plannedThrough, 1);
+  const today = todayIn(scope);
+  const deletedDays = chore.deletedDays.filter(({ day }) => day >= today);
+  const existing = await occurrencesFrom(scope, choreId, from);
+  carryOutPlan(scope, { ...chore, plannedFrom: today, deletedDays }, from, existing);
+}
+
+/** Keeps each series 60 days ahead. */
+export function extendSeries(run: Run): Promise<void> {
+  const due = run.database.everywhere<Chore>('chores').where('extendAt', '<=', run.now);
+  return forEachDue(due, ({ id, householdId }) =>
+    transactIn(run, householdId, (scope) => extend(scope, id)),
+  );
+}

@@ -1,0 +1,63 @@
+import { reopened, taken } from '../../../domain/chores/lifecycle';
+import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import { isAway } from '../../../domain/chores/absence';
+import { paths } from '../../../domain/paths';
+import { isZero } from '../../../domain/wallet/amount';
+import { advanceChallenges } from '../premium/challenges';
+import type { CommandScope } from '../scope';
+import { appendLedgerEntry } from '../wallet/ledger';
+import { archiveIfFinished, othersOnSameDay, writeOccurrence } from './occurrences';
+import { addToTally } from './tallies';
+
+/** Work is not handed back to someone who has left since, or has been marked away that day. */
+async function writeReopened(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+  const { transaction, household } = scope;
+  const { id, assigneeId, dueDate } = occurrence;
+  const assignee = await transaction.get(paths.members(household.id), assigneeId);
+  if (assignee?.active && !isAway(household.absences, assigneeId, dueDate))
+    writeOccurrence(scope, occurrence);
+  else transaction.delete(paths.occurrences(household.id), id);
+}
+
+/** One tick of a first-come chore closes it to the others, and undoing that opens it again. */
+async function settleRace(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+  for (const other of await othersOnSameDay(scope, occurrence)) {
+    if (isDone(occurrence) && isUndone(other))
+      writeOccurrence(scope, taken(other, occurrence.assigneeId));
+    if (!isDone(occurrence) && other.status === 'taken')
+      await writeReopened(scope, reopened(other, scope.now));
+  }
+}
+
+async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+  if (isZero(occurrence.rewardAmount)) return;
+  await appendLedgerEntry(scope, {
+    kind: 'reward',
+    memberId: occurrence.assigneeId,
+    amount: occurrence.rewardAmount,
+    unit: occurrence.rewardUnit,
+    refId: occurrence.id,
+    reason: occurrence.title,
+    createdBy: scope.caller.id,
+  });
+}
+
+/** Stores a member's change of an occurrence's status, with all that follows from it. */
+export async function moveOccurrence(
+  scope: CommandScope,
+  before: Occurrence,
+  after: Occurrence,
+): Promise<void> {
+  if (after.status === before.status) return;
+  if (after.status === 'open') await writeReopened(scope, after);
+  else writeOccurrence(scope, after);
+
+  if (isDone(after) !== isDone(before)) {
+    addToTally(scope, after.assigneeId, after.dueDate, { done: isDone(after) ? 1 : -1 });
+    if (after.sharing === 'firstCome') await settleRace(scope, after);
+  }
+  if (after.status === 'approved') {
+    await payReward(scope, after);
+    await Promise.all([advanceChallenges(scope, after), archiveIfFinished(scope, after)]);
+  }
+}

@@ -1,0 +1,37 @@
+import { isUndone } from '../../../domain/chores/occurrence';
+import type { CommandInput } from '../../../domain/commands';
+import { isParent } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { quietUntil } from '../../../domain/reminders/timing';
+import { HOUR, after, minutesUntil } from '../../../domain/time/durations';
+import { loadAudience, pushTo, remindedFor } from '../reminders/notify';
+import { nudgeNotice } from '../reminders/wording';
+import type { CommandScope } from '../scope';
+import { requireChore, requireOccurrence } from './occurrences';
+
+export async function nudge(
+  scope: CommandScope,
+  { occurrenceId }: CommandInput<'nudge'>,
+): Promise<void> {
+  const { transaction, household, caller, now } = scope;
+  permit(isParent(caller));
+  const occurrence = await requireOccurrence(scope, occurrenceId);
+  if (!isUndone(occurrence)) throw new Refusal('alreadyDone');
+  if (quietUntil(household, now)) throw new Refusal('quietNow');
+
+  const chore = await requireChore(scope, occurrence.choreId);
+  const minutes = chore.nudgedAt ? minutesUntil(after(chore.nudgedAt, HOUR), now) : 0;
+  if (minutes > 0) throw new Refusal('nudgedRecently', { minutes });
+
+  const audience = await loadAudience(transaction, household.id);
+  const assignee = audience.find(({ id }) => id === occurrence.assigneeId);
+  const recipients = assignee ? remindedFor(assignee, audience) : [];
+  if (!assignee || recipients.length === 0) throw new Refusal('nobodyToNudge');
+
+  transaction.update(paths.chores(household.id), chore.id, { nudgedAt: now });
+  const notification = nudgeNotice(occurrence, caller, assignee);
+  transaction.afterCommit(() =>
+    Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notification))),
+  );
+}

@@ -1,0 +1,67 @@
+import { mayEditChore, type Chore } from '../../../domain/chores/chore';
+import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { matching } from '../database/documents';
+import type { CommandScope, HouseholdScope } from '../scope';
+
+export async function requireOccurrence(
+  { transaction, household }: HouseholdScope,
+  id: string,
+): Promise<Occurrence> {
+  const occurrence = await transaction.get(paths.occurrences(household.id), id);
+  if (!occurrence) throw new Refusal('choreGone');
+  return occurrence;
+}
+
+export async function requireChore(
+  { transaction, household }: HouseholdScope,
+  id: string,
+): Promise<Chore> {
+  const chore = await transaction.get(paths.chores(household.id), id);
+  if (!chore) throw new Refusal('choreGone');
+  return chore;
+}
+
+export async function requireEditableChore(scope: CommandScope, id: string): Promise<Chore> {
+  const chore = await requireChore(scope, id);
+  permit(mayEditChore(scope.caller, chore));
+  return chore;
+}
+
+export function findOccurrences(
+  { transaction, household }: HouseholdScope,
+  fields: Partial<Occurrence>,
+): Promise<Occurrence[]> {
+  return transaction.list(paths.occurrences(household.id), matching(fields));
+}
+
+/** The same chore on the same day, for its other assignees. */
+export async function othersOnSameDay(
+  scope: HouseholdScope,
+  { id, choreId, dueDate }: Occurrence,
+): Promise<Occurrence[]> {
+  return (await findOccurrences(scope, { choreId, dueDate })).filter((other) => other.id !== id);
+}
+
+export function writeOccurrence(
+  { transaction, household }: HouseholdScope,
+  occurrence: Occurrence,
+): void {
+  transaction.set(paths.occurrences(household.id), occurrence);
+}
+
+/** Keeps finished one-offs from filling the free tier. */
+export async function archiveIfFinished(
+  scope: HouseholdScope,
+  { choreId, isOneOff }: Occurrence,
+): Promise<void> {
+  if (!isOneOff) return;
+  const [chore, occurrences] = await Promise.all([
+    requireChore(scope, choreId),
+    findOccurrences(scope, { choreId, isOneOff }),
+  ]);
+  if (chore.repeat === 'none' && occurrences.every(isFinished)) {
+    scope.transaction.update(paths.chores(chore.householdId), choreId, { archived: true });
+  }
+}

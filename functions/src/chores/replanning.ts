@@ -1,0 +1,72 @@
+import type { Chore } from '../../../domain/chores/chore';
+import { paths } from '../../../domain/paths';
+import { startFollowUp, type FollowUp } from '../jobs/followUps';
+import { forEachDue } from '../jobs/forEachDue';
+import { transactIn, type HouseholdScope } from '../scope';
+import { planChore } from './planChore';
+
+export function needsReplanning({ household }: HouseholdScope, chore: Chore): boolean {
+  return !chore.archived && chore.planVersion < household.planVersion;
+}
+
+/** Brings a chore up to date with its household's zone, absences and members. */
+export async function replanChore(scope: HouseholdScope, chore: Chore): Promise<void> {
+  const assignees = await scope.transaction.getAll(
+    paths.members(chore.householdId),
+    chore.assigneeIds,
+  );
+  const assigneeIds = assignees.filter(({ active }) => active).map(({ id }) => id);
+  await planChore(scope, { ...chore, assigneeIds });
+}
+
+/** A chore that is done carries the new version, so a second try goes on where the first stopped. */
+export const replanning: FollowUp<{ householdId: string }> = {
+  name: 'replanning',
+  async finish(run, { householdId }) {
+    const household = await run.database.get(paths.households, householdId);
+    if (!household) return;
+    const chores = paths.chores(householdId);
+    const behind = run.database
+      .where(chores, { archived: false })
+      .where('planVersion', '<', household.planVersion);
+    await forEachDue(behind, ({ id }) =>
+      transactIn(run, householdId, async (scope) => {
+        const chore = await scope.transaction.get(chores, id);
+        if (chore && needsReplanning(scope, chore)) await replanChore(scope, chore);
+      }),
+    );
+  },
+};
+
+export function outdatePlans({ transaction, household }: HouseholdScope): void {
+  transaction.update(paths.households, household.id, { planVersion: household.planVersion + 1 });
+}
+
+export function startReplanning(scope: HouseholdScope): void {
+  outdatePlans(scope);
+  startFollowUp(scope, replanning, { householdId: scope.household.id });
+}
+
+export const departureClearance: FollowUp<{ householdId: string; memberId: string }> = {
+  name: 'departureClearance',
+  async finish(run, { householdId, memberId }) {
+    const { database } = run;
+    const hasReturned = (await database.get(paths.members(householdId), memberId))?.active;
+    // Replanning alone would leave what is overdue.
+    const open = database.where(paths.occurrences(householdId), {
+      assigneeId: memberId,
+      status: 'open',
+    });
+    if (!hasReturned) await database.deleteAll(open);
+    await replanning.finish(run, { householdId });
+  },
+};
+
+/** Takes a departed member off every chore. Those who remain share their turns. */
+export function releaseFromChores(scope: HouseholdScope, memberId: string): void {
+  const { transaction, household } = scope;
+  const absences = household.absences.filter((absence) => absence.memberId !== memberId);
+  transaction.update(paths.households, household.id, { absences });
+  outdatePlans(scope);
+  startFollowUp(scope, departureClearance, { householdId: household.id, memberId });
+}

@@ -1,0 +1,30 @@
+import { approved, rejected } from '../../../domain/chores/lifecycle';
+import type { CommandInput } from '../../../domain/commands';
+import { may } from '../../../domain/family/member';
+import { Refusal, permit } from '../../../domain/refusal';
+import { notifyAfterCommit } from '../reminders/notify';
+import { reviewNotice } from '../reminders/wording';
+import type { CommandScope } from '../scope';
+import { moveOccurrence } from './moveOccurrence';
+import { requireOccurrence } from './occurrences';
+
+export async function reviewChore(
+  scope: CommandScope,
+  { occurrenceId, verdict, note }: CommandInput<'reviewChore'>,
+): Promise<void> {
+  const { caller, household, now } = scope;
+  permit(may(caller, 'approve'));
+  const occurrence = await requireOccurrence(scope, occurrenceId);
+  if (occurrence.status !== 'submitted') throw new Refusal('alreadyReviewed');
+
+  const reviewed =
+    verdict === 'approve'
+      ? approved(occurrence, caller.id, note)
+      : rejected(occurrence, caller.id, note, now);
+  await moveOccurrence(scope, occurrence, reviewed);
+  notifyAfterCommit(scope, {
+    kind: 'reviews',
+    isFor: ({ id }) => id === occurrence.assigneeId && id !== caller.id,
+    notification: reviewNotice(reviewed, household),
+  });
+}

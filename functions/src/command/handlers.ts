@@ -1,0 +1,93 @@
+import type { CommandInput, CommandName, CommandResult } from '../../../domain/commands';
+import { getCalendarFeed, resetCalendarFeed } from '../calendar/feedTokens';
+import { deleteChatGroup, saveChatGroup } from '../chats/groups';
+import { reportMessage } from '../chats/reportMessage';
+import { deleteAbsence, saveTrip, saveTwoHomes } from '../chores/absences';
+import { deleteChore, deleteOccurrence } from '../chores/deleteChore';
+import { nudge } from '../chores/nudge';
+import { reviewChore } from '../chores/reviewChore';
+import { addChores, saveChore } from '../chores/saveChore';
+import { takeBackTick, tickChore } from '../chores/tickChore';
+import { addChild, createInvite } from '../family/admission';
+import { leaveHousehold, removeMember } from '../family/departure';
+import { createPairingCode, signOutPhones } from '../family/phones';
+import { setPin } from '../family/pins';
+import { setNotification, updateProfile } from '../family/profile';
+import { setPermission, setRole, transferOwnership } from '../family/roles';
+import { updateHousehold } from '../family/updateHousehold';
+import { acceptLink, createLinkCode, requestLink, unlink } from '../links/links';
+import { addListItem, deleteListItems, editListItem } from '../lists/items';
+import { deleteList, saveList } from '../lists/lists';
+import { cancelChallenge, startChallenge } from '../premium/challenges';
+import { savePreferences } from '../premium/savePreferences';
+import type { CommandScope } from '../scope';
+import { saveAllowance, stopAllowance } from '../wallet/allowances';
+import { adjustWallet, recordPayout } from '../wallet/manualEntries';
+import { deleteReward, saveReward } from '../wallet/rewards';
+import { askForReward, askForWish, cancelRequest, reviewRequest } from '../wallet/spendRequests';
+
+type Handler<Name extends CommandName> = (
+  scope: CommandScope,
+  input: CommandInput<Name>,
+) => CommandResult<Name> | Promise<CommandResult<Name>>;
+
+export const handlers: { [Name in CommandName]: Handler<Name> } = {
+  addChild,
+  setPin,
+  createInvite,
+  createPairingCode,
+  signOutPhones,
+  updateProfile,
+  setRole,
+  setPermission,
+  transferOwnership,
+  removeMember,
+  leaveHousehold,
+  updateHousehold,
+
+  saveChore,
+  addChores,
+  deleteChore,
+  deleteOccurrence,
+  tickChore,
+  takeBackTick,
+  reviewChore,
+  nudge,
+  saveTrip,
+  saveTwoHomes,
+  deleteAbsence,
+
+  adjustWallet,
+  recordPayout,
+  saveAllowance,
+  stopAllowance,
+  saveReward,
+  deleteReward,
+  askForReward,
+  askForWish,
+  reviewRequest,
+  cancelRequest,
+
+  saveList,
+  deleteList,
+  addListItem,
+  editListItem,
+  deleteListItems,
+
+  saveChatGroup,
+  deleteChatGroup,
+  reportMessage,
+
+  createLinkCode,
+  requestLink,
+  acceptLink,
+  unlink,
+
+  setNotification,
+  getCalendarFeed,
+  resetCalendarFeed,
+
+  startChallenge,
+  cancelChallenge,
+  savePreferences,
+};

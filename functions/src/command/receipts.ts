@@ -1,0 +1,25 @@
+import { inHousehold } from '../../../domain/paths';
+import { DAY, after } from '../../../domain/time/durations';
+import type { HouseholdScope } from '../scope';
+
+const RECEIPT_LIFETIME = 90 * DAY;
+
+/** Proof that something was done, written in the transaction that did it. */
+export interface Receipt {
+  id: string;
+  callerId: string;
+  result: unknown;
+  deleteAt: Date;
+}
+
+export const receiptsPath = inHousehold<Receipt>('receipts');
+
+export function writeReceipt(
+  { transaction, household, now }: HouseholdScope,
+  receipt: Omit<Receipt, 'deleteAt'>,
+): void {
+  transaction.set(receiptsPath(household.id), {
+    ...receipt,
+    deleteAt: after(now, RECEIPT_LIFETIME),
+  });
+}

@@ -1,0 +1,55 @@
+import type * as v from 'valibot';
+import {
+  commandSchemas,
+  envelopeSchema,
+  type CommandInput,
+  type CommandName,
+} from '../../../domain/commands';
+import { parseInput } from '../../../domain/input';
+import { Refusal } from '../../../domain/refusal';
+import { transact, type CommandScope, type Run, type SignIn } from '../scope';
+import { callerDocuments, loadCaller } from './caller';
+import { handlers } from './handlers';
+import { likelyReads } from './likelyReads';
+import { receiptsPath, writeReceipt } from './receipts';
+
+const schemas: { [Name in CommandName]: v.GenericSchema<unknown, CommandInput<Name>> } =
+  commandSchemas;
+
+function parse<Name extends CommandName>(name: Name, draft: unknown): CommandInput<Name> {
+  return parseInput(schemas[name], draft);
+}
+
+function handle<Name extends CommandName>(
+  name: Name,
+  scope: CommandScope,
+  input: CommandInput<Name>,
+): unknown {
+  return handlers[name](scope, input);
+}
+
+/** Carries out one change to a household, once however often it is sent. */
+export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promise<unknown> {
+  const { name, clientId, householdId, input: draft, isEdited } = parseInput(envelopeSchema, data);
+  const input = parse(name, draft);
+  const receiptId = `${signIn.uid}_${clientId}`;
+
+  return transact(run, async (base) => {
+    const { transaction } = base;
+    await transaction.preload(
+      [receiptsPath(householdId), receiptId],
+      ...callerDocuments(signIn, householdId),
+      ...likelyReads(householdId, input),
+    );
+    const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
+
+    const receipt = await transaction.get(receiptsPath(householdId), receiptId);
+    // Returning the first result would let the caller believe that their edit was saved.
+    if (receipt && isEdited) throw new Refusal('earlierSaveArrived');
+    if (receipt) return receipt.result;
+
+    const result = (await handle(name, scope, input)) ?? {};
+    writeReceipt(scope, { id: receiptId, callerId: signIn.uid, result });
+    return result;
+  });
+}

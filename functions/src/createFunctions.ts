@@ -1,0 +1,89 @@
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onCall,
+  onRequest,
+  type CallableFunction,
+  type CallableRequest,
+} from 'firebase-functions/https';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { deleteAccount } from './accounts/deleteAccount';
+import { confirmSignInCode, requestSignInCode } from './accounts/signInCodes';
+import { renderFeed } from './calendar/renderFeed';
+import { networkAddressOf, rethrowForApp, signInOf } from './callable';
+import { announceMessage } from './chats/announceMessage';
+import { runCommand } from './command/runCommand';
+import { exportHistory } from './export/exportHistory';
+import { joinHousehold } from './family/admission';
+import { createHousehold } from './family/createHousehold';
+import { pairPhone, switchProfile } from './family/phones';
+import { jobs, type JobName } from './jobs/jobs';
+import { getCharts } from './premium/getCharts';
+import { verifyPurchase } from './premium/verifyPurchase';
+import { claimDeviceToken, forgetPhone } from './reminders/deviceTokens';
+import type { Run, Server, SignIn } from './scope';
+
+/** Every deployed function. The server is asked for late, as secrets can be read only at run time. */
+export function createFunctions(getServer: () => Server) {
+  const startRun = (): Run => ({ ...getServer(), now: new Date() });
+
+  function forAnyone(
+    answer: (run: Run, request: CallableRequest<unknown>) => Promise<unknown>,
+  ): CallableFunction<unknown, unknown> {
+    return onCall((request) => answer(startRun(), request).catch(rethrowForApp));
+  }
+
+  function forSignedIn(
+    answer: (run: Run, data: unknown, signIn: SignIn) => Promise<unknown>,
+  ): CallableFunction<unknown, unknown> {
+    return forAnyone((run, request) => answer(run, request.data, signInOf(request)));
+  }
+
+  function every(minutes: number, name: JobName): ScheduleFunction {
+    return onSchedule({ schedule: `every ${minutes} minutes`, timeoutSeconds: 540 }, () =>
+      jobs[name](startRun()),
+    );
+  }
+
+  return {
+    requestSignInCode: forAnyone((run, { data }) => requestSignInCode(run, data)),
+    confirmSignInCode: forAnyone((run, { data, auth }) =>
+      confirmSignInCode(run, data, auth?.uid ?? null),
+    ),
+    pairPhone: forAnyone((run, request) => pairPhone(run, request.data, networkAddressOf(request))),
+
+    command: forSignedIn(runCommand),
+    createHousehold: forSignedIn(createHousehold),
+    joinHousehold: forSignedIn(joinHousehold),
+    switchProfile: forSignedIn(switchProfile),
+    forgetPhone: forSignedIn(forgetPhone),
+    deleteAccount: forSignedIn(deleteAccount),
+    verifyPurchase: forSignedIn(verifyPurchase),
+    getCharts: forSignedIn(getCharts),
+    exportHistory: forSignedIn(exportHistory),
+
+    calendarFeed: onRequest(async (request, response) => {
+      const feed = await renderFeed(startRun(), request.path);
+      response.set('Cache-Control', 'private, no-store');
+      if (feed === null) response.sendStatus(404);
+      else response.type('text/calendar').send(feed);
+    }),
+
+    announceMessage: onDocumentCreated(
+      'households/{householdId}/chatGroups/{groupId}/messages/{messageId}',
+      ({ params }) => announceMessage(startRun(), params),
+    ),
+    claimDeviceToken: onDocumentWritten(
+      'households/{householdId}/deviceTokens/{tokenId}',
+      ({ params }) => claimDeviceToken(startRun(), params),
+    ),
+
+    sendReminders: every(1, 'sendReminders'),
+    finishFollowUps: every(5, 'finishFollowUps'),
+    recheckPurchases: every(15, 'recheckPurchases'),
+    markMissed: every(60, 'markMissed'),
+    extendSeries: every(60, 'extendSeries'),
+    payAllowances: every(60, 'payAllowances'),
+    payOutAutomatically: every(60, 'payOutAutomatically'),
+    expireChallenges: every(60, 'expireChallenges'),
+  };
+}

@@ -1,0 +1,123 @@
+import type {
+  Firestore,
+  Transaction as FirestoreTransaction,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+import type { Identified, Path } from '../../../domain/paths';
+import { converter, matching, type Narrowing } from './documents';
+
+export type DocumentKey = [path: string, id: string];
+
+/**
+ * Firestore wants all reads before the first write. This holds writes back until the end, and
+ * remembers what was read and written, so that steps from different areas can follow one another.
+ */
+export class Transaction {
+  readonly tasksAfterCommit: (() => Promise<unknown>)[] = [];
+  private readonly known = new Map<string, unknown>();
+  private readonly writes: (() => void)[] = [];
+
+  constructor(
+    private readonly firestore: Firestore,
+    private readonly inner: FirestoreTransaction,
+  ) {}
+
+  /** Fetches several documents in one round trip, for `get` to return later. */
+  async preload(...documents: DocumentKey[]): Promise<void> {
+    const references = [...new Set(documents.map(([path, id]) => `${path}/${id}`))]
+      .filter((key) => !this.known.has(key))
+      .map((key) => this.firestore.doc(key).withConverter(converter()));
+    if (references.length === 0) return;
+    for (const snapshot of await this.inner.getAll(...references)) {
+      this.remember(snapshot.ref.path, snapshot.data() ?? null);
+    }
+  }
+
+  async get<Document>(path: Path<Document>, id: string): Promise<Document | null> {
+    await this.preload([path, id]);
+    return this.known.get(`${path}/${id}`) as Document | null;
+  }
+
+  /** Those of the documents that exist, in the order of their ids. */
+  async getAll<Document>(path: Path<Document>, ids: readonly string[]): Promise<Document[]> {
+    await this.preload(...ids.map((id): DocumentKey => [path, id]));
+    const documents = await Promise.all(ids.map((id) => this.get(path, id)));
+    return documents.filter((document) => document !== null);
+  }
+
+  async count<Document>(path: Path<Document>, fields: Partial<NoInfer<Document>>): Promise<number> {
+    const query = matching<Document>(fields)(
+      this.firestore.collection(path).withConverter(converter<Document>()),
+    );
+    return (await this.inner.get(query.count())).data().count;
+  }
+
+  /** What matched before this transaction, with the changes that it has made to them since. */
+  async list<Document>(
+    path: Path<Document>,
+    narrow: Narrowing<Document> = matching({}),
+  ): Promise<Document[]> {
+    const query = narrow(this.firestore.collection(path).withConverter(converter<Document>()));
+    const { docs } = await this.inner.get(query);
+    return docs
+      .map((snapshot) => this.remember(snapshot.ref.path, snapshot.data()))
+      .filter((document) => document !== null);
+  }
+
+  set<Document extends Identified>(path: Path<Document>, document: NoInfer<Document>): void {
+    const reference = this.firestore.doc(`${path}/${document.id}`);
+    this.known.set(reference.path, document);
+    this.writes.push(() => this.inner.set(reference, document));
+  }
+
+  /** Changes some fields of a document that this transaction has read, and returns it whole. */
+  update<Document extends Identified>(
+    path: Path<Document>,
+    id: string,
+    changes: Partial<NoInfer<Document>>,
+  ): Document {
+    const reference = this.firestore.doc(`${path}/${id}`);
+    const updated = { ...(this.known.get(reference.path) as Document), ...changes };
+    this.known.set(reference.path, updated);
+    this.writes.push(() => this.inner.update(reference, changes as object));
+    return updated;
+  }
+
+  /** Writes without reading, as increments need. `get` does not see the result. */
+  merge<Document extends Identified>(
+    path: Path<Document>,
+    document: WithFieldValue<NoInfer<Document>> & Identified,
+  ): void {
+    this.writes.push(() =>
+      this.inner.set(this.firestore.doc(`${path}/${document.id}`), document, { merge: true }),
+    );
+  }
+
+  delete(path: string, id: string): void {
+    const reference = this.firestore.doc(`${path}/${id}`);
+    this.known.set(reference.path, null);
+    this.writes.push(() => this.inner.delete(reference));
+  }
+
+  /** For a few documents. `Database.deleteAll` takes any number. */
+  async deleteMatching<Document extends Identified>(
+    path: Path<Document>,
+    fields: Partial<NoInfer<Document>>,
+  ): Promise<void> {
+    for (const { id } of await this.list(path, matching(fields))) this.delete(path, id);
+  }
+
+  /** For mail, push and Auth calls, which must not repeat when the transaction does. */
+  afterCommit(task: () => Promise<unknown>): void {
+    this.tasksAfterCommit.push(task);
+  }
+
+  flushWrites(): void {
+    for (const write of this.writes) write();
+  }
+
+  private remember<Document>(key: string, stored: Document): Document | null {
+    if (!this.known.has(key)) this.known.set(key, stored);
+    return this.known.get(key) as Document | null;
+  }
+}

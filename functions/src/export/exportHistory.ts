@@ -1,0 +1,70 @@
+import { stringify } from 'csv-stringify/sync';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
+import { isParent } from '../../../domain/family/member';
+import { parseInput } from '../../../domain/input';
+import { paths, type Identified } from '../../../domain/paths';
+import { permit } from '../../../domain/refusal';
+import { exportRequestSchema, type ExportPage } from '../../../domain/reports';
+import { loadCaller } from '../command/caller';
+import type { Run, SignIn } from '../scope';
+import { choreTable, ledgerTable, type Lookup, type Table } from './tables';
+
+const ROWS_PER_PAGE = 1000;
+
+async function exportPage<
+  TimeField extends string,
+  Row extends Identified & Record<TimeField, Date>,
+>(
+  query: Query<Row>,
+  timeField: TimeField,
+  table: Table<Row>,
+  lookup: Lookup,
+  cursor: ExportPage['cursor'],
+): Promise<ExportPage> {
+  const ordered = query.orderBy(timeField).orderBy(FieldPath.documentId()).limit(ROWS_PER_PAGE);
+  const { docs } = await (
+    cursor ? ordered.startAfter(new Date(cursor.time), cursor.id) : ordered
+  ).get();
+  const rows = docs.map((snapshot) => snapshot.data());
+  const isFirstPage = cursor === null;
+  const records = rows.map((row) => Object.values(table).map((cellOf) => cellOf(row, lookup)));
+  const csv = stringify(isFirstPage ? [Object.keys(table), ...records] : records, {
+    // Without the mark, Excel misreads every letter outside ASCII.
+    bom: isFirstPage,
+    record_delimiter: 'windows',
+    // Where a spreadsheet splits on semicolons, bare text could start a cell of its own.
+    quoted_string: true,
+    escape_formulas: true,
+  });
+  const last = rows[ROWS_PER_PAGE - 1];
+  return { csv, cursor: last ? { time: last[timeField].toISOString(), id: last.id } : null };
+}
+
+/** One page of a CSV file, so that no reply grows with a family's history. */
+export async function exportHistory(
+  { database }: Run,
+  data: unknown,
+  signIn: SignIn,
+): Promise<ExportPage> {
+  const { householdId, kind, cursor } = parseInput(exportRequestSchema, data);
+  const { household, caller } = await loadCaller(database, signIn, householdId);
+  permit(isParent(caller));
+
+  const members = await database.list(paths.members(householdId));
+  const lookup: Lookup = {
+    household,
+    nameOf: (memberId) => members.find(({ id }) => id === memberId)?.displayName ?? '',
+  };
+  if (kind === 'ledger')
+    return exportPage(
+      database.collection(paths.ledger(householdId)),
+      'createdAt',
+      ledgerTable,
+      lookup,
+      cursor,
+    );
+  const history = database
+    .collection(paths.occurrences(householdId))
+    .where('status', 'in', ['submitted', 'approved', 'missed']);
+  return exportPage(history, 'dueAt', choreTable, lookup, cursor);
+}

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { accountCalls } from '../../../domain/accounts/calls';
+import { sortBy } from '../../../domain/collections';
+import type { CommandInput } from '../../../domain/commands';
+import {
+  avatarColors,
+  defaultPermissions,
+  isParent,
+  type AvatarColor,
+  type Member,
+} from '../../../domain/family/member';
+import { parseInput } from '../../../domain/input';
+import { limits } from '../../../domain/limits';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { requireConfirmedEmail } from '../accounts/authUsers';
+import { addToFamilyChat } from '../chats/membership';
+import { transact, type CommandScope, type HouseholdScope, type Run, type SignIn } from '../scope';
+import { checkCode, findCode, issueCode, markCodeUsed } from './codes';
+import { activeMembers } from './members';
+import { storePin } from './pins';
+
+interface Newcomer extends Pick<Member, 'id' | 'displayName' | 'role'> {
+  /** Null for a child profile. */
+  email: string | null;
+}
+
+function leastUsedColor(members: Member[]): AvatarColor {
+  const uses = (color: AvatarColor): number =>
+    members.filter(({ avatarColor }) => avatarColor === color).length;
+  return sortBy(avatarColors, uses)[0] ?? avatarColors[0];
+}
+
+async function addHouseholdToUser(
+  { transaction, household, now }: HouseholdScope,
+  { id, email }: Newcomer,
+): Promise<void> {
+  const existing = await transaction.get(paths.users, id);
+  // A child profile stays in its one household, even if someone attaches an address to its sign-in.
+  permit(existing?.email !== null);
+  const user = existing ?? { id, email, householdIds: [], signInVersion: 0, createdAt: now };
+  requireRoom(user.householdIds.length, limits.householdsPerAccount, 'householdLimit');
+  transaction.set(paths.users, { ...user, householdIds: [...user.householdIds, household.id] });
+}
+
+export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Promise<void> {
+  const { transaction, household, now } = scope;
+  const { id, displayName, role, email } = newcomer;
+  const members = await activeMembers(transaction, household.id);
+  if (members.some((member) => member.id === id))
+    throw new Refusal('alreadyMember', { field: 'code' });
+  requireRoom(members.length, limits.members, 'memberLimit');
+
+  await addHouseholdToUser(scope, newcomer);
+  await addToFamilyChat(scope, id);
+  transaction.set(paths.members(household.id), {
+    id,
+    householdId: household.id,
+    userId: email === null ? null : id,
+    displayName,
+    role,
+    avatarColor: leastUsedColor(members),
+    permissions: defaultPermissions(role),
+    active: true,
+    hasPin: false,
+    mutedNotifications: [],
+    signInVersion: 0,
+    joinedAt: now,
+  });
+}
+
+export async function addChild(
+  scope: CommandScope,
+  { displayName, pin }: CommandInput<'addChild'>,
+): Promise<{ memberId: string }> {
+  permit(isParent(scope.caller));
+  const memberId = randomUUID();
+  await admitMember(scope, { id: memberId, displayName, role: 'child', email: null });
+  await storePin(scope, memberId, pin);
+  return { memberId };
+}
+
+export function createInvite(
+  scope: CommandScope,
+  { role }: CommandInput<'createInvite'>,
+): { code: string } {
+  permit(isParent(scope.caller));
+  return issueCode(scope, { kind: 'invite', role });
+}
+
+export async function joinHousehold(
+  run: Run,
+  data: unknown,
+  { uid }: SignIn,
+): Promise<{ householdId: string }> {
+  const input = parseInput(accountCalls.joinHousehold, data);
+  const email = await requireConfirmedEmail(run, uid);
+  return transact(run, async (scope) => {
+    // Someone whose reply was lost is in already, and should not hear that the code is used.
+    const earlier = await findCode(scope, 'invite', input.code);
+    const joined =
+      earlier?.usedBy === uid &&
+      (await scope.transaction.get(paths.members(earlier.householdId), uid));
+    if (joined && joined.active) return { householdId: joined.householdId };
+
+    const { code, household } = await checkCode(scope, 'invite', input.code, uid);
+    await admitMember(
+      { ...scope, household },
+      { id: uid, email, displayName: input.displayName, role: code.role },
+    );
+    markCodeUsed(scope, code, uid);
+    return { householdId: household.id };
+  });
+}

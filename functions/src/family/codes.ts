@@ -1,0 +1,88 @@
+import { CODE_ALPHABET, CODE_LENGTH } from '../../../domain/family/codes';
+import type { GrantableRole } from '../../../domain/family/commands';
+import { limits } from '../../../domain/limits';
+import { paths, type Path } from '../../../domain/paths';
+import type { Reason } from '../../../domain/refusal';
+import { DAY, MINUTE, after } from '../../../domain/time/durations';
+import { checkHourlyLimit } from '../accounts/hourlyLimit';
+import { digestOf, randomText } from '../accounts/secrets';
+import { CountedRefusal } from '../database/database';
+import type { CommandScope, HouseholdScope, TransactionScope } from '../scope';
+
+type Grant =
+  | { kind: 'invite'; role: GrantableRole }
+  | { kind: 'link' }
+  | { kind: 'pairing'; memberId: string };
+type Kind = Grant['kind'];
+
+/** Its id is the digest of its kind and text. */
+type Code = Grant & {
+  id: string;
+  householdId: string;
+  createdBy: string;
+  usedBy: string | null;
+  expiresAt: Date;
+  deleteAt: Date;
+};
+
+export const codesPath: Path<Code> = 'codes';
+
+const lifetimes: Record<Kind, number> = { invite: 7 * DAY, link: 7 * DAY, pairing: 10 * MINUTE };
+
+/** An old code is kept for a while, so that its holder hears "expired" and not "wrong". */
+const KEPT_FOR = 30 * DAY;
+
+export function issueCode(
+  { transaction, household, caller, now }: CommandScope,
+  grant: Grant,
+): { code: string } {
+  const code = randomText(CODE_ALPHABET, CODE_LENGTH);
+  transaction.set(codesPath, {
+    ...grant,
+    id: digestOf(`${grant.kind} ${code}`),
+    householdId: household.id,
+    createdBy: caller.id,
+    usedBy: null,
+    expiresAt: after(now, lifetimes[grant.kind]),
+    deleteAt: after(now, KEPT_FOR),
+  });
+  return { code };
+}
+
+export function findCode<Wanted extends Kind>(
+  { transaction }: TransactionScope,
+  kind: Wanted,
+  text: string,
+): Promise<(Code & { kind: Wanted }) | null> {
+  return transaction.get(codesPath as Path<Code & { kind: Wanted }>, digestOf(`${kind} ${text}`));
+}
+
+/** A code that can be used, and its household. Anything else counts as a wrong guess. */
+export async function checkCode<Wanted extends Kind>(
+  scope: TransactionScope,
+  kind: Wanted,
+  text: string,
+  guesser: string,
+): Promise<{ code: Code & { kind: Wanted }; household: HouseholdScope['household'] }> {
+  const wrongGuesses = await checkHourlyLimit(
+    scope,
+    guesser,
+    limits.wrongCodesPerHour,
+    'tooManyWrongCodes',
+  );
+  function refuse(reason: Reason): never {
+    wrongGuesses.count();
+    throw new CountedRefusal(reason, { field: 'code' });
+  }
+
+  const code = await findCode(scope, kind, text);
+  const household = code && (await scope.transaction.get(paths.households, code.householdId));
+  if (!code || !household) refuse('codeWrong');
+  if (code.usedBy !== null) refuse('codeUsed');
+  if (code.expiresAt <= scope.now) refuse('codeExpired');
+  return { code, household };
+}
+
+export function markCodeUsed({ transaction }: TransactionScope, code: Code, usedBy: string): void {
+  transaction.update(codesPath, code.id, { usedBy });
+}

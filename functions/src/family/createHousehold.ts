@@ -1,0 +1,36 @@
+import { accountCalls } from '../../../domain/accounts/calls';
+import type { Household } from '../../../domain/family/household';
+import { parseInput } from '../../../domain/input';
+import { paths } from '../../../domain/paths';
+import { standardPreferences } from '../../../domain/premium/preferences';
+import { Refusal } from '../../../domain/refusal';
+import { requireConfirmedEmail } from '../accounts/authUsers';
+import { transact, type Run, type SignIn } from '../scope';
+import { admitMember } from './admission';
+
+export async function createHousehold(run: Run, data: unknown, { uid }: SignIn): Promise<void> {
+  const { householdId, displayName, ...settings } = parseInput(accountCalls.createHousehold, data);
+  const email = await requireConfirmedEmail(run, uid);
+
+  await transact(run, async (scope) => {
+    const existing = await scope.transaction.get(paths.households, householdId);
+    const isReplay = existing?.ownerId === uid;
+    if (isReplay) return;
+    if (existing) throw new Refusal('householdIdTaken');
+
+    const household: Household = {
+      id: householdId,
+      ownerId: uid,
+      ...settings,
+      ...standardPreferences,
+      createdAt: run.now,
+      absences: [],
+      planVersion: 0,
+      premiumUntil: null,
+      autoPayoutAt: null,
+      lastAutoPayoutOn: null,
+    };
+    scope.transaction.set(paths.households, household);
+    await admitMember({ ...scope, household }, { id: uid, email, displayName, role: 'owner' });
+  });
+}

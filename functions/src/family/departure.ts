@@ -1,0 +1,51 @@
+import type { CommandInput } from '../../../domain/commands';
+import { isParent, isProfile, mayManage, type Member } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { personErasure, signInRemoval } from '../accounts/personErasure';
+import { revokeFeed } from '../calendar/feedTokens';
+import { removeFromOwnChats } from '../chats/membership';
+import { releaseFromChores } from '../chores/replanning';
+import { startFollowUp } from '../jobs/followUps';
+import type { CommandScope, HouseholdScope } from '../scope';
+import { endMembership, requireMember } from './members';
+import { pinsPath } from './pins';
+import { revokeParentAccess } from './roles';
+
+/** Ends a member's access and whatever was still to come for them. Their history stays. */
+export async function dismissMember(scope: HouseholdScope, member: Member): Promise<void> {
+  const { transaction } = scope;
+  const { id: memberId, householdId } = member;
+  if (member.role === 'owner') throw new Refusal('ownerMustTransfer');
+
+  await endMembership(scope, member);
+  transaction.delete(pinsPath(householdId), memberId);
+  transaction.delete(paths.allowances(householdId), memberId);
+  releaseFromChores(scope, memberId);
+  await Promise.all([
+    revokeFeed(scope, memberId),
+    removeFromOwnChats(scope, memberId),
+    transaction.deleteMatching(paths.deviceTokens(householdId), { memberId }),
+    transaction.deleteMatching(paths.spendRequests(householdId), { memberId, status: 'waiting' }),
+    transaction.deleteMatching(paths.challenges(householdId), { memberId, status: 'active' }),
+  ]);
+  if (isParent(member)) await revokeParentAccess(scope, memberId);
+}
+
+export async function removeMember(
+  scope: CommandScope,
+  { memberId, eraseHistory }: CommandInput<'removeMember'>,
+): Promise<void> {
+  const member = await requireMember(scope, memberId);
+  permit(mayManage(scope.caller, member));
+  // Someone with an account of their own decides for themselves what is erased.
+  permit(isProfile(member) || !eraseHistory);
+  await dismissMember(scope, member);
+  if (isProfile(member))
+    startFollowUp(scope, eraseHistory ? personErasure : signInRemoval, { uid: memberId });
+}
+
+export async function leaveHousehold(scope: CommandScope): Promise<void> {
+  permit(!isProfile(scope.caller));
+  await dismissMember(scope, scope.caller);
+}

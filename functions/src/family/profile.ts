@@ -1,0 +1,22 @@
+import { without } from '../../../domain/collections';
+import type { CommandInput } from '../../../domain/commands';
+import { looksAfter } from '../../../domain/family/member';
+import { permit } from '../../../domain/refusal';
+import type { CommandScope } from '../scope';
+import { requireMember, updateMember } from './members';
+
+export async function updateProfile(
+  scope: CommandScope,
+  { memberId, ...profile }: CommandInput<'updateProfile'>,
+): Promise<void> {
+  permit(looksAfter(scope.caller, await requireMember(scope, memberId)));
+  updateMember(scope, memberId, profile);
+}
+
+export function setNotification(
+  scope: CommandScope,
+  { kind, isOn }: CommandInput<'setNotification'>,
+): void {
+  const others = without(scope.caller.mutedNotifications, kind);
+  updateMember(scope, scope.caller.id, { mutedNotifications: isOn ? others : [...others, kind] });
+}

@@ -1,0 +1,63 @@
+import type { CommandInput } from '../../../domain/commands';
+import {
+  canHold,
+  defaultPermissions,
+  isParent,
+  isProfile,
+  mayManage,
+  type Member,
+} from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { revokeFeed } from '../calendar/feedTokens';
+import { removeFromSharedChats } from '../chats/membership';
+import type { CommandScope, HouseholdScope } from '../scope';
+import { codesPath } from './codes';
+import { activeMembers, requireMember, requireOwner, updateMember } from './members';
+
+async function requireManaged(scope: CommandScope, memberId: string): Promise<Member> {
+  const member = await requireMember(scope, memberId);
+  permit(mayManage(scope.caller, member));
+  return member;
+}
+
+/** Takes back what someone could keep from being a parent: codes, shared chats, children's feeds. */
+export async function revokeParentAccess(scope: HouseholdScope, parentId: string): Promise<void> {
+  const { transaction, household } = scope;
+  await transaction.deleteMatching(codesPath, { householdId: household.id, createdBy: parentId });
+  await removeFromSharedChats(scope, parentId);
+  for (const member of await activeMembers(transaction, household.id)) {
+    if (!isParent(member)) await revokeFeed(scope, member.id);
+  }
+}
+
+export async function setRole(
+  scope: CommandScope,
+  { memberId, role }: CommandInput<'setRole'>,
+): Promise<void> {
+  const member = await requireManaged(scope, memberId);
+  if (member.role === role) return;
+  if (isProfile(member)) throw new Refusal('needsOwnAccount');
+  if (isParent(member)) await revokeParentAccess(scope, memberId);
+  updateMember(scope, memberId, { role, permissions: defaultPermissions(role) });
+}
+
+export async function setPermission(
+  scope: CommandScope,
+  { memberId, permission, granted }: CommandInput<'setPermission'>,
+): Promise<void> {
+  const member = await requireManaged(scope, memberId);
+  permit(canHold(member.role, permission));
+  updateMember(scope, memberId, { permissions: { ...member.permissions, [permission]: granted } });
+}
+
+export async function transferOwnership(
+  scope: CommandScope,
+  { memberId }: CommandInput<'transferOwnership'>,
+): Promise<void> {
+  requireOwner(scope);
+  permit(isParent(await requireManaged(scope, memberId)));
+  updateMember(scope, memberId, { role: 'owner', permissions: defaultPermissions('owner') });
+  updateMember(scope, scope.caller.id, { role: 'parent' });
+  scope.transaction.update(paths.households, scope.household.id, { ownerId: memberId });
+}

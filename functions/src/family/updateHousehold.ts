@@ -1,0 +1,36 @@
+import type { CommandInput } from '../../../domain/commands';
+import { isParent } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { Refusal, permit } from '../../../domain/refusal';
+import { isZero } from '../../../domain/wallet/amount';
+import { startReplanning } from '../chores/replanning';
+import { renameInLinks } from '../links/links';
+import { rescheduleChallenges } from '../premium/challenges';
+import type { CommandScope, HouseholdScope } from '../scope';
+import { rescheduleAllowances } from '../wallet/allowances';
+import { scheduleAutoPayout } from '../wallet/autoPayout';
+
+async function followTimeZone(scope: HouseholdScope): Promise<void> {
+  startReplanning(scope);
+  scheduleAutoPayout(scope);
+  await rescheduleAllowances(scope);
+  await rescheduleChallenges(scope);
+}
+
+export async function updateHousehold(
+  scope: CommandScope,
+  changes: CommandInput<'updateHousehold'>,
+): Promise<void> {
+  const { transaction, household: before, caller } = scope;
+  permit(isParent(caller));
+  const household = { ...before, ...changes };
+  transaction.set(paths.households, household);
+
+  if (household.currency !== before.currency) {
+    const wallets = await transaction.list(paths.wallets(household.id));
+    if (!wallets.every(({ money }) => isZero(money)))
+      throw new Refusal('currencyInUse', { field: 'currency' });
+  }
+  if (household.name !== before.name) await renameInLinks({ ...scope, household });
+  if (household.timeZone !== before.timeZone) await followTimeZone({ ...scope, household });
+}

@@ -1,0 +1,32 @@
+import { Notification, Provider, type ProviderOptions } from '@parse/node-apn';
+import { GATEWAY_TIMEOUT } from './gateways';
+import { lifetimeOf, type PushSender } from './push';
+
+const DEAD_TOKEN_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];
+
+export function createApnsSender(
+  appId: string,
+  options: ProviderOptions,
+): PushSender & { close(): Promise<void> } {
+  const provider = new Provider({ requestTimeout: GATEWAY_TIMEOUT, ...options });
+  return {
+    async send(token, notification) {
+      const { title, body, destination } = notification;
+      const message = new Notification({
+        topic: appId,
+        pushType: 'alert',
+        alert: { title, body },
+        sound: 'default',
+        expiry: Math.floor(Date.now() / 1000) + lifetimeOf(notification),
+        // expo-notifications reads custom data from this key.
+        payload: { body: destination },
+      });
+      const [failure] = (await provider.send(message, token)).failed;
+      if (!failure) return 'sent';
+      const reason = failure.response?.reason ?? '';
+      if (DEAD_TOKEN_REASONS.includes(reason)) return 'deadToken';
+      throw new Error(`APNs answered ${failure.status} ${reason}`, { cause: failure.error });
+    },
+    close: () => provider.shutdown(),
+  };
+}

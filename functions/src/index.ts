@@ -1,0 +1,33 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+import { createFunctions } from './createFunctions';
+import { createRealGateways } from './gateways/createRealGateways';
+import { lazyServer } from './lazyServer';
+import { readSettings, secrets } from './settings';
+
+setGlobalOptions({ region: 'us-central1', memory: '512MiB', secrets: Object.values(secrets) });
+
+export const {
+  requestSignInCode,
+  confirmSignInCode,
+  pairPhone,
+  command,
+  createHousehold,
+  joinHousehold,
+  switchProfile,
+  forgetPhone,
+  deleteAccount,
+  verifyPurchase,
+  getCharts,
+  exportHistory,
+  calendarFeed,
+  announceMessage,
+  claimDeviceToken,
+  sendReminders,
+  finishFollowUps,
+  recheckPurchases,
+  markMissed,
+  extendSeries,
+  payAllowances,
+  payOutAutomatically,
+  expireChallenges,
+} = createFunctions(lazyServer(() => createRealGateways(readSettings())));

@@ -1,0 +1,33 @@
+import { householdErasure } from '../accounts/householdErasure';
+import { personErasure, signInRemoval } from '../accounts/personErasure';
+import { reportDelivery } from '../chats/reportMessage';
+import { pastAbsenceClearance } from '../chores/absences';
+import { departureClearance, replanning } from '../chores/replanning';
+import { unsharing } from '../links/unsharing';
+import type { Run } from '../scope';
+import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from './followUps';
+import { forEachDue } from './forEachDue';
+
+const followUps: FollowUp<unknown>[] = [
+  contentsRemoval,
+  departureClearance,
+  householdErasure,
+  personErasure,
+  replanning,
+  reportDelivery,
+  signInRemoval,
+  pastAbsenceClearance,
+  unsharing,
+];
+
+/** Picks up the large changes that were cut off halfway. */
+export function finishFollowUps(run: Run): Promise<void> {
+  return forEachDue(
+    run.database.collection(followUpsPath).where('retryAt', '<=', run.now),
+    async (record) => {
+      const followUp = followUps.find(({ name }) => name === record.name);
+      if (!followUp) throw new Error(`Unknown follow-up: ${record.name}`);
+      await finishFollowUp(run, followUp, record);
+    },
+  );
+}

@@ -1,0 +1,46 @@
+import type { Query } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
+import { groupBy } from '../../../domain/collections';
+import { pagesOf } from '../database/pages';
+
+const GROUPS_AT_ONCE = 10;
+
+/**
+ * Works through a query page by page, a group of documents at a time. A group that fails stops no
+ * other. Its work is still due on the next run, and this run ends in an error.
+ */
+export async function forEachDueGroup<Document>(
+  query: Query<Document>,
+  keyOf: (document: Document) => string,
+  work: (key: string, documents: Document[]) => Promise<void>,
+): Promise<void> {
+  const limit = pLimit(GROUPS_AT_ONCE);
+  const failures: unknown[] = [];
+  for await (const page of pagesOf(query)) {
+    const groups = groupBy(
+      page.map((snapshot) => snapshot.data()),
+      keyOf,
+    );
+    await Promise.all(
+      [...groups].map(([key, documents]) =>
+        limit(work, key, documents).catch((error: unknown) => failures.push(error)),
+      ),
+    );
+  }
+  if (failures.length > 0)
+    throw new AggregateError(failures, `${failures.length} pieces of work failed`);
+}
+
+/** As `forEachDueGroup`, one document at a time. */
+export function forEachDue<Document extends { id: string; householdId?: string }>(
+  query: Query<Document>,
+  work: (document: Document) => Promise<void>,
+): Promise<void> {
+  return forEachDueGroup(
+    query,
+    ({ householdId, id }) => `${householdId}/${id}`,
+    async (_key, documents) => {
+      await Promise.all(documents.map(work));
+    },
+  );
+}

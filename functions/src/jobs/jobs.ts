@@ -1,0 +1,22 @@
+import { extendSeries } from '../chores/extendSeries';
+import { markMissed } from '../chores/markMissed';
+import { expireChallenges } from '../premium/challenges';
+import { recheckPurchases } from '../premium/recheckPurchases';
+import { sendReminders } from '../reminders/sendReminders';
+import { payAllowances } from '../wallet/allowances';
+import { payOutAutomatically } from '../wallet/autoPayout';
+import { finishFollowUps } from './finishFollowUps';
+
+/** Each queries only the work that is due across all households, and is safe to run twice. */
+export const jobs = {
+  sendReminders,
+  finishFollowUps,
+  markMissed,
+  extendSeries,
+  payAllowances,
+  payOutAutomatically,
+  expireChallenges,
+  recheckPurchases,
+};
+
+export type JobName = keyof typeof jobs;

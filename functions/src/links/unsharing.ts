@@ -1,0 +1,26 @@
+import { paths } from '../../../domain/paths';
+import { matching } from '../database/documents';
+import { activeMembers } from '../family/members';
+import type { FollowUp } from '../jobs/followUps';
+import { transactIn } from '../scope';
+
+/** A family keeps what it owns. Clearing the marks also cuts the other side's open listeners. */
+export const unsharing: FollowUp<{ householdId: string; linkId: string }> = {
+  name: 'unsharing',
+  finish: (run, { householdId, linkId }) =>
+    transactIn(run, householdId, async ({ transaction }) => {
+      const lists = paths.lists(householdId);
+      for (const { id } of await transaction.list(lists, matching({ sharedWithLinkId: linkId }))) {
+        transaction.update(lists, id, { sharedWithLinkId: null });
+      }
+
+      const groups = paths.chatGroups(householdId);
+      const ownIds = (await activeMembers(transaction, householdId)).map(({ id }) => id);
+      for (const { id, memberIds } of await transaction.list(groups, matching({ linkId }))) {
+        transaction.update(groups, id, {
+          linkId: null,
+          memberIds: memberIds.filter((memberId) => ownIds.includes(memberId)),
+        });
+      }
+    }),
+};

@@ -1,0 +1,116 @@
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import type { CommandInput } from '../../../domain/commands';
+import { may } from '../../../domain/family/member';
+import { limits } from '../../../domain/limits';
+import { paths } from '../../../domain/paths';
+import { advanced, countsTowards, type Challenge } from '../../../domain/premium/challenge';
+import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { endOfDay } from '../../../domain/time/zones';
+import { findOccurrences } from '../chores/occurrences';
+import { matching } from '../database/documents';
+import { requireMember } from '../family/members';
+import { forEachDue } from '../jobs/forEachDue';
+import { todayIn, transactIn, type CommandScope, type HouseholdScope, type Run } from '../scope';
+import { appendLedgerEntry } from '../wallet/ledger';
+import { requirePremium } from './requirePremium';
+import { randomUUID } from 'node:crypto';
+
+export async function startChallenge(
+  scope: CommandScope,
+  input: CommandInput<'startChallenge'>,
+): Promise<{ challengeId: string }> {
+  const { transaction, household, caller, now } = scope;
+  permit(may(caller, 'editWallet'));
+  requirePremium(scope);
+  if (input.lastDay < todayIn(scope)) throw new Refusal('dateInPast', { field: 'lastDay' });
+  await requireMember(scope, input.memberId);
+  const path = paths.challenges(household.id);
+  requireRoom(
+    await transaction.count(path, { status: 'active' }),
+    limits.activeChallenges,
+    'challengeLimit',
+  );
+
+  const id = randomUUID();
+  const endsAt = endOfDay(input.lastDay, household.timeZone);
+  transaction.set(path, {
+    ...input,
+    id,
+    householdId: household.id,
+    approvedCount: 0,
+    startsAt: now,
+    endsAt,
+    status: 'active',
+  });
+  return { challengeId: id };
+}
+
+export async function cancelChallenge(
+  { transaction, household, caller }: CommandScope,
+  { challengeId }: CommandInput<'cancelChallenge'>,
+): Promise<void> {
+  permit(may(caller, 'editWallet'));
+  const challenge = await transaction.get(paths.challenges(household.id), challengeId);
+  if (challenge?.status !== 'active') throw new Refusal('challengeOver');
+  transaction.delete(paths.challenges(household.id), challengeId);
+}
+
+/** Counts newly approved work, and pays the bonus of any challenge that it wins. */
+export async function advanceChallenges(
+  scope: CommandScope,
+  occurrence: Occurrence,
+): Promise<void> {
+  const { transaction, household, caller } = scope;
+  // A household that has never had premium has no challenges, and its ticks are spared the query.
+  if (household.premiumUntil === null) return;
+  const path = paths.challenges(household.id);
+  const running = await transaction.list(
+    path,
+    matching({ memberId: occurrence.assigneeId, status: 'active' }),
+  );
+
+  for (const challenge of running.filter((one) => countsTowards(one, occurrence)).map(advanced)) {
+    transaction.set(path, challenge);
+    if (challenge.status !== 'won') continue;
+    const { id, memberId, bonusAmount, unit } = challenge;
+    await appendLedgerEntry(scope, {
+      kind: 'bonus',
+      memberId,
+      amount: bonusAmount,
+      unit,
+      refId: id,
+      reason: null,
+      createdBy: caller.id,
+    });
+  }
+}
+
+export async function rescheduleChallenges({
+  transaction,
+  household,
+}: HouseholdScope): Promise<void> {
+  const path = paths.challenges(household.id);
+  for (const { id, lastDay } of await transaction.list(path, matching({ status: 'active' }))) {
+    transaction.update(path, id, { endsAt: endOfDay(lastDay, household.timeZone) });
+  }
+}
+
+export function expireChallenges(run: Run): Promise<void> {
+  const due = run.database
+    .everywhere<Challenge>('challenges')
+    .where('status', '==', 'active')
+    .where('endsAt', '<=', run.now);
+  return forEachDue(due, ({ id, householdId }) =>
+    transactIn(run, householdId, async (scope) => {
+      const challenge = await scope.transaction.get(paths.challenges(householdId), id);
+      if (challenge?.status !== 'active' || challenge.endsAt > run.now) return;
+      const submitted = await findOccurrences(scope, {
+        assigneeId: challenge.memberId,
+        status: 'submitted',
+      });
+      const awaitsReview = submitted.some((occurrence) => countsTowards(challenge, occurrence));
+      if (!awaitsReview)
+        scope.transaction.update(paths.challenges(householdId), id, { status: 'expired' });
+    }),
+  );
+}

@@ -1,0 +1,10 @@
+import { isPremium } from '../../../domain/family/household';
+import { Refusal } from '../../../domain/refusal';
+import type { HouseholdScope } from '../scope';
+
+export function requirePremium({
+  household,
+  now,
+}: Pick<HouseholdScope, 'household' | 'now'>): void {
+  if (!isPremium(household, now)) throw new Refusal('premiumNeeded');
+}

@@ -1,0 +1,44 @@
+import { accountCalls } from '../../../domain/accounts/calls';
+import { parseInput } from '../../../domain/input';
+import { paths } from '../../../domain/paths';
+import { deviceTokenId, type DeviceToken } from '../../../domain/reminders/notification';
+import { transact, type Run, type SignIn } from '../scope';
+
+/** At sign-out. A phone that a parent handed over is registered in that parent's name. */
+export async function forgetPhone(
+  run: Run,
+  data: unknown,
+  { uid, handedOverBy }: SignIn,
+): Promise<void> {
+  const { endpointId } = parseInput(accountCalls.forgetPhone, data);
+  const ownerId = handedOverBy ?? uid;
+  await transact(run, async ({ transaction }) => {
+    const user = await transaction.get(paths.users, ownerId);
+    for (const householdId of user?.householdIds ?? []) {
+      transaction.delete(paths.deviceTokens(householdId), deviceTokenId(ownerId, endpointId));
+    }
+  });
+}
+
+/**
+ * Runs when a token is stored. Someone who signed out offline could not remove theirs, and the
+ * next person on that phone must not get their messages.
+ */
+export async function claimDeviceToken(
+  { database }: Run,
+  { householdId, tokenId }: { householdId: string; tokenId: string },
+): Promise<void> {
+  const device = await database.get(paths.deviceTokens(householdId), tokenId);
+  if (!device) return;
+  const { docs: samePhone } = await database
+    .everywhere<DeviceToken>('deviceTokens')
+    .where('token', '==', device.token)
+    .get();
+  // Triggers come in any order, so the newest document decides and not the one that fired.
+  const [newest] = samePhone.toSorted(
+    (first, second) => second.updateTime.toMillis() - first.updateTime.toMillis(),
+  );
+  for (const snapshot of samePhone) {
+    if (snapshot.data().memberId !== newest?.data().memberId) await snapshot.ref.delete();
+  }
+}

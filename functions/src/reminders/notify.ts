@@ -1,0 +1,91 @@
+import * as logger from 'firebase-functions/logger';
+import { isParent, type Member } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import type {
+  DeviceToken,
+  Notification,
+  NotificationKind,
+} from '../../../domain/reminders/notification';
+import type { Transaction } from '../database/transaction';
+import { activeMembers } from '../family/members';
+import type { HouseholdScope, Server } from '../scope';
+
+export interface Recipient extends Member {
+  devices: DeviceToken[];
+}
+
+export async function loadAudience(
+  reader: Pick<Transaction, 'list'>,
+  householdId: string,
+): Promise<Recipient[]> {
+  const [members, devices] = await Promise.all([
+    activeMembers(reader, householdId),
+    reader.list(paths.deviceTokens(householdId)),
+  ]);
+  return members.map((member) => ({
+    ...member,
+    devices: devices.filter(({ memberId }) => memberId === member.id),
+  }));
+}
+
+export function hears({ devices, mutedNotifications }: Recipient, kind: NotificationKind): boolean {
+  return devices.length > 0 && !mutedNotifications.includes(kind);
+}
+
+/** Who hears a member's reminders: they do, or the parents for a child who has no phone. */
+export function remindedFor(assignee: Recipient, audience: Recipient[]): Recipient[] {
+  if (assignee.mutedNotifications.includes('reminders')) return [];
+  const goesToParents = !isParent(assignee) && assignee.devices.length === 0;
+  return (goesToParents ? audience.filter(isParent) : [assignee]).filter((recipient) =>
+    hears(recipient, 'reminders'),
+  );
+}
+
+type Delivery = 'sent' | 'deadToken' | 'failed';
+
+async function pushToDevice(
+  { database, gateways }: Server,
+  householdId: string,
+  device: DeviceToken,
+  notification: Notification,
+): Promise<Delivery> {
+  try {
+    const delivery = await gateways.pushSenders[device.platform].send(device.token, notification);
+    if (delivery === 'deadToken')
+      await database.collection(paths.deviceTokens(householdId)).doc(device.id).delete();
+    return delivery;
+  } catch (error) {
+    logger.warn('A push was not sent', error);
+    return 'failed';
+  }
+}
+
+/** Sends to each of a member's phones, and never rejects. */
+export function pushTo(
+  server: Server,
+  recipient: Recipient,
+  notification: Notification,
+): Promise<Delivery[]> {
+  return Promise.all(
+    recipient.devices.map((device) =>
+      pushToDevice(server, recipient.householdId, device, notification),
+    ),
+  );
+}
+
+interface Notice {
+  kind: NotificationKind;
+  isFor(member: Member): boolean;
+  notification: Notification;
+}
+
+export function notifyAfterCommit(
+  scope: HouseholdScope,
+  { kind, isFor, notification }: Notice,
+): void {
+  scope.transaction.afterCommit(async () => {
+    const audience = await loadAudience(scope.database, scope.household.id);
+    const recipients = audience.filter((member) => isFor(member) && hears(member, kind));
+    await Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notification)));
+  });
+}

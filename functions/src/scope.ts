@@ -1,0 +1,60 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Household } from '../../domain/family/household';
+import type { Member, ProfileClaims } from '../../domain/family/member';
+import { paths } from '../../domain/paths';
+import type { Day } from '../../domain/time/days';
+import { dayAt } from '../../domain/time/zones';
+import type { Database } from './database/database';
+import type { Transaction } from './database/transaction';
+import type { Gateways } from './gateways/gateways';
+
+export interface Server {
+  database: Database;
+  auth: Auth;
+  gateways: Gateways;
+}
+
+/** One request, or one run of a job. Nothing below the entry points reads the clock. */
+export interface Run extends Server {
+  now: Date;
+}
+
+export interface TransactionScope extends Run {
+  transaction: Transaction;
+}
+
+export interface HouseholdScope extends TransactionScope {
+  household: Household;
+}
+
+export interface CommandScope extends HouseholdScope {
+  caller: Member;
+}
+
+/** Who the request's token says is calling. */
+export interface SignIn extends ProfileClaims {
+  uid: string;
+}
+
+export function transact<Result>(
+  run: Run,
+  work: (scope: TransactionScope) => Promise<Result>,
+): Promise<Result> {
+  return run.database.transact((transaction) => work({ ...run, transaction }));
+}
+
+/** Does nothing if the household has been deleted meanwhile. */
+export function transactIn(
+  run: Run,
+  householdId: string,
+  work: (scope: HouseholdScope) => Promise<void>,
+): Promise<void> {
+  return transact(run, async (scope) => {
+    const household = await scope.transaction.get(paths.households, householdId);
+    if (household) await work({ ...scope, household });
+  });
+}
+
+export function todayIn({ household, now }: Pick<HouseholdScope, 'household' | 'now'>): Day {
+  return dayAt(now, household.timeZone);
+}

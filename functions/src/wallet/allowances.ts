@@ -1,0 +1,84 @@
+import type { CommandInput } from '../../../domain/commands';
+import { may } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import { permit } from '../../../domain/refusal';
+import type { Day } from '../../../domain/time/days';
+import { startOfDay } from '../../../domain/time/zones';
+import { firstUnpaidPayday, type Allowance } from '../../../domain/wallet/allowance';
+import { requireMember } from '../family/members';
+import { forEachDue } from '../jobs/forEachDue';
+import { todayIn, transactIn, type CommandScope, type HouseholdScope, type Run } from '../scope';
+import { appendLedgerEntry } from './ledger';
+
+function store(
+  { transaction, household }: HouseholdScope,
+  allowance: Omit<Allowance, 'payAt'>,
+): void {
+  const payAt =
+    allowance.nextPayday === null ? null : startOfDay(allowance.nextPayday, household.timeZone);
+  transaction.set(paths.allowances(household.id), { ...allowance, payAt });
+}
+
+/** Pays each payday that has come, however late, and returns the allowance as it then stands. */
+export async function payDueAllowance(
+  scope: HouseholdScope,
+  memberId: string,
+): Promise<Allowance | null> {
+  const { transaction, household } = scope;
+  for (;;) {
+    const allowance = await transaction.get(paths.allowances(household.id), memberId);
+    const payday: Day | null = allowance?.nextPayday ?? null;
+    if (!allowance || payday === null || payday > todayIn(scope)) return allowance;
+
+    const { amount, unit } = allowance;
+    await appendLedgerEntry(scope, {
+      kind: 'allowance',
+      memberId,
+      amount,
+      unit,
+      refId: payday,
+      reason: null,
+      createdBy: null,
+    });
+    const paid = { ...allowance, lastPaidOn: payday };
+    store(scope, { ...paid, nextPayday: firstUnpaidPayday(paid, payday, household.weekStart) });
+  }
+}
+
+export async function saveAllowance(
+  scope: CommandScope,
+  { memberId, ...input }: CommandInput<'saveAllowance'>,
+): Promise<void> {
+  const { household, caller } = scope;
+  permit(may(caller, 'editWallet'));
+  await requireMember(scope, memberId);
+  // What the old terms still owe is paid by them.
+  const earlier = await payDueAllowance(scope, memberId);
+  const terms = { ...input, lastPaidOn: earlier?.lastPaidOn ?? null };
+  const nextPayday = firstUnpaidPayday(terms, todayIn(scope), household.weekStart);
+  store(scope, { ...terms, id: memberId, householdId: household.id, nextPayday });
+  await payDueAllowance(scope, memberId);
+}
+
+export async function stopAllowance(
+  scope: CommandScope,
+  { memberId }: CommandInput<'stopAllowance'>,
+): Promise<void> {
+  permit(may(scope.caller, 'editWallet'));
+  const allowance = await payDueAllowance(scope, memberId);
+  if (allowance) store(scope, { ...allowance, nextPayday: null });
+}
+
+export async function rescheduleAllowances(scope: HouseholdScope): Promise<void> {
+  for (const allowance of await scope.transaction.list(paths.allowances(scope.household.id)))
+    store(scope, allowance);
+}
+
+export function payAllowances(run: Run): Promise<void> {
+  const due = run.database.everywhere<Allowance>('allowances').where('payAt', '<=', run.now);
+  return forEachDue(due, ({ id, householdId }) =>
+    transactIn(run, householdId, async (scope) => {
+      await payDueAllowance(scope, id);
+    }),
+  );
+}

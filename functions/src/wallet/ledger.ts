@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { toHundredths } from '../../../domain/chores/tally';
+import { paths } from '../../../domain/paths';
+import { Refusal } from '../../../domain/refusal';
+import { exceeds, sum, type Amount, type Unit } from '../../../domain/wallet/amount';
+import { availableBalance, type SpendRequest } from '../../../domain/wallet/spending';
+import { emptyWallet, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
+import { addToTally } from '../chores/tallies';
+import { matching } from '../database/documents';
+import { todayIn, type HouseholdScope } from '../scope';
+
+type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'createdAt'>;
+
+export async function loadWallet(
+  { transaction, household }: HouseholdScope,
+  memberId: string,
+): Promise<Wallet> {
+  return (await transaction.get(paths.wallets(household.id), memberId)) ?? emptyWallet(memberId);
+}
+
+export function waitingRequests(
+  { transaction, household }: HouseholdScope,
+  memberId: string,
+): Promise<SpendRequest[]> {
+  return transaction.list(
+    paths.spendRequests(household.id),
+    matching({ memberId, status: 'waiting' }),
+  );
+}
+
+export async function loadAvailable(
+  scope: HouseholdScope,
+  memberId: string,
+  unit: Unit,
+): Promise<Amount> {
+  const [wallet, requests] = await Promise.all([
+    loadWallet(scope, memberId),
+    waitingRequests(scope, memberId),
+  ]);
+  return availableBalance(wallet, requests, unit);
+}
+
+export async function requireAvailable(
+  scope: HouseholdScope,
+  { memberId, amount, unit }: Pick<NewEntry, 'memberId' | 'amount' | 'unit'>,
+): Promise<void> {
+  const available = await loadAvailable(scope, memberId, unit);
+  if (exceeds(amount, (await loadWallet(scope, memberId))[unit]))
+    throw new Refusal('balanceTooLow');
+  if (exceeds(amount, available)) throw new Refusal('balanceReserved');
+}
+
+/**
+ * The only code that adds to a ledger or changes a wallet, so the two always agree. Within one
+ * transaction, wait for each entry before starting on the next.
+ */
+export async function appendLedgerEntry(scope: HouseholdScope, entry: NewEntry): Promise<void> {
+  const { transaction, household, now } = scope;
+  const { memberId, unit, amount, kind } = entry;
+  const wallet = await loadWallet(scope, memberId);
+  transaction.set(paths.wallets(household.id), {
+    ...wallet,
+    [unit]: sum([wallet[unit], amount], unit),
+  });
+  transaction.set(paths.ledger(household.id), {
+    ...entry,
+    id: randomUUID(),
+    householdId: household.id,
+    createdAt: now,
+  });
+  const isEarned = kind === 'reward' || kind === 'bonus';
+  if (isEarned) addToTally(scope, memberId, todayIn(scope), { [unit]: toHundredths(amount) });
+}
