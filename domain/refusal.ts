@@ -20,6 +20,7 @@ export type InputReason =
   | 'endsBeforeStart'
   | 'pickSomeone'
   | 'pickADay'
+  | 'pickAChore'
   | 'quietHoursEmpty'
   | 'amountNotNumber'
   | 'amountAmbiguous'
@@ -107,7 +108,8 @@ type PremiumReason =
   | 'purchaseElsewhere'
   | 'storeUnavailable';
 
-type DeliveryReason = 'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting';
+type DeliveryReason =
+  'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting' | 'phoneStorageFull';
 
 /** A stable key that the app translates. */
 export type Reason =

@@ -35,3 +35,9 @@ export function isAway(absences: readonly Absence[], memberId: string, day: Day)
     (absence) => (absence.memberId ?? memberId) === memberId && covers(absence, day),
   );
 }
+
+export function twoHomesOf(absences: readonly Absence[], memberId: string): TwoHomes | undefined {
+  return absences
+    .filter((absence) => absence.kind === 'twoHomes')
+    .find((pattern) => pattern.memberId === memberId);
+}

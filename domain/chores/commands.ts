@@ -12,7 +12,7 @@ import {
   wholeNumber,
 } from '../input';
 import { limits, textLimits } from '../limits';
-import { cleanAmount, unitSchema } from '../wallet/typedAmount';
+import { blankAsZero, cleanAmount, unitSchema } from '../wallet/typedAmount';
 import { FORTNIGHT } from './absence';
 import { sharings } from './chore';
 import { keyOfOccurrence, occurrenceIdOf, type Status } from './occurrence';
@@ -45,10 +45,7 @@ const choreSchema = v.pipe(
     repeat: v.picklist(repeats),
     repeatDays: v.optional(setOf(weekdaySchema, 7), []),
     repeatEvery: v.optional(typedWholeNumber(1, limits.repeatEvery), 2),
-    rewardAmount: v.pipe(
-      v.string(),
-      v.transform((typed) => typed.trim() || '0'),
-    ),
+    rewardAmount: blankAsZero,
     rewardUnit: unitSchema,
     requiresApproval: v.boolean(),
     reminderOffsetsMin: setOf(

@@ -28,3 +28,12 @@ export const pinSchema = v.pipe(v.string(), v.trim(), v.regex(/^\d{4}$/, because
 export function formatCode(code: string): string {
   return `${code.slice(0, 4)}-${code.slice(4)}`;
 }
+
+export function inviteLinkPath(code: string): string {
+  return `join/${code}`;
+}
+
+export function codeInInviteLink(url: string): string | null {
+  const code = v.safeParse(codeSchema, /\/join\/([\w-]+)/.exec(url)?.[1]);
+  return code.success ? code.output : null;
+}

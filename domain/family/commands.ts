@@ -16,6 +16,8 @@ export const householdSettingsSchema = v.object({
   timeZone: timeZoneSchema,
 });
 
+export type HouseholdSettings = v.InferOutput<typeof householdSettingsSchema>;
+
 export const oneMemberSchema = v.object({ memberId: idSchema });
 
 export const grantableRoles = ['parent', 'child'] as const;

@@ -27,6 +27,15 @@ export interface ListItem {
   targetUnit: Unit | null;
 }
 
+export function targetOf({
+  targetCost,
+  targetUnit,
+}: ListItem): { amount: Amount; unit: Unit } | null {
+  return targetCost === null || targetUnit === null
+    ? null
+    : { amount: targetCost, unit: targetUnit };
+}
+
 type ListAccess = Pick<List, 'householdId' | 'type' | 'ownerMemberId'>;
 
 /** For a list that this member can see, which may be a linked family's. */

@@ -57,6 +57,11 @@ export function readAmount(typed: string, unit: Unit, range: AmountRange): Readi
   return { amount };
 }
 
+export const blankAsZero = v.pipe(
+  v.string(),
+  v.transform((typed) => typed.trim() || '0'),
+);
+
 export const unitSchema = v.picklist(units);
 
 /** A step for an object's schema: cleans the amount in one field by the unit in another. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
+import { targetOf } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { Refusal, permit, requireRoom } from '../../../domain/refusal';
 import { exceeds, negated } from '../../../domain/wallet/amount';
@@ -54,8 +55,9 @@ export async function askForWish(
   const list = await transaction.get(paths.lists(household.id), wish.listId);
   permit(list?.ownerMemberId === caller.id);
   const item = await transaction.get(paths.items(household.id, wish.listId), wish.itemId);
-  if (!item?.targetCost || !item.targetUnit || item.done) throw new Refusal('itemGone');
-  return ask(scope, { title: item.text, amount: item.targetCost, unit: item.targetUnit, wish });
+  const price = item && targetOf(item);
+  if (!price || item.done) throw new Refusal('itemGone');
+  return ask(scope, { ...price, title: item.text, wish });
 }
 
 async function requireWaiting(
