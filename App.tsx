@@ -1,0 +1,40 @@
+import './global.css';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/ToastHost';
+import { AccountProvider } from './src/context/AccountContext';
+import { ClockProvider } from './src/context/ClockContext';
+import { PhoneStateProvider } from './src/context/PhoneStateContext';
+import { ServicesContext, type Services } from './src/context/ServicesContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import { ToastProvider } from './src/context/ToastContext';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { fontFiles } from './src/theme/fonts';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <PhoneStateProvider>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <ClockProvider>
+                <ToastProvider>
+                  <AccountProvider>
+                    <AppNavigator />
+                    <ToastHost />
+                  </AccountProvider>
+                </ToastProvider>
+              </ClockProvider>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </PhoneStateProvider>
+    </ServicesContext>
+  );
+}

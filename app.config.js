@@ -1,0 +1,43 @@
+const { version } = require('./package.json');
+
+const APP_ID = 'com.chorelark.app';
+const INDIGO = '#4F46E5';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Chorelark',
+  slug: 'chorelark',
+  scheme: 'chorelark',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    // A backup would copy a sign-in and a family's data to another phone.
+    allowBackup: false,
+    googleServicesFile: './google-services.json',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: INDIGO,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: INDIGO },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: INDIGO }],
+  ],
+};

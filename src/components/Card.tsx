@@ -1,0 +1,29 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePalette } from '../context/ThemeContext';
+
+export function Card({ className = '', ...props }: ViewProps): ReactNode {
+  return (
+    <View
+      className={`gap-4 rounded-card border border-hairline bg-card p-5 ${className}`}
+      {...props}
+    />
+  );
+}
+
+/** An indigo ground for white text. */
+export function Gradient({ className = '', children, ...props }: ViewProps): ReactNode {
+  const { fill, glow } = usePalette();
+  return (
+    <View className={`overflow-hidden ${className}`} {...props}>
+      <LinearGradient
+        colors={[fill, glow]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}

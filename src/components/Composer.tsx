@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../context/ThemeContext';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { problemText } from '../i18n/problemText';
+import { bodyFont } from '../theme/fonts';
+import { IconButton } from './Button';
+import { ErrorText } from './form/Field';
+import type { IconName } from './Icon';
+import { Notice } from './Notice';
+import { useBottomGap } from './Scroll';
+
+interface Props {
+  label: string;
+  button: { icon: IconName; label: string };
+  /** Throws a refusal to have the text stay, with the reason above it. */
+  onSubmit(text: string): void;
+  returnKey: 'submit' | 'newline';
+  /** Whether leaving would lose more than what is in the field. */
+  hasUnsentText?: boolean;
+}
+
+/** The floating field at the foot of a list or a chat. The keyboard stays up between entries. */
+export function Composer({
+  label,
+  button,
+  onSubmit,
+  returnKey,
+  hasUnsentText = false,
+}: Props): ReactNode {
+  const { ink, soft, shade } = usePalette();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const isBlank = text.trim() === '';
+  useDiscardGuard(hasUnsentText || !isBlank);
+
+  function submit(): void {
+    if (isBlank) return;
+    try {
+      onSubmit(text);
+      setText('');
+      setProblem(undefined);
+    } catch (error) {
+      setProblem(problemText(error));
+    }
+  }
+
+  return (
+    <View style={{ paddingBottom: useBottomGap() }} className="gap-2 px-5 pt-2">
+      <ErrorText text={problem} />
+      <View
+        style={{ boxShadow: `0 4px 16px ${shade}` }}
+        className="flex-row items-end rounded-bubble border border-hairline bg-card p-1.5"
+      >
+        <TextInput
+          // A field of one line would turn pasted line breaks into spaces.
+          multiline
+          submitBehavior={returnKey}
+          onSubmitEditing={submit}
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={soft}
+          value={text}
+          onChangeText={setText}
+          style={{
+            ...bodyFont,
+            color: ink,
+            flex: 1,
+            minHeight: 44,
+            maxHeight: 120,
+            paddingHorizontal: 12,
+            paddingVertical: 11,
+          }}
+        />
+        <IconButton look="primary" {...button} onPress={submit} />
+      </View>
+    </View>
+  );
+}
+
+/** Stands in the composer's place for someone who may only read. */
+export function ClosedComposer({ text }: { text: string }): ReactNode {
+  return (
+    <View style={{ paddingBottom: useBottomGap() }} className="px-5 pt-2">
+      <Notice icon="lock" text={text} />
+    </View>
+  );
+}

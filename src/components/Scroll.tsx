@@ -1,0 +1,68 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { FlatList, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Identified } from '../../domain/paths';
+
+export const TAB_BAR_HEIGHT = 72;
+
+/** How far floating things keep from the bottom edge. */
+export function useBottomGap(): number {
+  return Math.max(useSafeAreaInsets().bottom, 12);
+}
+
+function useContentStyle(): ViewStyle {
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = useBottomGap() + (hasTabBar ? TAB_BAR_HEIGHT : 0) + 20;
+  return { paddingHorizontal: 20, paddingTop: 4, paddingBottom, gap: 12, flexGrow: 1 };
+}
+
+/** A screen's scrolling body. */
+export function Scroll({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ListProps<Item> {
+  items: readonly Item[] | undefined;
+  renderItem(item: Item, index: number): ReactElement;
+  header?: ReactNode;
+  /** Shown while there are no items. */
+  empty?: ReactElement;
+  footer?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** A scrolling body that draws only the rows in view. */
+export function ScrollList<Item extends Identified>({
+  items,
+  renderItem,
+  header,
+  empty,
+  footer,
+  ref,
+}: ListProps<Item>): ReactNode {
+  return (
+    <FlatList
+      ref={ref}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header ? <View className="gap-3">{header}</View> : null}
+      ListEmptyComponent={empty && <View>{empty}</View>}
+      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
+      initialNumToRender={15}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { Alert } from 'react-native';
+import { t } from '../i18n/translate';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The label of the button that says yes. */
+  action: string;
+}
+
+export function confirm({ title, message, action }: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: t('common.cancel'), style: 'cancel', onPress: () => resolve(false) },
+        { text: action, style: 'destructive', onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+/** A press handler that asks first. */
+export function afterConfirming(question: Question, work: () => unknown): () => Promise<void> {
+  return async () => {
+    if (await confirm(question)) await work();
+  };
+}

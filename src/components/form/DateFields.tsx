@@ -1,0 +1,64 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { utcMidnight, type Day } from '../../../domain/time/days';
+import { dayAt, instantOf, timeAt, type Time } from '../../../domain/time/zones';
+import { useFamily } from '../../context/FamilyContext';
+import type { Binding } from '../../hooks/useForm';
+import { formatRelativeDay, formatTime } from '../../i18n/format';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
+
+/** The pickers choose a wall-clock value, so they run in a zone that has no clock changes. */
+const ZONE = 'UTC';
+
+/** iOS shows its picker in place, and Android as a dialog. */
+const IS_INLINE = Platform.OS === 'ios';
+
+export function DayField({ value, onChange, ...field }: FieldProps & Binding<Day>): ReactNode {
+  const { today } = useFamily();
+  return (
+    <PickerField
+      {...field}
+      icon="event"
+      text={formatRelativeDay(value, today)}
+      renderPicker={(close) => (
+        <DateTimePicker
+          mode="date"
+          display={IS_INLINE ? 'inline' : 'default'}
+          timeZoneName={ZONE}
+          value={utcMidnight(value)}
+          onDismiss={close}
+          onValueChange={(_event, picked) => {
+            close();
+            onChange(dayAt(picked, ZONE));
+          }}
+        />
+      )}
+    />
+  );
+}
+
+export function TimeField({ value, onChange, ...field }: FieldProps & Binding<Time>): ReactNode {
+  const { today } = useFamily();
+  return (
+    <PickerField
+      {...field}
+      icon="schedule"
+      text={formatTime(value)}
+      renderPicker={(close) => (
+        <DateTimePicker
+          mode="time"
+          display={IS_INLINE ? 'spinner' : 'default'}
+          timeZoneName={ZONE}
+          value={instantOf(today, value, ZONE)}
+          onDismiss={close}
+          onValueChange={(_event, picked) => {
+            if (!IS_INLINE) close();
+            onChange(timeAt(picked, ZONE));
+          }}
+        />
+      )}
+    />
+  );
+}

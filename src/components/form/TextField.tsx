@@ -1,0 +1,86 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { PIN_LENGTH } from '../../../domain/family/codes';
+import { usePalette } from '../../context/ThemeContext';
+import type { Binding } from '../../hooks/useForm';
+import { t } from '../../i18n/translate';
+import { bodyFont } from '../../theme/fonts';
+import { IconButton } from '../Button';
+import { InSheetContext } from '../Sheet';
+import { Field, fieldFrame, type FieldProps } from './Field';
+
+const exact = { autoCapitalize: 'none', autoCorrect: false } satisfies TextInputProps;
+
+/** The keyboard and autofill hint for each kind of text. */
+const kinds = {
+  sentence: {},
+  paragraph: { multiline: true, textAlignVertical: 'top' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  search: { ...exact, inputMode: 'search' },
+  email: { ...exact, inputMode: 'email', autoComplete: 'email' },
+  password: { ...exact, secureTextEntry: true, autoComplete: 'current-password' },
+  newPassword: { ...exact, secureTextEntry: true, autoComplete: 'new-password' },
+  signInCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  code: { ...exact, autoCapitalize: 'characters', autoComplete: 'off' },
+  pin: { inputMode: 'numeric', secureTextEntry: true, autoComplete: 'off', maxLength: PIN_LENGTH },
+  wholeNumber: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+} satisfies Record<string, TextInputProps>;
+
+interface Props
+  extends FieldProps, Binding<string>, Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
+  kind?: keyof typeof kinds;
+  /** For the last field of a form: the keyboard's return key submits it. */
+  onSubmit?(): void;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  onSubmit,
+  kind = 'sentence',
+  ...props
+}: Props): ReactNode {
+  const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  const { ink, soft } = usePalette();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const traits: TextInputProps = kinds[kind];
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View className={fieldFrame(error)}>
+        <Input
+          {...traits}
+          {...props}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          secureTextEntry={traits.secureTextEntry && !isRevealed}
+          placeholderTextColor={soft}
+          style={{
+            ...bodyFont,
+            color: ink,
+            flex: 1,
+            minWidth: 0,
+            minHeight: traits.multiline ? 88 : 48,
+            paddingHorizontal: 16,
+            paddingVertical: 12,
+          }}
+        />
+        {traits.secureTextEntry && (
+          <IconButton
+            look="quiet"
+            icon={isRevealed ? 'visibility-off' : 'visibility'}
+            label={isRevealed ? t('common.hideText') : t('common.showText')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}

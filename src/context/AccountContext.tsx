@@ -1,0 +1,40 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { watchAccount, type Account } from '../data/auth';
+import { wipeCaches } from '../data/cache';
+import { usePhoneState } from './PhoneStateContext';
+import { useServices } from './ServicesContext';
+import { useRequired } from './useRequired';
+
+const AccountContext = createContext<Account | null>(null);
+
+export function AccountProvider({ children }: PropsWithChildren): ReactNode {
+  const { backend, storage } = useServices();
+  const { account, remember } = usePhoneState();
+
+  useEffect(
+    () =>
+      watchAccount(backend, (current) => {
+        if (current) return remember({ account: current });
+        remember({ account: null, householdId: null });
+        // Auth can end a sign-in by itself. Waiting ticks are then kept for that member's return.
+        void wipeCaches(storage);
+      }),
+    [backend, storage, remember],
+  );
+
+  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+export function useOptionalAccount(): Account | null {
+  return useContext(AccountContext);
+}
+
+export function useAccount(): Account {
+  return useRequired(AccountContext);
+}

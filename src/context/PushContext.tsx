@@ -1,0 +1,79 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { registerDevice } from '../data/ownWrites';
+import { platform } from '../services/platform';
+import type { PushMessage, PushPermission } from '../services/push';
+import { useAccount } from './AccountContext';
+import { useIsOffline, useMembership } from './MembershipContext';
+import { usePhoneState } from './PhoneStateContext';
+import { useServices } from './ServicesContext';
+import { useOnForeground } from './useOnForeground';
+import { useRequired } from './useRequired';
+
+interface PushState {
+  /** Null until the phone has said. */
+  permission: PushPermission | null;
+  askPermission(): Promise<void>;
+  /** Held here until it is dealt with, as that may take a switch of household. */
+  message: PushMessage | null;
+  setMessage(message: PushMessage | null): void;
+}
+
+const PushContext = createContext<PushState | null>(null);
+
+function useDeviceRegistration(isPermitted: boolean): void {
+  const { backend, push } = useServices();
+  const { uid, handedOverBy } = useAccount();
+  const { householdIds } = useMembership();
+  const { endpointId } = usePhoneState();
+  // A phone that was handed to a child stays the parent's.
+  const shouldRegister = !useIsOffline() && isPermitted && handedOverBy === null;
+
+  useEffect(() => {
+    if (!shouldRegister) return;
+    // What fails here is tried again at the next start or reconnection.
+    const register = (token: string): Promise<unknown> =>
+      Promise.allSettled(
+        householdIds.map((id) =>
+          registerDevice(backend, id, { memberId: uid, platform, token, endpointId }),
+        ),
+      );
+    push.getToken().then(register, () => undefined);
+    return push.onTokenChange((token) => void register(token));
+  }, [shouldRegister, backend, push, householdIds, uid, endpointId]);
+}
+
+export function PushProvider({ children }: PropsWithChildren): ReactNode {
+  const { push } = useServices();
+  const { pushOffer, remember } = usePhoneState();
+  const [reported, setReported] = useState<PushPermission | null>(null);
+  const [message, setMessage] = useState<PushMessage | null>(null);
+  // After a first "no", Android reports the same as before it has asked.
+  const permission = reported === 'undetermined' && pushOffer === 'accepted' ? 'denied' : reported;
+
+  useEffect(() => {
+    void push.getPermission().then(setReported);
+    return push.onMessage(setMessage);
+  }, [push]);
+  useOnForeground(() => void push.getPermission().then(setReported));
+  useDeviceRegistration(permission === 'granted');
+
+  const state = useMemo((): PushState => {
+    async function askPermission(): Promise<void> {
+      setReported(await push.requestPermission());
+      remember({ pushOffer: 'accepted' });
+    }
+    return { permission, askPermission, message, setMessage };
+  }, [push, permission, message, remember]);
+  return <PushContext value={state}>{children}</PushContext>;
+}
+
+export function usePush(): PushState {
+  return useRequired(PushContext);
+}

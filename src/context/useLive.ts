@@ -1,0 +1,75 @@
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import type { LiveState } from '../data/feed';
+import type { LiveStore } from '../data/liveStore';
+import type { Source } from '../data/source';
+import { useMemberData } from './MemberDataContext';
+
+export interface Live<Data> extends LiveState<Data> {
+  retry(): void;
+}
+
+export interface LiveUnion<Document> extends Live<Document[]> {
+  /** The server has answered every query, so what is missing does not exist. */
+  isComplete: boolean;
+}
+
+interface Watch<Data> {
+  key: string;
+  subscribe(onChange: () => void): () => void;
+  read(): LiveState<Data>[];
+  retry(): void;
+}
+
+function createWatch<Data>(store: LiveStore, sources: Source<Data>[], key: string): Watch<Data> {
+  let last: LiveState<Data>[] = [];
+  return {
+    key,
+    subscribe(onChange) {
+      const stops = sources.map((source) => store.watch(source, onChange));
+      return () => stops.forEach((stop) => stop());
+    },
+    read() {
+      // React needs the same array back for as long as nothing has changed.
+      const states = sources.map((source) => store.read(source));
+      if (states.some((state, index) => state !== last[index])) last = states;
+      return last;
+    },
+    retry: () => sources.forEach((source) => store.retry(source)),
+  };
+}
+
+/** Callers may build their sources anew on each render: only the keys count. */
+export function useLiveEach<Data>(sources: Source<Data>[]): {
+  states: LiveState<Data>[];
+  retry(): void;
+} {
+  const { live: store } = useMemberData();
+  const key = sources.map((source) => source.key).join('\n');
+  const [watch, setWatch] = useState(() => createWatch(store, sources, key));
+  const current = watch.key === key ? watch : createWatch(store, sources, key);
+  if (current !== watch) setWatch(current);
+  return { states: useSyncExternalStore(current.subscribe, current.read), retry: current.retry };
+}
+
+/** With no source it reads nothing, and stays loading. */
+export function useLive<Data>(source: Source<Data> | null): Live<Data> {
+  const { states, retry } = useLiveEach(source ? [source] : []);
+  return useMemo(
+    () => ({ status: 'loading', data: undefined, ...states[0], retry }),
+    [states, retry],
+  );
+}
+
+/** Several queries as one. The first decides the status, and the others add what they have. */
+export function useLiveUnion<Document>(sources: Source<Document[]>[]): LiveUnion<Document> {
+  const { states, retry } = useLiveEach(sources);
+  return useMemo(
+    () => ({
+      status: states[0]?.status ?? 'loading',
+      data: states[0]?.data && states.flatMap(({ data }) => data ?? []),
+      isComplete: states.every(({ status }) => status === 'fresh' || status === 'denied'),
+      retry,
+    }),
+    [states, retry],
+  );
+}

@@ -1,0 +1,76 @@
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { keyOfOccurrence } from '../../domain/chores/occurrence';
+import { paths } from '../../domain/paths';
+import type { Backend } from './backend';
+import type { LiveStore } from './liveStore';
+import type { QueuedCommand } from './outbox';
+import { isDenial, type Source } from './source';
+import { daySource } from './sources/chores';
+import { membersSource } from './sources/family';
+import { itemsSource } from './sources/lists';
+import { withTimeout } from './timing';
+
+/** A document that a command changed, and the source in which the member sees it. */
+interface Effect {
+  documentPath: string;
+  source: Source<unknown>;
+}
+
+function effectOf(
+  live: LiveStore,
+  uid: string,
+  { householdId, input }: QueuedCommand,
+): Effect | null {
+  if ('occurrenceId' in input) {
+    const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
+    if (!me) return null;
+    const source = daySource(me, keyOfOccurrence(input.occurrenceId).dueDate);
+    return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
+  }
+  const ownerId = input.listHouseholdId ?? householdId;
+  const itemId = 'itemId' in input ? input.itemId : input.itemIds[0];
+  return {
+    documentPath: `${paths.items(ownerId, input.listId)}/${itemId}`,
+    source: itemsSource(ownerId, input.listId),
+  };
+}
+
+async function readAfresh(
+  backend: Backend,
+  live: LiveStore,
+  { documentPath, source }: Effect,
+): Promise<void> {
+  // Watched even if its screen is closed, or the cache would be left without the change.
+  let onChange = (): void => undefined;
+  const stopWatching = live.watch(source, () => onChange());
+  try {
+    // All of a client's listeners move forward together, so none is older than this read.
+    await getDocFromServer(doc(backend.firestore, documentPath));
+    await withTimeout(
+      new Promise<void>((resolve) => {
+        onChange = () => {
+          if (live.read(source).status === 'fresh') resolve();
+        };
+        onChange();
+      }),
+    );
+  } catch (error) {
+    if (!isDenial(error)) throw error;
+  } finally {
+    stopWatching();
+  }
+}
+
+/** Waits until the sources that show these answered commands include what they did. */
+export async function catchUp(
+  backend: Backend,
+  live: LiveStore,
+  uid: string,
+  commands: QueuedCommand[],
+): Promise<void> {
+  const effects = commands.flatMap((command) => effectOf(live, uid, command) ?? []);
+  const latestBySource = new Map(effects.map((effect) => [effect.source.key, effect]));
+  await Promise.all(
+    [...latestBySource.values()].map((effect) => readAfresh(backend, live, effect)),
+  );
+}

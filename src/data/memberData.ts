@@ -1,0 +1,74 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import type { Refusal } from '../../domain/refusal';
+import type { Network } from '../services/network';
+import type { Backend } from './backend';
+import { Cache, wipeCaches } from './cache';
+import { sendCommand } from './calls';
+import { catchUp } from './catchUp';
+import { LiveStore } from './liveStore';
+import { Outbox } from './outbox';
+import type { Storage } from './storage';
+
+/** Everything that the phone holds for the signed-in member. */
+export interface MemberData {
+  live: LiveStore;
+  outbox: Outbox;
+  close(): void;
+  /** Closes, and removes it all from the phone. */
+  wipe(): Promise<void>;
+}
+
+interface Surroundings {
+  backend: Backend;
+  storage: Storage;
+  network: Network;
+}
+
+export async function openMemberData(
+  { backend, storage, network }: Surroundings,
+  uid: string,
+  report: (refusal: Refusal) => void,
+): Promise<MemberData> {
+  const cache = await Cache.open(storage, uid);
+  const live = new LiveStore(backend, cache);
+  const outbox = await Outbox.open(storage, uid, {
+    report,
+    async send({ name, input, clientId, householdId }) {
+      await backend.auth.authStateReady();
+      if (backend.auth.currentUser?.uid !== uid) throw new Error('Someone else is signed in');
+      return sendCommand(backend, { name, input, clientId, householdId });
+    },
+    async catchUp(commands) {
+      await catchUp(backend, live, uid, commands);
+      await cache.saved();
+    },
+  });
+
+  let wasOnline = true;
+  const stopWatchingNetwork = network.watch((isOnline) => {
+    if (isOnline === wasOnline) return;
+    wasOnline = isOnline;
+    if (isOnline) {
+      // Off and on again, which cuts Firestore's own back-off short. It runs these in order.
+      void disableNetwork(backend.firestore);
+      void enableNetwork(backend.firestore);
+      void outbox.flush();
+    }
+    live.setOnline(isOnline);
+  });
+  void outbox.flush();
+
+  function close(): void {
+    stopWatchingNetwork();
+    outbox.close();
+    live.close();
+  }
+
+  async function wipe(): Promise<void> {
+    close();
+    await cache.saved();
+    await Promise.all([outbox.wipe(), wipeCaches(storage)]);
+  }
+
+  return { live, outbox, close, wipe };
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { List, ListItem } from '../../domain/lists/list';
+import { useFamily } from '../context/FamilyContext';
+import { useMemberData } from '../context/MemberDataContext';
+import { useToaster } from '../context/ToastContext';
+import { useLive, type Live, type LiveUnion } from '../context/useLive';
+import { createListEditor, type ListEditor } from '../data/listEditor';
+import { itemsSource, listSources } from '../data/sources/lists';
+import { withQueuedEdits } from '../data/views';
+import { t } from '../i18n/translate';
+import { useAcrossLinks } from './useLinks';
+import { useEnqueue, useQueuedCommands } from './useOutbox';
+
+export function useLists(): LiveUnion<List> {
+  const { household } = useFamily();
+  return useAcrossLinks((links) => listSources(household.id, links));
+}
+
+export function useListItems(householdId: string, listId: string): Live<ListItem[]> {
+  const live = useLive(itemsSource(householdId, listId));
+  const commands = useQueuedCommands();
+  const data = useMemo(
+    () => live.data && withQueuedEdits(listId, live.data, commands),
+    [listId, live.data, commands],
+  );
+  return { ...live, data };
+}
+
+/** Stays the same object while the items change, so that it redraws no row. */
+export function useListEditor(householdId: string, listId: string): ListEditor {
+  const memberData = useMemberData();
+  const enqueue = useEnqueue();
+  const { tell } = useToaster();
+  return useMemo(
+    () =>
+      createListEditor(memberData, householdId, listId, enqueue, (items, undo) =>
+        tell(t('lists.deleted', { count: items.length, text: items[0]?.text }), {
+          label: t('common.undo'),
+          onPress: undo,
+        }),
+      ),
+    [memberData, householdId, listId, enqueue, tell],
+  );
+}

@@ -1,0 +1,16 @@
+import { Refusal } from '../../domain/refusal';
+import { formatNumber } from './format';
+import { t } from './translate';
+
+/** What to tell a person about a failed action. */
+export function problemText(error: unknown): string {
+  if (!(error instanceof Refusal)) return t('problems.noAnswer');
+  const { reason, limit, minutes, name } = error.details;
+  return t(`problems.${reason}`, {
+    name,
+    limit: formatNumber(limit ?? 0),
+    ...(minutes !== undefined && { count: minutes }),
+    // A newer server may know a reason that this app does not.
+    defaultValue: t('problems.notPermitted'),
+  });
+}

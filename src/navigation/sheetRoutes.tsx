@@ -1,0 +1,52 @@
+import { TripEditorSheet } from '../screens/away/TripEditorSheet';
+import { TwoHomesEditorSheet } from '../screens/away/TwoHomesEditorSheet';
+import { ChatEditorSheet } from '../screens/chats/ChatEditorSheet';
+import { ChoreEditorSheet } from '../screens/chores/ChoreEditorSheet';
+import { RejectChoreSheet } from '../screens/chores/RejectChoreSheet';
+import { StartersSheet } from '../screens/chores/StartersSheet';
+import { AddChildSheet } from '../screens/family/AddChildSheet';
+import { InviteSheet } from '../screens/family/InviteSheet';
+import { PairingCodeSheet } from '../screens/family/PairingCodeSheet';
+import { ProfileEditorSheet } from '../screens/family/ProfileEditorSheet';
+import { SetPinSheet } from '../screens/family/SetPinSheet';
+import { EnterLinkCodeSheet } from '../screens/links/EnterLinkCodeSheet';
+import { LinkCodeSheet } from '../screens/links/LinkCodeSheet';
+import { ItemEditorSheet } from '../screens/lists/ItemEditorSheet';
+import { ListEditorSheet } from '../screens/lists/ListEditorSheet';
+import { ChallengeEditorSheet } from '../screens/premium/ChallengeEditorSheet';
+import { ExportSheet } from '../screens/settings/ExportSheet';
+import { HouseholdSettingsSheet } from '../screens/settings/HouseholdSettingsSheet';
+import { PreferencesSheet } from '../screens/settings/PreferencesSheet';
+import { AllowanceEditorSheet } from '../screens/wallet/AllowanceEditorSheet';
+import { RewardEditorSheet } from '../screens/wallet/RewardEditorSheet';
+import { WalletEntrySheet } from '../screens/wallet/WalletEntrySheet';
+import { Group, Route } from './Stack';
+
+export const sheetRoutes = (
+  <Group
+    screenOptions={{ presentation: 'transparentModal', animation: 'fade', animationDuration: 150 }}
+  >
+    <Route name="ChoreEditor" component={ChoreEditorSheet} />
+    <Route name="RejectChore" component={RejectChoreSheet} />
+    <Route name="Starters" component={StartersSheet} />
+    <Route name="TripEditor" component={TripEditorSheet} />
+    <Route name="TwoHomesEditor" component={TwoHomesEditorSheet} />
+    <Route name="WalletEntry" component={WalletEntrySheet} />
+    <Route name="AllowanceEditor" component={AllowanceEditorSheet} />
+    <Route name="RewardEditor" component={RewardEditorSheet} />
+    <Route name="ListEditor" component={ListEditorSheet} />
+    <Route name="ItemEditor" component={ItemEditorSheet} />
+    <Route name="ChatEditor" component={ChatEditorSheet} />
+    <Route name="ProfileEditor" component={ProfileEditorSheet} />
+    <Route name="SetPin" component={SetPinSheet} />
+    <Route name="PairingCode" component={PairingCodeSheet} />
+    <Route name="AddChild" component={AddChildSheet} />
+    <Route name="Invite" component={InviteSheet} />
+    <Route name="LinkCode" component={LinkCodeSheet} />
+    <Route name="EnterLinkCode" component={EnterLinkCodeSheet} />
+    <Route name="HouseholdSettings" component={HouseholdSettingsSheet} />
+    <Route name="Preferences" component={PreferencesSheet} />
+    <Route name="Export" component={ExportSheet} />
+    <Route name="ChallengeEditor" component={ChallengeEditorSheet} />
+  </Group>
+);

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent } from 'react';
+import { keyOfOccurrence } from '../../domain/chores/occurrence';
+import type { Destination } from '../../domain/reminders/notification';
+import { useAccount } from '../context/AccountContext';
+import { useMembership } from '../context/MembershipContext';
+import { usePhoneState } from '../context/PhoneStateContext';
+import { usePush } from '../context/PushContext';
+import { useToaster } from '../context/ToastContext';
+import { t } from '../i18n/translate';
+import type { ScreenProps } from '../screens/routes';
+import type { PushMessage } from '../services/push';
+
+type Navigation = ScreenProps<'Tabs'>['navigation'];
+
+function goTo(navigation: Navigation, destination: Destination): void {
+  if (destination.screen === 'chore') {
+    const { occurrenceId } = destination;
+    navigation.navigate('ChoreDetail', {
+      choreId: keyOfOccurrence(occurrenceId).choreId,
+      occurrenceId,
+    });
+  } else if (destination.screen === 'chat') {
+    navigation.navigate('Chat', {
+      householdId: destination.chatHouseholdId,
+      groupId: destination.groupId,
+    });
+  } else {
+    navigation.navigate(
+      'Tabs',
+      { screen: destination.screen === 'wallet' ? 'Wallet' : 'Today' },
+      { pop: true },
+    );
+  }
+}
+
+function isOpenChat(
+  navigation: Navigation,
+  { chatHouseholdId, groupId }: Destination & { screen: 'chat' },
+): boolean {
+  const params = navigation.getState().routes.at(-1)?.params;
+  return Boolean(
+    params &&
+    'groupId' in params &&
+    params.groupId === groupId &&
+    params.householdId === chatHouseholdId,
+  );
+}
+
+/** Follows a tapped notification, and shows one that arrives in the open app as a toast. */
+export function usePushMessages(navigation: Navigation): void {
+  const { message, setMessage } = usePush();
+  const { householdId, householdIds } = useMembership();
+  const { handedOverBy } = useAccount();
+  const { remember } = usePhoneState();
+  const { tell } = useToaster();
+
+  const handle = useEffectEvent((received: PushMessage) => {
+    const { title, body, destination, wasTapped } = received;
+    const isForOtherHousehold = destination.householdId !== householdId;
+    // The message stays, and is handled again once that household is open.
+    if (wasTapped && isForOtherHousehold && householdIds.includes(destination.householdId)) {
+      return remember({ householdId: destination.householdId });
+    }
+    setMessage(null);
+    // A phone that was handed to a child still gets the parent's pushes.
+    if (!wasTapped && handedOverBy !== null) return;
+    if (destination.screen === 'chat' && isOpenChat(navigation, destination)) return;
+    if (!wasTapped) {
+      tell(`${title}\n${body}`, {
+        label: t('common.open'),
+        onPress: () => setMessage({ ...received, wasTapped: true }),
+      });
+    } else if (!isForOtherHousehold) {
+      goTo(navigation, destination);
+    }
+  });
+
+  useEffect(() => {
+    if (message) handle(message);
+  }, [message]);
+}

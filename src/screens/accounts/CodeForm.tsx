@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { newPasswordSchema } from '../../../domain/accounts/calls';
+import { signInCodeSchema } from '../../../domain/family/codes';
+import { Button } from '../../components/Button';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useToaster } from '../../context/ToastContext';
+import { signInWithToken } from '../../data/auth';
+import { callAccount } from '../../data/calls';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n/translate';
+
+const codeOnlySchema = v.object({
+  code: signInCodeSchema,
+  newPassword: v.pipe(
+    v.string(),
+    v.transform(() => null),
+  ),
+});
+const withPasswordSchema = v.object({ code: signInCodeSchema, newPassword: newPasswordSchema });
+
+interface Props {
+  email: string;
+  resetsPassword: boolean;
+  onConfirmed?(): void;
+}
+
+/** Takes the code that was mailed, and signs in with it. */
+export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNode {
+  const { backend } = useServices();
+  const { tell } = useToaster();
+  const form = useForm({
+    schema: resetsPassword ? withPasswordSchema : codeOnlySchema,
+    initial: { code: '', newPassword: '' },
+    showsFailure: true,
+    async onSubmit(typed: { code: string; newPassword: string | null }) {
+      await signInWithToken(
+        backend,
+        await callAccount(backend, 'confirmSignInCode', { email, ...typed }),
+      );
+      onConfirmed?.();
+    },
+  });
+
+  async function sendAgain(): Promise<void> {
+    await callAccount(backend, 'requestSignInCode', { email });
+    tell(t('accounts.codeSent'));
+  }
+
+  return (
+    <>
+      <Text>{t('accounts.enterCode', { email })}</Text>
+      <TextField {...form.bind('code')} autoFocus kind="signInCode" label={t('accounts.code')} />
+      {resetsPassword && (
+        <TextField
+          {...form.bind('newPassword')}
+          kind="newPassword"
+          label={t('accounts.newPassword')}
+          hint={t('accounts.passwordHint')}
+          onSubmit={form.submit}
+        />
+      )}
+      <SubmitButton form={form} label={t('common.continue')} />
+      <Button look="plain" label={t('accounts.sendAgain')} onPress={sendAgain} />
+    </>
+  );
+}

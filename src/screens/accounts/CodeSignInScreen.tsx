@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { accountCalls } from '../../../domain/accounts/calls';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useServices } from '../../context/ServicesContext';
+import { callAccount } from '../../data/calls';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { AccountFrame } from './AccountFrame';
+import { CodeForm } from './CodeForm';
+
+export function CodeSignInScreen({ route: { params } }: ScreenProps<'CodeSignIn'>): ReactNode {
+  const { backend } = useServices();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const form = useForm({
+    schema: accountCalls.requestSignInCode,
+    initial: { email: params.email },
+    showsFailure: true,
+    async onSubmit({ email }) {
+      await callAccount(backend, 'requestSignInCode', { email });
+      setSentTo(email);
+    },
+  });
+
+  return (
+    <AccountFrame
+      title={params.resetsPassword ? t('accounts.resetTitle') : t('accounts.codeTitle')}
+    >
+      {sentTo === null ? (
+        <>
+          <TextField
+            {...form.bind('email')}
+            autoFocus
+            kind="email"
+            label={t('accounts.email')}
+            onSubmit={form.submit}
+          />
+          <SubmitButton form={form} label={t('accounts.sendCode')} />
+        </>
+      ) : (
+        <CodeForm email={sentTo} resetsPassword={params.resetsPassword} />
+      )}
+    </AccountFrame>
+  );
+}

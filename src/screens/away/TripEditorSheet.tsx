@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { addDays } from '../../../domain/time/days';
+import { Choice, memberOptions } from '../../components/form/Choice';
+import { DayField } from '../../components/form/DateFields';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useNewId } from '../../hooks/useNewId';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { DeleteAbsenceButton } from './DeleteAbsenceButton';
+
+export function TripEditorSheet({ route: { params } }: ScreenProps<'TripEditor'>): ReactNode {
+  const { members, today } = useFamily();
+  const newTrip = { id: useNewId(), memberId: null, from: today, through: addDays(today, 1) };
+  const { id, memberId, from, through } = params?.trip ?? newTrip;
+  const form = useCommandForm('saveTrip', { absenceId: id, memberId, from, through });
+  return (
+    <Sheet title={t('away.tripTitle')} form={form}>
+      <Choice
+        {...form.bind('memberId')}
+        label={t('chores.who')}
+        options={[{ value: null, label: t('away.everyone') }, ...memberOptions(members)]}
+      />
+      <DayField {...form.bind('from')} label={t('away.from')} hint={t('away.pastHint')} />
+      <DayField {...form.bind('through')} label={t('common.lastDay')} />
+      {params && <DeleteAbsenceButton absenceId={id} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import type { CommandInput } from '../../../domain/commands';
+import { isParent } from '../../../domain/family/member';
+import { DeleteButton } from '../../components/DeleteButton';
+import { MultipleChoice, memberOptions } from '../../components/form/Choice';
+import { TextField } from '../../components/form/TextField';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useNewId } from '../../hooks/useNewId';
+import { t } from '../../i18n/translate';
+import { LinkField } from '../links/LinkField';
+import type { ScreenProps } from '../routes';
+
+export function ChatEditorSheet({
+  navigation,
+  route: { params },
+}: ScreenProps<'ChatEditor'>): ReactNode {
+  const { me, members } = useFamily();
+  const deleteChatGroup = useCommand('deleteChatGroup');
+  const newDraft: CommandInput<'saveChatGroup'> = {
+    groupId: useNewId(),
+    name: '',
+    memberIds: [],
+    linkId: null,
+  };
+  const draft = params?.draft ?? newDraft;
+  const form = useCommandForm('saveChatGroup', draft);
+  const { linkId, memberIds } = form.values;
+  // A child who was picked before the chat was shared stays on show, to be taken out.
+  const others = members.filter(
+    (member) =>
+      member.id !== me.id && (linkId === null || isParent(member) || memberIds.includes(member.id)),
+  );
+
+  async function remove(): Promise<void> {
+    await deleteChatGroup({ groupId: draft.groupId });
+    navigation.popToTop();
+  }
+
+  return (
+    <Sheet title={params ? t('chats.edit') : t('chats.new')} form={form}>
+      <TextField {...form.bind('name')} autoFocus={!params} label={t('common.name')} />
+      {!params && <LinkField {...form.bind('linkId')} hint={t('chats.shareHint')} />}
+      {others.length > 0 && (
+        <MultipleChoice
+          {...form.bind('memberIds')}
+          label={t('chats.members')}
+          options={memberOptions(others)}
+        />
+      )}
+      {params && (
+        <DeleteButton
+          label={t('chats.delete')}
+          question={t('common.deleteNamed', { name: draft.name })}
+          consequence={t('chats.deleteText')}
+          onDelete={remove}
+        />
+      )}
+    </Sheet>
+  );
+}

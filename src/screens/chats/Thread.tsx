@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import type { ChatGroup, Message } from '../../../domain/chats/chat';
+import { may } from '../../../domain/family/member';
+import { dayAt, timeAt } from '../../../domain/time/zones';
+import { ClosedComposer, Composer } from '../../components/Composer';
+import { afterConfirming } from '../../components/confirm';
+import { Pending } from '../../components/Pending';
+import { Pill, Pills } from '../../components/Pill';
+import { Placard } from '../../components/Placard';
+import { Scroll } from '../../components/Scroll';
+import { ShowOlder } from '../../components/ShowOlder';
+import { useFamily } from '../../context/FamilyContext';
+import { useToaster } from '../../context/ToastContext';
+import { useAuthors } from '../../hooks/useChatGroups';
+import { useCommand } from '../../hooks/useCommand';
+import { useSharedPills } from '../../hooks/useLinks';
+import { useThread, type ShownMessage } from '../../hooks/useThread';
+import { formatRelativeDay, formatTime } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+import { OtherBubble, OwnBubble } from './Bubbles';
+
+const reportQuestion = {
+  title: t('chats.reportTitle'),
+  message: t('chats.reportText'),
+  action: t('chats.reportAction'),
+};
+
+interface LineProps {
+  group: ChatGroup;
+  message: ShownMessage;
+  previous: Message | undefined;
+  onRetry(): unknown;
+}
+
+function MessageLine({ group, message, previous, onRetry }: LineProps): ReactNode {
+  const { me, household, today, memberOf } = useFamily();
+  const { tell } = useToaster();
+  const authorOf = useAuthors(group);
+  const reportMessage = useCommand('reportMessage');
+
+  const day = dayAt(message.sentAt, household.timeZone);
+  const time = formatTime(timeAt(message.sentAt, household.timeZone));
+  const startsDay = !previous || dayAt(previous.sentAt, household.timeZone) !== day;
+  const startsRun = startsDay || previous.authorId !== message.authorId;
+  const isFromOtherFamily = group.linkId !== null && !memberOf(message.authorId)?.active;
+
+  async function report(): Promise<void> {
+    await reportMessage({
+      chatHouseholdId: group.householdId,
+      groupId: group.id,
+      messageId: message.id,
+    });
+    tell(t('chats.reported'));
+  }
+
+  return (
+    <View className={startsRun ? 'pt-3' : 'pt-1'}>
+      {startsDay && (
+        <View className="items-center pb-3">
+          <Pill tone="accent" text={formatRelativeDay(day, today)} />
+        </View>
+      )}
+      {message.authorId === me.id ? (
+        <OwnBubble message={message} time={time} onRetry={onRetry} />
+      ) : (
+        <OtherBubble
+          message={message}
+          time={time}
+          author={startsRun ? authorOf(message.authorId) : null}
+          onReport={isFromOtherFamily ? afterConfirming(reportQuestion, report) : null}
+        />
+      )}
+    </View>
+  );
+}
+
+export function Thread({ group }: { group: ChatGroup }): ReactNode {
+  const { me } = useFamily();
+  const { pages, messages, send, retry } = useThread(group);
+  const sharedPills = useSharedPills();
+
+  return (
+    <>
+      <View className="items-center px-5">
+        <Pills pills={sharedPills(group.linkId)} />
+      </View>
+      {messages.length === 0 ? (
+        <Scroll>
+          {pages.data ? (
+            <Placard icon="waving-hand" title={t('chats.noMessages')} text={t('chats.sayHello')} />
+          ) : (
+            <Pending live={pages} />
+          )}
+        </Scroll>
+      ) : (
+        <FlatList
+          inverted
+          data={messages}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: 20, paddingVertical: 8 }}
+          ListFooterComponent={<ShowOlder pages={pages} />}
+          renderItem={({ item, index }) => (
+            <MessageLine
+              group={group}
+              message={item}
+              previous={messages[index + 1]}
+              onRetry={() => retry(item)}
+            />
+          )}
+        />
+      )}
+      {may(me, 'chat') ? (
+        <Composer
+          label={t('chats.message')}
+          button={{ icon: 'send', label: t('chats.send') }}
+          returnKey="newline"
+          onSubmit={send}
+          hasUnsentText={messages.some(
+            ({ delivery }) => delivery === 'failed' || delivery === 'sending',
+          )}
+        />
+      ) : (
+        <ClosedComposer text={t('chats.readOnly')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import { IconButton } from '../../components/Button';
+import { Pending } from '../../components/Pending';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
+import { useFamily } from '../../context/FamilyContext';
+import { useChatGroups } from '../../hooks/useChatGroups';
+import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { Thread } from './Thread';
+
+export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Chat'>): ReactNode {
+  const { me, memberOf } = useFamily();
+  const groups = useChatGroups();
+  const group = groups.data?.find(
+    ({ id, householdId }) => id === params.groupId && householdId === params.householdId,
+  );
+  useLeaveWhenGone(groups.isComplete && !group, t('problems.chatGone'));
+
+  function edit({ id, name, memberIds, linkId }: ChatGroup): void {
+    const ownSide = memberIds.filter((memberId) => memberOf(memberId)?.active);
+    navigation.navigate('ChatEditor', { draft: { groupId: id, name, linkId, memberIds: ownSide } });
+  }
+
+  return (
+    <Screen
+      title={group?.name ?? ''}
+      action={
+        group &&
+        mayEditChat(me, group) && (
+          <IconButton icon="edit" label={t('chats.edit')} onPress={() => edit(group)} />
+        )
+      }
+    >
+      {group ? (
+        <Thread group={group} />
+      ) : (
+        <Scroll>
+          <Pending live={groups} />
+        </Scroll>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { sortBy } from '../../../domain/collections';
+import { isParent, may } from '../../../domain/family/member';
+import { limits } from '../../../domain/limits';
+import { IconButton } from '../../components/Button';
+import { Pending } from '../../components/Pending';
+import { Placard } from '../../components/Placard';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScrollList } from '../../components/Scroll';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Tile } from '../../components/Tile';
+import { useFamily } from '../../context/FamilyContext';
+import { useLive } from '../../context/useLive';
+import { activeChoresSource } from '../../data/sources/chores';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { chorePills } from './choreWording';
+
+export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): ReactNode {
+  const family = useFamily();
+  const { me, household, today, hasPremium, nameOf } = family;
+  const chores = useLive(activeChoresSource(household.id));
+  const mine = chores.data?.filter(
+    ({ assigneeIds, createdBy }) => isParent(me) || [...assigneeIds, createdBy].includes(me.id),
+  );
+  const showsLimit = chores.data && isParent(me) && !hasPremium;
+
+  return (
+    <Screen
+      title={t('chores.all')}
+      action={
+        may(me, 'assignChores') && (
+          <IconButton
+            look="primary"
+            icon="add"
+            label={t('chores.add')}
+            onPress={() => navigation.navigate('ChoreEditor', { day: today })}
+          />
+        )
+      }
+    >
+      <ScrollList
+        items={mine && sortBy(mine, ({ title }) => title.toLowerCase())}
+        header={
+          showsLimit && (
+            <SectionLabel
+              text={t('chores.freeCount', { used: chores.data?.length, limit: limits.freeChores })}
+            />
+          )
+        }
+        empty={
+          mine ? (
+            <Placard icon="task-alt" title={t('chores.noneTitle')} text={t('chores.noneText')} />
+          ) : (
+            <Pending live={chores} />
+          )
+        }
+        renderItem={(chore) => (
+          <Row
+            title={chore.title}
+            detail={chore.assigneeIds.map(nameOf).join(', ')}
+            pills={chorePills(chore, family)}
+            leading={<Tile icon="task-alt" picture={chore.picture} />}
+            onPress={() => navigation.navigate('ChoreDetail', { choreId: chore.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { sharings } from '../../../domain/chores/chore';
+import { isParent } from '../../../domain/family/member';
+import { Button } from '../../components/Button';
+import { AmountField } from '../../components/form/AmountField';
+import { Choice, MultipleChoice, memberOptions, optionsOf } from '../../components/form/Choice';
+import { DayField, TimeField } from '../../components/form/DateFields';
+import { TextField } from '../../components/form/TextField';
+import { Toggle } from '../../components/form/Toggle';
+import { Sheet } from '../../components/Sheet';
+import { useNow } from '../../context/ClockContext';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import type { Form } from '../../hooks/useForm';
+import { useNewId } from '../../hooks/useNewId';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { valuesOfDraft, valuesOfNewChore, type ChoreValues } from './choreValues';
+import { reminderText } from './choreWording';
+import { PictureField } from './PictureField';
+import { RepeatFields } from './RepeatFields';
+
+const REMINDER_MINUTES = [0, 10, 30, 60, 120, 24 * 60];
+
+function SharingField({ form }: { form: Form<ChoreValues> }): ReactNode {
+  const { nameOf } = useFamily();
+  const { assigneeIds, sharing } = form.values;
+  return (
+    <Choice
+      {...form.bind('sharing')}
+      label={t('chores.sharing')}
+      hint={t(`chores.sharingHints.${sharing}`, { order: assigneeIds.map(nameOf).join(', ') })}
+      options={optionsOf(sharings, (one) => t(`chores.sharings.${one}`))}
+    />
+  );
+}
+
+export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor'>): ReactNode {
+  const family = useFamily();
+  const now = useNow();
+  const newId = useNewId();
+  const isNew = 'day' in params;
+  const initial = isNew
+    ? valuesOfNewChore(newId, params.day, family, now)
+    : valuesOfDraft(params.draft);
+  const form = useCommandForm('saveChore', initial);
+  const [showsMore, setShowsMore] = useState(!isNew);
+
+  const { bind, values } = form;
+  const alwaysNeedsApproval = isNew ? !isParent(family.me) : params.alwaysNeedsApproval;
+  const reminderMinutes = [...new Set([...REMINDER_MINUTES, ...initial.reminderOffsetsMin])];
+
+  return (
+    <Sheet title={isNew ? t('chores.new') : t('chores.edit')} form={form}>
+      <TextField
+        {...bind('title')}
+        autoFocus={isNew}
+        label={t('chores.title')}
+        placeholder={t('chores.titleExample')}
+      />
+      <MultipleChoice
+        {...bind('assigneeIds')}
+        label={t('chores.who')}
+        options={memberOptions(family.members)}
+      />
+      {showsMore && values.assigneeIds.length > 1 && <SharingField form={form} />}
+      <AmountField
+        label={t('chores.reward')}
+        placeholder="0"
+        amount={bind('rewardAmount')}
+        unit={bind('rewardUnit')}
+      />
+      <DayField
+        {...bind('dueDate')}
+        label={values.repeat === 'none' ? t('chores.dueDay') : t('chores.firstDay')}
+      />
+      <TimeField {...bind('dueTime')} label={t('chores.dueTime')} />
+      <RepeatFields form={form} showsAll={showsMore} />
+      <Toggle
+        {...bind('requiresApproval')}
+        value={alwaysNeedsApproval || values.requiresApproval}
+        isDisabled={alwaysNeedsApproval}
+        label={t('chores.needsApproval')}
+        hint={t('chores.approvalHint')}
+      />
+      {showsMore ? (
+        <>
+          <MultipleChoice
+            {...bind('reminderOffsetsMin')}
+            label={t('chores.reminders')}
+            options={optionsOf(reminderMinutes, reminderText)}
+          />
+          <PictureField {...bind('picture')} />
+          <TextField {...bind('notes')} kind="paragraph" label={t('chores.notes')} />
+        </>
+      ) : (
+        <Button
+          look="secondary"
+          icon="tune"
+          label={t('chores.more')}
+          onPress={() => setShowsMore(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Chore } from '../../../domain/chores/chore';
+import { Card } from '../../components/Card';
+import { Pills, type PillProps } from '../../components/Pill';
+import { Hint, Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { useFamily } from '../../context/FamilyContext';
+import { t } from '../../i18n/translate';
+import { chorePills, reminderText } from './choreWording';
+
+export function ChoreSummary({ chore }: { chore: Chore }): ReactNode {
+  const family = useFamily();
+  const pills: PillProps[] = [
+    ...chorePills(chore, family),
+    { text: chore.requiresApproval ? t('chores.needsApproval') : t('chores.paysAtOnce') },
+    ...chore.reminderOffsetsMin.map((minutes): PillProps => ({
+      icon: 'notifications',
+      text: reminderText(minutes),
+    })),
+  ];
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Tile icon="task-alt" picture={chore.picture} size={56} />
+        <View className="flex-1">
+          <Text variant="heading">{chore.title}</Text>
+          <Hint>
+            {chore.archived
+              ? t('chores.archived')
+              : chore.assigneeIds.map(family.nameOf).join(', ')}
+          </Hint>
+        </View>
+      </View>
+      <Pills pills={pills} />
+      {chore.notes && <Text selectable>{chore.notes}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { isParent, isProfile, type Member } from '../../../domain/family/member';
+import { Button } from '../../components/Button';
+import { afterConfirming } from '../../components/confirm';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommand } from '../../hooks/useCommand';
+import { t } from '../../i18n/translate';
+import { transferQuestion } from './transferQuestion';
+
+/** For a parent who may manage this member. */
+export function ManageButtons({ member }: { member: Member }): ReactNode {
+  const { me } = useFamily();
+  const setRole = useCommand('setRole');
+  const transferOwnership = useCommand('transferOwnership');
+  const removeMember = useCommand('removeMember');
+  const { id: memberId, displayName: name } = member;
+  const otherRole = isParent(member) ? 'child' : 'parent';
+
+  const roleQuestion = {
+    title: t(`family.makeRole.${otherRole}`, { name }),
+    message: t(`family.roleHints.${otherRole}`),
+    action: t('family.changeRole'),
+  };
+  const removeQuestion = {
+    title: t('family.removeTitle', { name }),
+    message: t('family.removeText'),
+    action: t('family.removeAction'),
+  };
+  const eraseQuestion = {
+    ...removeQuestion,
+    message: t('family.eraseText'),
+    action: t('family.eraseAction'),
+  };
+
+  return (
+    <>
+      {!isProfile(member) && (
+        <Button
+          look="secondary"
+          label={roleQuestion.title}
+          onPress={afterConfirming(roleQuestion, () => setRole({ memberId, role: otherRole }))}
+        />
+      )}
+      {me.role === 'owner' && isParent(member) && (
+        <Button
+          look="secondary"
+          label={t('family.makeOwner', { name })}
+          onPress={afterConfirming(transferQuestion(name), () => transferOwnership({ memberId }))}
+        />
+      )}
+      <Button
+        look="danger"
+        icon="person-remove"
+        label={t('family.remove')}
+        onPress={afterConfirming(removeQuestion, () => removeMember({ memberId }))}
+      />
+      {isProfile(member) && (
+        <Button
+          look="quiet"
+          label={t('family.erase')}
+          onPress={afterConfirming(eraseQuestion, () =>
+            removeMember({ memberId, eraseHistory: true }),
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { avatarColors } from '../../../domain/family/member';
+import { Avatar } from '../../components/Avatar';
+import { Choice } from '../../components/form/Choice';
+import { TextField } from '../../components/form/TextField';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+
+export function ProfileEditorSheet({ route: { params } }: ScreenProps<'ProfileEditor'>): ReactNode {
+  const { displayName = '', avatarColor = avatarColors[0] } =
+    useFamily().memberOf(params.memberId) ?? {};
+  const form = useCommandForm('updateProfile', { ...params, displayName, avatarColor });
+  const colorOptions = avatarColors.map((color) => ({
+    value: color,
+    label: t(`family.colors.${color}`),
+    leading: (
+      <Avatar member={{ displayName: form.values.displayName, avatarColor: color }} size={26} />
+    ),
+  }));
+  return (
+    <Sheet title={t('family.nameAndColor')} form={form}>
+      <TextField {...form.bind('displayName')} kind="name" label={t('common.name')} />
+      <Choice {...form.bind('avatarColor')} label={t('family.color')} options={colorOptions} />
+    </Sheet>
+  );
+}

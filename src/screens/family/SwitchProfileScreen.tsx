@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { accountCalls } from '../../../domain/accounts/calls';
+import { isParent, maySwitchTo, type Member } from '../../../domain/family/member';
+import { Refusal } from '../../../domain/refusal';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { Placard } from '../../components/Placard';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
+import { Hint } from '../../components/Text';
+import { useAccount } from '../../context/AccountContext';
+import { useFamily } from '../../context/FamilyContext';
+import { useMemberData } from '../../context/MemberDataContext';
+import { useServices } from '../../context/ServicesContext';
+import { signInWithToken } from '../../data/auth';
+import { callAccount } from '../../data/calls';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+
+function PinCard({ member }: { member: Member }): ReactNode {
+  const { backend } = useServices();
+  const { outbox } = useMemberData();
+  const form = useForm({
+    schema: accountCalls.switchProfile,
+    initial: { householdId: member.householdId, memberId: member.id, pin: '' },
+    showsFailure: true,
+    async onSubmit(input) {
+      // What waits belongs to the present member, and could not be sent as the next.
+      await outbox.flush();
+      if (outbox.unsent().length > 0) throw new Refusal('changesStillWaiting');
+      await signInWithToken(backend, await callAccount(backend, 'switchProfile', input));
+    },
+  });
+  return (
+    <Card>
+      <View className="items-center">
+        <Avatar member={member} size={72} />
+      </View>
+      <TextField
+        {...form.bind('pin')}
+        autoFocus
+        kind="pin"
+        label={t('family.pinFor', { name: member.displayName })}
+        onSubmit={form.submit}
+      />
+      <SubmitButton form={form} label={t('family.letsGo')} />
+      <Hint>{isParent(member) ? t('family.parentForgotPin') : t('family.childForgotPin')}</Hint>
+    </Card>
+  );
+}
+
+export function SwitchProfileScreen({ navigation }: ScreenProps<'SwitchProfile'>): ReactNode {
+  const { me, members } = useFamily();
+  const { handedOverBy } = useAccount();
+  const [chosen, setChosen] = useState<Member | null>(null);
+
+  function renderStep(): ReactNode {
+    if (!me.hasPin) {
+      return (
+        <Placard icon="pin" title={t('family.ownPinFirst')} text={t('problems.parentPinNeeded')}>
+          <Button
+            label={t('family.setPin')}
+            onPress={() => navigation.navigate('SetPin', { memberId: me.id })}
+          />
+        </Placard>
+      );
+    }
+    if (chosen) {
+      return (
+        <>
+          <PinCard member={chosen} />
+          <Button look="plain" label={t('family.someoneElse')} onPress={() => setChosen(null)} />
+        </>
+      );
+    }
+    return members
+      .filter((member) => maySwitchTo(me, handedOverBy, member))
+      .map((member) => (
+        <Row
+          key={member.id}
+          title={member.displayName}
+          leading={<Avatar member={member} size={56} />}
+          onPress={() => setChosen(member)}
+        />
+      ));
+  }
+
+  return (
+    <Screen title={t('family.whoseTurn')}>
+      <Scroll>{renderStep()}</Scroll>
+    </Screen>
+  );
+}

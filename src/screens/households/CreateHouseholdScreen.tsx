@@ -1,0 +1,61 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { accountCalls } from '../../../domain/accounts/calls';
+import type { HouseholdSettings } from '../../../domain/family/commands';
+import { Card } from '../../components/Card';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
+import { useServices } from '../../context/ServicesContext';
+import { callAccount } from '../../data/calls';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useNewId } from '../../hooks/useNewId';
+import { t } from '../../i18n/translate';
+import { HouseholdFields } from './HouseholdFields';
+import { useOpenHousehold } from './useOpenHousehold';
+
+function settingsOfPhone(): HouseholdSettings {
+  const [{ firstWeekday, timeZone }] = getCalendars();
+  return {
+    name: '',
+    rewardMode: 'money',
+    currency: getLocales()[0].currencyCode ?? 'USD',
+    // The phone counts from 1 for Sunday.
+    weekStart: firstWeekday ? firstWeekday - 1 : 1,
+    timeZone: timeZone ?? 'UTC',
+  };
+}
+
+export function CreateHouseholdScreen(): ReactNode {
+  const { backend } = useServices();
+  const openHousehold = useOpenHousehold();
+  const form = useForm({
+    schema: accountCalls.createHousehold,
+    initial: { ...settingsOfPhone(), householdId: useNewId(), displayName: '' },
+    showsFailure: true,
+    async onSubmit(input) {
+      await callAccount(backend, 'createHousehold', input);
+      openHousehold(input.householdId);
+    },
+  });
+  useDiscardGuard(form.isDirty && !form.isSaved);
+
+  return (
+    <Screen title={t('family.newHousehold')}>
+      <Scroll>
+        <Card>
+          <TextField
+            {...form.bind('displayName')}
+            kind="name"
+            label={t('family.yourName')}
+            hint={t('family.yourNameHint')}
+          />
+          <HouseholdFields bind={form.bind} />
+          <SubmitButton form={form} label={t('family.create')} />
+        </Card>
+      </Scroll>
+    </Screen>
+  );
+}

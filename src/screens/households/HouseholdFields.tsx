@@ -1,0 +1,43 @@
+import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
+import type { ReactNode } from 'react';
+import type { HouseholdSettings } from '../../../domain/family/commands';
+import { rewardModes } from '../../../domain/family/household';
+import { currencyNames } from '../../../domain/wallet/currencies';
+import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice';
+import { SearchField } from '../../components/form/SearchField';
+import { TextField } from '../../components/form/TextField';
+import type { Form } from '../../hooks/useForm';
+import { t } from '../../i18n/translate';
+
+const currencyOptions = optionsOf(
+  [...currencyNames.keys()],
+  (code) => `${code} · ${currencyNames.get(code)}`,
+);
+const timeZoneOptions = optionsOf(timeZoneNames, (name) => name.replace(/_/g, ' '));
+
+export function HouseholdFields({ bind }: Pick<Form<HouseholdSettings>, 'bind'>): ReactNode {
+  return (
+    <>
+      <TextField {...bind('name')} kind="name" label={t('family.householdName')} />
+      <Choice
+        {...bind('rewardMode')}
+        label={t('family.rewardMode')}
+        options={optionsOf(rewardModes, (mode) => t(`wallet.units.${mode}`))}
+      />
+      <SearchField
+        {...bind('currency')}
+        icon="payments"
+        label={t('family.currency')}
+        options={currencyOptions}
+      />
+      <Choice {...bind('weekStart')} label={t('family.weekStart')} options={weekdayOptions(1)} />
+      <SearchField
+        {...bind('timeZone')}
+        icon="public"
+        label={t('family.timeZone')}
+        hint={t('family.timeZoneHint')}
+        options={timeZoneOptions}
+      />
+    </>
+  );
+}

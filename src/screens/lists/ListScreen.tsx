@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import type { CommandInput } from '../../../domain/commands';
+import { mayEditList, type List } from '../../../domain/lists/list';
+import { IconButton } from '../../components/Button';
+import { Pending } from '../../components/Pending';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
+import { useFamily } from '../../context/FamilyContext';
+import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { useLists } from '../../hooks/useLists';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+import { ListItems } from './ListItems';
+
+function draftOf({
+  id,
+  type,
+  name,
+  ownerMemberId,
+  sharedWithLinkId,
+}: List): CommandInput<'saveList'> {
+  return { listId: id, type, name, ownerMemberId, sharedWithLinkId };
+}
+
+export function ListScreen({ navigation, route: { params } }: ScreenProps<'List'>): ReactNode {
+  const { me } = useFamily();
+  const lists = useLists();
+  const list = lists.data?.find(
+    ({ id, householdId }) => id === params.listId && householdId === params.householdId,
+  );
+  useLeaveWhenGone(lists.isComplete && !list, t('problems.listGone'));
+
+  return (
+    <Screen
+      title={list?.name ?? ''}
+      action={
+        list &&
+        mayEditList(me, list) && (
+          <IconButton
+            icon="edit"
+            label={t('lists.edit')}
+            onPress={() => navigation.navigate('ListEditor', { draft: draftOf(list) })}
+          />
+        )
+      }
+    >
+      {list ? (
+        <ListItems list={list} />
+      ) : (
+        <Scroll>
+          <Pending live={lists} />
+        </Scroll>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Trip } from '../../domain/chores/absence';
+import type { CommandInput } from '../../domain/commands';
+import type { ListItem, ListType } from '../../domain/lists/list';
+import type { Day } from '../../domain/time/days';
+import type { Unit } from '../../domain/wallet/amount';
+import type { Reward } from '../../domain/wallet/spending';
+
+export type TabRoutes = Record<'Today' | 'Wallet' | 'Lists' | 'Chats' | 'Family', undefined>;
+
+type ForMember = { memberId: string };
+type ForList = { householdId: string; listId: string };
+
+export type Routes = {
+  Welcome: undefined;
+  CodeSignIn: { email: string; resetsPassword: boolean };
+  PairPhone: undefined;
+  ConfirmEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+
+  Households: undefined;
+  CreateHousehold: undefined;
+  JoinHousehold: { code: string } | undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  AllChores: undefined;
+  ChoreDetail: { choreId: string; occurrenceId?: string };
+  ChoreEditor: { day: Day } | { draft: CommandInput<'saveChore'>; alwaysNeedsApproval: boolean };
+  RejectChore: { occurrenceId: string };
+  Starters: ForMember;
+  Away: undefined;
+  TripEditor: { trip: Trip } | undefined;
+  TwoHomesEditor: ForMember;
+
+  MemberWallet: ForMember;
+  WalletEntry: ForMember & {
+    kind: 'credit' | 'debit' | 'payout';
+    unit?: Unit;
+    amount?: string;
+    reason?: string;
+  };
+  AllowanceEditor: { draft: CommandInput<'saveAllowance'>; isRunning: boolean };
+  Rewards: undefined;
+  RewardEditor: { reward: Reward } | undefined;
+
+  List: ForList;
+  ListEditor: { type: ListType } | { draft: CommandInput<'saveList'> };
+  ItemEditor: ForList & { item: ListItem; isWish: boolean };
+
+  Chat: { householdId: string; groupId: string };
+  ChatEditor: { draft: CommandInput<'saveChatGroup'> } | undefined;
+
+  Member: ForMember;
+  ProfileEditor: ForMember;
+  SetPin: ForMember;
+  PairingCode: ForMember;
+  AddChild: undefined;
+  Invite: undefined;
+  SwitchProfile: undefined;
+  Links: undefined;
+  LinkCode: undefined;
+  EnterLinkCode: undefined;
+
+  Settings: undefined;
+  HouseholdSettings: undefined;
+  Notifications: undefined;
+  CalendarFeed: undefined;
+  Preferences: undefined;
+  Export: undefined;
+
+  Paywall: { explanation: string } | undefined;
+  Challenges: undefined;
+  ChallengeEditor: undefined;
+  Charts: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { may } from '../../../domain/family/member';
+import { Button } from '../../components/Button';
+import { Choice, weekdayOptions } from '../../components/form/Choice';
+import { TimeField } from '../../components/form/DateFields';
+import { Toggle } from '../../components/form/Toggle';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+
+export function PreferencesSheet({ navigation }: ScreenProps<'Preferences'>): ReactNode {
+  const { me, household, hasPremium } = useFamily();
+  const { approvalByDefault, quietStart, quietEnd, autoPayoutDay } = household;
+  const form = useCommandForm('savePreferences', {
+    approvalByDefault,
+    quietStart,
+    quietEnd,
+    autoPayoutDay,
+  });
+  const start = form.bind('quietStart');
+  const end = form.bind('quietEnd');
+
+  function setQuiet(isOn: boolean): void {
+    start.onChange(isOn ? (quietStart ?? '20:00') : null);
+    end.onChange(isOn ? (quietEnd ?? '07:00') : null);
+  }
+
+  return (
+    <Sheet title={t('settings.advanced')} form={form}>
+      {!hasPremium && (
+        <Notice icon="lock" text={t('settings.advancedLocked')}>
+          <Button
+            look="secondary"
+            label={t('premium.see')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        </Notice>
+      )}
+      <Toggle
+        {...form.bind('approvalByDefault')}
+        label={t('settings.approvalByDefault')}
+        hint={t('settings.approvalHint')}
+      />
+      <Toggle
+        value={start.value !== null}
+        onChange={setQuiet}
+        label={t('settings.quietHours')}
+        hint={t('settings.quietHint')}
+      />
+      {start.value !== null && (
+        <TimeField {...start} value={start.value} label={t('settings.quietFrom')} />
+      )}
+      {end.value !== null && (
+        <TimeField {...end} value={end.value} label={t('settings.quietUntil')} />
+      )}
+      {may(me, 'editWallet') && (
+        <Choice
+          {...form.bind('autoPayoutDay')}
+          label={t('settings.autoPayout')}
+          hint={t('settings.autoPayoutHint')}
+          options={[
+            { value: null, label: t('settings.never') },
+            ...weekdayOptions(household.weekStart),
+          ]}
+        />
+      )}
+    </Sheet>
+  );
+}

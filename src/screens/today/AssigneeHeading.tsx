@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import { isParent, type Member } from '../../../domain/family/member';
+import { Avatar } from '../../components/Avatar';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useStreak } from '../../hooks/useStreak';
+import { t } from '../../i18n/translate';
+
+function StreakPill({ member }: { member: Member }): ReactNode {
+  const count = useStreak(member) ?? 0;
+  return (
+    count > 0 && (
+      <Pill tone="warning" icon="local-fire-department" text={t('today.streak', { count })} />
+    )
+  );
+}
+
+export function AssigneeHeading({
+  member,
+  occurrences,
+}: {
+  member: Member;
+  occurrences: Occurrence[];
+}): ReactNode {
+  const done = occurrences.filter(isDone).length;
+  const total = done + occurrences.filter(isUndone).length;
+  return (
+    <View className="flex-row flex-wrap items-center gap-2 px-1">
+      <Avatar member={member} size={28} />
+      <Text role="heading" variant="strong" className="min-w-16 flex-1">
+        {member.displayName}
+      </Text>
+      {!isParent(member) && <StreakPill member={member} />}
+      {total > 0 && (
+        <Text variant="label" color="soft">
+          {t('today.doneOf', { done, total })}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { range } from '../../../domain/collections';
+import { addDays, type Day } from '../../../domain/time/days';
+import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
+import { useFamily } from '../../context/FamilyContext';
+import { formatDay, formatDayOfMonth, formatRelativeDay } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+
+const DAYS_EACH_WAY = 7;
+const GAP = 6;
+const MARGIN = 20;
+
+export function DayStrip({ day, onPick }: { day: Day; onPick(day: Day): void }): ReactNode {
+  const { today } = useFamily();
+  const { width } = useWindowDimensions();
+  const strip = useRef<ScrollView>(null);
+  const days = range(2 * DAYS_EACH_WAY + 1).map((index) => addDays(today, index - DAYS_EACH_WAY));
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      // Today is in the middle.
+      onContentSizeChange={(contentWidth) =>
+        strip.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
+      }
+      style={{ marginHorizontal: -MARGIN }}
+      contentContainerStyle={{ gap: GAP, paddingHorizontal: MARGIN }}
+    >
+      {days.map((one) => {
+        const isChosen = one === day;
+        return (
+          <Touch
+            key={one}
+            role="radio"
+            label={formatRelativeDay(one, today)}
+            aria-checked={isChosen}
+            onPress={() => onPick(one)}
+            className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${one === today ? 'border-fill' : 'border-hairline'}`}
+          >
+            <Text
+              variant="tag"
+              color={isChosen ? 'white' : 'soft'}
+              className="min-w-12 px-1.5 text-center"
+            >
+              {one === today ? t('common.today') : formatDay(one, 'shortWeekday')}
+            </Text>
+            <Text variant="strong" color={isChosen ? 'white' : 'ink'}>
+              {formatDayOfMonth(one)}
+            </Text>
+          </Touch>
+        );
+      })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { may } from '../../../domain/family/member';
+import { textLimits } from '../../../domain/limits';
+import { isPositive, magnitude } from '../../../domain/wallet/amount';
+import type { LedgerEntry, LedgerKind } from '../../../domain/wallet/wallet';
+import { IconButton } from '../../components/Button';
+import type { IconName } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Hint, Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { useFamily } from '../../context/FamilyContext';
+import { t } from '../../i18n/translate';
+
+const icons: Record<LedgerKind, IconName> = {
+  reward: 'task-alt',
+  bonus: 'emoji-events',
+  manual: 'edit-note',
+  payout: 'payments',
+  allowance: 'event-repeat',
+  spend: 'redeem',
+};
+
+export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
+  const navigation = useNavigation();
+  const { me, amountText, instantText } = useFamily();
+  const { memberId, kind, amount, unit, createdAt } = entry;
+  const title = entry.reason ?? t(`wallet.ledgerKinds.${kind}`);
+  const isCredit = isPositive(amount);
+
+  function correct(): void {
+    const reason = [...t('wallet.correctionOf', { title })].slice(0, textLimits.reason).join('');
+    navigation.navigate('WalletEntry', {
+      memberId,
+      unit,
+      reason,
+      kind: isCredit ? 'debit' : 'credit',
+      amount: magnitude(amount, unit),
+    });
+  }
+
+  return (
+    <Row
+      title={title}
+      leading={<Tile icon={icons[kind]} tone={isCredit ? 'success' : 'soft'} size={40} />}
+      trailing={
+        may(me, 'editWallet') && (
+          <IconButton
+            look="quiet"
+            icon="undo"
+            label={t('wallet.correct', { title })}
+            onPress={correct}
+          />
+        )
+      }
+    >
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text
+          variant="label"
+          color={isCredit ? 'success' : 'ink'}
+        >{`${isCredit ? '+' : ''}${amountText(amount, unit)}`}</Text>
+        <Hint>{instantText(createdAt)}</Hint>
+      </View>
+    </Row>
+  );
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isParent, may } from '../../../domain/family/member';
+import { Button } from '../../components/Button';
+import { Gradient } from '../../components/Card';
+import { Pending } from '../../components/Pending';
+import { Placard } from '../../components/Placard';
+import { ScrollList } from '../../components/Scroll';
+import { SectionLabel } from '../../components/SectionLabel';
+import { ShowOlder } from '../../components/ShowOlder';
+import { Text } from '../../components/Text';
+import { useFamily } from '../../context/FamilyContext';
+import { ledgerQuery } from '../../data/sources/wallet';
+import { usePages } from '../../hooks/usePages';
+import { useWaitingRequests, useWallet } from '../../hooks/useWallet';
+import { t } from '../../i18n/translate';
+import { AllowanceRow } from './AllowanceRow';
+import { LedgerRow } from './LedgerRow';
+import { RequestList } from './RequestList';
+import { RewardsLink } from './RewardsLink';
+
+const entryKinds = ['credit', 'debit', 'payout'] as const;
+
+function BalanceCard({ memberId }: { memberId: string }): ReactNode {
+  const { balances } = useWallet(memberId);
+  return (
+    <Gradient className="items-center gap-1 rounded-hero p-6">
+      <Text variant="section" color="white">
+        {t('wallet.balance')}
+      </Text>
+      {(balances.length > 0 ? balances : ['…']).map((balance, index) => (
+        <Text
+          key={balance}
+          variant={index === 0 ? 'hero' : 'heading'}
+          color="white"
+          className="text-center"
+        >
+          {balance}
+        </Text>
+      ))}
+    </Gradient>
+  );
+}
+
+/** One member's balance and ledger: a child's Wallet tab, and a parent's view of anyone. */
+export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
+  const navigation = useNavigation();
+  const { me, household, memberOf } = useFamily();
+  const ledger = usePages(ledgerQuery(household.id, memberId));
+  const requests = useWaitingRequests().filter((request) => request.memberId === memberId);
+  const member = memberOf(memberId);
+
+  return (
+    <ScrollList
+      items={ledger.data}
+      renderItem={(entry) => <LedgerRow entry={entry} />}
+      header={
+        <>
+          <BalanceCard memberId={memberId} />
+          {may(me, 'editWallet') && (
+            <View className="flex-row flex-wrap gap-2">
+              {entryKinds.map((kind) => (
+                <Button
+                  key={kind}
+                  look="secondary"
+                  label={t(`wallet.entryKinds.${kind}`)}
+                  onPress={() => navigation.navigate('WalletEntry', { memberId, kind })}
+                  className="grow"
+                />
+              ))}
+            </View>
+          )}
+          {member?.active && !isParent(member) && <AllowanceRow memberId={memberId} />}
+          {!isParent(me) && <RewardsLink />}
+          <RequestList requests={requests} />
+          <SectionLabel text={t('common.history')} />
+        </>
+      }
+      empty={
+        ledger.data ? (
+          <Placard icon="savings" title={t('wallet.emptyTitle')} text={t('wallet.emptyText')} />
+        ) : (
+          <Pending live={ledger} />
+        )
+      }
+      footer={<ShowOlder pages={ledger} />}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import * as v from 'valibot';
+import type { CommandInput } from '../../../domain/commands';
+import { exceeds, negated, type Unit } from '../../../domain/wallet/amount';
+import { manualEntrySchema } from '../../../domain/wallet/commands';
+import { cleanAmount } from '../../../domain/wallet/typedAmount';
+import { mainUnit, shownUnits } from '../../../domain/wallet/wallet';
+import { confirm } from '../../components/confirm';
+import { AmountField } from '../../components/form/AmountField';
+import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../context/FamilyContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { useForm, type Form, type FormStatus } from '../../hooks/useForm';
+import { useWallet } from '../../hooks/useWallet';
+import { t } from '../../i18n/translate';
+import type { ScreenProps } from '../routes';
+
+type Params = ScreenProps<'WalletEntry'>['route']['params'];
+
+/** The amount is typed without a sign, for a debit too. */
+const entrySchema = v.pipe(manualEntrySchema, cleanAmount('amount', 'unit', 'aboveZero'));
+
+interface FrameProps extends PropsWithChildren {
+  params: Params;
+  form: FormStatus & Pick<Form<{ amount: string; unit: Unit }>, 'bind'>;
+}
+
+function EntryFrame({ params: { memberId, kind }, form, children }: FrameProps): ReactNode {
+  const { household, nameOf } = useFamily();
+  const { data: wallet, balances } = useWallet(memberId);
+  return (
+    <Sheet title={t(`wallet.entryKinds.${kind}`)} form={form}>
+      <AmountField
+        label={t('wallet.amount')}
+        hint={wallet && t('wallet.has', { name: nameOf(memberId), balance: balances.join(' · ') })}
+        amount={form.bind('amount')}
+        unit={form.bind('unit')}
+        offered={wallet && shownUnits(wallet, household.rewardMode)}
+      />
+      {children}
+    </Sheet>
+  );
+}
+
+function Payout({ params, unit }: { params: Params; unit: Unit }): ReactNode {
+  const form = useCommandForm('recordPayout', { memberId: params.memberId, unit, amount: '' });
+  return (
+    <EntryFrame params={params} form={form}>
+      <Notice icon="payments" text={t('wallet.payoutText')} />
+    </EntryFrame>
+  );
+}
+
+function ManualEntry({ params, unit }: { params: Params; unit: Unit }): ReactNode {
+  const { memberId, kind, amount = '', reason = '' } = params;
+  const { data: wallet } = useWallet(memberId);
+  const adjustWallet = useCommand('adjustWallet');
+
+  async function save(entry: CommandInput<'adjustWallet'>): Promise<'cancelled' | void> {
+    if (kind === 'credit') return adjustWallet(entry);
+    const question = { title: t('wallet.belowZeroTitle'), action: t('wallet.entryKinds.debit') };
+    const overdraws = !wallet || exceeds(entry.amount, wallet[entry.unit]);
+    if (overdraws && !(await confirm(question))) return 'cancelled';
+    return adjustWallet({ ...entry, amount: negated(entry.amount, entry.unit) });
+  }
+
+  const form = useForm({
+    schema: entrySchema,
+    initial: { memberId, unit, amount, reason },
+    onSubmit: save,
+  });
+  return (
+    <EntryFrame params={params} form={form}>
+      <TextField {...form.bind('reason')} label={t('wallet.reason')} onSubmit={form.submit} />
+    </EntryFrame>
+  );
+}
+
+export function WalletEntrySheet({ route: { params } }: ScreenProps<'WalletEntry'>): ReactNode {
+  const { household } = useFamily();
+  const unit = params.unit ?? mainUnit(household.rewardMode);
+  return params.kind === 'payout' ? (
+    <Payout params={params} unit={unit} />
+  ) : (
+    <ManualEntry params={params} unit={unit} />
+  );
+}

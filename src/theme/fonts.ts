@@ -1,0 +1,10 @@
+import type { FontSource } from 'expo-font';
+import type { TextStyle } from 'react-native';
+
+export const fontFiles: Record<string, FontSource> = {
+  'Nunito-SemiBold': require('../../assets/fonts/Nunito-SemiBold.ttf'),
+  'Nunito-ExtraBold': require('../../assets/fonts/Nunito-ExtraBold.ttf'),
+};
+
+/** For inputs and charts, which take no classes. */
+export const bodyFont = { fontFamily: 'Nunito-SemiBold', fontSize: 16 } satisfies TextStyle;
