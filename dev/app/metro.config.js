@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const root = path.resolve(__dirname, '../..');
+
+module.exports = withNativeWind(
+  { ...getDefaultConfig(__dirname), watchFolders: [root] },
+  {
+    input: path.join(root, 'global.css'),
+    configPath: path.join(root, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  },
+);

@@ -1,0 +1,150 @@
+import { demoEmails } from '../demo/logins';
+import { CHILD_PIN } from '../stage/person';
+import { PASSWORD } from '../stage/stage';
+
+/** A control to press, by the start of its label, or a field to fill. */
+export type Step = string | [label: string, text: string];
+
+export interface Tour {
+  /** Taken once, from the Welcome screen. */
+  entry: Step[];
+  /** Each picture's name, and the steps to it from the first screen. */
+  stops: Record<string, Step[]>;
+}
+
+export const tourEmails = {
+  newcomer: 'new@example.com',
+  empty: 'empty@example.com',
+  crowded: 'crowded@example.com',
+};
+
+const signIn = (email: string): Step[] => [['E-mail', email], ['Password', PASSWORD], 'Sign in'];
+const handTo = (name: string): Step[] => [
+  'Hand the phone over',
+  name,
+  ['PIN for', CHILD_PIN],
+  'Let’s go',
+];
+const settings = ['Family', 'Settings'];
+const tabs = {
+  today: [],
+  wallet: ['Wallet'],
+  lists: ['Lists'],
+  chats: ['Chats'],
+  family: ['Family'],
+};
+
+export const tours: Record<string, Tour> = {
+  visitor: {
+    entry: [],
+    stops: {
+      welcome: [],
+      'sign-up': ['I am new here', 'Create account'],
+      reset: ['I forgot', ['E-mail', 'who@example.com'], 'Send code'],
+      pair: ['This is a child'],
+    },
+  },
+  newcomer: {
+    entry: signIn(tourEmails.newcomer),
+    stops: {
+      households: [],
+      create: ['Create household'],
+      currency: ['Create household', 'Currency', ['Search', 'kron']],
+      join: ['Join with code'],
+    },
+  },
+  owner: {
+    entry: [...signIn(demoEmails.owner), 'Not now'],
+    stops: {
+      ...tabs,
+      editor: ['Add chore'],
+      'editor-more': ['Add chore', 'Sam', 'Mia', 'More', 'Chosen days', '10 min'],
+      'all-chores': ['All chores'],
+      review: ['Review Tidy'],
+      reject: ['Review Tidy', 'Reject'],
+      history: ['All chores', 'Feed the cat'],
+      households: ['Switch household'],
+      handover: ['Hand the phone over'],
+      pin: ['Hand the phone over', 'Sam'],
+      challenges: ['Challenges'],
+      'new-challenge': ['Challenges', 'New challenge'],
+      charts: ['Charts'],
+      ledger: ['Wallet', 'Sam'],
+      payout: ['Wallet', 'Sam', 'Pay out', ['Amount', '500'], 'Save'],
+      debit: ['Wallet', 'Sam', 'Take away', ['Amount', '1,500'], ['Reason', 'Broken vase'], 'Save'],
+      allowance: ['Wallet', 'Mia', 'Allowance'],
+      rewards: ['Wallet', 'Rewards'],
+      reward: ['Wallet', 'Rewards', 'Pick the film'],
+      list: ['Lists', 'Groceries'],
+      'list-editor': ['Lists', 'Sunday lunch', 'Edit list'],
+      item: ['Lists', 'Wishes', 'Sam', 'Edit Red'],
+      chat: ['Chats', 'Everyone'],
+      'shared-chat': ['Chats', 'Grown-ups'],
+      'new-chat': ['Chats', 'New chat'],
+      member: ['Family', 'Sam'],
+      profile: ['Family', 'Sam', 'Name and colour'],
+      starters: ['Family', 'Sam', 'Pick starter', 'Make the bed'],
+      'set-pin': ['Family', 'Sam', 'Change PIN'],
+      pairing: ['Family', 'Sam', 'Set up their phone', 'Make a code'],
+      'add-child': ['Family', 'Add child'],
+      invite: ['Family', 'Invite', 'Make a code'],
+      away: ['Family', 'Away'],
+      trip: ['Family', 'Away', 'Everyone'],
+      'two-homes': ['Family', 'Away', 'Mia'],
+      links: ['Family', 'Linked'],
+      'link-code': ['Family', 'Linked', 'Make a link', 'Make a code'],
+      'enter-link': ['Family', 'Linked', 'Enter their'],
+      settings,
+      household: [...settings, 'Household'],
+      advanced: [...settings, 'Advanced', 'Quiet hours'],
+      subscription: [...settings, 'Subscription'],
+      export: [...settings, 'Export'],
+      notifications: [...settings, 'Notifications'],
+      feed: [...settings, 'Calendar feed', 'Show link for Sam'],
+      password: [...settings, 'Change password'],
+      'delete-account': [...settings, 'Delete account'],
+    },
+  },
+  coparent: {
+    entry: signIn(demoEmails.coParent),
+    stops: { today: [], member: ['Family', 'Alex'], owner: ['Family', 'Jo'] },
+  },
+  child: {
+    entry: [...signIn(demoEmails.owner), ...handTo('Sam')],
+    stops: {
+      ...tabs,
+      chore: ['Tidy the toys'],
+      wishes: ['Lists', 'Sam'],
+      rewards: ['Wallet', 'Rewards'],
+      charts: ['Charts'],
+      settings,
+    },
+  },
+  empty: {
+    entry: signIn(tourEmails.empty),
+    stops: {
+      ...tabs,
+      'all-chores': ['All chores'],
+      chat: ['Chats', 'Everyone'],
+      links: ['Family', 'Linked'],
+      charts: ['Charts'],
+      paywall: ['Challenges', 'See Premium'],
+    },
+  },
+  crowded: {
+    entry: [...signIn(tourEmails.crowded), 'Not now'],
+    stops: {
+      ...tabs,
+      review: ['Review'],
+      editor: ['Add chore'],
+      'all-chores': ['All chores'],
+      ledger: ['Wallet', 'Zoë'],
+      list: ['Lists', 'Shopping for'],
+      chat: ['Chats', 'Everyone'],
+    },
+  },
+  crowdedchild: {
+    entry: [...signIn(tourEmails.crowded), ...handTo('Zoë')],
+    stops: { today: [], paywall: ['Charts', 'See Premium'] },
+  },
+};

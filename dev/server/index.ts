@@ -1,0 +1,56 @@
+import { onCall, onRequest } from 'firebase-functions/https';
+import * as v from 'valibot';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { jobs, type JobName } from '../../functions/src/jobs/jobs';
+import { lazyServer } from '../../functions/src/lazyServer';
+import { createStandIns, readInbox } from './standIns';
+
+const getServer = lazyServer(createStandIns);
+
+// The emulator ignores schedules, so the jobs are left out here and `runJob` starts them.
+export const {
+  requestSignInCode,
+  confirmSignInCode,
+  pairPhone,
+  command,
+  createHousehold,
+  joinHousehold,
+  switchProfile,
+  forgetPhone,
+  deleteAccount,
+  verifyPurchase,
+  getCharts,
+  exportHistory,
+  calendarFeed,
+  announceMessage,
+  claimDeviceToken,
+} = createFunctions(getServer);
+
+const jobRequestSchema = v.object({
+  name: v.picklist(Object.keys(jobs) as JobName[]),
+  now: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((text) => new Date(Number(text) || text)),
+      v.date(),
+    ),
+  ),
+});
+
+/** `now` is an ISO time or milliseconds, and the present if left out. */
+export const runJob = onRequest(async (request, response) => {
+  const parsed = v.safeParse(jobRequestSchema, request.query);
+  if (!parsed.success) return void response.status(400).json({ error: v.summarize(parsed.issues) });
+  const { name, now = new Date() } = parsed.output;
+  await jobs[name]({ ...getServer(), now });
+  response.json({ name, now });
+});
+
+export const inbox = onRequest({ cors: true }, async (_request, response) => {
+  response.json(await readInbox(getServer().database));
+});
+
+/** The bench's yardstick: the least that a callable can do to change one document. */
+export const bareWrite = onCall<{ path: string; fields: object }>(async ({ data }) => {
+  await getServer().database.firestore.doc(data.path).set(data.fields, { merge: true });
+});

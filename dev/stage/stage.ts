@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { HouseholdSettings } from '../../domain/family/commands';
+import type { Day } from '../../domain/time/days';
+import { dayAt } from '../../domain/time/zones';
+import { Database } from '../../functions/src/database/database';
+import { jobs, type JobName } from '../../functions/src/jobs/jobs';
+import type { Run, Server } from '../../functions/src/scope';
+import { PROJECT_ID } from '../emulators';
+import type { Inbox } from '../inbox';
+import { createStandIns, readInbox } from '../server/standIns';
+import { HOME_ZONE, Person } from './person';
+
+export const PASSWORD = 'chorelark';
+
+export interface HomeOptions extends Partial<HouseholdSettings> {
+  displayName?: string;
+  email?: string;
+}
+
+/** The real server in this process, on the emulators, with stand-ins and a clock that can be set. */
+export class Stage {
+  readonly server: Server;
+  private readonly app: App;
+  private fixedTime: Date | null = null;
+
+  constructor(projectId = PROJECT_ID) {
+    const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+    if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST)
+      throw new Error('Run this through `npm run with-emulators`.');
+    this.app = initializeApp({ projectId }, randomUUID());
+    const database = new Database(getFirestore(this.app));
+    this.server = { database, auth: getAuth(this.app), gateways: createStandIns(database) };
+  }
+
+  get database(): Database {
+    return this.server.database;
+  }
+
+  get now(): Date {
+    return this.fixedTime ?? new Date();
+  }
+
+  get today(): Day {
+    return dayAt(this.now, HOME_ZONE);
+  }
+
+  get run(): Run {
+    return { ...this.server, now: this.now };
+  }
+
+  /** Null goes back to the real clock. */
+  setTime(time: Date | string | null): void {
+    this.fixedTime = time === null ? null : new Date(time);
+  }
+
+  runJob(name: JobName): Promise<void> {
+    return jobs[name](this.run);
+  }
+
+  inbox(): Promise<Inbox> {
+    return readInbox(this.database);
+  }
+
+  /** A confirmed account that is in no household yet. */
+  async createAccount(email = `${randomUUID()}@example.com`): Promise<Person> {
+    const { uid } = await this.server.auth.createUser({
+      email,
+      emailVerified: true,
+      password: PASSWORD,
+    });
+    return new Person(this, uid, email, '');
+  }
+
+  /** Returns the owner. */
+  async createHome({ email, ...options }: HomeOptions = {}): Promise<Person> {
+    return (await this.createAccount(email)).createHome(options);
+  }
+
+  async close(): Promise<void> {
+    await this.database.firestore.terminate();
+    await deleteApp(this.app);
+  }
+}
