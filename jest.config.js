@@ -1,0 +1,18 @@
+const { nodeProject, phoneProject } = require('./tests/support/jestProjects');
+
+module.exports = {
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/tests/{domain,rules,server}/**/*.test.ts'],
+    },
+    {
+      ...phoneProject,
+      displayName: 'phone',
+      testMatch: ['<rootDir>/tests/{app,acceptance}/**/*.test.ts?(x)'],
+    },
+  ],
+};

@@ -1,0 +1,116 @@
+import { FlatList } from 'react-native';
+import { Person } from '../../dev/stage/person';
+import { FAMILY_CHAT_ID, type Message } from '../../domain/chats/chat';
+import { range } from '../../domain/collections';
+import { paths } from '../../domain/paths';
+import { sendMessage } from '../../src/data/ownWrites';
+import { eventually } from '../support/eventually';
+import { Phone } from '../support/phone/phone';
+import { allow, linkedFamilies, parentAndChild, sharedStage, writeAll } from '../support/scenes';
+import { messagesOf, storedIn } from '../support/stored';
+
+const stage = sharedStage();
+
+async function openChat(person: Person, name = 'Everyone') {
+  const phone = await Phone.of(person);
+  await phone.press('Chats', name);
+  await phone.control('Back');
+  await phone.loaded();
+  return phone;
+}
+
+async function write(phone: Phone, text: string) {
+  await phone.fill({ Message: text });
+  await phone.press('Send');
+}
+
+test('a message in a new group is unread for its members until they open it', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const [parents, childs] = [await Phone.of(jo), await Phone.of(sam)];
+  await parents.press('Chats', 'New chat', 'Sam');
+  await parents.fill({ Name: 'Surprise' });
+  await parents.press('Save', 'Surprise');
+  await write(parents, 'Cake on Friday');
+
+  await childs.press('Chats');
+  await childs.see('Jo: Cake on Friday');
+  await childs.see('New');
+  await childs.press('Surprise');
+  await childs.see('Cake on Friday');
+  await childs.press('Back');
+  await childs.see('Jo: Cake on Friday');
+  await childs.seeNo('New');
+});
+
+test('offline a message is not queued, and a retry sends it', async () => {
+  const jo = await stage.createHome();
+  const phone = await openChat(jo);
+  phone.goOffline();
+  await phone.see(/^Offline/);
+  await write(phone, 'Hello');
+  await phone.see('Not sent – retry');
+  phone.goOnline();
+  await write(phone, 'Second');
+  await eventually(async () => expect(await messagesOf(jo)).toEqual(['Second']));
+  await phone.press('Not sent – retry');
+  await eventually(async () => expect((await messagesOf(jo)).sort()).toEqual(['Hello', 'Second']));
+});
+
+test('a retry of a message that did arrive leaves one message', async () => {
+  const jo = await stage.createHome();
+  const phone = await Phone.unboxed();
+  await phone.signInAs(jo);
+  const [group] = await storedIn(jo, paths.chatGroups);
+  const message = { id: 'once', authorId: jo.id, text: 'Hello' };
+  await sendMessage(phone.services.backend, group, message);
+  await sendMessage(phone.services.backend, group, message);
+  expect(await messagesOf(jo)).toEqual(['Hello']);
+});
+
+test('a long thread pages back, and a new message opens no gap', async () => {
+  const jo = await stage.createHome();
+  await writeAll(
+    stage,
+    paths.messages(jo.householdId, FAMILY_CHAT_ID),
+    range(33).map((index) => ({
+      id: `old-${index}`,
+      authorId: jo.id,
+      text: String(index),
+      sentAt: new Date(index),
+    })),
+  );
+  const phone = await openChat(jo);
+  const loadedTexts = () =>
+    phone.screen
+      .UNSAFE_getAllByType(FlatList)
+      .at(-1)!
+      .props.data.map(({ text }: Message) => text);
+  expect(loadedTexts()).toHaveLength(30);
+  await phone.press('Show older');
+  await phone.seeNo('Show older');
+  await jo.say('33');
+  await eventually(() => expect(loadedTexts()).toEqual(range(34).map(String).reverse()));
+});
+
+test('a member without the chat permission can read, and has nowhere to write', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await allow(jo, sam, 'chat', false);
+  await jo.say('Bedtime');
+  const phone = await openChat(sam);
+  expect([phone.shows('Bedtime'), phone.offers('Send')]).toEqual([true, false]);
+});
+
+test('a linked parent writes in a shared chat, and reports a message', async () => {
+  const { jo, nana, linkId } = await linkedFamilies(stage);
+  await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups', memberIds: [], linkId });
+  const messageId = await jo.say('Something rude', 'shared');
+  const phone = await openChat(nana, 'Grown-ups');
+  await write(phone, 'Well!');
+  await phone.press('Report message');
+  await phone.answer('Report');
+  await phone.see('Reported. Thank you.');
+  expect((await stage.inbox()).mail).toContainEqual(
+    expect.objectContaining({ text: expect.stringContaining(messageId) }),
+  );
+  await eventually(async () => expect(await messagesOf(jo, 'shared')).toContain('Well!'));
+});

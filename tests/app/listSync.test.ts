@@ -1,0 +1,106 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { positionAt } from '../../domain/lists/position';
+import { receiptsPath } from '../../functions/src/command/receipts';
+import { itemsSource } from '../../src/data/sources/lists';
+import { eventually } from '../support/eventually';
+import { HeadlessPhone } from '../support/phone/headlessPhone';
+import { familyOfFour, sharedStage } from '../support/scenes';
+import { itemsOf, storedIn } from '../support/stored';
+
+const stage = sharedStage();
+
+const step = fc.record({
+  phone: fc.nat(1),
+  action: fc.constantFrom(
+    'add',
+    'add',
+    'tick',
+    'rename',
+    'move',
+    'delete',
+    'drop',
+    'reconnect',
+    'loseReply',
+    'restart',
+    'pause',
+  ),
+  pick: fc.nat(20),
+});
+
+test('two phones that edit one list through drops, restarts and lost replies end up equal to the server', async () => {
+  const { jo, alex } = await familyOfFour(stage);
+  await jo.buyPremium();
+  const { householdId } = jo;
+  const phones = [await HeadlessPhone.of(jo), await HeadlessPhone.of(alex)];
+
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 30, maxLength: 30 }),
+    async (steps) => {
+      const listId = await jo.saveList({}, ['Bread']);
+      const source = itemsSource(householdId, listId);
+      const receiptsBefore = (await storedIn(jo, receiptsPath)).length;
+      const expectedIds = new Set((await itemsOf(jo, listId)).map(({ id }) => id));
+      let editCount = 0;
+      for (const phone of phones) await phone.watch(source);
+
+      for (const { action, pick, ...rest } of steps) {
+        const phone = phones[rest.phone];
+        const editor = phone.listEditor(householdId, listId);
+        const shown = () => phone.shownItems(householdId, listId);
+        const item = shown()[pick % shown().length];
+        const edits = {
+          add: () => editor.add(`Item ${pick}`),
+          tick: () => editor.edit(item.id, { done: !item.done }),
+          rename: () => editor.edit(item.id, { text: `Name ${pick}` }),
+          move: () => editor.edit(item.id, { position: positionAt(shown(), item.id, 0) }),
+          delete: () => editor.remove([item]),
+        };
+        if (action === 'drop') phone.goOffline();
+        else if (action === 'reconnect') phone.goOnline();
+        else if (action === 'loseReply') phone.wire.repliesToLose = 1;
+        else if (action === 'pause') await sleep(100);
+        else if (action === 'restart') await phone.restart().then(() => phone.watch(source));
+        else if (item || action === 'add') {
+          edits[action]();
+          editCount += 1;
+          if (action === 'add') expectedIds.add(shown().at(-1)!.id);
+          if (action === 'delete') expectedIds.delete(item.id);
+        }
+      }
+
+      for (const phone of phones) {
+        phone.goOffline();
+        phone.goOnline();
+        await phone.synced();
+      }
+      const stored = await itemsOf(jo, listId);
+      await eventually(() =>
+        expect(phones.map((phone) => phone.shownItems(householdId, listId))).toEqual([
+          stored,
+          stored,
+        ]),
+      );
+      expect(new Set(stored.map(({ id }) => id))).toEqual(expectedIds);
+      // Each edit that the server applies leaves one receipt.
+      expect(await storedIn(jo, receiptsPath)).toHaveLength(receiptsBefore + editCount);
+      expect(phones.flatMap(({ refusals }) => refusals)).toEqual([]);
+    },
+  );
+  await fc.assert(property, { seed: 2027, numRuns: 3, endOnFailure: true });
+}, 180_000);
+
+test('an edit that is sent while its list is closed is still there when the list next opens offline', async () => {
+  const jo = await stage.createHome();
+  const list = [jo.householdId, await jo.saveList()] as const;
+  const phone = await HeadlessPhone.of(jo);
+  await phone.watch(itemsSource(...list));
+  phone.goOffline();
+  phone.listEditor(...list).add('Milk');
+  await phone.restart();
+  phone.goOnline();
+  await phone.synced();
+  phone.goOffline();
+  await phone.restart();
+  expect(phone.shownItems(...list)).toMatchObject([{ text: 'Milk' }]);
+});

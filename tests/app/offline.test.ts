@@ -1,0 +1,100 @@
+import { addDays } from '../../domain/time/days';
+import { eventually } from '../support/eventually';
+import { Phone } from '../support/phone/phone';
+import { parentAndChild, sharedStage } from '../support/scenes';
+import { ledgerOf } from '../support/stored';
+
+const stage = sharedStage();
+
+async function childWithChore() {
+  const { jo, sam } = await parentAndChild(stage);
+  const choreId = await jo.saveChore([sam]);
+  return { jo, sam, choreId, phone: await Phone.of(sam) };
+}
+
+test('a tick whose reply is lost is resent after a restart, and pays once without an error', async () => {
+  const { sam, phone } = await childWithChore();
+  phone.wire.repliesToLose = Infinity;
+  await phone.press('Feed the cat, for Sam');
+  await phone.see('£1.00');
+  await phone.restart();
+  phone.wire.repliesToLose = 0;
+  await phone.see('Approved');
+  await phone.synced();
+  expect([await ledgerOf(sam), phone.screen.queryAllByRole('alert').length]).toEqual([
+    ['reward 1.00'],
+    0,
+  ]);
+});
+
+test('a tick on a chore that was deleted meanwhile gives a toast, and later ticks still go', async () => {
+  const { jo, sam, choreId, phone } = await childWithChore();
+  await jo.saveChore([sam], { title: 'Homework', rewardAmount: '2' });
+  await phone.see('Homework');
+  phone.goOffline();
+  await phone.press('Feed the cat, for Sam', 'Homework, for Sam');
+  await jo.send('deleteChore', { choreId });
+  phone.goOnline();
+  await phone.see('That chore has been deleted.');
+  await phone.synced();
+  expect(await ledgerOf(sam)).toEqual(['reward 2.00']);
+});
+
+test('a cold start on a network that hangs shows the last data, which can be ticked', async () => {
+  const { sam, phone } = await childWithChore();
+  phone.wire.set('silent');
+  await phone.restart();
+  await phone.press('Feed the cat, for Sam');
+  await phone.see('Waiting to send');
+  await phone.see(/^Offline/);
+  phone.wire.set('up');
+  await eventually(async () => expect(await ledgerOf(sam)).toEqual(['reward 1.00']));
+});
+
+test('offline, tomorrow is there, and a day that was never loaded says so', async () => {
+  const { jo, sam, phone } = await childWithChore();
+  await jo.saveChore([sam], { title: 'Pack the bag', dueDate: addDays(stage.today, 1) });
+  await eventually(() => expect(phone.storage.dump()).toContain('Pack the bag'));
+  phone.goOffline();
+  await phone.restart();
+  await phone.press('Tomorrow');
+  await phone.see('Pack the bag');
+  await phone.press('Yesterday');
+  await phone.see('Not on this phone yet');
+  expect(phone.shows('No chores for this day')).toBe(false);
+});
+
+test('signing out warns of waiting ticks, and wipes the member’s data', async () => {
+  const { sam, phone } = await childWithChore();
+  phone.goOffline();
+  await phone.press('Feed the cat, for Sam', 'Family', 'Settings', 'Sign out');
+  expect(await phone.answer('Sign out')).toContain('One tick or edit has not been sent yet');
+  await phone.see('Chorelark');
+  await eventually(() => expect(phone.storage.dump()).not.toContain(sam.id));
+});
+
+test('the phone is not handed over while a tick still waits', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await Promise.all([jo.saveChore([sam]), jo.send('setPin', { memberId: jo.id, pin: '9999' })]);
+  const phone = await Phone.of(jo);
+  phone.goOffline();
+  await phone.press('Feed the cat, for Sam', 'Hand the phone over', 'Sam');
+  await phone.fill({ 'PIN for Sam': '1234' });
+  await phone.press('Let’s go');
+  await phone.see(/^Some changes on this phone are not sent yet/);
+});
+
+test('the last charts stay readable offline, with their spoken summary', async () => {
+  const { jo, sam, choreId, phone } = await childWithChore();
+  await jo.buyPremium();
+  await sam.tick(choreId);
+  await phone.press('Charts');
+  await phone.see('Completion rate');
+  phone.goOffline();
+  await phone.restart();
+  await phone.press('Charts');
+  await phone.see('These are the last figures that this phone loaded.');
+  expect(
+    phone.offers(/^Completion rate, by week, oldest first. Sam: (nothing due, ){7}100%$/),
+  ).toBe(true);
+});

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import {
+  initializeTestEnvironment,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
+
+export type Client = ReturnType<RulesTestContext['firestore']>;
+
+export const HOME = 'households/home';
+
+/** Each kind of caller: their uid, and their token's claims. */
+const callers: Record<string, [string, object?] | null> = {
+  owner: ['owner'],
+  coParent: ['coParent'],
+  child: ['child'],
+  handedOverChild: ['child', { handedOverBy: 'owner' }],
+  // Has no chat permission, and has had a lost phone signed out.
+  sibling: ['sibling', { signInVersion: 1 }],
+  siblingsLostPhone: ['sibling', { signInVersion: 0 }],
+  childOnRemovedParentsPhone: ['child', { handedOverBy: 'removed' }],
+  removed: ['removed'],
+  linkedParent: ['linkedParent'],
+  mutedLinkedParent: ['mutedLinkedParent'],
+  linkedChild: ['linkedChild'],
+  pendingParent: ['pendingParent'],
+  unlinkedParent: ['unlinkedParent'],
+  stranger: ['stranger'],
+  signedOut: null,
+};
+
+export const parents = ['owner', 'coParent'];
+export const theChild = ['child', 'handedOverChild'];
+export const household = [...parents, ...theChild, 'sibling'];
+export const linkedParents = ['linkedParent', 'mutedLinkedParent'];
+
+const member = (role: string, fields = {}) => ({
+  role,
+  active: true,
+  signInVersion: 0,
+  permissions: { chat: true },
+  ...fields,
+});
+const muted = { permissions: { chat: false } };
+const chat = (id: string, linkId: string | null, memberIds: string[]) => ({
+  [`${HOME}/chatGroups/${id}`]: { linkId, memberIds },
+  [`${HOME}/chatGroups/${id}/messages/hello`]: { authorId: 'owner', text: 'Hello' },
+  [`${HOME}/chatGroups/${id}/readMarkers/owner`]: { id: 'owner', readThrough: new Date(0) },
+});
+const list = (id: string, sharedWithLinkId: string | null) => ({
+  [`${HOME}/lists/${id}`]: { sharedWithLinkId },
+  [`${HOME}/lists/${id}/items/milk`]: { text: 'Milk' },
+});
+
+export const documents: Record<string, object> = {
+  'users/owner': { householdIds: ['home'] },
+  [HOME]: { ownerId: 'owner', premiumUntil: null },
+  [`${HOME}/members/owner`]: member('owner'),
+  [`${HOME}/members/coParent`]: member('parent'),
+  [`${HOME}/members/child`]: member('child'),
+  [`${HOME}/members/sibling`]: member('child', { ...muted, signInVersion: 1 }),
+  [`${HOME}/members/removed`]: member('parent', { active: false }),
+  'households/linked/members/linkedParent': member('owner'),
+  'households/linked/members/mutedLinkedParent': member('parent', muted),
+  'households/linked/members/linkedChild': member('child'),
+  'households/pending/members/pendingParent': member('owner'),
+  'households/unlinked/members/unlinkedParent': member('owner'),
+  'familyLinks/active': { status: 'active', householdAId: 'home', householdBId: 'linked' },
+  'familyLinks/pending': { status: 'pending', householdAId: 'home', householdBId: 'pending' },
+  'familyLinks/foreign': { status: 'active', householdAId: 'unlinked', householdBId: 'linked' },
+  [`${HOME}/chores/one`]: { title: 'Dishes' },
+  [`${HOME}/occurrences/one`]: { assigneeId: 'child', status: 'open' },
+  [`${HOME}/rewards/one`]: { title: 'Film' },
+  [`${HOME}/wallets/child`]: { money: '1.00' },
+  [`${HOME}/allowances/child`]: { amount: '1.00' },
+  [`${HOME}/ledger/one`]: { memberId: 'child' },
+  [`${HOME}/tallies/one`]: { memberId: 'child' },
+  [`${HOME}/challenges/one`]: { memberId: 'child' },
+  [`${HOME}/spendRequests/one`]: { memberId: 'child' },
+  [`${HOME}/deviceTokens/child_phone`]: {
+    memberId: 'child',
+    platform: 'ios',
+    token: 'old',
+    endpointId: 'phone',
+  },
+  ...list('private', null),
+  ...list('shared', 'active'),
+  ...list('pending', 'pending'),
+  ...list('unlinked', 'deleted'),
+  ...list('foreign', 'foreign'),
+  ...chat('everyone', null, ['owner', 'coParent', 'child', 'sibling', 'removed']),
+  ...chat('surprise', null, ['owner', 'sibling']),
+  ...chat('shared', 'active', ['owner', ...linkedParents, 'linkedChild']),
+  ...chat('pending', 'pending', ['owner', 'pendingParent']),
+  ...chat('unlinked', 'deleted', ['owner', 'unlinkedParent']),
+  [`${HOME}/pins/child`]: { hash: 'secret' },
+  [`${HOME}/receipts/owner_one`]: { callerId: 'owner' },
+  'calendarTokens/one': { memberId: 'owner' },
+  'codes/one': { createdBy: 'owner' },
+  'signInCodes/one': { hash: 'secret' },
+  'attempts/one': { times: [] },
+  'purchases/one': { householdId: 'home' },
+  'followUps/one': { name: 'replanning' },
+};
+
+let environment: RulesTestEnvironment;
+let clients: { name: string; uid: string; client: Client }[];
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    projectId: `demo-${randomUUID().slice(0, 8)}`,
+    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+  });
+  await environment.withSecurityRulesDisabled(async (context) => {
+    const client = context.firestore();
+    await Promise.all(Object.entries(documents).map(([path, data]) => client.doc(path).set(data)));
+  });
+  clients = Object.entries(callers).map(([name, token]) => ({
+    name,
+    uid: token?.[0] ?? 'nobody',
+    client: (token
+      ? environment.authenticatedContext(...token)
+      : environment.unauthenticatedContext()
+    ).firestore(),
+  }));
+});
+
+afterAll(() => environment.cleanup());
+
+/** Has every kind of caller try, and names those who were let through. */
+export async function whoCan(attempt: (client: Client, uid: string) => Promise<unknown>) {
+  const outcomes = clients.map(({ name, uid, client }) =>
+    attempt(client, uid).then(
+      () => [name],
+      (error) => {
+        expect(error.code).toBe('permission-denied');
+        return [];
+      },
+    ),
+  );
+  return (await Promise.all(outcomes)).flat();
+}
+
+export function whoCanRead(path: string) {
+  expect(Object.keys(documents)).toContain(path);
+  return whoCan((client) => client.doc(path).get({ source: 'server' }));
+}

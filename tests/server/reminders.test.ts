@@ -1,0 +1,158 @@
+import { paths } from '../../domain/paths';
+import { standardPreferences } from '../../domain/premium/preferences';
+import { race } from '../support/outcomes';
+import { familyOfFour, givePhone, parentAndChild, privateStage } from '../support/scenes';
+import { captureServerLog } from '../support/serverLog';
+import { pushesTo, storedIn } from '../support/stored';
+
+const stage = privateStage();
+
+const DUE_AT_SIX = 'Feed the cat / Due today at 18:00';
+
+async function remindAt(...times: string[]) {
+  for (const time of times) {
+    stage.setTime(time.length === 5 ? `2027-02-01T${time}Z` : time);
+    await stage.runJob('sendReminders');
+  }
+}
+
+async function childWithPhone(reminderOffsetsMin = [60, 10]) {
+  const { jo, sam } = await parentAndChild(stage);
+  await givePhone(sam);
+  return { jo, sam, choreId: await jo.saveChore([sam], { reminderOffsetsMin }) };
+}
+
+test('each offset is sent once, on time, though the job runs twice', async () => {
+  const { sam } = await childWithPhone();
+  const counts = [];
+  for (const time of ['16:59', '17:00', '17:00', '17:49', '17:50', '18:30']) {
+    await remindAt(time);
+    counts.push((await pushesTo(sam)).length);
+  }
+  expect(counts).toEqual([0, 1, 1, 1, 2, 2]);
+});
+
+test('two runs that overlap send once', async () => {
+  const { sam } = await childWithPhone();
+  await race(
+    () => remindAt('17:00'),
+    () => remindAt('17:00'),
+  );
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+});
+
+test('a chore created at 17:30 is reminded of at 17:50 alone', async () => {
+  stage.setTime('2027-02-01T17:30Z');
+  const { sam } = await childWithPhone();
+  await remindAt('17:31');
+  expect(await pushesTo(sam)).toEqual([]);
+  await remindAt('17:50');
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+});
+
+test('after two hours down, a member gets one late message', async () => {
+  const { jo, sam } = await childWithPhone();
+  await jo.saveChore([sam], { title: 'Homework', reminderOffsetsMin: [30] });
+  await remindAt('18:45', '18:46');
+  expect(await pushesTo(sam)).toEqual(['2 chores to do / Feed the cat\nHomework']);
+});
+
+test.each(['tickChore', 'deleteOccurrence'] as const)('%s cancels the reminders', async (name) => {
+  const { jo, sam, choreId } = await childWithPhone();
+  await jo.send(name, sam.occurrence(choreId));
+  await remindAt('17:00', '17:50');
+  expect(await pushesTo(sam)).toEqual([]);
+});
+
+test('an edit moves the reminder', async () => {
+  const { jo, sam, choreId } = await childWithPhone([10]);
+  await jo.saveChore([sam], { choreId, dueTime: '20:00', reminderOffsetsMin: [10] });
+  await remindAt('17:50', '19:50');
+  expect(await pushesTo(sam)).toEqual(['Feed the cat / Due today at 20:00']);
+});
+
+test('a child with no phone is reminded, by name, on the parents’', async () => {
+  const { jo, sam, alex } = await familyOfFour(stage);
+  await Promise.all([
+    givePhone(jo),
+    givePhone(alex),
+    jo.saveChore([sam], { reminderOffsetsMin: [60] }),
+  ]);
+  await remindAt('17:00');
+  expect([await pushesTo(jo), await pushesTo(alex)]).toEqual([
+    [`Sam: ${DUE_AT_SIX}`],
+    [`Sam: ${DUE_AT_SIX}`],
+  ]);
+});
+
+test('a member who turned reminders off gets none', async () => {
+  const { sam } = await childWithPhone();
+  await sam.send('setNotification', { kind: 'reminders', isOn: false });
+  await remindAt('17:00');
+  expect(await pushesTo(sam)).toEqual([]);
+});
+
+test('a dead token is deleted, and the other phones are served', async () => {
+  const { sam } = await childWithPhone();
+  await givePhone(sam, 'dead');
+  const { ios } = stage.server.gateways.pushSenders;
+  stage.server.gateways.pushSenders.ios = {
+    send: async (token, notification) =>
+      token === 'dead' ? 'deadToken' : ios.send(token, notification),
+  };
+  await remindAt('17:00');
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+  expect(await storedIn(sam, paths.deviceTokens)).toMatchObject([{ token: `phone-of-${sam.id}` }]);
+});
+
+test('a reminder that an outage swallowed is sent five minutes later', async () => {
+  const { sam } = await childWithPhone([60]);
+  captureServerLog();
+  jest
+    .spyOn(stage.server.gateways.pushSenders.ios, 'send')
+    .mockRejectedValueOnce(new Error('Outage'));
+  await remindAt('17:00', '17:05', '17:10');
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+});
+
+describe('with quiet hours from 21:00 to 07:00', () => {
+  async function quietHome(...dueTimes: string[]) {
+    const { jo, sam } = await childWithPhone([]);
+    await jo.buyPremium();
+    await jo.send('savePreferences', {
+      ...standardPreferences,
+      quietStart: '21:00',
+      quietEnd: '07:00',
+    });
+    const choreIds = [];
+    for (const dueTime of dueTimes) {
+      const dueDate = dueTime < '12:00' ? '2027-02-02' : '2027-02-01';
+      choreIds.push(await jo.saveChore([sam], { dueDate, dueTime, reminderOffsetsMin: [0] }));
+    }
+    return { jo, sam, choreIds };
+  }
+
+  test('three held reminders arrive as one message at seven', async () => {
+    const { sam } = await quietHome('21:00', '23:30', '06:59');
+    await remindAt('21:00', '23:30', '2027-02-02T06:59Z');
+    expect(await pushesTo(sam)).toEqual([]);
+    await remindAt('2027-02-02T07:00Z', '2027-02-02T07:01Z');
+    expect(await pushesTo(sam)).toEqual([expect.stringMatching(/^3 chores to do/)]);
+  });
+
+  test('a held reminder whose chore is ticked at 06:30 is never sent', async () => {
+    const { sam, choreIds } = await quietHome('23:30');
+    await remindAt('23:30', '2027-02-02T06:30Z');
+    await sam.tick(choreIds[0], '2027-02-01');
+    await remindAt('2027-02-02T07:00Z');
+    expect(await pushesTo(sam)).toEqual([]);
+  });
+
+  test('turning them off releases what they held', async () => {
+    const { jo, sam } = await quietHome('21:30');
+    await remindAt('21:30');
+    await jo.send('savePreferences', standardPreferences);
+    await remindAt('21:31');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due today at 21:30']);
+  });
+});

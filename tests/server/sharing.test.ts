@@ -1,0 +1,163 @@
+import { Person } from '../../dev/stage/person';
+import { range } from '../../domain/collections';
+import { paths } from '../../domain/paths';
+import { addDays } from '../../domain/time/days';
+import { outcomeOf, race } from '../support/outcomes';
+import { familyOfFour, parentAndChild, privateStage } from '../support/scenes';
+import { ledgerOf, occurrenceOf, occurrencesOf, storedIn } from '../support/stored';
+
+const stage = privateStage();
+
+/** The initial of whoever has each of the first days from 1 February, or a dash. */
+async function rota(parent: Person, choreId: string, days = 6) {
+  const [occurrences, members] = await Promise.all([
+    occurrencesOf(parent, choreId),
+    storedIn(parent, paths.members),
+  ]);
+  const initialsOn = (day: string) =>
+    occurrences
+      .filter(({ dueDate }) => dueDate === day)
+      .map(({ assigneeId }) => members.find(({ id }) => id === assigneeId)!.displayName[0]);
+  return range(days)
+    .map((index) => initialsOn(addDays('2027-02-01', index)).sort().join('') || '-')
+    .join(' ');
+}
+
+function sendAway(parent: Person, member: Person | null, from: string, through: string) {
+  return parent.send('saveTrip', {
+    absenceId: 'trip',
+    memberId: member?.id ?? null,
+    from,
+    through,
+  });
+}
+
+describe('turns', () => {
+  async function dishesInTurns() {
+    const family = await familyOfFour(stage);
+    const { jo, sam, mia, alex } = family;
+    return {
+      ...family,
+      choreId: await jo.saveChore([mia, sam, alex], {
+        repeat: 'daily',
+        sharing: 'turns',
+        requiresApproval: true,
+      }),
+    };
+  }
+
+  test('follow the order picked, and a deleted day or a rejection shifts none', async () => {
+    const { jo, sam, mia, choreId } = await dishesInTurns();
+    await mia.tick(choreId);
+    await jo.send('reviewChore', { ...mia.occurrence(choreId), verdict: 'reject' });
+    await jo.send('deleteOccurrence', sam.occurrence(choreId, '2027-02-02'));
+    await jo.send('updateHousehold', { timeZone: 'Europe/Dublin' });
+    expect(await rota(jo, choreId)).toBe('M - A M S A');
+  });
+
+  test('are shared by the rest when someone leaves', async () => {
+    const { jo, alex, choreId } = await dishesInTurns();
+    await alex.send('leaveHousehold', {});
+    expect(await rota(jo, choreId)).toBe('M S M S M S');
+  });
+
+  test('pass to the next who is home', async () => {
+    const { jo, sam, choreId } = await dishesInTurns();
+    await sendAway(jo, sam, '2027-02-02', '2027-02-03');
+    expect(await rota(jo, choreId)).toBe('M A A M S A');
+  });
+});
+
+describe('first come', () => {
+  async function openToBoth(requiresApproval: boolean) {
+    const family = await familyOfFour(stage);
+    return {
+      ...family,
+      choreId: await family.jo.saveChore([family.sam, family.mia], {
+        sharing: 'firstCome',
+        requiresApproval,
+      }),
+    };
+  }
+
+  test('pays one of two ticks that arrive together', async () => {
+    const { sam, mia, choreId } = await openToBoth(false);
+    expect(
+      await race(
+        ...[sam, mia].map(
+          (child) => (id: string) => child.send('tickChore', child.occurrence(choreId), id),
+        ),
+      ),
+    ).toEqual(['done', 'takenByOther']);
+    expect([...(await ledgerOf(sam)), ...(await ledgerOf(mia))]).toEqual(['reward 1.00']);
+  });
+
+  test('leaves no missed mark on the child who did not win', async () => {
+    const { sam, mia, choreId } = await openToBoth(false);
+    await sam.tick(choreId);
+    stage.setTime('2027-02-05T09:00Z');
+    await stage.runJob('markMissed');
+    expect(await occurrenceOf(mia, choreId, '2027-02-01')).toMatchObject({
+      status: 'taken',
+      takenBy: sam.id,
+    });
+  });
+
+  test('opens to all again after a rejection', async () => {
+    const { jo, sam, mia, choreId } = await openToBoth(true);
+    await sam.tick(choreId);
+    await jo.send('reviewChore', { ...sam.occurrence(choreId), verdict: 'reject' });
+    expect(await mia.tick(choreId)).toEqual({ status: 'submitted' });
+  });
+
+  test('is not offered to someone who is added after it was won', async () => {
+    const { jo, sam, mia, alex, choreId } = await openToBoth(true);
+    await sam.tick(choreId);
+    await jo.saveChore([sam, mia, alex], { choreId, sharing: 'firstCome' });
+    expect(await occurrenceOf(alex, choreId)).toBeNull();
+  });
+});
+
+describe('away', () => {
+  async function dailyForBoth() {
+    const family = await familyOfFour(stage);
+    return {
+      ...family,
+      choreId: await family.jo.saveChore([family.sam, family.mia], { repeat: 'daily' }),
+    };
+  }
+
+  test('for everyone clears those days, and they come back when the trip is deleted', async () => {
+    const { jo, choreId } = await dailyForBoth();
+    await sendAway(jo, null, '2027-02-02', '2027-02-03');
+    expect(await rota(jo, choreId, 4)).toBe('MS - - MS');
+    await jo.send('deleteAbsence', { absenceId: 'trip' });
+    expect(await rota(jo, choreId, 4)).toBe('MS MS MS MS');
+  });
+
+  test('in the past clears missed marks, and keeps work that was done', async () => {
+    const { jo, sam, choreId } = await dailyForBoth();
+    await sam.tick(choreId);
+    stage.setTime('2027-02-06T09:00Z');
+    await stage.runJob('markMissed');
+    await sendAway(jo, sam, '2027-02-01', '2027-02-03');
+    expect(await rota(jo, choreId, 4)).toBe('MS M M MS');
+  });
+
+  test('by a two-week pattern also holds for days that are generated later', async () => {
+    const { jo, sam, choreId } = await dailyForBoth();
+    await jo.send('saveTwoHomes', { memberId: sam.id, from: '2027-02-01', awayDays: [5, 6] });
+    stage.setTime('2027-02-04T09:00Z');
+    await stage.runJob('extendSeries');
+    const daysWithoutSam = (await rota(jo, choreId, 64))
+      .split(' ')
+      .flatMap((initials, index) => (initials === 'M' ? [index] : []));
+    expect(daysWithoutSam).toEqual([5, 6, 19, 20, 33, 34, 47, 48, 61, 62]);
+  });
+
+  test('refuses a one-off for a day on which nobody could do it', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await sendAway(jo, sam, '2027-02-01', '2027-02-03');
+    expect(await outcomeOf(jo.saveChore([sam]))).toBe('awayThatDay');
+  });
+});

@@ -1,0 +1,185 @@
+import { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
+import { standardPreferences } from '../../domain/premium/preferences';
+import { outcomeOf, race } from '../support/outcomes';
+import { givePhone, parentAndChild, privateStage } from '../support/scenes';
+import { balanceOf, householdOf, ledgerOf, pushesTo, storedIn } from '../support/stored';
+
+const stage = privateStage();
+
+const payout = (child: Person, amount: string) =>
+  ({ memberId: child.id, unit: 'money', amount }) as const;
+
+async function childWith(amount: string) {
+  const family = await parentAndChild(stage);
+  await family.jo.credit(family.sam, amount);
+  return family;
+}
+
+test('0.10 and 0.20 can be paid out as 0.30', async () => {
+  const { jo, sam } = await childWith('0.10');
+  await jo.credit(sam, '0.20');
+  await jo.send('recordPayout', payout(sam, '0.30'));
+  expect(await balanceOf(sam)).toBe('0.00');
+});
+
+test('of two payouts of 2.00 from 3.00, one succeeds', async () => {
+  const { jo, sam } = await childWith('3');
+  const payOut = (id: string) => jo.send('recordPayout', payout(sam, '2'), id);
+  expect(await race(payOut, payOut)).toEqual(['balanceTooLow', 'done']);
+  expect(await balanceOf(sam)).toBe('1.00');
+});
+
+test.each([
+  ['-1', 'amountNegative'],
+  ['0', 'amountZero'],
+  ['1,500', 'amountAmbiguous'],
+])('a payout of %s is refused as %s', async (amount, reason) => {
+  const { jo, sam } = await childWith('2000');
+  expect(await outcomeOf(jo.send('recordPayout', payout(sam, amount)))).toBe(reason);
+});
+
+test('a manual debit may go below zero', async () => {
+  const { jo, sam } = await childWith('1');
+  await jo.credit(sam, '-2,5');
+  expect(await balanceOf(sam)).toBe('-1.50');
+});
+
+test('a payout that is sent twice under one id is made once', async () => {
+  const { jo, sam } = await childWith('5');
+  await jo.send('recordPayout', payout(sam, '2'), 'same');
+  await jo.send('recordPayout', payout(sam, '2'), 'same');
+  expect(await balanceOf(sam)).toBe('3.00');
+});
+
+test('the currency can change only while every money balance is zero', async () => {
+  const { jo, sam } = await childWith('1');
+  expect(await outcomeOf(jo.send('updateHousehold', { currency: 'EUR' }))).toBe('currencyInUse');
+  await jo.send('recordPayout', payout(sam, '1'));
+  await jo.send('updateHousehold', { currency: ' eur ' });
+  expect((await householdOf(jo)).currency).toBe('EUR');
+});
+
+describe('an allowance', () => {
+  const saturdays = (child: Person) =>
+    ({
+      memberId: child.id,
+      amount: '2',
+      unit: 'money',
+      period: 'weekly',
+      weekday: 6,
+      dayOfMonth: 1,
+    }) as const;
+
+  async function runAt(time: string) {
+    stage.setTime(time);
+    await stage.runJob('payAllowances');
+  }
+
+  test('is paid once on its day, though the job runs twice', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('saveAllowance', saturdays(sam));
+    await runAt('2027-02-05T23:59Z');
+    expect(await ledgerOf(sam)).toEqual([]);
+    await runAt('2027-02-06T00:00Z');
+    await runAt('2027-02-06T00:00Z');
+    expect(await ledgerOf(sam)).toEqual(['allowance 2.00']);
+  });
+
+  test('is paid for each month that a late job missed, short months too', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('saveAllowance', { ...saturdays(sam), period: 'monthly', dayOfMonth: 31 });
+    await runAt('2027-05-02T09:00Z');
+    expect((await storedIn(sam, paths.ledger)).map(({ refId }) => refId).sort()).toEqual([
+      '2027-02-28',
+      '2027-03-31',
+      '2027-04-30',
+    ]);
+  });
+
+  test('is not paid twice in a week by stopping it and picking a later day', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('saveAllowance', { ...saturdays(sam), weekday: 1 });
+    await jo.send('stopAllowance', { memberId: sam.id });
+    await jo.send('saveAllowance', saturdays(sam));
+    await runAt('2027-02-07T09:00Z');
+    expect(await ledgerOf(sam)).toEqual(['allowance 2.00']);
+  });
+
+  test('stops when the child is removed', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('saveAllowance', saturdays(sam));
+    await jo.send('removeMember', { memberId: sam.id });
+    await runAt('2027-02-07T09:00Z');
+    expect(await ledgerOf(sam)).toEqual([]);
+  });
+});
+
+describe('a request to spend 3.00 of 5.00', () => {
+  async function waitingRequest() {
+    const { jo, sam } = await childWith('5');
+    await jo.send('saveReward', {
+      rewardId: 'film',
+      title: 'Pick the film',
+      amount: '3',
+      unit: 'money',
+    });
+    return { jo, sam, request: await sam.send('askForReward', { rewardId: 'film' }) };
+  }
+
+  test('counts against the balance for another request', async () => {
+    const { sam } = await waitingRequest();
+    expect(await outcomeOf(sam.send('askForReward', { rewardId: 'film' }))).toBe('balanceReserved');
+  });
+
+  test('counts against the balance for a payout, until it is cancelled', async () => {
+    const { jo, sam, request } = await waitingRequest();
+    expect(await outcomeOf(jo.send('recordPayout', payout(sam, '5')))).toBe('balanceReserved');
+    await sam.send('cancelRequest', request);
+    expect(await outcomeOf(jo.send('recordPayout', payout(sam, '5')))).toBe('done');
+  });
+
+  test('is debited once when it is approved twice at once', async () => {
+    const { jo, sam, request } = await waitingRequest();
+    const approve = (id: string) =>
+      jo.send('reviewRequest', { ...request, verdict: 'approve' }, id);
+    expect(await race(approve, approve)).toEqual(['done', 'requestSettled']);
+    expect(await balanceOf(sam)).toBe('2.00');
+  });
+
+  test('costs nothing when it is declined', async () => {
+    const { jo, sam, request } = await waitingRequest();
+    await jo.send('reviewRequest', { ...request, verdict: 'reject' });
+    expect(await balanceOf(sam)).toBe('5.00');
+  });
+
+  test('cannot overdraw after a debit', async () => {
+    const { jo, sam, request } = await waitingRequest();
+    await jo.credit(sam, '-4');
+    expect(await outcomeOf(jo.send('reviewRequest', { ...request, verdict: 'approve' }))).toBe(
+      'balanceTooLow',
+    );
+  });
+
+  test('is left out of the automatic payout, which is made once and told to the owner', async () => {
+    const { jo, sam } = await waitingRequest();
+    await givePhone(jo);
+    await jo.buyPremium();
+    await jo.send('savePreferences', { ...standardPreferences, autoPayoutDay: 6 });
+    stage.setTime('2027-02-06T09:30Z');
+    await stage.runJob('payOutAutomatically');
+    await jo.credit(sam, '1');
+    await stage.runJob('payOutAutomatically');
+    expect(await ledgerOf(sam)).toEqual(['manual 1.00', 'manual 5.00', 'payout -2.00']);
+    expect(await pushesTo(jo)).toEqual(['Pocket money to hand over / Sam: £2.00']);
+  });
+});
+
+test('automatic payout stops after a lapse', async () => {
+  const { jo, sam } = await childWith('5');
+  await jo.buyPremium('chorelark_premium_monthly');
+  await jo.send('savePreferences', { ...standardPreferences, autoPayoutDay: 6 });
+  stage.setTime('2027-03-06T09:30Z');
+  await stage.runJob('payOutAutomatically');
+  expect(await balanceOf(sam)).toBe('5.00');
+});

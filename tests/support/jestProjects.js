@@ -1,0 +1,42 @@
+const path = require('node:path');
+
+const shared = {
+  rootDir: path.resolve(__dirname, '../..'),
+  modulePathIgnorePatterns: ['<rootDir>/(functions|dev/server)/lib'],
+};
+
+const nodeProject = {
+  ...shared,
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!fractional-indexing|jose/dist/webapi)'],
+};
+
+/** The native component tree, with Firebase's Node builds so that it can reach the emulators. */
+const phoneProject = {
+  ...shared,
+  preset: 'jest-expo/ios',
+  testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+  resolver: '<rootDir>/tests/support/phone/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/phone/noStyles.js' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?(react-native|expo)|@react-navigation|@gorhom|nativewind|fractional-indexing|make-plural|standard-navigation)',
+  ],
+};
+
+// Expo's own fetch needs its native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// No household in the tests lives here, so any use of the machine's zone shows.
+process.env.TZ = 'Asia/Tokyo';
+
+module.exports = { nodeProject, phoneProject };

@@ -1,0 +1,1 @@
+// Stands for the style sheet, which only Metro can compile.

@@ -1,0 +1,40 @@
+import { format } from 'node:util';
+import { setLogLevel } from 'firebase/firestore';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP' }],
+  getCalendars: () => [{ firstWeekday: 2, timeZone: 'Europe/London' }],
+}));
+
+// Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+// Firestore logs each connection that a test cuts.
+setLogLevel('silent');
+
+// A call that a test cuts off leaves its time-out running, which must not keep Jest from exiting.
+const startTimer = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (...values: Parameters<typeof setTimeout>) => startTimer(...values).unref(),
+});
+
+const complaints: string[] = [];
+
+function complain(...parts: unknown[]) {
+  const text = format(...parts);
+  // The sheet looks for a native view, and the test renderer makes none.
+  if (!text.includes('scrollable node handle')) complaints.push(text);
+}
+
+Object.assign(console, { warn: complain, error: complain });
+
+afterEach(() => {
+  const logged = complaints.splice(0);
+  if (logged.length > 0) throw new Error(`The app logged a warning: ${logged[0]}`);
+});

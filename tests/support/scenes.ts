@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { PROJECT_ID } from '../../dev/emulators';
+import { createStandIns } from '../../dev/server/standIns';
+import { Person } from '../../dev/stage/person';
+import { Stage, type HomeOptions } from '../../dev/stage/stage';
+import { range } from '../../domain/collections';
+import type { Permission } from '../../domain/family/member';
+import { paths } from '../../domain/paths';
+import { deviceTokenId } from '../../domain/reminders/notification';
+import { addDays } from '../../domain/time/days';
+import { requireDeclaredIndexes } from './indexes';
+
+/** A Monday morning in London, where the test households live. */
+export const MONDAY_MORNING = '2027-02-01T09:00:00Z';
+
+/** For a file of server tests: a project of its own, as a job sees every household. */
+export function privateStage({ keepsData = false } = {}) {
+  const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  const stage = new Stage(projectId);
+  stage.setTime(MONDAY_MORNING);
+  beforeEach(async () => {
+    if (keepsData) return;
+    stage.setTime(MONDAY_MORNING);
+    stage.server.gateways = createStandIns(stage.database);
+    await fetch(
+      `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+      { method: 'DELETE' },
+    );
+  });
+  afterAll(async () => {
+    await stage.close();
+    await requireDeclaredIndexes(projectId);
+  });
+  return stage;
+}
+
+/** For tests with phones: the project that the Functions emulator serves, on the real clock. */
+export function sharedStage() {
+  const stage = new Stage();
+  beforeEach(() => stage.setTime(null));
+  afterAll(async () => {
+    await stage.close();
+    await requireDeclaredIndexes(PROJECT_ID);
+  });
+  return stage;
+}
+
+export async function parentAndChild(stage: Stage, options?: HomeOptions) {
+  const jo = await stage.createHome(options);
+  return { jo, sam: await jo.addChild('Sam') };
+}
+
+export async function familyOfFour(stage: Stage, options?: HomeOptions) {
+  const { jo, sam } = await parentAndChild(stage, options);
+  return { jo, sam, mia: await jo.addChild('Mia'), alex: await jo.invite('parent', 'Alex') };
+}
+
+export async function linkedFamilies(stage: Stage) {
+  const { jo, sam } = await parentAndChild(stage);
+  const nana = await stage.createHome({ name: 'Nana’s', displayName: 'Nana' });
+  return { jo, sam, nana, linkId: await jo.linkWith(nana) };
+}
+
+export async function fillWithChores(parent: Person, count: number) {
+  const choreIds = [];
+  for (const index of range(count))
+    choreIds.push(
+      await parent.saveChore([parent], {
+        title: `Chore ${index + 1}`,
+        dueDate: addDays(parent.stage.today, 3),
+      }),
+    );
+  return choreIds;
+}
+
+/** Stores documents without going through the server, for scenes that would take too long that way. */
+export async function writeAll(
+  { database: { firestore } }: Stage,
+  path: string,
+  documents: { id: string }[],
+) {
+  for (let start = 0; start < documents.length; start += 500) {
+    const batch = firestore.batch();
+    for (const document of documents.slice(start, start + 500))
+      batch.set(firestore.doc(`${path}/${document.id}`), document);
+    await batch.commit();
+  }
+}
+
+export function allow(parent: Person, member: Person, permission: Permission, granted = true) {
+  return parent.send('setPermission', { memberId: member.id, permission, granted });
+}
+
+/** Registers a phone, and returns its push token. */
+export async function givePhone({ stage, id, householdId }: Person, token = `phone-of-${id}`) {
+  const device = {
+    id: deviceTokenId(id, token),
+    memberId: id,
+    platform: 'ios',
+    token,
+    endpointId: token,
+  } as const;
+  await stage.database.collection(paths.deviceTokens(householdId)).doc(device.id).set(device);
+  return token;
+}
