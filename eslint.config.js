@@ -1,0 +1,85 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const app = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}', 'domain/**/*.ts', 'modules/**/*.ts'];
+const product = [...app, 'functions/src/**/*.ts'];
+
+/** A layer imports only from itself and from those after it. */
+const layers = [
+  ['src/navigation'],
+  ['src/screens'],
+  ['src/components', 'src/hooks'],
+  ['src/context'],
+  ['src/data', 'src/services'],
+  ['src/i18n', 'src/theme'],
+];
+
+const zones = [
+  ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+  { target: 'src/components', from: 'src/data' },
+  { target: ['domain', 'functions'], from: ['src', 'modules'] },
+  { target: ['domain', 'src'], from: 'functions/src' },
+  { target: ['App.tsx', 'index.ts', 'src', 'domain', 'functions'], from: 'dev' },
+  {
+    target: ['App.tsx', 'index.ts', 'src', 'domain', 'functions', 'dev'],
+    from: ['tests', 'bench'],
+  },
+];
+
+const message = 'Hermes does not have it, although Node does.';
+const missingInHermes = [
+  ...['toSorted', 'formatToParts'].map((property) => ({ property, message })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message })),
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property, message })),
+];
+
+module.exports = defineConfig(
+  globalIgnores(['**/lib', '**/.expo', 'dist', 'ios', 'android']),
+  expo,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      // The compiler checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: product,
+    extends: [typescript.configs.recommended],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
+  {
+    files: app,
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', { name: 'crypto', message }],
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': ['error', { selector: 'Property[key.name="signDisplay"]', message }],
+    },
+  },
+  {
+    files: app,
+    ignores: ['src/data/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['firebase*'] }] },
+  },
+  // A Jest mock's factory cannot use imports.
+  { files: ['tests/**', 'bench/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+);
