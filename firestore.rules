@@ -119,7 +119,9 @@ service cloud.firestore {
             && isId(messageId)
             && hasExactly(['authorId', 'text', 'sentAt'])
             && isUser(request.resource.data.authorId)
-            && isText(request.resource.data.text, 2000)
+            && isText(request.resource.data.text, 4000)
+            // 2,000 characters. size() counts an emoji twice, and a repeat goes up to 1,000.
+            && request.resource.data.text.matches('(?s).{0,1000}.{0,1000}')
             && request.resource.data.sentAt == request.time;
         }
 

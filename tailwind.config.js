@@ -2,7 +2,7 @@ const { palettes } = require('./src/theme/palette');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
+  content: [`${__dirname}/src/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -11,6 +11,12 @@ export function createBrowserBackend(): Backend {
   // The sheet's input calls this on blur, and react-native-web does not have it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
+  // A browser scrolls the page to a field that takes the focus while its sheet is still sliding in.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function () {
+    focus.call(this, { preventScroll: true });
+  };
+
   const app = initializeApp(demoOptions);
   return {
     auth: initializeAuth(app, { persistence: browserLocalPersistence }),

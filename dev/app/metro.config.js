@@ -8,7 +8,6 @@ module.exports = withNativeWind(
   { ...getDefaultConfig(__dirname), watchFolders: [root] },
   {
     input: path.join(root, 'global.css'),
-    configPath: path.join(root, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   },

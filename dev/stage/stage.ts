@@ -26,10 +26,10 @@ export class Stage {
   private readonly app: App;
   private fixedTime: Date | null = null;
 
-  constructor(projectId = PROJECT_ID) {
-    const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-    if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST)
-      throw new Error('Run this through `npm run with-emulators`.');
+  constructor(readonly projectId = PROJECT_ID) {
+    const hasEmulators =
+      process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST;
+    if (!hasEmulators) throw new Error('Run this through `npm run with-emulators`.');
     this.app = initializeApp({ projectId }, randomUUID());
     const database = new Database(getFirestore(this.app));
     this.server = { database, auth: getAuth(this.app), gateways: createStandIns(database) };

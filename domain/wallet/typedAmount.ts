@@ -25,6 +25,17 @@ const NOTATIONS = [
 /** One and a half in some countries, and fifteen hundred in others. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** The zeros of the Arabic, Persian, Devanagari and full-width digits that number pads type. */
+const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0xff10];
+const OTHER_SIGNS: Record<string, string> = { '−': '-', '٫': '.', '．': '.', '，': ',' };
+
+function inAscii(character: string): string {
+  const digit = OTHER_ZEROS.map((zero) => character.charCodeAt(0) - zero).find(
+    (value) => value >= 0 && value <= 9,
+  );
+  return digit?.toString() ?? OTHER_SIGNS[character] ?? character;
+}
+
 function withoutCurrency(text: string): string {
   const withoutCode = text.replace(/^[a-z]{3}|[a-z]{3}$/i, (letters) =>
     currencyNames.has(letters.toUpperCase()) ? '' : letters,
@@ -35,7 +46,7 @@ function withoutCurrency(text: string): string {
 function readNumber(typed: string): Big | InputReason {
   if (typed === '') return 'required';
   if (typed.length > LONGEST_TEXT) return 'amountNotNumber';
-  const signed = withoutCurrency(typed.replace('−', '-'));
+  const signed = withoutCurrency([...typed].map(inAscii).join(''));
   const digits = signed.replace(/^[+-]\s*/, '');
   if (AMBIGUOUS.test(digits)) return 'amountAmbiguous';
   const notation = NOTATIONS.find(({ pattern }) => pattern.test(digits));

@@ -32,7 +32,7 @@ function Header({ title, action }: Props): ReactNode {
         variant="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        className="flex-1 text-center"
+        className="min-w-0 flex-1 text-center"
       >
         {title}
       </Text>

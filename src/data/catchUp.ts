@@ -8,7 +8,6 @@ import { isDenial, type Source } from './source';
 import { daySource } from './sources/chores';
 import { membersSource } from './sources/family';
 import { itemsSource } from './sources/lists';
-import { withTimeout } from './timing';
 
 /** A document that a command changed, and the source in which the member sees it. */
 interface Effect {
@@ -40,24 +39,13 @@ async function readAfresh(
   live: LiveStore,
   { documentPath, source }: Effect,
 ): Promise<void> {
-  // Watched even if its screen is closed, or the cache would be left without the change.
-  let onChange = (): void => undefined;
-  const stopWatching = live.watch(source, () => onChange());
   try {
     // All of a client's listeners move forward together, so none is older than this read.
     await getDocFromServer(doc(backend.firestore, documentPath));
-    await withTimeout(
-      new Promise<void>((resolve) => {
-        onChange = () => {
-          if (live.read(source).status === 'fresh') resolve();
-        };
-        onChange();
-      }),
-    );
+    // This starts the listener if its screen is closed, or the cache would lack the change.
+    await live.waitFor(source, (status) => status === 'fresh');
   } catch (error) {
     if (!isDenial(error)) throw error;
-  } finally {
-    stopWatching();
   }
 }
 

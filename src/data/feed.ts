@@ -25,17 +25,18 @@ export class Feed<Data> {
     private readonly backend: Backend,
     readonly source: Source<Data>,
     public state: LiveState<Data>,
-    private readonly onData: (data: Data | undefined) => void,
+    private readonly owner: { onData(data: Data): void; onDenied(): void },
   ) {}
 
   start(): void {
     if (this.stopListening) return;
-    this.awaitAnswer();
+    // One that answers once has a time-out of its own, and may be waiting for a cold function.
+    if (this.source.isLive) this.awaitAnswer();
     this.stopListening = this.source.listen(this.backend, {
       next: (data) => {
         clearTimeout(this.timer);
         this.failures = 0;
-        this.onData(data);
+        this.owner.onData(data);
         this.update({ status: 'fresh', data });
       },
       unconfirmed: () => {
@@ -66,12 +67,11 @@ export class Feed<Data> {
   private fail(error: unknown): void {
     this.after(backOff(this.failures), () => this.restart());
     this.failures += 1;
-    if (isDenial(error)) {
-      this.onData(undefined);
-      this.update({ status: 'denied', data: undefined });
-    } else if (this.state.status !== 'offline') {
-      this.setStatus('failed');
-    }
+    const { status } = this.state;
+    if (!isDenial(error)) return this.setStatus(status === 'offline' ? status : 'failed');
+    if (status === 'denied') return;
+    this.update({ status: 'denied', data: undefined });
+    this.owner.onDenied();
   }
 
   private awaitAnswer(): void {

@@ -1,11 +1,14 @@
-import { MINUTE } from '../../domain/time/durations';
+import { MINUTE, SECOND } from '../../domain/time/durations';
 import type { Backend } from './backend';
 import type { Cache } from './cache';
-import { Feed, type LiveState } from './feed';
+import { Feed, type LiveState, type LiveStatus } from './feed';
 import type { Source } from './source';
+import { withTimeout } from './timing';
 
 /** A listener outlives its screen for a while, as starting it again bills its whole result. */
 const LINGER = 2 * MINUTE;
+
+const HEAD_START = 3 * SECOND;
 
 /** All the server data that one member is looking at, backed by their cache. */
 export class LiveStore {
@@ -39,6 +42,36 @@ export class LiveStore {
         );
       else this.drop(source.key);
     };
+  }
+
+  /** Watches a source until its status is a wanted one. Rejects if that takes too long. */
+  async waitFor(
+    source: Source<unknown>,
+    isWanted: (status: LiveStatus) => boolean,
+    timeout?: number,
+  ): Promise<void> {
+    let stopWatching = (): void => undefined;
+    const reached = new Promise<void>((resolve) => {
+      const check = (): void => {
+        if (isWanted(this.read(source).status)) resolve();
+      };
+      stopWatching = this.watch(source, check);
+      check();
+    });
+    await withTimeout(reached, timeout).finally(stopWatching);
+  }
+
+  /** Gives the listeners that are starting a moment to get their first answer. */
+  async started(): Promise<void> {
+    const starting = [...this.feeds.values()].filter(
+      ({ source, state }) =>
+        source.isLive && state.status === 'loading' && this.isWatched(source.key),
+    );
+    await Promise.allSettled(
+      starting.map(({ source }) =>
+        this.waitFor(source, (status) => status !== 'loading', HEAD_START),
+      ),
+    );
   }
 
   retry(source: Source<unknown>): void {
@@ -80,9 +113,16 @@ export class LiveStore {
   }
 
   private store(key: string, data: unknown): void {
-    if (data === undefined) return this.cache.remove(key);
     this.cache.set(key, data);
     this.cache.trim((other) => this.isWatched(other));
+  }
+
+  /** Firestore cuts a listener only when its result changes, so one denial has the rest checked. */
+  private deny(key: string): void {
+    this.cache.remove(key);
+    for (const { source, state } of [...this.feeds.values()]) {
+      if (state.status === 'fresh') this.retry(source);
+    }
   }
 
   private feedOf<Data>(source: Source<Data>): Feed<Data> {
@@ -94,7 +134,10 @@ export class LiveStore {
       };
       this.feeds.set(
         key,
-        new Feed<unknown>(this.backend, source, state, (data) => this.store(key, data)),
+        new Feed<unknown>(this.backend, source, state, {
+          onData: (data) => this.store(key, data),
+          onDenied: () => this.deny(key),
+        }),
       );
     }
     return this.feeds.get(key) as Feed<Data>;

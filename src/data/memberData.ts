@@ -34,7 +34,8 @@ export async function openMemberData(
   const outbox = await Outbox.open(storage, uid, {
     report,
     async send({ name, input, clientId, householdId }) {
-      await backend.auth.authStateReady();
+      // After a start or a reconnection, a change should not race the listeners that will show it.
+      await Promise.all([backend.auth.authStateReady(), live.started()]);
       if (backend.auth.currentUser?.uid !== uid) throw new Error('Someone else is signed in');
       return sendCommand(backend, { name, input, clientId, householdId });
     },
@@ -52,9 +53,9 @@ export async function openMemberData(
       // Off and on again, which cuts Firestore's own back-off short. It runs these in order.
       void disableNetwork(backend.firestore);
       void enableNetwork(backend.firestore);
-      void outbox.flush();
     }
     live.setOnline(isOnline);
+    if (isOnline) void outbox.flush();
   });
   void outbox.flush();
 

@@ -2,6 +2,7 @@ import * as firestore from 'firebase/firestore';
 import type { Identified, Path } from '../../domain/paths';
 import { withDates } from '../../domain/stored';
 import type { Backend } from './backend';
+import { withTimeout } from './timing';
 
 export interface Observer<Data> {
   /** The server has confirmed this data. */
@@ -106,7 +107,7 @@ export function oneTimeSource<Data>(
     isLive: false,
     listen(backend, observer) {
       let isWanted = true;
-      load(backend).then(
+      withTimeout(load(backend)).then(
         (data) => isWanted && observer.next(data),
         (error: unknown) => isWanted && observer.error(error),
       );

@@ -1,7 +1,6 @@
 import type { Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { eraseChatIdentity } from '../chats/eraseChatIdentity';
-import { receiptsPath } from '../command/receipts';
 import type { FollowUp } from '../jobs/followUps';
 import type { Run } from '../scope';
 import { ignoreUnknownUser } from './authUsers';
@@ -21,7 +20,7 @@ async function eraseMember(
   await database.deleteAll(
     database.where(paths.occurrences(householdId), { assigneeId: memberId }),
   );
-  await database.deleteAll(database.where(receiptsPath(householdId), { callerId: memberId }));
+
   for (const path of [paths.ledger, paths.tallies, paths.challenges, paths.spendRequests]) {
     await database.deleteAll(database.where<{ memberId: string }>(path(householdId), { memberId }));
   }
@@ -46,6 +45,7 @@ export const personErasure: FollowUp<{ uid: string }> = {
   async finish(run, { uid }) {
     await signInRemoval.finish(run, { uid });
     await eraseChatIdentity(run, uid);
+    await run.database.deleteAll(run.database.everywhere('receipts').where('callerId', '==', uid));
     const memberships = await run.database
       .everywhere<Member>('members')
       .where('id', '==', uid)

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import type { Path } from '../../../domain/paths';

@@ -36,7 +36,10 @@ function asText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
 }
 
-function eventOf({ id, householdId, title, dueAt, status }: Occurrence, now: Date): ICalEventData {
+function eventOf(occurrence: Occurrence, now: Date): ICalEventData {
+  const { householdId, choreId, assigneeId, title, dueAt, status } = occurrence;
+  // A one-off that moves to another day is still the same event.
+  const id = occurrence.isOneOff ? `${choreId}_${assigneeId}` : occurrence.id;
   return {
     id: `${id}@${householdId}.chorelark`,
     stamp: now,

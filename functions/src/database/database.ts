@@ -1,5 +1,5 @@
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { converter, matching, type Narrowing } from './documents';

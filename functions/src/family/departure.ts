@@ -8,6 +8,7 @@ import { removeFromOwnChats } from '../chats/membership';
 import { releaseFromChores } from '../chores/replanning';
 import { startFollowUp } from '../jobs/followUps';
 import type { CommandScope, HouseholdScope } from '../scope';
+import { codesPath } from './codes';
 import { endMembership, requireMember } from './members';
 import { pinsPath } from './pins';
 import { revokeParentAccess } from './roles';
@@ -25,6 +26,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
   await Promise.all([
     revokeFeed(scope, memberId),
     removeFromOwnChats(scope, memberId),
+    transaction.deleteMatching(codesPath, { householdId, memberId }),
     transaction.deleteMatching(paths.deviceTokens(householdId), { memberId }),
     transaction.deleteMatching(paths.spendRequests(householdId), { memberId, status: 'waiting' }),
     transaction.deleteMatching(paths.challenges(householdId), { memberId, status: 'active' }),

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { forEachDue } from '../jobs/forEachDue';
 import { transactIn, type Run } from '../scope';
 import { ended, purchasesPath, recordPurchase, type Purchase } from './purchases';

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { idSchema, parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import type {

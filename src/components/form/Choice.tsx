@@ -16,6 +16,8 @@ export interface Option<Value> {
   label: string;
   spokenLabel?: string;
   leading?: ReactNode;
+  /** A circle, of which seven fit on a line. */
+  isRound?: boolean;
 }
 
 export function optionsOf<Value>(
@@ -38,6 +40,7 @@ export function weekdayOptions(weekStart: Weekday): Option<Weekday>[] {
     value,
     label: formatWeekday(value, 'shortWeekday'),
     spokenLabel: formatWeekday(value),
+    isRound: true,
   }));
 }
 
@@ -51,8 +54,10 @@ interface ChipsProps<Value> extends FieldProps {
 function Chips<Value>({ role, options, chosen, onPick, ...field }: ChipsProps<Value>): ReactNode {
   return (
     <Field {...field}>
-      <View className="flex-row flex-wrap gap-2">
-        {options.map(({ value, label, spokenLabel, leading }) => {
+      <View
+        className={`flex-row flex-wrap ${options.some(({ isRound }) => isRound) ? 'gap-x-0.5 gap-y-2' : 'gap-2'}`}
+      >
+        {options.map(({ value, label, spokenLabel, leading, isRound }) => {
           const isChosen = chosen.includes(value);
           return (
             <Touch
@@ -61,13 +66,13 @@ function Chips<Value>({ role, options, chosen, onPick, ...field }: ChipsProps<Va
               label={spokenLabel ?? label}
               aria-checked={isChosen}
               onPress={() => onPick(value)}
-              className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-bubble px-3 py-1.5 ${isChosen ? 'bg-fill' : 'bg-tint'}`}
+              className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-bubble py-1.5 ${isRound ? 'px-1' : 'px-3'} ${isChosen ? 'bg-fill' : 'bg-tint'}`}
             >
               {leading}
               <Text variant="label" color={isChosen ? 'white' : 'ink'} className="shrink">
                 {label}
               </Text>
-              {isChosen && <Icon name="check" size={16} color="white" />}
+              {isChosen && !isRound && <Icon name="check" size={16} color="white" />}
             </Touch>
           );
         })}

@@ -32,6 +32,7 @@ export function TwoHomesEditorSheet({
         value: firstOffset + index,
         label: formatDay(day, 'shortWeekday'),
         spokenLabel: formatRelativeDay(day, today),
+        isRound: true,
       };
     });
   }

@@ -6,11 +6,11 @@ import type { List, ListItem } from '../../../domain/lists/list';
 import { Icon } from '../../components/Icon';
 import { ROW_FRAME } from '../../components/Row';
 import { Swipe } from '../../components/Swipe';
-import { Text } from '../../components/Text';
 import { TickCircle } from '../../components/TickCircle';
 import { Touch } from '../../components/Touch';
 import type { ListEditor } from '../../data/listEditor';
 import { t } from '../../i18n/translate';
+import { StruckText } from './StruckText';
 import { WishProgress } from './WishProgress';
 
 interface Props extends Pick<List, 'householdId' | 'ownerMemberId'> {
@@ -58,13 +58,7 @@ export const ItemRow = memo(function ItemRow({ item, editor, onOpen, ...list }: 
             }
             className="flex-1 flex-row items-center gap-2 py-4 pr-3"
           >
-            <Text
-              variant="strong"
-              color={done ? 'soft' : 'ink'}
-              className={`flex-1 ${done ? 'line-through' : 'no-underline'}`}
-            >
-              {text}
-            </Text>
+            <StruckText text={text} isStruck={done} />
             {editor && <Icon name="drag-indicator" color="outline" />}
           </Touch>
         </Animated.View>
