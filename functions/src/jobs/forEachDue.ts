@@ -31,16 +31,16 @@ export async function forEachDueGroup<Document>(
     throw new AggregateError(failures, `${failures.length} pieces of work failed`);
 }
 
-/** As `forEachDueGroup`, one document at a time. */
+/** Households go side by side, and one household's documents in turn, so as not to share locks. */
 export function forEachDue<Document extends { id: string; householdId?: string }>(
   query: Query<Document>,
   work: (document: Document) => Promise<void>,
 ): Promise<void> {
   return forEachDueGroup(
     query,
-    ({ householdId, id }) => `${householdId}/${id}`,
+    ({ householdId, id }) => householdId ?? id,
     async (_key, documents) => {
-      await Promise.all(documents.map(work));
+      for (const document of documents) await work(document);
     },
   );
 }

@@ -40,6 +40,14 @@ export class Simulation {
 
   async live(days: number) {
     for (const choreId of this.choreIds) await this.editChore(choreId);
+    for (const { id } of [this.family.sam, this.family.mia]) {
+      await this.submit('adjustWallet', {
+        memberId: id,
+        unit: 'money',
+        amount: '5',
+        reason: 'Savings',
+      });
+    }
     this.phones = await Promise.all(
       Object.values(this.family).map((person) =>
         SimulatedPhone.of(person, (command) => this.deliver(person, command)),
