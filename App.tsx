@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './src/components/CrashGuard';
 import { ToastHost } from './src/components/ToastHost';
 import { AccountProvider } from './src/context/AccountContext';
 import { ClockProvider } from './src/context/ClockContext';
@@ -26,7 +27,9 @@ export function App({ services }: { services: Services }): ReactNode {
               <ClockProvider>
                 <ToastProvider>
                   <AccountProvider>
-                    <AppNavigator />
+                    <CrashGuard>
+                      <AppNavigator />
+                    </CrashGuard>
                     <ToastHost />
                   </AccountProvider>
                 </ToastProvider>

@@ -19,7 +19,7 @@ module.exports = {
     versionCode: 1,
     // A backup would copy a sign-in and a family's data to another phone.
     allowBackup: false,
-    googleServicesFile: './google-services.json',
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

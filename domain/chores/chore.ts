@@ -36,6 +36,8 @@ export interface Chore extends ChoreTerms, Schedule {
   createdByChild: boolean;
   archived: boolean;
   deletedDays: DeletedDay[];
+  /** Those that it has had as a one-off. Done ones stay on their day when the chore moves. */
+  oneOffOccurrenceIds: string[];
   nudgedAt: Date | null;
   /** The span of days for which occurrences were last made. */
   plannedFrom: Day;

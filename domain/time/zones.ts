@@ -4,13 +4,31 @@ import { addDays, type Day } from './days';
 /** A wall-clock time, such as `18:00`. Times compare correctly as text. */
 export type Time = string;
 
+/** Renamed zones. Some phones know only the new name, and some only the old. */
+const SAME_ZONES = [
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['UTC', 'Etc/UTC', 'GMT'],
+];
+
+function zoneNamed(name: string): IANAZone {
+  const names = SAME_ZONES.find((same) => same.includes(name)) ?? [];
+  return IANAZone.create(names.find((one) => IANAZone.create(one).isValid) ?? name);
+}
+
 export function isTimeZone(name: string): boolean {
-  return IANAZone.isValidZone(name);
+  return name.length < 64 && zoneNamed(name).isValid;
 }
 
 /** ISO text, as it has the same digits and calendar whatever the phone's locale. */
 function wallClock(instant: Date, timeZone: string): string {
-  const text = DateTime.fromJSDate(instant, { zone: timeZone }).toISO();
+  const text = DateTime.fromJSDate(instant, { zone: zoneNamed(timeZone) }).toISO();
   if (text === null) throw new RangeError(`Unknown time zone: ${timeZone}`);
   return text;
 }
@@ -25,7 +43,9 @@ export function timeAt(instant: Date, timeZone: string): Time {
 
 /** A time that a clock change skips moves forward by the gap. One that it repeats is the first. */
 export function instantOf(day: Day, time: Time, timeZone: string): Date {
-  const readings = DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  const readings = DateTime.fromISO(`${day}T${time}`, {
+    zone: zoneNamed(timeZone),
+  }).getPossibleOffsets();
   return new Date(Math.min(...readings.map((reading) => reading.toMillis())));
 }
 

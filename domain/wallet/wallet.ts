@@ -16,6 +16,8 @@ export interface LedgerEntry {
   unit: Unit;
   /** Below zero for what leaves the wallet. */
   amount: Amount;
+  /** The household's at the time, so that a later change does not relabel the past. */
+  currency: string;
   kind: LedgerKind;
   refId: string | null;
   reason: string | null;

@@ -1,7 +1,7 @@
 import { Settings } from 'luxon';
 import { quietUntil } from '../../domain/reminders/timing';
 import { startOfWeek } from '../../domain/time/days';
-import { instantOf, startOfDay } from '../../domain/time/zones';
+import { dayAt, instantOf, startOfDay } from '../../domain/time/zones';
 
 afterEach(() => {
   Settings.now = () => Date.now();
@@ -33,6 +33,16 @@ test.each(['2027-01-15', '2027-07-15'])(
 
 test('a day whose midnight is skipped starts at one o’clock', () => {
   expect(startOfDay('2027-09-05', 'America/Santiago')).toEqual(new Date('2027-09-05T04:00Z'));
+});
+
+test('a phone that knows a zone only by its old name still gets the right day', () => {
+  const { DateTimeFormat } = Intl;
+  const olderPhone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('Unknown zone');
+    return new DateTimeFormat(locale, options);
+  });
+  expect(dayAt(new Date('2027-02-01T18:30Z'), 'Asia/Kolkata')).toBe('2027-02-02');
+  olderPhone.mockRestore();
 });
 
 test('a Sunday starts one week and ends another, by the week’s first day', () => {

@@ -170,6 +170,13 @@ describe('a removed member', () => {
     expect((await choreOf(jo, choreId)).archived).toBe(true);
   });
 
+  test('who was a child profile cannot erase that history with their last token', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('removeMember', { memberId: sam.id });
+    await sam.call(deleteAccount, { householdIdsToDelete: [] });
+    expect((await memberOf(sam)).displayName).toBe('Sam');
+  });
+
   test('who was a parent leaves no code that works', async () => {
     const { jo, alex } = await familyOfFour(stage);
     const invite = await alex.send('createInvite', { role: 'parent' });

@@ -60,6 +60,16 @@ test('the currency can change only while every money balance is zero', async () 
   expect((await householdOf(jo)).currency).toBe('EUR');
 });
 
+test('a change of currency leaves past entries in the old one', async () => {
+  const { jo, sam } = await childWith('1');
+  await jo.credit(sam, '-1');
+  await jo.send('updateHousehold', { currency: 'JPY' });
+  expect(await storedIn(sam, paths.ledger)).toMatchObject([
+    { currency: 'GBP' },
+    { currency: 'GBP' },
+  ]);
+});
+
 describe('an allowance', () => {
   const saturdays = (child: Person) =>
     ({

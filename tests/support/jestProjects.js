@@ -30,7 +30,7 @@ const phoneProject = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/phone/noStyles.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?(react-native|expo)|@react-navigation|@gorhom|nativewind|fractional-indexing|make-plural|standard-navigation)',
+    '/node_modules/(?!@?(react-native|expo)|@react-navigation|@gorhom|nativewind|fractional-indexing|make-plural|react-error-boundary|standard-navigation)',
   ],
 };
 

@@ -6,12 +6,16 @@ import { loadCaller } from '../command/caller';
 import { dismissMember } from '../family/departure';
 import { startFollowUp } from '../jobs/followUps';
 import { transact, type Run, type SignIn } from '../scope';
+import { ignoreUnknownUser } from './authUsers';
 import { closeHousehold } from './householdErasure';
 import { personErasure } from './personErasure';
 
 /** Access ends in this one transaction. The follow-ups that it records do the erasing. */
 export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Promise<void> {
   const { householdIdsToDelete } = parseInput(accountCalls.deleteAccount, data);
+  const account = await run.auth.getUser(signIn.uid).catch(ignoreUnknownUser);
+  // Either the reply to an earlier try was lost, or a removed child's token has outlived them.
+  if (!account) return;
   await transact(run, async (base) => {
     const { transaction } = base;
     const user = await transaction.get(paths.users, signIn.uid);

@@ -3,7 +3,8 @@ import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
 import { forEachDue } from '../jobs/forEachDue';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
-import { carryOutPlan, occurrencesFrom } from './planChore';
+import { oneOffOccurrences } from './occurrences';
+import { carryOutPlan } from './planChore';
 import { needsReplanning, replanChore } from './replanning';
 
 async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
@@ -14,7 +15,8 @@ async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
   const from = addDays(chore.plannedThrough, 1);
   const today = todayIn(scope);
   const deletedDays = chore.deletedDays.filter(({ day }) => day >= today);
-  const existing = await occurrencesFrom(scope, choreId, from);
+  // Nothing else can lie beyond the days that have been planned.
+  const existing = await oneOffOccurrences(scope, chore);
   carryOutPlan(scope, { ...chore, plannedFrom: today, deletedDays }, from, existing);
 }
 

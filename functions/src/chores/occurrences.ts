@@ -36,6 +36,13 @@ export function findOccurrences(
   return transaction.list(paths.occurrences(household.id), matching(fields));
 }
 
+export function oneOffOccurrences(
+  { transaction }: HouseholdScope,
+  chore: Chore,
+): Promise<Occurrence[]> {
+  return transaction.getAll(paths.occurrences(chore.householdId), chore.oneOffOccurrenceIds);
+}
+
 /** The same chore on the same day, for its other assignees. */
 export async function othersOnSameDay(
   scope: HouseholdScope,
@@ -57,11 +64,8 @@ export async function archiveIfFinished(
   { choreId, isOneOff }: Occurrence,
 ): Promise<void> {
   if (!isOneOff) return;
-  const [chore, occurrences] = await Promise.all([
-    requireChore(scope, choreId),
-    findOccurrences(scope, { choreId, isOneOff }),
-  ]);
-  if (chore.repeat === 'none' && occurrences.every(isFinished)) {
+  const chore = await requireChore(scope, choreId);
+  if (chore.repeat === 'none' && (await oneOffOccurrences(scope, chore)).every(isFinished)) {
     scope.transaction.update(paths.chores(chore.householdId), choreId, { archived: true });
   }
 }

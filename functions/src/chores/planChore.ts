@@ -6,9 +6,9 @@ import { paths } from '../../../domain/paths';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
 import { todayIn, type HouseholdScope } from '../scope';
-import { findOccurrences, writeOccurrence } from './occurrences';
+import { oneOffOccurrences, writeOccurrence } from './occurrences';
 
-export function occurrencesFrom(
+function occurrencesFrom(
   { transaction, household }: HouseholdScope,
   choreId: string,
   from: Day,
@@ -43,6 +43,7 @@ export function carryOutPlan(
     ...chore,
     archived,
     dueAt: instantOf(chore.dueDate, chore.dueTime, household.timeZone),
+    oneOffOccurrenceIds: occurrences.filter((one) => one.isOneOff).map(({ id }) => id),
     plannedThrough: through,
     planVersion: household.planVersion,
     extendAt: archived || isOneOff ? null : startOfDay(extendOn, household.timeZone),
@@ -55,7 +56,7 @@ export async function planChore(scope: HouseholdScope, chore: Chore): Promise<vo
   const from = laterDay(todayIn(scope), chore.plannedFrom);
   const [ahead, oneOffs] = await Promise.all([
     occurrencesFrom(scope, chore.id, from),
-    findOccurrences(scope, { choreId: chore.id, isOneOff: true }),
+    oneOffOccurrences(scope, chore),
   ]);
   const existing = [...ahead, ...oneOffs.filter(({ dueDate }) => dueDate < from)];
   const deletedDays = chore.deletedDays.filter(({ day }) => day >= from);

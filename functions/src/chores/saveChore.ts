@@ -47,6 +47,7 @@ function newChoreFields(scope: CommandScope, id: string): Omit<Chore, keyof Chor
     createdByChild: !isParent(caller),
     archived: false,
     deletedDays: [],
+    oneOffOccurrenceIds: [],
     nudgedAt: null,
     dueAt: now,
     plannedFrom: todayIn(scope),

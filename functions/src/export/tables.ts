@@ -16,8 +16,8 @@ function localTime(instant: Date | null, { household: { timeZone } }: Lookup): s
   return instant && `${dayAt(instant, timeZone)} ${timeAt(instant, timeZone)}`;
 }
 
-function unitName(unit: Unit, { household }: Lookup): string {
-  return unit === 'money' ? household.currency : unit;
+function unitName(unit: Unit, currency: string): string {
+  return unit === 'money' ? currency : unit;
 }
 
 // Amounts go out as numbers: as text, a minus sign would be escaped like the start of a formula.
@@ -27,7 +27,7 @@ export const ledgerTable: Table<LedgerEntry> = {
   Member: (entry, { nameOf }) => nameOf(entry.memberId),
   Kind: (entry) => entry.kind,
   Amount: (entry) => Number(entry.amount),
-  Unit: (entry, lookup) => unitName(entry.unit, lookup),
+  Unit: (entry) => unitName(entry.unit, entry.currency),
   Reason: (entry) => entry.reason,
   'Recorded by': (entry, { nameOf }) => nameOf(entry.createdBy),
 };
@@ -38,7 +38,7 @@ export const choreTable: Table<Occurrence> = {
   Chore: (occurrence) => occurrence.title,
   Status: (occurrence) => occurrence.status,
   Reward: (occurrence) => Number(occurrence.rewardAmount),
-  Unit: (occurrence, lookup) => unitName(occurrence.rewardUnit, lookup),
+  Unit: (occurrence, { household }) => unitName(occurrence.rewardUnit, household.currency),
   Completed: (occurrence, lookup) => localTime(occurrence.completedAt, lookup),
   'Reviewed by': (occurrence, { nameOf }) => nameOf(occurrence.reviewedBy),
   Note: (occurrence) => occurrence.note,

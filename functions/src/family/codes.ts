@@ -25,7 +25,7 @@ type Code = Grant & {
   deleteAt: Date;
 };
 
-export const codesPath: Path<Code> = 'codes';
+export const codesPath: Path<Code & { memberId?: string }> = 'codes';
 
 const lifetimes: Record<Kind, number> = { invite: 7 * DAY, link: 7 * DAY, pairing: 10 * MINUTE };
 

@@ -58,19 +58,30 @@ async function deliver(
 }
 
 /** Moves each reminder on before it is sent, so that a second run finds nothing to send. */
-async function remindHousehold(scope: HouseholdScope): Promise<void> {
-  const { transaction, household, now } = scope;
-  const path = paths.occurrences(household.id);
-  const due = await transaction.list(path, (query) => query.where('remindAt', '<=', now));
-  const heldUntil = quietUntil(household, now);
-  for (const occurrence of due) {
-    transaction.update(path, occurrence.id, {
-      remindAt: heldUntil ?? nextReminderAt(occurrence, now),
-    });
-  }
-  if (heldUntil || due.length === 0) return;
-  const audience = await loadAudience(transaction, household.id);
-  transaction.afterCommit(() => deliver(scope, due, audience));
+async function remindHousehold(run: Run, householdId: string): Promise<void> {
+  const { database, now } = run;
+  const path = paths.occurrences(householdId);
+  // Asked for again, as one page of the job's query may hold only some of this household's.
+  const [found, audience] = await Promise.all([
+    database.list(path, (query) => query.where('remindAt', '<=', now)),
+    loadAudience(database, householdId),
+  ]);
+
+  await transactIn(run, householdId, async (scope) => {
+    const { transaction, household } = scope;
+    const current = await transaction.getAll(
+      path,
+      found.map(({ id }) => id),
+    );
+    const due = current.filter(({ remindAt }) => remindAt !== null && remindAt <= now);
+    const heldUntil = quietUntil(household, now);
+    for (const occurrence of due) {
+      transaction.update(path, occurrence.id, {
+        remindAt: heldUntil ?? nextReminderAt(occurrence, now),
+      });
+    }
+    if (!heldUntil) transaction.afterCommit(() => deliver(scope, due, audience));
+  });
 }
 
 /** When quiet hours change, what they were holding is looked at again by the next run. */
@@ -94,6 +105,6 @@ export function sendReminders(run: Run): Promise<void> {
   return forEachDueGroup(
     run.database.everywhere<Occurrence>('occurrences').where('remindAt', '<=', run.now),
     ({ householdId }) => householdId,
-    (householdId) => transactIn(run, householdId, remindHousehold),
+    (householdId) => remindHousehold(run, householdId),
   );
 }

@@ -9,7 +9,7 @@ import { addToTally } from '../chores/tallies';
 import { matching } from '../database/documents';
 import { todayIn, type HouseholdScope } from '../scope';
 
-type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'createdAt'>;
+type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt'>;
 
 export async function loadWallet(
   { transaction, household }: HouseholdScope,
@@ -66,6 +66,7 @@ export async function appendLedgerEntry(scope: HouseholdScope, entry: NewEntry):
     ...entry,
     id: randomUUID(),
     householdId: household.id,
+    currency: household.currency,
     createdAt: now,
   });
   const isEarned = kind === 'reward' || kind === 'bonus';

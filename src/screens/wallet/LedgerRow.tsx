@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Hint, Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
+import { formatAmount } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
 const icons: Record<LedgerKind, IconName> = {
@@ -24,7 +25,7 @@ const icons: Record<LedgerKind, IconName> = {
 
 export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
   const navigation = useNavigation();
-  const { me, amountText, instantText } = useFamily();
+  const { me, instantText } = useFamily();
   const { memberId, kind, amount, unit, createdAt } = entry;
   const title = entry.reason ?? t(`wallet.ledgerKinds.${kind}`);
   const isCredit = isPositive(amount);
@@ -59,7 +60,7 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
         <Text
           variant="label"
           color={isCredit ? 'success' : 'ink'}
-        >{`${isCredit ? '+' : ''}${amountText(amount, unit)}`}</Text>
+        >{`${isCredit ? '+' : ''}${formatAmount(amount, unit, entry.currency)}`}</Text>
         <Hint>{instantText(createdAt)}</Hint>
       </View>
     </Row>

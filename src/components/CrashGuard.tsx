@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+import { t } from '../i18n/translate';
+import { Button } from './Button';
+import { Placard } from './Placard';
+import { Hint } from './Text';
+
+function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <View className="flex-1 justify-center">
+      <Placard icon="healing" title={t('common.crashTitle')} text={t('common.crashText')}>
+        <Hint selectable className="text-center">
+          {String(error)}
+        </Hint>
+        <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
+      </Placard>
+    </View>
+  );
+}
+
+/** Keeps a fault in one screen from closing the app. */
+export function CrashGuard({ children }: PropsWithChildren): ReactNode {
+  return <ErrorBoundary FallbackComponent={Apology}>{children}</ErrorBoundary>;
+}
