@@ -8,8 +8,8 @@ import { Touch } from './Touch';
 const looks = {
   primary: { ground: 'bg-fill', color: 'white' },
   secondary: { ground: 'border border-shade bg-tint', color: 'accent' },
-  danger: { ground: 'border border-hairline bg-danger-tint', color: 'danger' },
-  neutral: { ground: 'border border-hairline bg-card', color: 'ink' },
+  danger: { ground: 'border border-edge bg-danger-tint', color: 'danger' },
+  neutral: { ground: 'border border-edge bg-card', color: 'ink' },
   plain: { ground: '', color: 'accent' },
   quiet: { ground: '', color: 'soft' },
 } satisfies Record<string, { ground: string; color: TextColor }>;

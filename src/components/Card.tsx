@@ -5,10 +5,7 @@ import { usePalette } from '../context/ThemeContext';
 
 export function Card({ className = '', ...props }: ViewProps): ReactNode {
   return (
-    <View
-      className={`gap-4 rounded-card border border-hairline bg-card p-5 ${className}`}
-      {...props}
-    />
+    <View className={`gap-4 rounded-card border border-edge bg-card p-5 ${className}`} {...props} />
   );
 }
 

@@ -50,7 +50,7 @@ export function Composer({
       <ErrorText text={problem} />
       <View
         style={{ boxShadow: `0 4px 16px ${shade}` }}
-        className="flex-row items-end rounded-bubble border border-hairline bg-card p-1.5"
+        className="flex-row items-end rounded-bubble border border-edge bg-card p-1.5"
       >
         <TextInput
           // A field of one line would turn pasted line breaks into spaces.

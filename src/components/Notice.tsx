@@ -13,7 +13,7 @@ interface Props extends PropsWithChildren {
 /** A banner. Its children are its buttons. */
 export function Notice({ icon, text, tone = 'accent', children }: Props): ReactNode {
   return (
-    <View className={`gap-2 rounded-field border border-hairline px-4 py-3 ${toneGrounds[tone]}`}>
+    <View className={`gap-2 rounded-field border border-edge px-4 py-3 ${toneGrounds[tone]}`}>
       <View className="flex-row items-center gap-3">
         <Icon name={icon} color={tone} />
         <Text variant="small" aria-live="polite" className="flex-1">

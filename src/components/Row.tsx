@@ -8,7 +8,7 @@ import { Hint, Text } from './Text';
 import { Tile } from './Tile';
 import { Touch } from './Touch';
 
-export const ROW_FRAME = 'rounded-row border border-hairline bg-card';
+export const ROW_FRAME = 'rounded-row border border-edge bg-card';
 const ROW_LAYOUT = `${ROW_FRAME} flex-row items-center gap-3 p-4`;
 
 interface Props extends PropsWithChildren {

@@ -14,7 +14,7 @@ export function Segments<Value>({
   return (
     <View
       role="tablist"
-      className="flex-row flex-wrap rounded-bubble border border-hairline bg-card p-1"
+      className="flex-row flex-wrap rounded-bubble border border-edge bg-card p-1"
     >
       {options.map((option) => {
         const isChosen = option.value === value;

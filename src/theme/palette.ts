@@ -19,7 +19,7 @@ const light = {
   'success-tint': '#ECFDF5',
   'warning-tint': '#FEF3C7',
   'danger-tint': '#FEF2F2',
-  hairline: 'rgba(79, 70, 229, 0.08)',
+  edge: 'rgba(79, 70, 229, 0.08)',
   shade: 'rgba(79, 70, 229, 0.18)',
   scrim: 'rgba(7, 9, 19, 0.55)',
   veil: 'rgba(30, 27, 75, 0.3)',
@@ -43,7 +43,7 @@ const dark: Palette = {
   'success-tint': '#0A2621',
   'warning-tint': '#2B200C',
   'danger-tint': '#2E1419',
-  hairline: 'rgba(255, 255, 255, 0.08)',
+  edge: 'rgba(255, 255, 255, 0.08)',
   shade: 'rgba(79, 70, 229, 0.3)',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };

@@ -46,7 +46,7 @@ export function OtherBubble({ message, time, author, onReport }: OtherProps): Re
   return (
     <View className="flex-row items-start gap-2">
       <View className="w-8">{author && <Avatar member={author} size={32} />}</View>
-      <View className="max-w-[78%] shrink rounded-bubble rounded-tl-md border border-hairline bg-card px-4 py-2.5">
+      <View className="max-w-[78%] shrink rounded-bubble rounded-tl-md border border-edge bg-card px-4 py-2.5">
         {author && (
           <Text variant="tag" color="accent">
             {author.displayName}

@@ -39,7 +39,7 @@ export function DayStrip({ day, onPick }: { day: Day; onPick(day: Day): void }):
             label={formatRelativeDay(one, today)}
             aria-checked={isChosen}
             onPress={() => onPick(one)}
-            className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${one === today ? 'border-fill' : 'border-hairline'}`}
+            className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${one === today ? 'border-fill' : 'border-edge'}`}
           >
             <Text
               variant="tag"
