@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { PROJECT_ID } from '../../dev/emulators';
 import { createStandIns } from '../../dev/server/standIns';
-import { Person } from '../../dev/stage/person';
+import { HOME_ZONE, Person } from '../../dev/stage/person';
 import { Stage, type HomeOptions } from '../../dev/stage/stage';
 import { range } from '../../domain/collections';
 import type { Permission } from '../../domain/family/member';
 import { paths } from '../../domain/paths';
 import { deviceTokenId } from '../../domain/reminders/notification';
 import { addDays } from '../../domain/time/days';
+import { MINUTE, SECOND } from '../../domain/time/durations';
+import { endOfDay } from '../../domain/time/zones';
 import { requireDeclaredIndexes } from './indexes';
 
 /** A Monday morning in London, where the test households live. */
@@ -37,7 +40,12 @@ export function privateStage({ keepsData = false } = {}) {
 /** For tests with phones: the project that the Functions emulator serves, on the real clock. */
 export function sharedStage() {
   const stage = new Stage();
-  beforeEach(() => stage.setTime(null));
+  beforeEach(async () => {
+    stage.setTime(null);
+    // "Today" must not change in the middle of a test.
+    const untilMidnight = endOfDay(stage.today, HOME_ZONE).getTime() - Date.now();
+    if (untilMidnight < MINUTE) await sleep(untilMidnight + SECOND);
+  });
   afterAll(async () => {
     await stage.close();
     await requireDeclaredIndexes(PROJECT_ID);
