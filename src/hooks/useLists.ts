@@ -16,8 +16,8 @@ export function useLists(): LiveUnion<List> {
   return useAcrossLinks((links) => listSources(household.id, links));
 }
 
-export function useListItems(householdId: string, listId: string): Live<ListItem[]> {
-  const live = useLive(itemsSource(householdId, listId));
+export function useListItems({ householdId, id: listId }: List, isWanted = true): Live<ListItem[]> {
+  const live = useLive(isWanted ? itemsSource(householdId, listId) : null);
   const commands = useQueuedCommands();
   const data = useMemo(
     () => live.data && withQueuedEdits(listId, live.data, commands),

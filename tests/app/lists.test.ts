@@ -41,6 +41,18 @@ test('offline edits show throughout a restart and a reconnection, and are applie
   expect([[...seen], await stored()]).toEqual([['Milk ✓,Bread'], ['Milk ✓', 'Bread']]);
 });
 
+test('a shopping list that was only seen in the overview opens with no signal', async () => {
+  const jo = await stage.createHome();
+  await jo.saveList({}, ['Bread']);
+  const phone = await Phone.of(jo);
+  await phone.press('Lists');
+  await phone.see('1 to get');
+  phone.goOffline();
+  await phone.restart();
+  await phone.press('Lists', 'Groceries');
+  await phone.see('Bread');
+});
+
 test('pasted lines become one item each', async () => {
   const { phone, stored } = await openList([]);
   await phone.fill({ 'Add an item': '- Eggs\n\n- Jam\n' });

@@ -23,7 +23,7 @@ export function ListItems({ list }: { list: List }): ReactNode {
   const navigation = useNavigation();
   const { me } = useFamily();
   const { id: listId, householdId, ownerMemberId } = list;
-  const live = useListItems(householdId, listId);
+  const live = useListItems(list);
   const listEditor = useListEditor(householdId, listId);
   const sharedPills = useSharedPills();
   const scroller = useRef<FlatList<ListItem>>(null);

@@ -16,7 +16,7 @@ import { Segments } from '../../components/Segments';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
 import { useSharedPills } from '../../hooks/useLinks';
-import { useLists } from '../../hooks/useLists';
+import { useListItems, useLists } from '../../hooks/useLists';
 import { t } from '../../i18n/translate';
 
 const icons: Record<ListType, IconName> = {
@@ -25,12 +25,21 @@ const icons: Record<ListType, IconName> = {
   wish: 'star',
 };
 
+/** A shopping list up to this long loads with its row, so that it is there in a shop with no signal. */
+const ITEMS_LOADED_AHEAD = 100;
+
 function ListRow({ list }: { list: List }): ReactNode {
   const navigation = useNavigation();
   const { household, memberOf } = useFamily();
   const sharedPills = useSharedPills();
   const owner = list.householdId === household.id ? memberOf(list.ownerMemberId) : undefined;
-  const count = t('lists.itemCount', { count: list.itemCount });
+  const items = useListItems(
+    list,
+    list.type === 'shopping' && list.itemCount <= ITEMS_LOADED_AHEAD,
+  ).data;
+  const count = items
+    ? t('lists.toGet', { count: items.filter(({ done }) => !done).length })
+    : t('lists.itemCount', { count: list.itemCount });
   return (
     <Row
       title={list.name}
