@@ -47,4 +47,8 @@ export interface Notification {
   destination: Destination;
 }
 
+export function isAboutChores({ destination: { screen } }: Notification): boolean {
+  return screen === 'today' || screen === 'chore';
+}
+
 export const ANDROID_CHANNEL_ID = 'family';

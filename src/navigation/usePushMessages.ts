@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { keyOfOccurrence } from '../../domain/chores/occurrence';
-import type { Destination } from '../../domain/reminders/notification';
+import { isAboutChores, type Destination } from '../../domain/reminders/notification';
 import { useAccount } from '../context/AccountContext';
 import { useMembership } from '../context/MembershipContext';
 import { usePhoneState } from '../context/PhoneStateContext';
@@ -62,8 +62,8 @@ export function usePushMessages(navigation: Navigation): void {
       return remember({ householdId: destination.householdId });
     }
     setMessage(null);
-    // A phone that was handed to a child still gets the parent's pushes.
-    if (!wasTapped && handedOverBy !== null) return;
+    // A phone that was handed to a child still gets the parent's news of chats and money.
+    if (!wasTapped && handedOverBy !== null && !isAboutChores(received)) return;
     if (destination.screen === 'chat' && isOpenChat(navigation, destination)) return;
     if (!wasTapped) {
       tell(`${title}\n${body}`, {

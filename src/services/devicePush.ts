@@ -12,6 +12,14 @@ function permissionOf({
   return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'undetermined';
 }
 
+/** Android 13 needs it before the permission prompt. Older versions have no prompt at all. */
+async function createAndroidChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: t('reminders.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 function onMessage(listener: (message: PushMessage) => void): () => void {
   function deliver({ request: { content } }: Notifications.Notification, wasTapped: boolean): void {
     const destination = v.safeParse(destinationSchema, content.data);
@@ -46,14 +54,13 @@ export function createDevicePush(): Push {
       return !status.granted && status.canAskAgain ? 'undetermined' : permissionOf(status);
     },
     async requestPermission() {
-      // Android shows no prompt until the app has a channel.
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: t('reminders.channelName'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
+      await createAndroidChannel();
       return permissionOf(await Notifications.requestPermissionsAsync());
     },
-    getToken: async () => String((await Notifications.getDevicePushTokenAsync()).data),
+    async getToken() {
+      await createAndroidChannel();
+      return String((await Notifications.getDevicePushTokenAsync()).data);
+    },
     onTokenChange(listener) {
       const subscription = Notifications.addPushTokenListener(({ data }) => listener(String(data)));
       return () => subscription.remove();

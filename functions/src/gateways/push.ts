@@ -1,4 +1,4 @@
-import type { Notification } from '../../../domain/reminders/notification';
+import { isAboutChores, type Notification } from '../../../domain/reminders/notification';
 
 export interface PushSender {
   /** Rejects when the service did not take the message, as under a rate limit or in an outage. */
@@ -6,8 +6,7 @@ export interface PushSender {
 }
 
 /** How long the service keeps trying a phone that is off, in seconds. */
-export function lifetimeOf({ destination }: Notification): number {
+export function lifetimeOf(notification: Notification): number {
   // News of a chore goes stale quickly: someone may tick or review it at any moment.
-  const isAboutChores = destination.screen === 'today' || destination.screen === 'chore';
-  return isAboutChores ? 10 * 60 : 24 * 60 * 60;
+  return isAboutChores(notification) ? 10 * 60 : 24 * 60 * 60;
 }
