@@ -113,6 +113,8 @@ export class LiveStore {
   }
 
   private store(key: string, data: unknown): void {
+    // An answer from the server outranks what the phone says about its network.
+    this.isOnline = true;
     this.cache.set(key, data);
     this.cache.trim((other) => this.isWatched(other));
   }
