@@ -2,7 +2,7 @@ import { range } from '../collections';
 import { addDays, addMonths, daysBetween, weekdayOf, type Day, type Weekday } from '../time/days';
 
 export const simpleRepeats = ['none', 'daily', 'weekdays', 'weekly', 'monthly'] as const;
-export const customRepeats = ['chosenDays', 'everyFewDays', 'everyFewWeeks'] as const;
+const customRepeats = ['chosenDays', 'everyFewDays', 'everyFewWeeks'] as const;
 export const repeats = [...simpleRepeats, ...customRepeats] as const;
 export type Repeat = (typeof repeats)[number];
 

@@ -7,7 +7,7 @@ import { isPosition } from './position';
 
 export const itemTextSchema = requiredText(textLimits.listItem);
 
-export const targetSchema = v.pipe(
+const targetSchema = v.pipe(
   v.object({ amount: v.string(), unit: unitSchema }),
   cleanAmount('amount', 'unit', 'aboveZero'),
 );

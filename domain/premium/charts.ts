@@ -4,7 +4,7 @@ import { groupBy, range } from '../collections';
 import { addDays, daysBetween, startOfWeek, type Day, type Weekday } from '../time/days';
 import type { Amount, Unit } from '../wallet/amount';
 
-export const CHART_WEEKS = 8;
+const CHART_WEEKS = 8;
 
 export interface WeekFigures extends Record<Unit, Amount> {
   done: number;

@@ -14,7 +14,7 @@ import { endOfDay } from '../../domain/time/zones';
 import { requireDeclaredIndexes } from './indexes';
 
 /** A Monday morning in London, where the test households live. */
-export const MONDAY_MORNING = '2027-02-01T09:00:00Z';
+const MONDAY_MORNING = '2027-02-01T09:00:00Z';
 
 /** For a file of server tests: a project of its own, as a job sees every household. */
 export function privateStage({ keepsData = false } = {}) {

@@ -18,7 +18,7 @@ export function markMissed(run: Run): Promise<void> {
     ({ householdId }) => householdId,
     (householdId, found) =>
       transactIn(run, householdId, async (scope) => {
-        // Read again, as any of them may have been ticked or moved since the query.
+        // Read again, as some may have been ticked or moved since the query.
         const current = await scope.transaction.getAll(
           paths.occurrences(householdId),
           found.map(({ id }) => id),

@@ -38,7 +38,7 @@ export const replanning: FollowUp<{ householdId: string }> = {
   },
 };
 
-export function outdatePlans({ transaction, household }: HouseholdScope): void {
+function outdatePlans({ transaction, household }: HouseholdScope): void {
   transaction.update(paths.households, household.id, { planVersion: household.planVersion + 1 });
 }
 

@@ -43,7 +43,7 @@ export function statusPills(
   return [pill, { icon: 'cloud-upload', text: t('chores.unsent') }];
 }
 
-export function rewardPills(
+function rewardPills(
   { rewardAmount, rewardUnit }: ChoreTerms,
   { amountText }: Family,
 ): PillProps[] {
