@@ -109,7 +109,7 @@ type PremiumReason =
   | 'storeUnavailable';
 
 type DeliveryReason =
-  'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting' | 'phoneStorageFull';
+  'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting' | 'phoneStorageFull' | 'notUpToDate';
 
 /** A stable key that the app translates. */
 export type Reason =

@@ -1,4 +1,5 @@
-import { daysBetween, type Day } from '../time/days';
+import { range } from '../collections';
+import { addDays, daysBetween, type Day } from '../time/days';
 
 export const FORTNIGHT = 14;
 
@@ -40,4 +41,16 @@ export function twoHomesOf(absences: readonly Absence[], memberId: string): TwoH
   return absences
     .filter((absence) => absence.kind === 'twoHomes')
     .find((pattern) => pattern.memberId === memberId);
+}
+
+/** The first day from this one on which any of them is home, looking a year ahead at most. */
+export function firstDayHome(
+  absences: readonly Absence[],
+  memberIds: readonly string[],
+  from: Day,
+): Day {
+  const wait = range(366).find((days) =>
+    memberIds.some((id) => !isAway(absences, id, addDays(from, days))),
+  );
+  return addDays(from, wait ?? 0);
 }

@@ -34,7 +34,9 @@ export interface Chore extends ChoreTerms, Schedule {
   dueAt: Date;
   createdBy: string;
   createdByChild: boolean;
+  /** Finished or deleted. Either way it no longer counts towards the limit. */
   archived: boolean;
+  deleted: boolean;
   deletedDays: DeletedDay[];
   /** Those that it has had as a one-off. Done ones stay on their day when the chore moves. */
   oneOffOccurrenceIds: string[];

@@ -12,6 +12,7 @@ import {
   wholeNumber,
 } from '../input';
 import { limits, textLimits } from '../limits';
+import { isDay } from '../time/days';
 import { blankAsZero, cleanAmount, unitSchema } from '../wallet/typedAmount';
 import { FORTNIGHT } from './absence';
 import { sharings } from './chore';
@@ -26,7 +27,12 @@ const occurrenceIdSchema = v.pipe(
   v.string(),
   v.check((id) => {
     const key = keyOfOccurrence(id);
-    return occurrenceIdOf(key) === id && Object.values(key).every((part) => v.is(idSchema, part));
+    return (
+      occurrenceIdOf(key) === id &&
+      v.is(idSchema, key.choreId) &&
+      v.is(idSchema, key.assigneeId) &&
+      isDay(key.dueDate)
+    );
   }),
 );
 

@@ -17,11 +17,15 @@ export function hasOpened({ opensOn }: Occurrence, today: Day): boolean {
   return opensOn === null || opensOn <= today;
 }
 
+/** Stored when missed work changes status, so that opening it again cannot skip the review. */
+function needsReview({ requiresApproval, status }: Occurrence): boolean {
+  return requiresApproval || status === 'missed';
+}
+
 /** What a tick leads to. Ticking what is already done changes nothing. */
 export function ticked(occurrence: Occurrence, now: Date): Occurrence {
   if (!isUndone(occurrence)) return occurrence;
-  // Stored, so that taking a late tick back and ticking again cannot skip the review.
-  const requiresApproval = occurrence.requiresApproval || occurrence.status === 'missed';
+  const requiresApproval = needsReview(occurrence);
   const status = requiresApproval ? 'submitted' : 'approved';
   return { ...occurrence, requiresApproval, status, completedAt: now, remindAt: null };
 }
@@ -50,7 +54,13 @@ export function rejected(
 }
 
 export function taken(occurrence: Occurrence, by: string): Occurrence {
-  return { ...occurrence, status: 'taken', takenBy: by, remindAt: null };
+  return {
+    ...occurrence,
+    requiresApproval: needsReview(occurrence),
+    status: 'taken',
+    takenBy: by,
+    remindAt: null,
+  };
 }
 
 export function missed(occurrence: Occurrence): Occurrence {

@@ -62,10 +62,11 @@ function occurrencesOn(planning: Planning, scheduled: ScheduledDay): Occurrence[
 }
 
 /** An edit reaches only open work: any of a one-off's, and what is still ahead in a series. */
-function isFixed({ household, now }: Planning, occurrence: Occurrence): boolean {
+function isFixed({ chore, household, now }: Planning, occurrence: Occurrence): boolean {
   const { assigneeId, dueDate, dueAt, status, isOneOff } = occurrence;
   if (isUndone(occurrence) && isAway(household.absences, assigneeId, dueDate)) return false;
-  return status !== 'open' || (!isOneOff && dueAt <= now);
+  const becomesOneOff = chore.repeat === 'none' && chore.dueDate === dueDate;
+  return status !== 'open' || (!isOneOff && !becomesOneOff && dueAt <= now);
 }
 
 /** Whether a fixed occurrence already stands for the same piece of work as a wanted one. */
@@ -74,6 +75,15 @@ function standsFor(chore: Chore, fixed: Occurrence, wanted: Occurrence, isNew: b
   if (chore.sharing === 'firstCome') return isDone(fixed) || fixed.sharing !== 'firstCome';
   // A series that changes hands starts for the newcomer on the first day nobody else has had.
   return isNew && !wanted.isOneOff && !chore.assigneeIds.includes(fixed.assigneeId);
+}
+
+/** Work is the same work when its day is moved: a one-off, or a repeat that was done in advance. */
+function dayServedBy({ chore, from }: Planning, days: ScheduledDay[], occurrence: Occurrence): Day {
+  const { isOneOff, dueDate } = occurrence;
+  if (isOneOff && chore.repeat === 'none') return chore.dueDate;
+  const hasLostItsDay =
+    isDone(occurrence) && dueDate > from && !days.some(({ day }) => day === dueDate);
+  return hasLostItsDay ? (days[0]?.day ?? dueDate) : dueDate;
 }
 
 function isSame(first: unknown[], second: unknown[]): boolean {
@@ -98,12 +108,10 @@ function revised(earlier: Occurrence, wanted: Occurrence): Occurrence {
 export function planOccurrences(planning: Planning, existing: readonly Occurrence[]): Plan {
   const { chore, from, through } = planning;
   const fixed = new Set(existing.filter((occurrence) => isFixed(planning, occurrence)));
-  // A one-off is the same piece of work on whichever day it is moved to.
-  const existingByDay = groupBy(existing, ({ isOneOff, dueDate }) =>
-    isOneOff && chore.repeat === 'none' ? chore.dueDate : dueDate,
-  );
+  const days = scheduledDays(chore, from, through);
+  const existingByDay = groupBy(existing, (occurrence) => dayServedBy(planning, days, occurrence));
 
-  const planned = scheduledDays(chore, from, through)
+  const planned = days
     .flatMap((scheduled) => occurrencesOn(planning, scheduled))
     .flatMap((wanted) => {
       const sameDay = existingByDay.get(wanted.dueDate) ?? [];

@@ -1,4 +1,4 @@
-import { range } from '../collections';
+import { range, sortBy } from '../collections';
 import { addDays, addMonths, daysBetween, weekdayOf, type Day, type Weekday } from '../time/days';
 
 export const simpleRepeats = ['none', 'daily', 'weekdays', 'weekly', 'monthly'] as const;
@@ -89,4 +89,12 @@ export function nextScheduledDay(schedule: Schedule, from: Day): Day {
   if (schedule.repeat === 'none') return schedule.dueDate;
   const cycle = cycleOf(schedule);
   return dayOfRepeat(schedule, cycle, firstIndexFrom(schedule, cycle, from));
+}
+
+const FURTHEST_MOVE = 3;
+
+/** Where the work of a day is after an edit: a one-off's new day, or a series' nearest. */
+export function dayMovedTo(schedule: Schedule, day: Day): Day {
+  const nearby = scheduledDays(schedule, addDays(day, -FURTHEST_MOVE), addDays(day, FURTHEST_MOVE));
+  return sortBy(nearby, (one) => Math.abs(daysBetween(day, one.day)))[0]?.day ?? day;
 }

@@ -27,10 +27,11 @@ export interface Allowance {
   /** Null once stopped. The document stays, so that starting again cannot pay a period twice. */
   nextPayday: Day | null;
   payAt: Date | null;
-  lastPaidOn: Day | null;
+  /** The last day of the last week or month that was paid. */
+  paidThrough: Day | null;
 }
 
-type Terms = Pick<Allowance, 'period' | 'weekday' | 'dayOfMonth' | 'lastPaidOn'>;
+type Terms = Pick<Allowance, 'period' | 'weekday' | 'dayOfMonth' | 'paidThrough'>;
 
 function nextDayOfMonth(from: Day, dayOfMonth: number): Day {
   const month = startOfMonth(from);
@@ -40,12 +41,17 @@ function nextDayOfMonth(from: Day, dayOfMonth: number): Day {
 }
 
 /** The first payday from a day on that lies in a week or month that has not been paid yet. */
-export function firstUnpaidPayday(terms: Terms, from: Day, weekStart: Weekday): Day {
-  const { period, weekday, dayOfMonth, lastPaidOn } = terms;
-  if (period === 'weekly') {
-    const unpaidFrom = lastPaidOn ? addDays(startOfWeek(lastPaidOn, weekStart), 7) : from;
-    return nextWeekday(laterDay(from, unpaidFrom), weekday);
-  }
-  const unpaidFrom = lastPaidOn ? addMonths(startOfMonth(lastPaidOn), 1) : from;
-  return nextDayOfMonth(laterDay(from, unpaidFrom), dayOfMonth);
+export function firstUnpaidPayday(
+  { period, weekday, dayOfMonth, paidThrough }: Terms,
+  from: Day,
+): Day {
+  const earliest = paidThrough === null ? from : laterDay(from, addDays(paidThrough, 1));
+  return period === 'weekly'
+    ? nextWeekday(earliest, weekday)
+    : nextDayOfMonth(earliest, dayOfMonth);
+}
+
+export function endOfPeriod({ period }: Terms, payday: Day, weekStart: Weekday): Day {
+  if (period === 'weekly') return addDays(startOfWeek(payday, weekStart), 6);
+  return addDays(addMonths(startOfMonth(payday), 1), -1);
 }

@@ -12,6 +12,7 @@ import {
   ledgerOf,
   memberOf,
   occurrencesOf,
+  storedIn,
 } from '../support/stored';
 
 const stage = privateStage();
@@ -175,6 +176,26 @@ describe('a removed member', () => {
     await jo.send('removeMember', { memberId: sam.id });
     await sam.call(deleteAccount, { householdIdsToDelete: [] });
     expect((await memberOf(sam)).displayName).toBe('Sam');
+  });
+
+  test('who was a child profile can still be erased by a parent', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    await jo.send('removeMember', { memberId: sam.id });
+    await jo.send('removeMember', { memberId: sam.id, eraseHistory: true });
+    expect(await memberOf(sam)).toBeNull();
+  });
+
+  test('who was a chat’s only parent leaves it to the owner', async () => {
+    const { jo, sam, alex } = await familyOfFour(stage);
+    await alex.send('saveChatGroup', {
+      groupId: 'football',
+      name: 'Football',
+      memberIds: [sam.id],
+    });
+    await jo.send('removeMember', { memberId: alex.id });
+    expect(await storedIn(jo, paths.chatGroups, { name: 'Football' })).toMatchObject([
+      { memberIds: [sam.id, jo.id] },
+    ]);
   });
 
   test('who was a parent leaves no code that works', async () => {

@@ -110,6 +110,15 @@ describe('first come', () => {
     expect(await mia.tick(choreId)).toEqual({ status: 'submitted' });
   });
 
+  test('that was missed needs approval, also when a sibling’s late tick is taken back', async () => {
+    const { sam, mia, choreId } = await openToBoth(false);
+    stage.setTime('2027-02-05T09:00Z');
+    await stage.runJob('markMissed');
+    await sam.tick(choreId, '2027-02-01');
+    await sam.send('takeBackTick', sam.occurrence(choreId, '2027-02-01'));
+    expect(await mia.tick(choreId, '2027-02-01')).toEqual({ status: 'submitted' });
+  });
+
   test('is not offered to someone who is added after it was won', async () => {
     const { jo, sam, mia, alex, choreId } = await openToBoth(true);
     await sam.tick(choreId);
@@ -153,6 +162,13 @@ describe('away', () => {
       .split(' ')
       .flatMap((initials, index) => (initials === 'M' ? [index] : []));
     expect(daysWithoutSam).toEqual([5, 6, 19, 20, 33, 34, 47, 48, 61, 62]);
+  });
+
+  test('moves a one-off to the first day back', async () => {
+    const { jo, sam } = await parentAndChild(stage);
+    const choreId = await jo.saveChore([sam]);
+    await sendAway(jo, null, '2027-02-01', '2027-02-03');
+    expect(await rota(jo, choreId)).toBe('- - - S - -');
   });
 
   test('refuses a one-off for a day on which nobody could do it', async () => {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { decodeJwt } from 'jose';
 import { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
 import { confirmSignInCode, requestSignInCode } from '../../functions/src/accounts/signInCodes';
 import { outcomeOf } from '../support/outcomes';
-import { privateStage } from '../support/scenes';
+import { givePhone, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
-import { codeMailedTo } from '../support/stored';
+import { codeMailedTo, storedIn } from '../support/stored';
 
 const stage = privateStage();
 let email: string;
@@ -73,6 +74,17 @@ test('an account that someone else registered for the address is replaced', asyn
   await expect(stage.server.auth.getUser(squatter.uid)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
+});
+
+test('a new password stops pushes to the account’s phones', async () => {
+  const jo = await stage.createHome({ email });
+  await givePhone(jo);
+  await confirmSignInCode(
+    stage.run,
+    { email, code: await mailedCode(), newPassword: 'a better password' },
+    null,
+  );
+  expect(await storedIn(jo, paths.deviceTokens)).toEqual([]);
 });
 
 test('an unconfirmed account cannot create a household', async () => {

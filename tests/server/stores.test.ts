@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { UnsecuredJWT, jwtVerify } from 'jose';
 import { fakeReceipt } from '../../dev/fakeReceipt';
+import { isPremium } from '../../domain/family/household';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { createAppStore } from '../../functions/src/gateways/appStore';
 import { createPlayStore } from '../../functions/src/gateways/playStore';
@@ -186,6 +187,17 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       'done',
       'purchaseElsewhere',
     ]);
+  });
+
+  test('a subscription that is bought anew for another household serves that one alone', async () => {
+    const { jo, truth, claim } = await subscriber();
+    const atCabin = await jo.createHome();
+    truth.householdId = atCabin.householdId;
+    await claim(atCabin);
+    expect([
+      isPremium(await householdOf(jo), stage.now),
+      isPremium(await householdOf(atCabin), stage.now),
+    ]).toEqual([false, true]);
   });
 
   test('a co-parent cannot claim a purchase', async () => {

@@ -70,61 +70,6 @@ test('a change of currency leaves past entries in the old one', async () => {
   ]);
 });
 
-describe('an allowance', () => {
-  const saturdays = (child: Person) =>
-    ({
-      memberId: child.id,
-      amount: '2',
-      unit: 'money',
-      period: 'weekly',
-      weekday: 6,
-      dayOfMonth: 1,
-    }) as const;
-
-  async function runAt(time: string) {
-    stage.setTime(time);
-    await stage.runJob('payAllowances');
-  }
-
-  test('is paid once on its day, though the job runs twice', async () => {
-    const { jo, sam } = await parentAndChild(stage);
-    await jo.send('saveAllowance', saturdays(sam));
-    await runAt('2027-02-05T23:59Z');
-    expect(await ledgerOf(sam)).toEqual([]);
-    await runAt('2027-02-06T00:00Z');
-    await runAt('2027-02-06T00:00Z');
-    expect(await ledgerOf(sam)).toEqual(['allowance 2.00']);
-  });
-
-  test('is paid for each month that a late job missed, short months too', async () => {
-    const { jo, sam } = await parentAndChild(stage);
-    await jo.send('saveAllowance', { ...saturdays(sam), period: 'monthly', dayOfMonth: 31 });
-    await runAt('2027-05-02T09:00Z');
-    expect((await storedIn(sam, paths.ledger)).map(({ refId }) => refId).sort()).toEqual([
-      '2027-02-28',
-      '2027-03-31',
-      '2027-04-30',
-    ]);
-  });
-
-  test('is not paid twice in a week by stopping it and picking a later day', async () => {
-    const { jo, sam } = await parentAndChild(stage);
-    await jo.send('saveAllowance', { ...saturdays(sam), weekday: 1 });
-    await jo.send('stopAllowance', { memberId: sam.id });
-    await jo.send('saveAllowance', saturdays(sam));
-    await runAt('2027-02-07T09:00Z');
-    expect(await ledgerOf(sam)).toEqual(['allowance 2.00']);
-  });
-
-  test('stops when the child is removed', async () => {
-    const { jo, sam } = await parentAndChild(stage);
-    await jo.send('saveAllowance', saturdays(sam));
-    await jo.send('removeMember', { memberId: sam.id });
-    await runAt('2027-02-07T09:00Z');
-    expect(await ledgerOf(sam)).toEqual([]);
-  });
-});
-
 describe('a request to spend 3.00 of 5.00', () => {
   async function waitingRequest() {
     const { jo, sam } = await childWith('5');

@@ -5,6 +5,7 @@ import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { MINUTE, after } from '../../../domain/time/durations';
 import { CountedRefusal } from '../database/database';
+import { forgetPhones } from '../reminders/deviceTokens';
 import { transact, type Run, type TransactionScope } from '../scope';
 import { ignoreUnknownUser } from './authUsers';
 import { checkHourlyLimit } from './hourlyLimit';
@@ -91,6 +92,10 @@ export async function confirmSignInCode(
   const { email, code, newPassword } = parseInput(accountCalls.confirmSignInCode, data);
   await transact(run, (scope) => spendCode(scope, email, code));
   const uid = await confirmedAccountId(run, email, callerId);
-  if (newPassword) await run.auth.updateUser(uid, { password: newPassword });
+  if (newPassword) {
+    await run.auth.updateUser(uid, { password: newPassword });
+    // A new password signs the account's other phones out, so their pushes have to stop too.
+    await forgetPhones(run, uid, {});
+  }
   return { token: await run.auth.createCustomToken(uid) };
 }

@@ -9,7 +9,7 @@ import { activeMembers, requireMembers } from '../family/members';
 import { deleteWithContents } from '../jobs/followUps';
 import { requireActiveLink } from '../links/links';
 import type { CommandScope } from '../scope';
-import { emptyGroup } from './membership';
+import { emptyGroup, withNames } from './membership';
 
 async function newGroup(
   scope: CommandScope,
@@ -29,17 +29,8 @@ async function withOtherFamily(
   if (!ours.every(isParent)) throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
   const link = await requireActiveLink(scope, linkId);
   const theirs = await activeMembers(scope.transaction, otherFamily(link, scope.household.id).id);
-  const names = Object.fromEntries(
-    [...theirs.filter(isParent), ...ours].map(({ id, displayName }) => [id, displayName]),
-  );
-  // Those who have left keep their names, for the messages that they wrote.
-  const memberNames = { ...group.memberNames, ...names };
-  return {
-    ...group,
-    memberIds: Object.keys(names),
-    memberNames,
-    namedIds: Object.keys(memberNames),
-  };
+  const members = [...theirs.filter(isParent), ...ours];
+  return withNames({ ...group, memberIds: [...new Set(members.map(({ id }) => id))] }, members);
 }
 
 export async function saveChatGroup(

@@ -1,9 +1,10 @@
 import { FAMILY_CHAT_ID, type ChatGroup } from '../../../domain/chats/chat';
 import { without } from '../../../domain/collections';
-import { isParent } from '../../../domain/family/member';
+import { isParent, type Member } from '../../../domain/family/member';
 import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { matching } from '../database/documents';
+import { deleteWithContents } from '../jobs/followUps';
 import { linksOf } from '../links/links';
 import type { HouseholdScope } from '../scope';
 
@@ -63,4 +64,26 @@ export async function removeFromSharedChats(
 
 export function removeFromOwnChats(scope: HouseholdScope, memberId: string): Promise<void> {
   return removeFromGroups(scope, scope.household.id, null, memberId);
+}
+
+/** A chat that has lost its last parent here goes to the owner, or away if nobody is left in it. */
+export async function adoptOrphanedChats(scope: HouseholdScope, parents: Member[]): Promise<void> {
+  const { transaction, household } = scope;
+  const path = paths.chatGroups(household.id);
+  const owners = parents.filter(({ role }) => role === 'owner');
+  for (const group of await transaction.list(path)) {
+    if (parents.some(({ id }) => group.memberIds.includes(id))) continue;
+    const adopted = { ...group, memberIds: [...group.memberIds, household.ownerId] };
+    if (group.memberIds.length === 0) deleteWithContents(scope, path, group.id);
+    else transaction.set(path, group.linkId === null ? adopted : withNames(adopted, owners));
+  }
+}
+
+/** Those who have left keep their names, for the messages that they wrote. */
+export function withNames(group: ChatGroup, members: Member[]): ChatGroup {
+  const memberNames = {
+    ...group.memberNames,
+    ...Object.fromEntries(members.map(({ id, displayName }) => [id, displayName])),
+  };
+  return { ...group, memberNames, namedIds: Object.keys(memberNames) };
 }

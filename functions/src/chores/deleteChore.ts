@@ -18,7 +18,11 @@ export async function deleteChore(
 ): Promise<void> {
   const { transaction, household } = scope;
   await requireEditableChore(scope, choreId);
-  transaction.update(paths.chores(household.id), choreId, { archived: true, extendAt: null });
+  transaction.update(paths.chores(household.id), choreId, {
+    archived: true,
+    deleted: true,
+    extendAt: null,
+  });
   await transaction.deleteMatching(paths.occurrences(household.id), { choreId, status: 'open' });
 }
 

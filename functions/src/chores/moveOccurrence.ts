@@ -1,21 +1,24 @@
+import { isAway } from '../../../domain/chores/absence';
 import { reopened, taken } from '../../../domain/chores/lifecycle';
 import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
-import { isAway } from '../../../domain/chores/absence';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
 import { advanceChallenges } from '../premium/challenges';
 import type { CommandScope } from '../scope';
 import { appendLedgerEntry } from '../wallet/ledger';
-import { archiveIfFinished, othersOnSameDay, writeOccurrence } from './occurrences';
+import { archiveIfFinished, othersOnSameDay, requireChore, writeOccurrence } from './occurrences';
+import { planChore } from './planChore';
 import { addToTally } from './tallies';
 
-/** Work is not handed back to someone who has left since, or has been marked away that day. */
+/** Work is not handed back if its chore has been deleted since, or its assignee is gone or away. */
 async function writeReopened(scope: CommandScope, occurrence: Occurrence): Promise<void> {
   const { transaction, household } = scope;
   const { id, assigneeId, dueDate } = occurrence;
   const assignee = await transaction.get(paths.members(household.id), assigneeId);
-  if (assignee?.active && !isAway(household.absences, assigneeId, dueDate))
-    writeOccurrence(scope, occurrence);
+  const { deleted } = await requireChore(scope, occurrence.choreId);
+  const isStillWanted =
+    !deleted && assignee?.active && !isAway(household.absences, assigneeId, dueDate);
+  if (isStillWanted) writeOccurrence(scope, occurrence);
   else transaction.delete(paths.occurrences(household.id), id);
 }
 
@@ -27,6 +30,12 @@ async function settleRace(scope: CommandScope, occurrence: Occurrence): Promise<
     if (!isDone(occurrence) && other.status === 'taken')
       await writeReopened(scope, reopened(other, scope.now));
   }
+}
+
+/** A one-off that was moved while this work awaited review opens again on its new day. */
+async function followMove(scope: CommandScope, { choreId, dueAt }: Occurrence): Promise<void> {
+  const chore = await requireChore(scope, choreId);
+  if (!chore.archived && chore.dueAt.getTime() !== dueAt.getTime()) await planChore(scope, chore);
 }
 
 async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<void> {
@@ -56,6 +65,7 @@ export async function moveOccurrence(
     addToTally(scope, after.assigneeId, after.dueDate, { done: isDone(after) ? 1 : -1 });
     if (after.sharing === 'firstCome') await settleRace(scope, after);
   }
+  if (after.status === 'open' && after.isOneOff) await followMove(scope, after);
   if (after.status === 'approved') {
     await payReward(scope, after);
     await Promise.all([advanceChallenges(scope, after), archiveIfFinished(scope, after)]);

@@ -1,3 +1,4 @@
+import { firstDayHome } from '../../../domain/chores/absence';
 import type { Chore } from '../../../domain/chores/chore';
 import { paths } from '../../../domain/paths';
 import { startFollowUp, type FollowUp } from '../jobs/followUps';
@@ -16,7 +17,12 @@ export async function replanChore(scope: HouseholdScope, chore: Chore): Promise<
     chore.assigneeIds,
   );
   const assigneeIds = assignees.filter(({ active }) => active).map(({ id }) => id);
-  await planChore(scope, { ...chore, assigneeIds });
+  // A series just skips days away. A one-off still has to be done, so it waits for the return.
+  const dueDate =
+    chore.repeat === 'none'
+      ? firstDayHome(scope.household.absences, assigneeIds, chore.dueDate)
+      : chore.dueDate;
+  await planChore(scope, { ...chore, assigneeIds, dueDate });
 }
 
 /** A chore that is done carries the new version, so a second try goes on where the first stopped. */

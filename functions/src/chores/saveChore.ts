@@ -46,6 +46,7 @@ function newChoreFields(scope: CommandScope, id: string): Omit<Chore, keyof Chor
     createdBy: caller.id,
     createdByChild: !isParent(caller),
     archived: false,
+    deleted: false,
     deletedDays: [],
     oneOffOccurrenceIds: [],
     nudgedAt: null,

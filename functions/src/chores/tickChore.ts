@@ -6,6 +6,7 @@ import {
   type Occurrence,
   type Status,
 } from '../../../domain/chores/occurrence';
+import { dayMovedTo } from '../../../domain/chores/schedule';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
@@ -17,7 +18,7 @@ import { todayIn, type CommandScope } from '../scope';
 import { moveOccurrence } from './moveOccurrence';
 import { requireChore, requireOccurrence } from './occurrences';
 
-/** A tick that waited offline still finds a one-off that has been moved to another day. */
+/** A tick that waited offline still finds work that has been moved to another day. */
 async function findTicked(scope: CommandScope, occurrenceId: string): Promise<Occurrence> {
   const key = keyOfOccurrence(occurrenceId);
   permit(mayTickFor(scope.caller, key));
@@ -26,8 +27,7 @@ async function findTicked(scope: CommandScope, occurrenceId: string): Promise<Oc
     occurrenceId,
   );
   if (occurrence) return occurrence;
-  const { repeat, dueDate } = await requireChore(scope, key.choreId);
-  if (repeat !== 'none') throw new Refusal('choreGone');
+  const dueDate = dayMovedTo(await requireChore(scope, key.choreId), key.dueDate);
   return requireOccurrence(scope, occurrenceIdOf({ ...key, dueDate }));
 }
 

@@ -9,7 +9,7 @@ import { releaseFromChores } from '../chores/replanning';
 import { startFollowUp } from '../jobs/followUps';
 import type { CommandScope, HouseholdScope } from '../scope';
 import { codesPath } from './codes';
-import { endMembership, requireMember } from './members';
+import { endMembership } from './members';
 import { pinsPath } from './pins';
 import { revokeParentAccess } from './roles';
 
@@ -38,11 +38,13 @@ export async function removeMember(
   scope: CommandScope,
   { memberId, eraseHistory }: CommandInput<'removeMember'>,
 ): Promise<void> {
-  const member = await requireMember(scope, memberId);
+  const member = await scope.transaction.get(paths.members(scope.household.id), memberId);
+  // A child who was removed earlier can still be erased.
+  if (!member || (!member.active && !eraseHistory)) throw new Refusal('memberGone');
   permit(mayManage(scope.caller, member));
   // Someone with an account of their own decides for themselves what is erased.
   permit(isProfile(member) || !eraseHistory);
-  await dismissMember(scope, member);
+  if (member.active) await dismissMember(scope, member);
   if (isProfile(member))
     startFollowUp(scope, eraseHistory ? personErasure : signInRemoval, { uid: memberId });
 }

@@ -10,7 +10,7 @@ import {
 import { paths } from '../../../domain/paths';
 import { Refusal, permit } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
-import { removeFromSharedChats } from '../chats/membership';
+import { adoptOrphanedChats, removeFromSharedChats } from '../chats/membership';
 import type { CommandScope, HouseholdScope } from '../scope';
 import { codesPath } from './codes';
 import { activeMembers, requireMember, requireOwner, updateMember } from './members';
@@ -26,7 +26,9 @@ export async function revokeParentAccess(scope: HouseholdScope, parentId: string
   const { transaction, household } = scope;
   await transaction.deleteMatching(codesPath, { householdId: household.id, createdBy: parentId });
   await removeFromSharedChats(scope, parentId);
-  for (const member of await activeMembers(transaction, household.id)) {
+  const members = (await activeMembers(transaction, household.id)).filter(({ active }) => active);
+  await adoptOrphanedChats(scope, members.filter(isParent));
+  for (const member of members) {
     if (!isParent(member)) await revokeFeed(scope, member.id);
   }
 }
@@ -38,8 +40,9 @@ export async function setRole(
   const member = await requireManaged(scope, memberId);
   if (member.role === role) return;
   if (isProfile(member)) throw new Refusal('needsOwnAccount');
-  if (isParent(member)) await revokeParentAccess(scope, memberId);
   updateMember(scope, memberId, { role, permissions: defaultPermissions(role) });
+  if (role === 'child') await revokeParentAccess(scope, memberId);
+  else scope.transaction.delete(paths.allowances(member.householdId), memberId);
 }
 
 export async function setPermission(

@@ -8,7 +8,7 @@ import { digestOf } from '../accounts/secrets';
 import { loadCaller } from '../command/caller';
 import { requireOwner } from '../family/members';
 import { transactIn, type Run, type SignIn } from '../scope';
-import { purchasesPath, recordPurchase } from './purchases';
+import { ended, purchasesPath, recordPurchase } from './purchases';
 
 function refuseAsUnavailable(error: unknown): never {
   logger.error('A store could not be reached', error);
@@ -30,13 +30,16 @@ export async function verifyPurchase(run: Run, data: unknown, signIn: SignIn): P
 
   await transactIn(run, householdId, async (scope) => {
     const id = digestOf(`${platform} ${receipt}`);
-    const servedId = (await scope.transaction.get(purchasesPath, id))?.householdId ?? accountToken;
-    // A subscription moves only once the household that it served is gone.
-    const servesAnother =
+    const earlier = await scope.transaction.get(purchasesPath, id);
+    const servedId = earlier?.householdId ?? accountToken;
+    const other =
       servedId !== householdId &&
       v.is(idSchema, servedId) &&
       (await scope.transaction.get(paths.households, servedId));
-    if (servesAnother) throw new Refusal('purchaseElsewhere');
+    // A subscription moves once its household is gone, or when it is bought anew for this one.
+    if (other && accountToken !== householdId) throw new Refusal('purchaseElsewhere');
+    if (other && earlier)
+      await recordPurchase({ ...scope, household: other }, ended(earlier, run.now));
     await recordPurchase(scope, { id, householdId, platform, receipt, paidUntil, willRenew });
   });
   // Should this fail, the daily recheck does it well within the three days that Google allows.

@@ -1,8 +1,8 @@
 import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
-import { deviceTokenId, type DeviceToken } from '../../../domain/reminders/notification';
-import { transact, type Run, type SignIn } from '../scope';
+import type { DeviceToken } from '../../../domain/reminders/notification';
+import type { Run, SignIn } from '../scope';
 
 /** At sign-out. A phone that a parent handed over is registered in that parent's name. */
 export async function forgetPhone(
@@ -11,13 +11,20 @@ export async function forgetPhone(
   { uid, handedOverBy }: SignIn,
 ): Promise<void> {
   const { endpointId } = parseInput(accountCalls.forgetPhone, data);
-  const ownerId = handedOverBy ?? uid;
-  await transact(run, async ({ transaction }) => {
-    const user = await transaction.get(paths.users, ownerId);
-    for (const householdId of user?.householdIds ?? []) {
-      transaction.delete(paths.deviceTokens(householdId), deviceTokenId(ownerId, endpointId));
-    }
-  });
+  await forgetPhones(run, handedOverBy ?? uid, { endpointId });
+}
+
+export async function forgetPhones(
+  { database }: Run,
+  memberId: string,
+  which: Partial<DeviceToken>,
+): Promise<void> {
+  const user = await database.get(paths.users, memberId);
+  for (const householdId of user?.householdIds ?? []) {
+    await database.deleteAll(
+      database.where(paths.deviceTokens(householdId), { ...which, memberId }),
+    );
+  }
 }
 
 /**

@@ -4,7 +4,7 @@ import { paths } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { Day } from '../../../domain/time/days';
 import { startOfDay } from '../../../domain/time/zones';
-import { firstUnpaidPayday, type Allowance } from '../../../domain/wallet/allowance';
+import { endOfPeriod, firstUnpaidPayday, type Allowance } from '../../../domain/wallet/allowance';
 import { requireMember } from '../family/members';
 import { forEachDue } from '../jobs/forEachDue';
 import { todayIn, transactIn, type CommandScope, type HouseholdScope, type Run } from '../scope';
@@ -40,8 +40,8 @@ export async function payDueAllowance(
       reason: null,
       createdBy: null,
     });
-    const paid = { ...allowance, lastPaidOn: payday };
-    store(scope, { ...paid, nextPayday: firstUnpaidPayday(paid, payday, household.weekStart) });
+    const paid = { ...allowance, paidThrough: endOfPeriod(allowance, payday, household.weekStart) };
+    store(scope, { ...paid, nextPayday: firstUnpaidPayday(paid, payday) });
   }
 }
 
@@ -54,8 +54,8 @@ export async function saveAllowance(
   await requireMember(scope, memberId);
   // What the old terms still owe is paid by them.
   const earlier = await payDueAllowance(scope, memberId);
-  const terms = { ...input, lastPaidOn: earlier?.lastPaidOn ?? null };
-  const nextPayday = firstUnpaidPayday(terms, todayIn(scope), household.weekStart);
+  const terms = { ...input, paidThrough: earlier?.paidThrough ?? null };
+  const nextPayday = firstUnpaidPayday(terms, todayIn(scope));
   store(scope, { ...terms, id: memberId, householdId: household.id, nextPayday });
   await payDueAllowance(scope, memberId);
 }
