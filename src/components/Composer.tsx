@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '../context/ThemeContext';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -31,6 +32,9 @@ export function Composer({
   const { ink, soft, shade } = usePalette();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
+  const input = useRef<TextInput>(null);
+  // Android leaves the keyboard up under a sheet, which would then open behind it.
+  useFocusEffect(useCallback(() => () => input.current?.blur(), []));
   const isBlank = text.trim() === '';
   useDiscardGuard(hasUnsentText || !isBlank);
 
@@ -55,6 +59,7 @@ export function Composer({
         <TextInput
           // A field of one line would turn pasted line breaks into spaces.
           multiline
+          ref={input}
           submitBehavior={returnKey}
           onSubmitEditing={submit}
           aria-label={label}

@@ -9,6 +9,7 @@ import {
 import { FlatList, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Identified } from '../../domain/paths';
+import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 
 export const TAB_BAR_HEIGHT = 72;
 
@@ -26,7 +27,11 @@ function useContentStyle(): ViewStyle {
 /** A screen's scrolling body. */
 export function Scroll({ children }: PropsWithChildren): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
+    <ScrollView
+      ref={useFocusedFieldInView()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+    >
       {children}
     </ScrollView>
   );

@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../context/ThemeContext';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 import type { FormStatus } from '../hooks/useForm';
 import { t } from '../i18n/translate';
 import { Button, IconButton } from './Button';
@@ -66,6 +67,7 @@ export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { card, outline } = usePalette();
+  const scroller = useFocusedFieldInView();
   const { isDirty = false, isSaved = false } = header.form ?? {};
   const shouldClose = useIsFocused() && isSaved;
 
@@ -92,7 +94,11 @@ export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
         backgroundStyle={{ backgroundColor: card, borderRadius: 32 }}
         handleIndicatorStyle={{ backgroundColor: outline }}
       >
-        <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scroller}
+          stickyHeaderIndices={[0]}
+          keyboardShouldPersistTaps="handled"
+        >
           <SheetHeader {...header} />
           <View style={{ paddingBottom: bottom + 24 }} className="gap-4 px-5 pt-1">
             <InSheetContext value>{children}</InSheetContext>

@@ -14,7 +14,7 @@ import { useRequired } from './useRequired';
 const AccountContext = createContext<Account | null>(null);
 
 export function AccountProvider({ children }: PropsWithChildren): ReactNode {
-  const { backend, storage } = useServices();
+  const { backend, storage, network, push } = useServices();
   const { account, remember } = usePhoneState();
 
   useEffect(
@@ -27,6 +27,15 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
       }),
     [backend, storage, remember],
   );
+
+  // Stopping pushes needs a connection, which there may not have been at sign-out.
+  const isSignedOut = account === null;
+  useEffect(() => {
+    if (!isSignedOut) return;
+    return network.watch((isOnline) => {
+      if (isOnline) push.unregister().catch(() => undefined);
+    });
+  }, [isSignedOut, network, push]);
 
   return <AccountContext value={account}>{children}</AccountContext>;
 }

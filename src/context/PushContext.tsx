@@ -29,11 +29,12 @@ const PushContext = createContext<PushState | null>(null);
 
 function useDeviceRegistration(isPermitted: boolean): void {
   const { backend, push } = useServices();
-  const { uid, handedOverBy } = useAccount();
+  // A new object after each sign-in, such as the one that follows a change of password.
+  const account = useAccount();
   const { householdIds } = useMembership();
   const { endpointId } = usePhoneState();
   // A phone that was handed to a child stays the parent's.
-  const shouldRegister = !useIsOffline() && isPermitted && handedOverBy === null;
+  const shouldRegister = !useIsOffline() && isPermitted && account.handedOverBy === null;
 
   useEffect(() => {
     if (!shouldRegister) return;
@@ -41,12 +42,12 @@ function useDeviceRegistration(isPermitted: boolean): void {
     const register = (token: string): Promise<unknown> =>
       Promise.allSettled(
         householdIds.map((id) =>
-          registerDevice(backend, id, { memberId: uid, platform, token, endpointId }),
+          registerDevice(backend, id, { memberId: account.uid, platform, token, endpointId }),
         ),
       );
     push.getToken().then(register, () => undefined);
     return push.onTokenChange((token) => void register(token));
-  }, [shouldRegister, backend, push, householdIds, uid, endpointId]);
+  }, [shouldRegister, backend, push, householdIds, account, endpointId]);
 }
 
 export function PushProvider({ children }: PropsWithChildren): ReactNode {

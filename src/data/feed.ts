@@ -25,7 +25,7 @@ export class Feed<Data> {
     private readonly backend: Backend,
     readonly source: Source<Data>,
     public state: LiveState<Data>,
-    private readonly owner: { onData(data: Data): void; onDenied(): void },
+    private readonly owner: { onData(data: Data): void; onDenied(): void; onStale(): void },
   ) {}
 
   start(): void {
@@ -67,8 +67,11 @@ export class Feed<Data> {
   private fail(error: unknown): void {
     this.after(backOff(this.failures), () => this.restart());
     this.failures += 1;
-    const { status } = this.state;
-    if (!isDenial(error)) return this.setStatus(status === 'offline' ? status : 'failed');
+    const { status, data } = this.state;
+    if (!isDenial(error)) {
+      if (this.failures === 1 && this.source.isLive && data !== undefined) this.owner.onStale();
+      return this.setStatus(status === 'offline' ? status : 'failed');
+    }
     if (status === 'denied') return;
     this.update({ status: 'denied', data: undefined });
     this.owner.onDenied();

@@ -20,6 +20,8 @@ export class LiveStore {
   constructor(
     private readonly backend: Backend,
     private readonly cache: Cache,
+    /** Called when a listener has failed and its old data is still on show. */
+    private readonly onStale: () => void,
   ) {}
 
   read<Data>(source: Source<Data>): LiveState<Data> {
@@ -139,6 +141,7 @@ export class LiveStore {
         new Feed<unknown>(this.backend, source, state, {
           onData: (data) => this.store(key, data),
           onDenied: () => this.deny(key),
+          onStale: this.onStale,
         }),
       );
     }

@@ -1,5 +1,5 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import type { Refusal } from '../../domain/refusal';
+import { Refusal } from '../../domain/refusal';
 import type { Network } from '../services/network';
 import type { Backend } from './backend';
 import { Cache, wipeCaches } from './cache';
@@ -30,7 +30,7 @@ export async function openMemberData(
   report: (refusal: Refusal) => void,
 ): Promise<MemberData> {
   const cache = await Cache.open(storage, uid);
-  const live = new LiveStore(backend, cache);
+  const live = new LiveStore(backend, cache, () => report(new Refusal('notUpToDate')));
   const outbox = await Outbox.open(storage, uid, {
     report,
     async send({ name, input, clientId, householdId }) {

@@ -2,10 +2,7 @@ import { isParent } from '../../domain/family/member';
 import { otherFamily, type FamilyLink } from '../../domain/links/link';
 import type { PillProps } from '../components/Pill';
 import { useFamily } from '../context/FamilyContext';
-import { useMemberData } from '../context/MemberDataContext';
-import { useMembership } from '../context/MembershipContext';
 import { useLiveUnion, type LiveUnion } from '../context/useLive';
-import { useWhenRemoved } from '../context/useWhenRemoved';
 import type { Source } from '../data/source';
 import { linkSources } from '../data/sources/family';
 import { t } from '../i18n/translate';
@@ -39,15 +36,4 @@ export function useSharedPills(): (linkId: string | null) => PillProps[] {
     const text = link ? t('links.sharedWith', otherFamily(link, household.id)) : t('links.shared');
     return [{ tone: 'success', icon: 'link', text }];
   };
-}
-
-/** Removes from the phone what a family had shared, once it is unlinked. */
-export function useForgetUnlinked(): void {
-  const { household } = useFamily();
-  const { householdIds } = useMembership();
-  const { live } = useMemberData();
-  const linkedIds = useActiveLinks().map((link) => otherFamily(link, household.id).id);
-  useWhenRemoved(linkedIds, (id) => {
-    if (!householdIds.includes(id)) live.forget((key) => key.includes(id));
-  });
 }

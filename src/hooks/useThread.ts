@@ -77,5 +77,6 @@ export function useThread(group: ChatGroup): Thread {
   }
 
   const onTheirWay = outgoing.filter((message) => !arrived.some(({ id }) => id === message.id));
+  if (onTheirWay.length < outgoing.length) setOutgoing(onTheirWay);
   return { pages, messages: [...onTheirWay, ...arrived], send, retry: deliver };
 }

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useForgetUnlinked } from '../hooks/useLinks';
 import { useUnfinishedPurchases } from '../hooks/usePurchases';
 import { useWaitingInvite } from '../hooks/useWaitingInvite';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
@@ -10,6 +9,7 @@ import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { TabBar } from './TabBar';
+import { useForgetLostAccess } from './useForgetLostAccess';
 import { usePushMessages } from './usePushMessages';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -18,7 +18,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   usePushMessages(navigation);
   useWaitingInvite();
   useUnfinishedPurchases();
-  useForgetUnlinked();
+  useForgetLostAccess();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

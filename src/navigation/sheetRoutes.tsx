@@ -2,7 +2,7 @@ import { TripEditorSheet } from '../screens/away/TripEditorSheet';
 import { TwoHomesEditorSheet } from '../screens/away/TwoHomesEditorSheet';
 import { ChatEditorSheet } from '../screens/chats/ChatEditorSheet';
 import { ChoreEditorSheet } from '../screens/chores/ChoreEditorSheet';
-import { RejectChoreSheet } from '../screens/chores/RejectChoreSheet';
+import { ReviewChoreSheet } from '../screens/chores/ReviewChoreSheet';
 import { StartersSheet } from '../screens/chores/StartersSheet';
 import { AddChildSheet } from '../screens/family/AddChildSheet';
 import { InviteSheet } from '../screens/family/InviteSheet';
@@ -27,7 +27,7 @@ export const sheetRoutes = (
     screenOptions={{ presentation: 'transparentModal', animation: 'fade', animationDuration: 150 }}
   >
     <Route name="ChoreEditor" component={ChoreEditorSheet} />
-    <Route name="RejectChore" component={RejectChoreSheet} />
+    <Route name="ReviewChore" component={ReviewChoreSheet} />
     <Route name="Starters" component={StartersSheet} />
     <Route name="TripEditor" component={TripEditorSheet} />
     <Route name="TwoHomesEditor" component={TwoHomesEditorSheet} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Trip } from '../../domain/chores/absence';
+import type { Verdict } from '../../domain/chores/commands';
 import type { CommandInput } from '../../domain/commands';
 import type { ListItem, ListType } from '../../domain/lists/list';
 import type { Day } from '../../domain/time/days';
@@ -29,7 +30,7 @@ export type Routes = {
   AllChores: undefined;
   ChoreDetail: { choreId: string; occurrenceId?: string };
   ChoreEditor: { day: Day } | { draft: CommandInput<'saveChore'>; alwaysNeedsApproval: boolean };
-  RejectChore: { occurrenceId: string };
+  ReviewChore: { occurrenceId: string; verdict: Verdict };
   Starters: ForMember;
   Away: undefined;
   TripEditor: { trip: Trip } | undefined;

@@ -23,6 +23,16 @@ test('a chore takes three taps and a title, and is paid once it is approved', as
   await childs.see('£1.50');
 });
 
+test('a child reads the note that came with an approval', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await sam.tick(await jo.saveChore([sam], { requiresApproval: true }));
+  const [parents, childs] = [await Phone.of(jo), await Phone.of(sam)];
+  await parents.press('Review Feed the cat', 'Approve with a note');
+  await parents.fill({ 'Your note': 'Purrfect' });
+  await parents.press('Approve');
+  await childs.see('“Purrfect”');
+});
+
 test('a child sees only their own chores and wallet', async () => {
   const { jo, sam, mia } = await familyOfFour(stage);
   await jo.saveChore([mia], { title: 'Not for Sam' });

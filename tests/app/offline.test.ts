@@ -1,7 +1,7 @@
 import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
 const stage = sharedStage();
@@ -62,6 +62,30 @@ test('offline, tomorrow is there, and a day that was never loaded says so', asyn
   await phone.press('Yesterday');
   await phone.see('Not on this phone yet');
   expect(phone.shows('No chores for this day')).toBe(false);
+});
+
+test('offline, a household that was never opened leads back to one that was', async () => {
+  const jo = await stage.createHome();
+  await jo.createHome({ name: 'The cabin' });
+  const phone = await Phone.of(jo);
+  await phone.press('Switch household');
+  await phone.see('The cabin');
+  phone.goOffline();
+  await phone.press('The cabin');
+  await phone.see('Not on this phone yet');
+  await phone.press('Home');
+  await phone.see('Hi, Jo!');
+});
+
+test('a parent who is made a child keeps no one else’s ledger on the phone', async () => {
+  const { jo, sam, alex } = await familyOfFour(stage);
+  await jo.credit(sam, '5');
+  const phone = await Phone.of(alex);
+  await phone.press('Wallet', 'Sam');
+  await phone.see('Birthday present');
+  await phone.press('Back');
+  await jo.send('setRole', { memberId: alex.id, role: 'child' });
+  await eventually(() => expect(phone.storage.dump()).not.toContain('Birthday present'));
 });
 
 test('signing out warns of waiting ticks, and wipes the member’s data', async () => {

@@ -87,13 +87,15 @@ test('a listener that fails is started again, after longer and longer waits', as
     queueMicrotask(() => observer.error(new Error('Unavailable')));
     return () => undefined;
   });
+  const onStale = jest.fn();
   const feed = new Feed(
     {} as Backend,
     { key: 'chores', isLive: true, listen },
     { status: 'loading', data: 'cached' },
-    { onData: jest.fn(), onDenied: jest.fn() },
+    { onData: jest.fn(), onDenied: jest.fn(), onStale },
   );
   feed.start();
   await jest.advanceTimersByTimeAsync(7400);
+  expect(onStale).toHaveBeenCalledTimes(1);
   expect([listen.mock.calls.length, feed.state]).toEqual([4, { status: 'failed', data: 'cached' }]);
 });

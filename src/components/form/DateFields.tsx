@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { utcMidnight, type Day } from '../../../domain/time/days';
 import { dayAt, instantOf, timeAt, type Time } from '../../../domain/time/zones';
@@ -15,6 +15,12 @@ const ZONE = 'UTC';
 /** iOS shows its picker in place, and Android as a dialog. */
 const IS_INLINE = Platform.OS === 'ios';
 
+/** Android's dialog goes back to its first value whenever its props change, so it keeps its first. */
+function NativePicker(props: ComponentProps<typeof DateTimePicker>): ReactNode {
+  const [firstProps] = useState(props);
+  return <DateTimePicker {...(IS_INLINE ? props : firstProps)} />;
+}
+
 export function DayField({ value, onChange, ...field }: FieldProps & Binding<Day>): ReactNode {
   const { today } = useFamily();
   return (
@@ -23,7 +29,7 @@ export function DayField({ value, onChange, ...field }: FieldProps & Binding<Day
       icon="event"
       text={formatRelativeDay(value, today)}
       renderPicker={(close) => (
-        <DateTimePicker
+        <NativePicker
           mode="date"
           display={IS_INLINE ? 'inline' : 'default'}
           timeZoneName={ZONE}
@@ -47,7 +53,7 @@ export function TimeField({ value, onChange, ...field }: FieldProps & Binding<Ti
       icon="schedule"
       text={formatTime(value)}
       renderPicker={(close) => (
-        <DateTimePicker
+        <NativePicker
           mode="time"
           display={IS_INLINE ? 'spinner' : 'default'}
           timeZoneName={ZONE}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
 import { IconButton } from '../../components/Button';
 import { Pending } from '../../components/Pending';
+import { Placard } from '../../components/Placard';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
 import { useChatGroups } from '../../hooks/useChatGroups';
-import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { Thread } from './Thread';
@@ -17,7 +17,16 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
   const group = groups.data?.find(
     ({ id, householdId }) => id === params.groupId && householdId === params.householdId,
   );
-  useLeaveWhenGone(groups.isComplete && !group, t('problems.chatGone'));
+  // The screen stays, as a push can lead here a moment before a new chat has reached the phone.
+  const absence = groups.isComplete ? (
+    <Placard
+      icon="speaker-notes-off"
+      title={t('chats.missingTitle')}
+      text={t('chats.missingText')}
+    />
+  ) : (
+    <Pending live={groups} />
+  );
 
   function edit({ id, name, memberIds, linkId }: ChatGroup): void {
     const ownSide = memberIds.filter((memberId) => memberOf(memberId)?.active);
@@ -34,13 +43,7 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
         )
       }
     >
-      {group ? (
-        <Thread group={group} />
-      ) : (
-        <Scroll>
-          <Pending live={groups} />
-        </Scroll>
-      )}
+      {group ? <Thread group={group} /> : <Scroll>{absence}</Scroll>}
     </Screen>
   );
 }

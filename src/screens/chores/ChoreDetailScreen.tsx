@@ -1,10 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { mayEditChore, termsOf, type Chore } from '../../../domain/chores/chore';
-import { keyOfOccurrence } from '../../../domain/chores/occurrence';
+import { keyOfOccurrence, type Occurrence } from '../../../domain/chores/occurrence';
 import { nextScheduledDay } from '../../../domain/chores/schedule';
+import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
-import { laterDay } from '../../../domain/time/days';
+import { laterDay, type Day } from '../../../domain/time/days';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -17,8 +18,8 @@ import { ShowOlder } from '../../components/ShowOlder';
 import { Hint } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { choreSource, historyQuery } from '../../data/sources/chores';
+import { useLive, useLiveEach } from '../../context/useLive';
+import { choreSource, daySource, historyQuery } from '../../data/sources/chores';
 import type { ShownOccurrence } from '../../data/views';
 import { useCommand } from '../../hooks/useCommand';
 import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
@@ -49,7 +50,16 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
     historyQuery(me, chore.id, laterDay(today, nextScheduledDay(chore, today))),
   );
 
-  function pick(id: string): void {
+  // Older pages are read once, so the days that have been acted on come from their own listeners.
+  const [pickedDays, setPickedDays] = useState<Day[]>([]);
+  const { states } = useLiveEach(pickedDays.map((day) => daySource(me, day)));
+  const occurrences = history.data?.flatMap(
+    (paged) =>
+      states[pickedDays.indexOf(paged.dueDate)]?.data?.filter(({ id }) => id === paged.id) ?? paged,
+  );
+
+  function pick({ id, dueDate }: Occurrence): void {
+    setPickedDays([...without(pickedDays, dueDate), dueDate]);
     onPick(id);
     list.current?.scrollToOffset({ offset: 0 });
   }
@@ -57,7 +67,7 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
   return (
     <ScrollList
       ref={list}
-      items={history.data?.map(show)}
+      items={occurrences?.map(show)}
       header={
         <>
           <ChoreSummary chore={chore} />
@@ -93,7 +103,7 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
           }
           pills={statusPills(occurrence, family, now)}
           leading={<Avatar member={family.memberOf(occurrence.assigneeId)} size={32} />}
-          onPress={() => pick(occurrence.id)}
+          onPress={() => pick(occurrence)}
         />
       )}
     />

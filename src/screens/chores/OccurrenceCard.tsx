@@ -92,7 +92,19 @@ export function OccurrenceCard({
               look="secondary"
               icon="replay"
               label={t('chores.reject')}
-              onPress={() => navigation.navigate('RejectChore', { occurrenceId })}
+              onPress={() =>
+                navigation.navigate('ReviewChore', { occurrenceId, verdict: 'reject' })
+              }
+              className="grow"
+            />
+          )}
+          {approve && (
+            <Button
+              look="plain"
+              label={t('chores.approveWithNote')}
+              onPress={() =>
+                navigation.navigate('ReviewChore', { occurrenceId, verdict: 'approve' })
+              }
               className="grow"
             />
           )}

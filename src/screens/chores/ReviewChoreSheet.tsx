@@ -5,16 +5,29 @@ import { useCommandForm } from '../../hooks/useCommandForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
-export function RejectChoreSheet({ route: { params } }: ScreenProps<'RejectChore'>): ReactNode {
-  const form = useCommandForm('reviewChore', { ...params, verdict: 'reject', note: '' as string });
+export function ReviewChoreSheet({ route: { params } }: ScreenProps<'ReviewChore'>): ReactNode {
+  const form = useCommandForm('reviewChore', { ...params, note: '' });
+  const wording =
+    params.verdict === 'approve'
+      ? {
+          title: t('chores.approveTitle'),
+          submitLabel: t('chores.approve'),
+          label: t('chores.approveNote'),
+        }
+      : {
+          title: t('chores.rejectTitle'),
+          submitLabel: t('chores.sendBack'),
+          label: t('chores.rejectNote'),
+          hint: t('chores.rejectHint'),
+        };
   return (
-    <Sheet title={t('chores.rejectTitle')} form={form} submitLabel={t('chores.sendBack')}>
+    <Sheet title={wording.title} form={form} submitLabel={wording.submitLabel}>
       <TextField
         {...form.bind('note')}
         autoFocus
         kind="paragraph"
-        label={t('chores.rejectNote')}
-        hint={t('chores.rejectHint')}
+        label={wording.label}
+        hint={wording.hint}
       />
     </Sheet>
   );

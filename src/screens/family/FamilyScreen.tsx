@@ -13,6 +13,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
 import { useLinks } from '../../hooks/useLinks';
 import { t } from '../../i18n/translate';
+import { RemovedChildren } from './RemovedChildren';
 
 function ParentTools(): ReactNode {
   const navigation = useNavigation();
@@ -51,6 +52,7 @@ function ParentTools(): ReactNode {
         pills={hasLinkRequest ? [{ tone: 'danger', text: t('links.requestWaiting') }] : []}
         onPress={() => navigation.navigate('Links')}
       />
+      <RemovedChildren />
     </>
   );
 }

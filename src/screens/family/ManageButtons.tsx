@@ -6,6 +6,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/useCommand';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from './transferQuestion';
+import { useErase } from './useErase';
 
 /** For a parent who may manage this member. */
 export function ManageButtons({ member }: { member: Member }): ReactNode {
@@ -26,11 +27,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
     message: t('family.removeText'),
     action: t('family.removeAction'),
   };
-  const eraseQuestion = {
-    ...removeQuestion,
-    message: t('family.eraseText'),
-    action: t('family.eraseAction'),
-  };
+  const erase = useErase(member);
 
   return (
     <>
@@ -54,15 +51,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
         label={t('family.remove')}
         onPress={afterConfirming(removeQuestion, () => removeMember({ memberId }))}
       />
-      {isProfile(member) && (
-        <Button
-          look="quiet"
-          label={t('family.erase')}
-          onPress={afterConfirming(eraseQuestion, () =>
-            removeMember({ memberId, eraseHistory: true }),
-          )}
-        />
-      )}
+      {isProfile(member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
     </>
   );
 }

@@ -2,13 +2,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Pending } from '../../components/Pending';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
-import type { Live } from '../../context/useLive';
+import { useMembership } from '../../context/MembershipContext';
+import { usePhoneState } from '../../context/PhoneStateContext';
+import { useLiveEach, type Live } from '../../context/useLive';
+import { householdSource } from '../../data/sources/family';
 import { SignOutButton } from '../accounts/SignOutButton';
 
 /** Shown until the phone has a household's basics, from its cache or from the server. */
 export function OpeningScreen({ live }: { live: Live<unknown> }): ReactNode {
+  const { householdId, householdIds } = useMembership();
+  const { remember } = usePhoneState();
+  const { states } = useLiveEach(
+    householdIds.filter((id) => id !== householdId).map(householdSource),
+  );
+  const others = states.flatMap(({ data }) => data ?? []);
   return (
     <Screen>
       <Scroll>
@@ -16,7 +26,19 @@ export function OpeningScreen({ live }: { live: Live<unknown> }): ReactNode {
           <Logo />
         </View>
         <Pending live={live} />
-        {live.status !== 'loading' && <SignOutButton />}
+        {live.status !== 'loading' && (
+          <>
+            {others.map(({ id, name }) => (
+              <Row
+                key={id}
+                icon="home"
+                title={name}
+                onPress={() => remember({ householdId: id })}
+              />
+            ))}
+            <SignOutButton />
+          </>
+        )}
       </Scroll>
     </Screen>
   );
