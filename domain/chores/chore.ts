@@ -44,7 +44,7 @@ export interface Chore extends ChoreTerms, Schedule {
   /** The span of days for which occurrences were last made. */
   plannedFrom: Day;
   plannedThrough: Day;
-  /** The household's `planVersion` at that time. */
+  /** The household's `planVersion` when they were last all gone over. */
   planVersion: number;
   /** When the series next needs more occurrences. Null if it never will. */
   extendAt: Date | null;

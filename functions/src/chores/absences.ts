@@ -50,16 +50,20 @@ function otherAbsences(scope: CommandScope, absenceId: string): Absence[] {
   );
 }
 
-function storeAbsences(scope: CommandScope, absences: Absence[]): void {
-  permit(maySetAbsences(scope.caller));
-  scope.transaction.update(paths.households, scope.household.id, { absences });
-  startReplanning(scope);
+function replaceAbsence(scope: CommandScope, absenceId: string, replacement: Absence[]): void {
+  const { transaction, household, caller } = scope;
+  permit(maySetAbsences(caller));
+  const others = otherAbsences(scope, absenceId);
+  requireRoom(others.length, limits.absences, 'absenceLimit');
+  transaction.update(paths.households, household.id, { absences: [...others, ...replacement] });
+
+  const changed = [...household.absences.filter(({ id }) => id === absenceId), ...replacement];
+  for (const memberId of new Set(changed.map((absence) => absence.memberId)))
+    startReplanning(scope, memberId);
 }
 
 async function saveAbsence(scope: CommandScope, absence: Absence, lastDay: Day): Promise<void> {
-  const others = otherAbsences(scope, absence.id);
-  storeAbsences(scope, [...others, absence]);
-  requireRoom(others.length, limits.absences, 'absenceLimit');
+  replaceAbsence(scope, absence.id, [absence]);
   if (absence.memberId !== null) await requireMember(scope, absence.memberId);
 
   const yesterday = addDays(todayIn(scope), -1);
@@ -87,5 +91,5 @@ export function deleteAbsence(
   scope: CommandScope,
   { absenceId }: CommandInput<'deleteAbsence'>,
 ): void {
-  storeAbsences(scope, otherAbsences(scope, absenceId));
+  replaceAbsence(scope, absenceId, []);
 }

@@ -5,12 +5,10 @@ import { forEachDue } from '../jobs/forEachDue';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
 import { oneOffOccurrences } from './occurrences';
 import { carryOutPlan } from './planChore';
-import { needsReplanning, replanChore } from './replanning';
 
 async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
   const chore = await scope.transaction.get(paths.chores(scope.household.id), choreId);
   if (!chore?.extendAt || chore.extendAt > scope.now) return;
-  if (needsReplanning(scope, chore)) return replanChore(scope, chore);
 
   const from = addDays(chore.plannedThrough, 1);
   const today = todayIn(scope);

@@ -45,7 +45,6 @@ export function carryOutPlan(
     dueAt: instantOf(chore.dueDate, chore.dueTime, household.timeZone),
     oneOffOccurrenceIds: occurrences.filter((one) => one.isOneOff).map(({ id }) => id),
     plannedThrough: through,
-    planVersion: household.planVersion,
     extendAt: archived || isOneOff ? null : startOfDay(extendOn, household.timeZone),
   });
 }
@@ -60,5 +59,6 @@ export async function planChore(scope: HouseholdScope, chore: Chore): Promise<vo
   ]);
   const existing = [...ahead, ...oneOffs.filter(({ dueDate }) => dueDate < from)];
   const deletedDays = chore.deletedDays.filter(({ day }) => day >= from);
-  carryOutPlan(scope, { ...chore, plannedFrom: from, deletedDays }, from, existing);
+  const { planVersion } = scope.household;
+  carryOutPlan(scope, { ...chore, plannedFrom: from, planVersion, deletedDays }, from, existing);
 }

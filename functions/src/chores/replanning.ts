@@ -6,12 +6,8 @@ import { forEachDue } from '../jobs/forEachDue';
 import { transactIn, type HouseholdScope } from '../scope';
 import { planChore } from './planChore';
 
-export function needsReplanning({ household }: HouseholdScope, chore: Chore): boolean {
-  return !chore.archived && chore.planVersion < household.planVersion;
-}
-
 /** Brings a chore up to date with its household's zone, absences and members. */
-export async function replanChore(scope: HouseholdScope, chore: Chore): Promise<void> {
+async function replanChore(scope: HouseholdScope, chore: Chore): Promise<void> {
   const assignees = await scope.transaction.getAll(
     paths.members(chore.householdId),
     chore.assigneeIds,
@@ -25,20 +21,25 @@ export async function replanChore(scope: HouseholdScope, chore: Chore): Promise<
   await planChore(scope, { ...chore, assigneeIds, dueDate });
 }
 
-/** A chore that is done carries the new version, so a second try goes on where the first stopped. */
-export const replanning: FollowUp<{ householdId: string }> = {
+/**
+ * Replans one member's chores, or with null everyone's. A chore that is done carries the new
+ * version, so a second try goes on where the first stopped.
+ */
+export const replanning: FollowUp<{ householdId: string; memberId: string | null }> = {
   name: 'replanning',
-  async finish(run, { householdId }) {
+  async finish(run, { householdId, memberId }) {
     const household = await run.database.get(paths.households, householdId);
     if (!household) return;
     const chores = paths.chores(householdId);
     const behind = run.database
       .where(chores, { archived: false })
       .where('planVersion', '<', household.planVersion);
-    await forEachDue(behind, ({ id }) =>
+    const affected =
+      memberId === null ? behind : behind.where('assigneeIds', 'array-contains', memberId);
+    await forEachDue(affected, ({ id }) =>
       transactIn(run, householdId, async (scope) => {
         const chore = await scope.transaction.get(chores, id);
-        if (chore && needsReplanning(scope, chore)) await replanChore(scope, chore);
+        if (chore && !chore.archived) await replanChore(scope, chore);
       }),
     );
   },
@@ -48,9 +49,9 @@ function outdatePlans({ transaction, household }: HouseholdScope): void {
   transaction.update(paths.households, household.id, { planVersion: household.planVersion + 1 });
 }
 
-export function startReplanning(scope: HouseholdScope): void {
+export function startReplanning(scope: HouseholdScope, memberId: string | null): void {
   outdatePlans(scope);
-  startFollowUp(scope, replanning, { householdId: scope.household.id });
+  startFollowUp(scope, replanning, { householdId: scope.household.id, memberId });
 }
 
 export const departureClearance: FollowUp<{ householdId: string; memberId: string }> = {
@@ -64,7 +65,7 @@ export const departureClearance: FollowUp<{ householdId: string; memberId: strin
       status: 'open',
     });
     if (!hasReturned) await database.deleteAll(open);
-    await replanning.finish(run, { householdId });
+    await replanning.finish(run, { householdId, memberId });
   },
 };
 

@@ -1,13 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
+import { SECOND } from '../../../domain/time/durations';
 import { converter, matching, type Narrowing } from './documents';
 import { pagesOf } from './pages';
 import { Transaction } from './transaction';
 
 /** A refusal whose transaction still commits, so that a wrong guess is counted. */
 export class CountedRefusal extends Refusal {}
+
+/** The app gives up after 15 seconds. What takes longer is a follow-up, and a job finishes it. */
+const LONGEST_WAIT = 10 * SECOND;
+
+async function runInTurn(tasks: Transaction['tasksAfterCommit']): Promise<void> {
+  for (const task of tasks) {
+    // The change is made, so the caller must not be told that it failed.
+    await task().catch((error: unknown) => logger.error('A task after a commit failed', error));
+  }
+}
 
 export class Database {
   constructor(readonly firestore: Firestore) {}
@@ -63,10 +75,8 @@ export class Database {
       return { outcome, tasks: transaction.tasksAfterCommit };
     });
     if (outcome instanceof CountedRefusal) throw outcome;
-    for (const task of tasks) {
-      // The change is made, so the caller must not be told that it failed.
-      await task().catch((error: unknown) => logger.error('A task after a commit failed', error));
-    }
+    if (tasks.length > 0)
+      await Promise.race([runInTurn(tasks), sleep(LONGEST_WAIT, undefined, { ref: false })]);
     return outcome;
   }
 }

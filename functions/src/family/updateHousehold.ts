@@ -11,7 +11,7 @@ import { rescheduleAllowances } from '../wallet/allowances';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
 
 async function followTimeZone(scope: HouseholdScope): Promise<void> {
-  startReplanning(scope);
+  startReplanning(scope, null);
   scheduleAutoPayout(scope);
   await rescheduleAllowances(scope);
   await rescheduleChallenges(scope);
