@@ -108,5 +108,7 @@ export const choreCommands = {
 };
 
 export interface ChoreResults {
-  tickChore: { status: Status };
+  /** With the occurrence that it reached, which is another if the work had been moved. */
+  tickChore: { occurrenceId: string; status: Status };
+  takeBackTick: { occurrenceId: string };
 }

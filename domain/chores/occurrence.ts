@@ -32,6 +32,8 @@ export interface Occurrence extends ChoreTerms {
   note: string | null;
   rejections: Rejection[];
   takenBy: string | null;
+  /** The id that its last tick named, if the series had moved to this day meanwhile. */
+  tickedAs: string | null;
   /** When the next reminder goes out. Null unless the occurrence is open. */
   remindAt: Date | null;
 }

@@ -56,6 +56,7 @@ function occurrencesOn(planning: Planning, scheduled: ScheduledDay): Occurrence[
       note: null,
       rejections: [],
       takenBy: null,
+      tickedAs: null,
       remindAt: nextReminderAt({ ...chore, dueAt }, now),
     };
   });

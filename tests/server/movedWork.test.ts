@@ -35,6 +35,14 @@ test('a tick for a deleted day does not count for its neighbour', async () => {
   expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('choreGone');
 });
 
+test('a tick for a day that left the series is not swallowed by a day that is already done', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const choreId = await jo.saveChore([sam], { repeat: 'daily' });
+  await sam.tick(choreId);
+  await jo.saveChore([sam], { choreId, repeat: 'weekly' });
+  expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('choreGone');
+});
+
 describe('rejected work', () => {
   async function rejectedAfter(
     change: (jo: Person, sam: Person, choreId: string) => Promise<unknown>,

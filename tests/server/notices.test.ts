@@ -40,7 +40,7 @@ test('a failed push does not fail the tick behind it', async () => {
   const { sam, work } = await familyWithPhones();
   const log = captureServerLog();
   stage.server.gateways.pushSenders.ios = { send: () => Promise.reject(new Error('Outage')) };
-  expect(await sam.send('tickChore', work)).toEqual({ status: 'submitted' });
+  expect(await sam.send('tickChore', work)).toMatchObject({ status: 'submitted' });
   expect(log).toContain('A push was not sent');
 });
 

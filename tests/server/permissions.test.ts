@@ -47,7 +47,7 @@ describe('a child who may assign chores', () => {
     const { sam } = await trustedChild();
     expect(
       await sam.tick(await sam.saveChore([sam], { rewardAmount: '100', requiresApproval: false })),
-    ).toEqual({ status: 'submitted' });
+    ).toMatchObject({ status: 'submitted' });
   });
 
   test('cannot edit or delete a parent’s chore', async () => {

@@ -107,7 +107,7 @@ describe('first come', () => {
     const { jo, sam, mia, choreId } = await openToBoth(true);
     await sam.tick(choreId);
     await jo.send('reviewChore', { ...sam.occurrence(choreId), verdict: 'reject' });
-    expect(await mia.tick(choreId)).toEqual({ status: 'submitted' });
+    expect(await mia.tick(choreId)).toMatchObject({ status: 'submitted' });
   });
 
   test('that was missed needs approval, also when a sibling’s late tick is taken back', async () => {
@@ -116,7 +116,7 @@ describe('first come', () => {
     await stage.runJob('markMissed');
     await sam.tick(choreId, '2027-02-01');
     await sam.send('takeBackTick', sam.occurrence(choreId, '2027-02-01'));
-    expect(await mia.tick(choreId, '2027-02-01')).toEqual({ status: 'submitted' });
+    expect(await mia.tick(choreId, '2027-02-01')).toMatchObject({ status: 'submitted' });
   });
 
   test('is not offered to someone who is added after it was won', async () => {

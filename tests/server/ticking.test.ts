@@ -30,7 +30,7 @@ test('a resent tick does not submit work that has been rejected since', async ()
   const choreId = await jo.saveChore([sam], { requiresApproval: true });
   await sam.send('tickChore', sam.occurrence(choreId), 'first-tick');
   await jo.send('reviewChore', { ...sam.occurrence(choreId), verdict: 'reject' });
-  expect(await sam.send('tickChore', sam.occurrence(choreId), 'first-tick')).toEqual({
+  expect(await sam.send('tickChore', sam.occurrence(choreId), 'first-tick')).toMatchObject({
     status: 'submitted',
   });
   expect((await occurrenceOf(sam, choreId)).status).toBe('open');
@@ -110,7 +110,7 @@ test('a tick that waited offline finds a one-off that has moved', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam]);
   await jo.saveChore([sam], { choreId, dueDate: '2027-02-03' });
-  expect(await sam.tick(choreId, '2027-02-01')).toEqual({ status: 'approved' });
+  expect(await sam.tick(choreId, '2027-02-01')).toMatchObject({ status: 'approved' });
 });
 
 test('a one-off is archived once everyone has finished it', async () => {
@@ -152,9 +152,9 @@ describe('the missed job', () => {
 
   test('leaves work that can be ticked, and then always waits for approval', async () => {
     const { sam, choreId } = await choreLeftUntil('2027-02-05T09:00Z');
-    expect(await sam.tick(choreId, '2027-02-01')).toEqual({ status: 'submitted' });
+    expect(await sam.tick(choreId, '2027-02-01')).toMatchObject({ status: 'submitted' });
     await sam.send('takeBackTick', sam.occurrence(choreId, '2027-02-01'));
-    expect(await sam.tick(choreId, '2027-02-01')).toEqual({ status: 'submitted' });
+    expect(await sam.tick(choreId, '2027-02-01')).toMatchObject({ status: 'submitted' });
   });
 
   test('serves the other households when one fails', async () => {

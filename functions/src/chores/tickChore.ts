@@ -4,10 +4,9 @@ import {
   keyOfOccurrence,
   occurrenceIdOf,
   type Occurrence,
-  type Status,
 } from '../../../domain/chores/occurrence';
 import { dayMovedTo } from '../../../domain/chores/schedule';
-import type { CommandInput } from '../../../domain/commands';
+import type { CommandInput, CommandResult } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { Refusal, permit } from '../../../domain/refusal';
@@ -26,17 +25,21 @@ async function findTicked(scope: CommandScope, occurrenceId: string): Promise<Oc
     paths.occurrences(scope.household.id),
     occurrenceId,
   );
-  if (occurrence) return occurrence;
+  if (occurrence) return { ...occurrence, tickedAs: null };
   const dueDate = dayMovedTo(await requireChore(scope, key.choreId), key.dueDate);
-  return requireOccurrence(scope, occurrenceIdOf({ ...key, dueDate }));
+  const moved = await requireOccurrence(scope, occurrenceIdOf({ ...key, dueDate }));
+  // A nearby day that has a tick of its own is other work, and must not swallow this one.
+  if (!moved.isOneOff && isDone(moved) && moved.tickedAs !== occurrenceId)
+    throw new Refusal('choreGone');
+  return { ...moved, tickedAs: occurrenceId };
 }
 
 export async function tickChore(
   scope: CommandScope,
   { occurrenceId }: CommandInput<'tickChore'>,
-): Promise<{ status: Status }> {
+): Promise<CommandResult<'tickChore'>> {
   const occurrence = await findTicked(scope, occurrenceId);
-  if (isDone(occurrence)) return { status: occurrence.status };
+  if (isDone(occurrence)) return { occurrenceId: occurrence.id, status: occurrence.status };
   if (occurrence.status === 'taken') throw new Refusal('takenByOther');
   if (!hasOpened(occurrence, todayIn(scope))) throw new Refusal('tooEarlyToTick');
   const assignee = await requireMember(scope, occurrence.assigneeId);
@@ -50,14 +53,15 @@ export async function tickChore(
       notification: submissionNotice(done, assignee),
     });
   }
-  return { status: done.status };
+  return { occurrenceId: done.id, status: done.status };
 }
 
 export async function takeBackTick(
   scope: CommandScope,
   { occurrenceId }: CommandInput<'takeBackTick'>,
-): Promise<void> {
+): Promise<CommandResult<'takeBackTick'>> {
   const occurrence = await findTicked(scope, occurrenceId);
   if (occurrence.status === 'approved') throw new Refusal('alreadyReviewed');
   await moveOccurrence(scope, occurrence, takenBack(occurrence, scope.now));
+  return { occurrenceId: occurrence.id };
 }

@@ -15,13 +15,13 @@ import { familyOfFour } from '../scenes';
 import { storedIn } from '../stored';
 import { LostReply, SimulatedPhone } from './simulatedPhone';
 
-const ACTIONS_PER_DAY = 30;
+const ACTIONS_PER_DAY = 34;
 
 type Family = Awaited<ReturnType<typeof familyOfFour>>;
 
 /** A family of four that lives from day to day on the real server, through every kind of mishap. */
 export class Simulation {
-  readonly counts = { actions: 0, lostReplies: 0, restarts: 0, jobRuns: 0 };
+  readonly counts = { actions: 0, lostReplies: 0, restarts: 0, jobRuns: 0, movedTicks: 0 };
   /** By occurrence: whether the last thing that the server accepted left it done. */
   readonly accepted = new Map<string, boolean>();
   acceptedWalletEntries = 0;
@@ -58,7 +58,7 @@ export class Simulation {
     for (const offset of range(days)) {
       const start = startOfDay(addDays(firstDay, offset + 1), HOME_ZONE);
       for (const step of range(ACTIONS_PER_DAY)) {
-        this.stage.setTime(after(start, step * 45 * MINUTE));
+        this.stage.setTime(after(start, step * 40 * MINUTE));
         if (step % 10 === 0) await this.runJobs();
         await this.act();
       }
@@ -76,13 +76,15 @@ export class Simulation {
     { name, input, clientId }: Omit<Envelope<CommandName>, 'householdId'>,
   ) {
     this.stage.setTime(after(this.stage.now, SECOND));
-    await person.send(name, input, clientId);
+    const result = await person.send(name, input, clientId);
     if (!this.carriedOut.has(clientId)) {
       this.carriedOut.add(clientId);
       if (name === 'adjustWallet' || name === 'recordPayout') this.acceptedWalletEntries += 1;
       if (input && 'occurrenceId' in input) {
+        const { occurrenceId } = { ...input, ...result };
+        if (occurrenceId !== input.occurrenceId) this.counts.movedTicks += 1;
         this.accepted.set(
-          input.occurrenceId,
+          occurrenceId,
           name === 'tickChore' || ('verdict' in input && input.verdict === 'approve'),
         );
       }
