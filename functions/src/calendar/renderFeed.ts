@@ -9,7 +9,8 @@ import { feedTokensPath, tokenInPath } from './feedTokens';
 
 const DAYS_BACK = 30;
 const EVENT_LENGTH = 15 * MINUTE;
-const REFRESH_SECONDS = 60 * 60;
+/** Each fetch reads every event, so calendars are asked to come back only four times a day. */
+const REFRESH_SECONDS = 6 * 60 * 60;
 
 /** A calendar must hold at least one component, so an empty one gets this. */
 const UTC_ZONE = [
