@@ -62,6 +62,7 @@ export const tours: Record<string, Tour> = {
       'all-chores': ['All chores'],
       review: ['Review Tidy'],
       reject: ['Review Tidy', 'Reject'],
+      praise: ['Review Tidy', 'Approve with'],
       history: ['All chores', 'Feed the cat'],
       households: ['Switch household'],
       handover: ['Hand the phone over'],

@@ -1,5 +1,5 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { UnsecuredJWT, jwtVerify } from 'jose';
+import { jwtVerify } from 'jose';
 import { fakeReceipt } from '../../dev/fakeReceipt';
 import { isPremium } from '../../domain/family/household';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
@@ -10,71 +10,11 @@ import { jsonServer } from '../support/loopbackServer';
 import { outcomeOf } from '../support/outcomes';
 import { privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
+import { APP_ID, appleAnswer, googleAnswer, productId, type Truth } from '../support/storeAnswers';
 import { householdOf } from '../support/stored';
 
 const stage = privateStage();
-const APP_ID = 'com.chorelark.app';
-const productId = 'chorelark_premium_monthly';
 const keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-
-/** What the store on loopback says about the one subscription that it knows. */
-interface Truth {
-  state: 'active' | 'cancelled' | 'grace' | 'expired' | 'refunded' | 'otherApp' | 'down';
-  until: string;
-  householdId: string;
-}
-
-function appleAnswer({ state, until, householdId }: Truth): [number, object?] {
-  if (state === 'down') return [503];
-  const status = { active: 1, cancelled: 1, otherApp: 1, expired: 2, grace: 4, refunded: 5 }[state];
-  const transaction = {
-    productId,
-    appAccountToken: householdId.toUpperCase(),
-    expiresDate: state === 'grace' ? 0 : Date.parse(until),
-  };
-  const renewal = {
-    autoRenewStatus: state === 'cancelled' ? 0 : 1,
-    ...(state === 'grace' && { gracePeriodExpiresDate: Date.parse(until) }),
-  };
-  const latest = {
-    status,
-    originalTransactionId: '1000',
-    signedTransactionInfo: new UnsecuredJWT(transaction).encode(),
-    signedRenewalInfo: new UnsecuredJWT(renewal).encode(),
-  };
-  return [
-    200,
-    {
-      bundleId: state === 'otherApp' ? 'com.example.other' : APP_ID,
-      data: [{ lastTransactions: [latest] }],
-    },
-  ];
-}
-
-function googleAnswer({ state, until, householdId }: Truth): [number, object?] {
-  if (state === 'down') return [503];
-  if (state === 'otherApp') return [400];
-  const name = {
-    active: 'ACTIVE',
-    cancelled: 'CANCELED',
-    grace: 'IN_GRACE_PERIOD',
-    expired: 'EXPIRED',
-    refunded: 'EXPIRED',
-  }[state];
-  const purchase = {
-    subscriptionState: `SUBSCRIPTION_STATE_${name}`,
-    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
-    externalAccountIdentifiers: { obfuscatedExternalAccountId: householdId },
-    lineItems: [
-      {
-        productId,
-        expiryTime: until,
-        autoRenewingPlan: state === 'cancelled' ? {} : { autoRenewEnabled: true },
-      },
-    ],
-  };
-  return [200, purchase];
-}
 
 function pointStoresAt(url: string) {
   const privateKey = keys.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
