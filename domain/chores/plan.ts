@@ -4,9 +4,9 @@ import { nextReminderAt } from '../reminders/timing';
 import { addDays, type Day } from '../time/days';
 import { instantOf } from '../time/zones';
 import { isAway } from './absence';
-import { termsOf, type Chore } from './chore';
+import { termsOf, type Chore, type DeletedDay } from './chore';
 import { isDone, isUndone, occurrenceIdOf, type Occurrence } from './occurrence';
-import { scheduledDays, type ScheduledDay } from './schedule';
+import { nextScheduledDay, scheduledDays, type Schedule, type ScheduledDay } from './schedule';
 
 export const DAYS_AHEAD = 60;
 
@@ -78,15 +78,6 @@ function standsFor(chore: Chore, fixed: Occurrence, wanted: Occurrence, isNew: b
   return isNew && !wanted.isOneOff && !chore.assigneeIds.includes(fixed.assigneeId);
 }
 
-/** Work is the same work when its day is moved: a one-off, or a repeat that was done in advance. */
-function dayServedBy({ chore, from }: Planning, days: ScheduledDay[], occurrence: Occurrence): Day {
-  const { isOneOff, dueDate } = occurrence;
-  if (isOneOff && chore.repeat === 'none') return chore.dueDate;
-  const hasLostItsDay =
-    isDone(occurrence) && dueDate > from && !days.some(({ day }) => day === dueDate);
-  return hasLostItsDay ? (days[0]?.day ?? dueDate) : dueDate;
-}
-
 function isSame(first: unknown[], second: unknown[]): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
@@ -109,10 +100,12 @@ function revised(earlier: Occurrence, wanted: Occurrence): Occurrence {
 export function planOccurrences(planning: Planning, existing: readonly Occurrence[]): Plan {
   const { chore, from, through } = planning;
   const fixed = new Set(existing.filter((occurrence) => isFixed(planning, occurrence)));
-  const days = scheduledDays(chore, from, through);
-  const existingByDay = groupBy(existing, (occurrence) => dayServedBy(planning, days, occurrence));
+  // A one-off is the same piece of work on whichever day it is moved to.
+  const existingByDay = groupBy(existing, ({ isOneOff, dueDate }) =>
+    isOneOff && chore.repeat === 'none' ? chore.dueDate : dueDate,
+  );
 
-  const planned = days
+  const planned = scheduledDays(chore, from, through)
     .flatMap((scheduled) => occurrencesOn(planning, scheduled))
     .flatMap((wanted) => {
       const sameDay = existingByDay.get(wanted.dueDate) ?? [];
@@ -130,4 +123,19 @@ export function planOccurrences(planning: Planning, existing: readonly Occurrenc
     toWrite: planned.filter((occurrence) => !unchanged.has(occurrence)),
     toDelete: existing.filter(({ id }) => !keptIds.has(id)),
   };
+}
+
+/** When an edit moves a series' next day, a repeat that was done in advance counts for the new one. */
+export function daysDoneInAdvance(
+  before: Schedule,
+  chore: Chore,
+  existing: readonly Occurrence[],
+  today: Day,
+): DeletedDay[] {
+  const day = nextScheduledDay(chore, today);
+  if (chore.repeat === 'none' || day === nextScheduledDay(before, today)) return [];
+  return existing
+    .filter(isDone)
+    .filter(({ dueDate }) => dueDate > today && nextScheduledDay(chore, dueDate) !== dueDate)
+    .map(({ assigneeId }) => ({ day, assigneeId: chore.sharing === 'each' ? assigneeId : null }));
 }

@@ -28,6 +28,17 @@ describe('when Sunday’s weekly chore is moved to Saturday', () => {
   });
 });
 
+test('a week that was done in advance and moved later stays done through the next edit', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const choreId = await jo.saveChore([sam], { repeat: 'weekly', dueDate: '2027-02-07' });
+  await sam.tick(choreId, '2027-02-07');
+  const mondays = { choreId, repeat: 'weekly', dueDate: '2027-02-08' } as const;
+  await jo.saveChore([sam], mondays);
+  stage.setTime('2027-02-08T09:00Z');
+  await jo.saveChore([sam], { ...mondays, title: 'Feed the tiger' });
+  expect((await occurrencesOf(jo, choreId))[1].dueDate).toBe('2027-02-15');
+});
+
 test('a tick for a deleted day does not count for its neighbour', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam], { repeat: 'daily' });

@@ -1,7 +1,7 @@
 import type { Chore } from '../../../domain/chores/chore';
 import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
-import { DAYS_AHEAD, planOccurrences } from '../../../domain/chores/plan';
-import { nextScheduledDay } from '../../../domain/chores/schedule';
+import { DAYS_AHEAD, daysDoneInAdvance, planOccurrences } from '../../../domain/chores/plan';
+import { nextScheduledDay, type Schedule } from '../../../domain/chores/schedule';
 import { paths } from '../../../domain/paths';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
@@ -50,7 +50,11 @@ export function carryOutPlan(
 }
 
 /** Plans a new or changed chore from today on. */
-export async function planChore(scope: HouseholdScope, chore: Chore): Promise<void> {
+export async function planChore(
+  scope: HouseholdScope,
+  chore: Chore,
+  before: Schedule = chore,
+): Promise<void> {
   // A new time zone can turn today back to a day that this chore is already past.
   const from = laterDay(todayIn(scope), chore.plannedFrom);
   const [ahead, oneOffs] = await Promise.all([
@@ -58,7 +62,10 @@ export async function planChore(scope: HouseholdScope, chore: Chore): Promise<vo
     oneOffOccurrences(scope, chore),
   ]);
   const existing = [...ahead, ...oneOffs.filter(({ dueDate }) => dueDate < from)];
-  const deletedDays = chore.deletedDays.filter(({ day }) => day >= from);
+  const deletedDays = [
+    ...chore.deletedDays.filter(({ day }) => day >= from),
+    ...daysDoneInAdvance(before, chore, existing, from),
+  ];
   const { planVersion } = scope.household;
   carryOutPlan(scope, { ...chore, plannedFrom: from, planVersion, deletedDays }, from, existing);
 }

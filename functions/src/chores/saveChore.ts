@@ -66,11 +66,15 @@ async function saveOne(scope: CommandScope, input: ChoreInput): Promise<void> {
   if (base.archived) throw new Refusal('choreGone');
   if (input.repeat === 'none') checkOneOffDay(scope, input, earlier);
   await requireMembers(scope, input.assigneeIds);
-  await planChore(scope, {
-    ...base,
-    ...fields,
-    requiresApproval: input.requiresApproval || base.createdByChild,
-  });
+  await planChore(
+    scope,
+    {
+      ...base,
+      ...fields,
+      requiresApproval: input.requiresApproval || base.createdByChild,
+    },
+    earlier ?? fields,
+  );
 }
 
 /** Saves all of the chores or, if one is refused, none. */
