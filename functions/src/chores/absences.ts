@@ -62,13 +62,14 @@ function replaceAbsence(scope: CommandScope, absenceId: string, replacement: Abs
     startReplanning(scope, memberId);
 }
 
-async function saveAbsence(scope: CommandScope, absence: Absence, lastDay: Day): Promise<void> {
+async function saveAbsence(scope: CommandScope, absence: Absence): Promise<void> {
   replaceAbsence(scope, absence.id, [absence]);
   if (absence.memberId !== null) await requireMember(scope, absence.memberId);
 
   const yesterday = addDays(todayIn(scope), -1);
   if (absence.from > yesterday) return;
-  const through = lastDay < yesterday ? lastDay : yesterday;
+  const through =
+    absence.kind === 'trip' && absence.through < yesterday ? absence.through : yesterday;
   startFollowUp(scope, pastAbsenceClearance, { householdId: scope.household.id, absence, through });
 }
 
@@ -76,7 +77,7 @@ export function saveTrip(
   scope: CommandScope,
   { absenceId, ...trip }: CommandInput<'saveTrip'>,
 ): Promise<void> {
-  return saveAbsence(scope, { ...trip, id: absenceId, kind: 'trip' }, trip.through);
+  return saveAbsence(scope, { ...trip, id: absenceId, kind: 'trip' });
 }
 
 /** A member has at most one pattern, so it takes their id. */
@@ -84,7 +85,7 @@ export function saveTwoHomes(
   scope: CommandScope,
   pattern: CommandInput<'saveTwoHomes'>,
 ): Promise<void> {
-  return saveAbsence(scope, { ...pattern, id: pattern.memberId, kind: 'twoHomes' }, todayIn(scope));
+  return saveAbsence(scope, { ...pattern, id: pattern.memberId, kind: 'twoHomes' });
 }
 
 export function deleteAbsence(

@@ -10,8 +10,9 @@ import { matching } from '../database/documents';
 import { todayIn, type HouseholdScope } from '../scope';
 
 type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt'>;
+type Charge = Pick<LedgerEntry, 'memberId' | 'amount' | 'unit'>;
 
-export async function loadWallet(
+async function loadWallet(
   { transaction, household }: HouseholdScope,
   memberId: string,
 ): Promise<Wallet> {
@@ -40,14 +41,19 @@ export async function loadAvailable(
   return availableBalance(wallet, requests, unit);
 }
 
-export async function requireAvailable(
+export async function requireBalance(
   scope: HouseholdScope,
-  { memberId, amount, unit }: Pick<NewEntry, 'memberId' | 'amount' | 'unit'>,
+  { memberId, amount, unit }: Charge,
 ): Promise<void> {
-  const available = await loadAvailable(scope, memberId, unit);
-  if (exceeds(amount, (await loadWallet(scope, memberId))[unit]))
-    throw new Refusal('balanceTooLow');
-  if (exceeds(amount, available)) throw new Refusal('balanceReserved');
+  const wallet = await loadWallet(scope, memberId);
+  if (exceeds(amount, wallet[unit])) throw new Refusal('balanceTooLow');
+}
+
+/** As `requireBalance`, but also leaves what waiting requests hold. */
+export async function requireAvailable(scope: HouseholdScope, charge: Charge): Promise<void> {
+  const available = await loadAvailable(scope, charge.memberId, charge.unit);
+  await requireBalance(scope, charge);
+  if (exceeds(charge.amount, available)) throw new Refusal('balanceReserved');
 }
 
 /**

@@ -5,12 +5,12 @@ import { limits } from '../../../domain/limits';
 import { targetOf } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { Refusal, permit, requireRoom } from '../../../domain/refusal';
-import { exceeds, negated } from '../../../domain/wallet/amount';
+import { negated } from '../../../domain/wallet/amount';
 import type { SpendRequest } from '../../../domain/wallet/spending';
 import { notifyAfterCommit } from '../reminders/notify';
 import { requestNotice, requestVerdictNotice } from '../reminders/wording';
 import type { CommandScope } from '../scope';
-import { appendLedgerEntry, loadWallet, requireAvailable, waitingRequests } from './ledger';
+import { appendLedgerEntry, requireAvailable, requireBalance, waitingRequests } from './ledger';
 
 type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;
 
@@ -75,8 +75,7 @@ async function spend(
 ): Promise<void> {
   const { transaction, household, caller } = scope;
   // A manual debit may have come in between.
-  if (exceeds(amount, (await loadWallet(scope, memberId))[unit]))
-    throw new Refusal('balanceTooLow');
+  await requireBalance(scope, { memberId, amount, unit });
   const debit = { memberId, unit, amount: negated(amount, unit) };
   await appendLedgerEntry(scope, {
     ...debit,
