@@ -5,8 +5,7 @@ const typescript = require('typescript-eslint');
 const app = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}', 'domain/**/*.ts', 'modules/**/*.ts'];
 const product = [...app, 'functions/src/**/*.ts'];
 
-/** A layer imports only from itself and from those after it. */
-const layers = [
+const appLayers = [
   ['src/navigation'],
   ['src/screens'],
   ['src/components', 'src/hooks'],
@@ -15,8 +14,36 @@ const layers = [
   ['src/i18n', 'src/theme'],
 ];
 
+const serverLayers = [
+  'dispatch',
+  'upgrade',
+  'accounts',
+  'family',
+  'export',
+  'calendar',
+  'chores',
+  'premium',
+  'wallet',
+  'chats',
+  'lists',
+  'links',
+  'reminders',
+  'push',
+  'core',
+  'gateways',
+  'database',
+].map((folder) => [`functions/src/${folder}`]);
+
+/** A layer imports only from itself and from those after it. */
+function oneWay(layers) {
+  return layers
+    .slice(1)
+    .map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
+}
+
 const zones = [
-  ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+  ...oneWay(appLayers),
+  ...oneWay(serverLayers),
   { target: 'src/components', from: 'src/data' },
   { target: ['domain', 'functions'], from: ['src', 'modules'] },
   { target: ['domain', 'src'], from: 'functions/src' },

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../domain/time/durations';
-import { jobs } from '../functions/src/jobs/jobs';
+import { jobs } from '../functions/src/dispatch/jobs';
 import { seedDemoFamily } from './demo/demoFamily';
 import { loginsText } from './demo/logins';
 import { functionUrl } from './emulators';

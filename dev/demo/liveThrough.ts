@@ -2,7 +2,7 @@ import type { Occurrence } from '../../domain/chores/occurrence';
 import { paths } from '../../domain/paths';
 import { addDays, daysBetween, type Day } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
-import { digestOf } from '../../functions/src/accounts/secrets';
+import { digestOf } from '../../functions/src/core/secrets';
 import { matching } from '../../functions/src/database/documents';
 import { HOME_ZONE, Person } from '../stage/person';
 import type { DemoFamily } from './demoFamily';

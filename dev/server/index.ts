@@ -1,7 +1,7 @@
 import { onCall, onRequest } from 'firebase-functions/https';
 import * as v from 'valibot';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { jobs, type JobName } from '../../functions/src/jobs/jobs';
+import { jobs, type JobName } from '../../functions/src/dispatch/jobs';
 import { lazyServer } from '../../functions/src/lazyServer';
 import { createStandIns, readInbox } from './standIns';
 

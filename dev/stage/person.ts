@@ -8,11 +8,11 @@ import type { PlanId } from '../../domain/premium/purchase';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
 import { announceMessage } from '../../functions/src/chats/announceMessage';
-import { runCommand } from '../../functions/src/command/runCommand';
+import type { Run, SignIn } from '../../functions/src/core/scope';
+import { runCommand } from '../../functions/src/dispatch/runCommand';
 import { joinHousehold } from '../../functions/src/family/admission';
 import { createHousehold } from '../../functions/src/family/createHousehold';
 import { verifyPurchase } from '../../functions/src/premium/verifyPurchase';
-import type { Run, SignIn } from '../../functions/src/scope';
 import { fakeReceipt } from '../fakeReceipt';
 import { Stage, type HomeOptions } from './stage';
 

@@ -9,18 +9,18 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 import { deleteAccount } from './accounts/deleteAccount';
 import { confirmSignInCode, requestSignInCode } from './accounts/signInCodes';
 import { renderFeed } from './calendar/renderFeed';
-import { networkAddressOf, rethrowForApp, signInOf } from './callable';
 import { announceMessage } from './chats/announceMessage';
-import { runCommand } from './command/runCommand';
+import type { Run, Server, SignIn } from './core/scope';
+import { networkAddressOf, rethrowForApp, signInOf } from './dispatch/callable';
+import { jobs, type JobName } from './dispatch/jobs';
+import { runCommand } from './dispatch/runCommand';
 import { exportHistory } from './export/exportHistory';
 import { joinHousehold } from './family/admission';
 import { createHousehold } from './family/createHousehold';
 import { pairPhone, switchProfile } from './family/phones';
-import { jobs, type JobName } from './jobs/jobs';
 import { getCharts } from './premium/getCharts';
 import { verifyPurchase } from './premium/verifyPurchase';
-import { claimDeviceToken, forgetPhone } from './reminders/deviceTokens';
-import type { Run, Server, SignIn } from './scope';
+import { claimDeviceToken, forgetPhone } from './push/deviceTokens';
 
 /** Every deployed function. The server is asked for late, as secrets can be read only at run time. */
 export function createFunctions(getServer: () => Server) {

@@ -1,9 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import type { Server } from './core/scope';
 import { Database } from './database/database';
 import type { Gateways } from './gateways/gateways';
-import type { Server } from './scope';
 
 /** Builds the server on first use, and keeps it for as long as the instance lives. */
 export function lazyServer(createGateways: (database: Database) => Gateways): () => Server {

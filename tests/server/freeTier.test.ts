@@ -1,7 +1,7 @@
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
 import { standardPreferences } from '../../domain/premium/preferences';
-import { runCommand } from '../../functions/src/command/runCommand';
+import { runCommand } from '../../functions/src/dispatch/runCommand';
 import { getCharts } from '../../functions/src/premium/getCharts';
 import { outcomeOf, race } from '../support/outcomes';
 import { familyOfFour, fillWithChores, privateStage, writeAll } from '../support/scenes';

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { decodeJwt } from 'jose';
 import { Person } from '../../dev/stage/person';
 import { profileClaimsOf } from '../../domain/family/claims';
-import { runCommand } from '../../functions/src/command/runCommand';
+import type { SignIn } from '../../functions/src/core/scope';
+import { runCommand } from '../../functions/src/dispatch/runCommand';
 import { pairPhone, switchProfile } from '../../functions/src/family/phones';
 import { pinsPath } from '../../functions/src/family/pins';
-import type { SignIn } from '../../functions/src/scope';
 import { outcomeOf, race } from '../support/outcomes';
 import { familyOfFour, parentAndChild, privateStage } from '../support/scenes';
 

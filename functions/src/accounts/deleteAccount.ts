@@ -1,14 +1,14 @@
 import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { loadCaller } from '../command/caller';
+import { permit, Refusal } from '../../../domain/refusal';
+import { ignoreUnknownUser } from '../core/authUsers';
+import { loadCaller } from '../core/caller';
+import { startFollowUp } from '../core/followUps';
+import { transact, type Run, type SignIn } from '../core/scope';
 import { dismissMember } from '../family/departure';
-import { startFollowUp } from '../jobs/followUps';
-import { transact, type Run, type SignIn } from '../scope';
-import { ignoreUnknownUser } from './authUsers';
+import { personErasure } from '../family/personErasure';
 import { closeHousehold } from './householdErasure';
-import { personErasure } from './personErasure';
 
 /** Access ends in this one transaction. The follow-ups that it records do the erasing. */
 export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Promise<void> {

@@ -1,13 +1,13 @@
 import { isProfile } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { feedTokensPath } from '../calendar/feedTokens';
-import { codesPath } from '../family/codes';
-import { activeMembers, endMembership } from '../family/members';
-import { startFollowUp, type FollowUp } from '../jobs/followUps';
+import { codesPath } from '../core/codes';
+import { startFollowUp, type FollowUp } from '../core/followUps';
+import { activeMembers, endMembership } from '../core/members';
+import type { HouseholdScope } from '../core/scope';
+import { signInRemoval } from '../family/personErasure';
 import { linksOf, removeLink } from '../links/links';
 import { purchasesPath } from '../premium/purchases';
-import type { HouseholdScope } from '../scope';
-import { signInRemoval } from './personErasure';
 
 export const householdErasure: FollowUp<{ householdId: string; profileIds: string[] }> = {
   name: 'householdErasure',

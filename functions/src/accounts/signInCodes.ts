@@ -3,13 +3,19 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
-import { MINUTE, after } from '../../../domain/time/durations';
+import { after, MINUTE } from '../../../domain/time/durations';
+import { ignoreUnknownUser } from '../core/authUsers';
+import { checkHourlyLimit } from '../core/hourlyLimit';
+import { transact, type Run, type TransactionScope } from '../core/scope';
+import {
+  digestOf,
+  hashSecret,
+  matchesSecret,
+  randomText,
+  type HashedSecret,
+} from '../core/secrets';
 import { CountedRefusal } from '../database/database';
-import { forgetPhones } from '../reminders/deviceTokens';
-import { transact, type Run, type TransactionScope } from '../scope';
-import { ignoreUnknownUser } from './authUsers';
-import { checkHourlyLimit } from './hourlyLimit';
-import { digestOf, hashSecret, matchesSecret, randomText, type HashedSecret } from './secrets';
+import { forgetPhones } from '../push/deviceTokens';
 
 const LIFETIME_MINUTES = 10;
 const WRONG_TRIES_ALLOWED = 5;

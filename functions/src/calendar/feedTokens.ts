@@ -3,9 +3,9 @@ import type { CommandInput } from '../../../domain/commands';
 import { looksAfter } from '../../../domain/family/member';
 import type { Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
+import { requireMember } from '../core/members';
+import type { CommandScope, HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { requireMember } from '../family/members';
-import type { CommandScope, HouseholdScope } from '../scope';
 
 /** Its id is the secret in the feed's URL. */
 interface FeedToken {

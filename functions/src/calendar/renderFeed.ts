@@ -3,8 +3,8 @@ import type { Occurrence, Status } from '../../../domain/chores/occurrence';
 import { DAYS_AHEAD } from '../../../domain/chores/plan';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
-import { MINUTE, after } from '../../../domain/time/durations';
-import { todayIn, type Run } from '../scope';
+import { after, MINUTE } from '../../../domain/time/durations';
+import { todayIn, type Run } from '../core/scope';
 import { feedTokensPath, tokenInPath } from './feedTokens';
 
 const DAYS_BACK = 30;

@@ -1,9 +1,9 @@
 import { isInChat, type ChatGroup, type Message } from '../../../domain/chats/chat';
 import { paths } from '../../../domain/paths';
-import { receiptsPath, writeReceipt } from '../command/receipts';
-import { hears, loadAudience, pushTo } from '../reminders/notify';
-import { messageNotice } from '../reminders/wording';
-import { transactIn, type Run } from '../scope';
+import { receiptsPath, writeReceipt } from '../core/receipts';
+import { transactIn, type Run } from '../core/scope';
+import { hears, loadAudience, pushTo } from '../push/notify';
+import { messageNotice } from '../push/wording';
 
 interface MessageAddress {
   householdId: string;

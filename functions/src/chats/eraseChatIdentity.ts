@@ -1,8 +1,8 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import type { ChatGroup } from '../../../domain/chats/chat';
 import { paths } from '../../../domain/paths';
-import { forEachDue } from '../jobs/forEachDue';
-import { transactIn, type Run } from '../scope';
+import { forEachDue } from '../core/forEachDue';
+import { transactIn, type Run } from '../core/scope';
 
 function refreshLastMessage(run: Run, { id, householdId }: ChatGroup): Promise<void> {
   return transactIn(run, householdId, async ({ transaction }) => {

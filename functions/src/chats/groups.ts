@@ -4,11 +4,11 @@ import { isParent, type Member } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
-import { activeMembers, requireMembers } from '../family/members';
-import { deleteWithContents } from '../jobs/followUps';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import { deleteWithContents } from '../core/followUps';
+import { activeMembers, requireMembers } from '../core/members';
+import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
-import type { CommandScope } from '../scope';
 import { emptyGroup, withNames } from './membership';
 
 async function newGroup(

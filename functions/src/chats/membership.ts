@@ -3,10 +3,10 @@ import { without } from '../../../domain/collections';
 import { isParent, type Member } from '../../../domain/family/member';
 import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
+import { deleteWithContents } from '../core/followUps';
+import type { HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { deleteWithContents } from '../jobs/followUps';
 import { linksOf } from '../links/links';
-import type { HouseholdScope } from '../scope';
 
 export function emptyGroup(
   { household, now }: HouseholdScope,

@@ -2,11 +2,11 @@ import { isInChat } from '../../../domain/chats/chat';
 import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { checkHourlyLimit } from '../accounts/hourlyLimit';
-import { startFollowUp, type FollowUp } from '../jobs/followUps';
+import { permit, Refusal } from '../../../domain/refusal';
+import { startFollowUp, type FollowUp } from '../core/followUps';
+import { checkHourlyLimit } from '../core/hourlyLimit';
+import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
-import type { CommandScope } from '../scope';
 
 /** A follow-up, so that a report outlasts a mail outage. */
 export const reportDelivery: FollowUp<{ text: string }> = {

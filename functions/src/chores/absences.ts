@@ -6,10 +6,10 @@ import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, requireRoom } from '../../../domain/refusal';
 import { addDays, type Day } from '../../../domain/time/days';
+import { startFollowUp, type FollowUp } from '../core/followUps';
+import { requireMember } from '../core/members';
+import { todayIn, transactIn, type CommandScope } from '../core/scope';
 import { pagesOf } from '../database/pages';
-import { requireMember } from '../family/members';
-import { startFollowUp, type FollowUp } from '../jobs/followUps';
-import { todayIn, transactIn, type CommandScope } from '../scope';
 import { startReplanning } from './replanning';
 
 const PAST_TRIPS_KEPT_DAYS = 30;

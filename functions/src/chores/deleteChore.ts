@@ -3,7 +3,7 @@ import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
-import type { CommandScope } from '../scope';
+import type { CommandScope } from '../core/scope';
 import {
   archiveIfFinished,
   othersOnSameDay,

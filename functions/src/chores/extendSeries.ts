@@ -1,8 +1,8 @@
 import type { Chore } from '../../../domain/chores/chore';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
-import { forEachDue } from '../jobs/forEachDue';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
+import { forEachDue } from '../core/forEachDue';
+import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { oneOffOccurrences } from './occurrences';
 import { carryOutPlan } from './planChore';
 

@@ -2,8 +2,8 @@ import { missed } from '../../../domain/chores/lifecycle';
 import { MISSED_AFTER, type Occurrence } from '../../../domain/chores/occurrence';
 import { paths } from '../../../domain/paths';
 import { before } from '../../../domain/time/durations';
-import { forEachDueGroup } from '../jobs/forEachDue';
-import { transactIn, type Run } from '../scope';
+import { forEachDueGroup } from '../core/forEachDue';
+import { transactIn, type Run } from '../core/scope';
 import { archiveIfFinished, writeOccurrence } from './occurrences';
 
 export function markMissed(run: Run): Promise<void> {

@@ -2,12 +2,12 @@ import { isUndone } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import { quietUntil } from '../../../domain/reminders/timing';
-import { HOUR, after, minutesUntil } from '../../../domain/time/durations';
-import { loadAudience, pushTo, remindedFor } from '../reminders/notify';
-import { nudgeNotice } from '../reminders/wording';
-import type { CommandScope } from '../scope';
+import { after, HOUR, minutesUntil } from '../../../domain/time/durations';
+import type { CommandScope } from '../core/scope';
+import { loadAudience, pushTo, remindedFor } from '../push/notify';
+import { nudgeNotice } from '../push/wording';
 import { requireChore, requireOccurrence } from './occurrences';
 
 export async function nudge(

@@ -1,9 +1,9 @@
 import { mayEditChore, type Chore } from '../../../domain/chores/chore';
 import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
+import type { CommandScope, HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import type { CommandScope, HouseholdScope } from '../scope';
 
 export async function requireOccurrence(
   { transaction, household }: HouseholdScope,

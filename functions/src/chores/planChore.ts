@@ -5,7 +5,7 @@ import { nextScheduledDay, type Schedule } from '../../../domain/chores/schedule
 import { paths } from '../../../domain/paths';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
-import { todayIn, type HouseholdScope } from '../scope';
+import { todayIn, type HouseholdScope } from '../core/scope';
 import { oneOffOccurrences, writeOccurrence } from './occurrences';
 
 function occurrencesFrom(

@@ -1,9 +1,9 @@
 import { firstDayHome } from '../../../domain/chores/absence';
 import type { Chore } from '../../../domain/chores/chore';
 import { paths } from '../../../domain/paths';
-import { startFollowUp, type FollowUp } from '../jobs/followUps';
-import { forEachDue } from '../jobs/forEachDue';
-import { transactIn, type HouseholdScope } from '../scope';
+import { startFollowUp, type FollowUp } from '../core/followUps';
+import { forEachDue } from '../core/forEachDue';
+import { transactIn, type HouseholdScope } from '../core/scope';
 import { planChore } from './planChore';
 
 /** Brings a chore up to date with its household's zone, absences and members. */

@@ -1,11 +1,11 @@
 import { approved, rejected } from '../../../domain/chores/lifecycle';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
-import { Refusal, permit } from '../../../domain/refusal';
-import { notifyAfterCommit } from '../reminders/notify';
-import { reviewNotice } from '../reminders/wording';
-import type { CommandScope } from '../scope';
-import { moveOccurrence } from './moveOccurrence';
+import { permit, Refusal } from '../../../domain/refusal';
+import type { CommandScope } from '../core/scope';
+import { notifyAfterCommit } from '../push/notify';
+import { reviewNotice } from '../push/wording';
+import { changeStatus } from './changeStatus';
 import { requireOccurrence } from './occurrences';
 
 export async function reviewChore(
@@ -21,7 +21,7 @@ export async function reviewChore(
     verdict === 'approve'
       ? approved(occurrence, caller.id, note)
       : rejected(occurrence, caller.id, note, now);
-  await moveOccurrence(scope, occurrence, reviewed);
+  await changeStatus(scope, occurrence, reviewed);
   notifyAfterCommit(scope, {
     kind: 'reviews',
     isFor: ({ id }) => id === occurrence.assigneeId && id !== caller.id,

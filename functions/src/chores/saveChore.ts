@@ -5,9 +5,9 @@ import { isPremium } from '../../../domain/family/household';
 import { isParent, may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { requireMembers } from '../family/members';
-import { todayIn, type CommandScope } from '../scope';
+import { permit, Refusal } from '../../../domain/refusal';
+import { requireMembers } from '../core/members';
+import { todayIn, type CommandScope } from '../core/scope';
 import { planChore } from './planChore';
 
 type ChoreInput = CommandInput<'saveChore'>;

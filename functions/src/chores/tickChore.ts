@@ -9,12 +9,12 @@ import { dayMovedTo } from '../../../domain/chores/schedule';
 import type { CommandInput, CommandResult } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { requireMember } from '../family/members';
-import { notifyAfterCommit } from '../reminders/notify';
-import { submissionNotice } from '../reminders/wording';
-import { todayIn, type CommandScope } from '../scope';
-import { moveOccurrence } from './moveOccurrence';
+import { permit, Refusal } from '../../../domain/refusal';
+import { requireMember } from '../core/members';
+import { todayIn, type CommandScope } from '../core/scope';
+import { notifyAfterCommit } from '../push/notify';
+import { submissionNotice } from '../push/wording';
+import { changeStatus } from './changeStatus';
 import { requireChore, requireOccurrence } from './occurrences';
 
 /** A tick that waited offline still finds work that has been moved to another day. */
@@ -45,7 +45,7 @@ export async function tickChore(
   const assignee = await requireMember(scope, occurrence.assigneeId);
 
   const done = ticked(occurrence, scope.now);
-  await moveOccurrence(scope, occurrence, done);
+  await changeStatus(scope, occurrence, done);
   if (done.status === 'submitted') {
     notifyAfterCommit(scope, {
       kind: 'submissions',
@@ -62,6 +62,6 @@ export async function takeBackTick(
 ): Promise<CommandResult<'takeBackTick'>> {
   const occurrence = await findTicked(scope, occurrenceId);
   if (occurrence.status === 'approved') throw new Refusal('alreadyReviewed');
-  await moveOccurrence(scope, occurrence, takenBack(occurrence, scope.now));
+  await changeStatus(scope, occurrence, takenBack(occurrence, scope.now));
   return { occurrenceId: occurrence.id };
 }

@@ -5,8 +5,8 @@ import { parseInput } from '../../../domain/input';
 import { paths, type Identified } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import { exportRequestSchema, type ExportPage } from '../../../domain/reports';
-import { loadCaller } from '../command/caller';
-import type { Run, SignIn } from '../scope';
+import { loadCaller } from '../core/caller';
+import type { Run, SignIn } from '../core/scope';
 import { choreTable, ledgerTable, type Lookup, type Table } from './tables';
 
 const ROWS_PER_PAGE = 1000;

@@ -12,12 +12,18 @@ import {
 import { parseInput } from '../../../domain/input';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
-import { requireConfirmedEmail } from '../accounts/authUsers';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { addToFamilyChat } from '../chats/membership';
-import { transact, type CommandScope, type HouseholdScope, type Run, type SignIn } from '../scope';
-import { checkCode, findCode, issueCode, markCodeUsed } from './codes';
-import { activeMembers } from './members';
+import { requireConfirmedEmail } from '../core/authUsers';
+import { checkCode, findCode, issueCode, markCodeUsed } from '../core/codes';
+import { activeMembers } from '../core/members';
+import {
+  transact,
+  type CommandScope,
+  type HouseholdScope,
+  type Run,
+  type SignIn,
+} from '../core/scope';
 import { storePin } from './pins';
 
 interface Newcomer extends Pick<Member, 'id' | 'displayName' | 'role'> {

@@ -4,8 +4,8 @@ import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { standardPreferences } from '../../../domain/premium/preferences';
 import { Refusal } from '../../../domain/refusal';
-import { requireConfirmedEmail } from '../accounts/authUsers';
-import { transact, type Run, type SignIn } from '../scope';
+import { requireConfirmedEmail } from '../core/authUsers';
+import { transact, type Run, type SignIn } from '../core/scope';
 import { admitMember } from './admission';
 
 export async function createHousehold(run: Run, data: unknown, { uid }: SignIn): Promise<void> {

@@ -1,15 +1,15 @@
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, isProfile, mayManage, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { personErasure, signInRemoval } from '../accounts/personErasure';
+import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
 import { removeFromOwnChats } from '../chats/membership';
 import { releaseFromChores } from '../chores/replanning';
-import { startFollowUp } from '../jobs/followUps';
-import type { CommandScope, HouseholdScope } from '../scope';
-import { codesPath } from './codes';
-import { endMembership } from './members';
+import { codesPath } from '../core/codes';
+import { startFollowUp } from '../core/followUps';
+import { endMembership } from '../core/members';
+import type { CommandScope, HouseholdScope } from '../core/scope';
+import { personErasure, signInRemoval } from './personErasure';
 import { pinsPath } from './pins';
 import { revokeParentAccess } from './roles';
 

@@ -9,12 +9,12 @@ import {
 } from '../../../domain/family/member';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
-import { loadCaller } from '../command/caller';
-import { transact, type CommandScope, type Run, type SignIn } from '../scope';
-import { checkCode, issueCode, markCodeUsed } from './codes';
-import { requireMember, updateMember } from './members';
+import { loadCaller } from '../core/caller';
+import { checkCode, issueCode, markCodeUsed } from '../core/codes';
+import { requireMember, updateMember } from '../core/members';
+import { transact, type CommandScope, type Run, type SignIn } from '../core/scope';
 import { checkPin } from './pins';
 
 async function tokenFor(

@@ -1,12 +1,12 @@
 import type { CommandInput } from '../../../domain/commands';
 import { maySetPin } from '../../../domain/family/member';
 import { inHousehold } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
-import { DAY, MINUTE, after, minutesUntil } from '../../../domain/time/durations';
-import { hashSecret, matchesSecret, type HashedSecret } from '../accounts/secrets';
+import { permit, Refusal } from '../../../domain/refusal';
+import { after, DAY, MINUTE, minutesUntil } from '../../../domain/time/durations';
+import { requireMember, updateMember } from '../core/members';
+import type { CommandScope, HouseholdScope } from '../core/scope';
+import { hashSecret, matchesSecret, type HashedSecret } from '../core/secrets';
 import { CountedRefusal } from '../database/database';
-import type { CommandScope, HouseholdScope } from '../scope';
-import { requireMember, updateMember } from './members';
 
 const TRIES_PER_LOCK = 5;
 const FIRST_LOCK = 5 * MINUTE;

@@ -2,8 +2,8 @@ import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { looksAfter } from '../../../domain/family/member';
 import { permit } from '../../../domain/refusal';
-import type { CommandScope } from '../scope';
-import { requireMember, updateMember } from './members';
+import { requireMember, updateMember } from '../core/members';
+import type { CommandScope } from '../core/scope';
 
 export async function updateProfile(
   scope: CommandScope,

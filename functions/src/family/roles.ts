@@ -8,12 +8,12 @@ import {
   type Member,
 } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
 import { adoptOrphanedChats, removeFromSharedChats } from '../chats/membership';
-import type { CommandScope, HouseholdScope } from '../scope';
-import { codesPath } from './codes';
-import { activeMembers, requireMember, requireOwner, updateMember } from './members';
+import { codesPath } from '../core/codes';
+import { activeMembers, requireMember, requireOwner, updateMember } from '../core/members';
+import type { CommandScope, HouseholdScope } from '../core/scope';
 
 async function requireManaged(scope: CommandScope, memberId: string): Promise<Member> {
   const member = await requireMember(scope, memberId);

@@ -1,12 +1,12 @@
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import { isZero } from '../../../domain/wallet/amount';
 import { startReplanning } from '../chores/replanning';
+import type { CommandScope, HouseholdScope } from '../core/scope';
 import { renameInLinks } from '../links/links';
 import { rescheduleChallenges } from '../premium/challenges';
-import type { CommandScope, HouseholdScope } from '../scope';
 import { rescheduleAllowances } from '../wallet/allowances';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
 

@@ -4,12 +4,12 @@ import { isParent } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { joins, type FamilyLink } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import { checkCode, issueCode, markCodeUsed } from '../core/codes';
+import { startFollowUp } from '../core/followUps';
+import { requireOwner } from '../core/members';
+import type { CommandScope, HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { checkCode, issueCode, markCodeUsed } from '../family/codes';
-import { requireOwner } from '../family/members';
-import { startFollowUp } from '../jobs/followUps';
-import type { CommandScope, HouseholdScope } from '../scope';
 import { unsharing } from './unsharing';
 
 export async function linksOf({ transaction, household }: HouseholdScope): Promise<FamilyLink[]> {

@@ -1,8 +1,8 @@
 import { paths } from '../../../domain/paths';
+import type { FollowUp } from '../core/followUps';
+import { activeMembers } from '../core/members';
+import { transactIn } from '../core/scope';
 import { matching } from '../database/documents';
-import { activeMembers } from '../family/members';
-import type { FollowUp } from '../jobs/followUps';
-import { transactIn } from '../scope';
 
 /** A family keeps what it owns. Clearing the marks also cuts the other side's open listeners. */
 export const unsharing: FollowUp<{ householdId: string; linkId: string }> = {

@@ -3,9 +3,9 @@ import { limits } from '../../../domain/limits';
 import { editedItem, newItem } from '../../../domain/lists/edits';
 import { mayEditItems, type List, type ListItem } from '../../../domain/lists/list';
 import { paths, type Path } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
-import type { CommandScope } from '../scope';
 
 type ListAddress = Pick<CommandInput<'addListItem'>, 'listId' | 'listHouseholdId'>;
 

@@ -4,11 +4,11 @@ import { isParent } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { mayEditList, type List } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
-import { requireMember } from '../family/members';
-import { deleteWithContents } from '../jobs/followUps';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import { deleteWithContents } from '../core/followUps';
+import { requireMember } from '../core/members';
+import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
-import type { CommandScope } from '../scope';
 
 async function newList(
   scope: CommandScope,

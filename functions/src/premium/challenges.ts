@@ -1,19 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { advanced, countsTowards, type Challenge } from '../../../domain/premium/challenge';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { endOfDay } from '../../../domain/time/zones';
 import { findOccurrences } from '../chores/occurrences';
+import { forEachDue } from '../core/forEachDue';
+import { requireMember } from '../core/members';
+import {
+  todayIn,
+  transactIn,
+  type CommandScope,
+  type HouseholdScope,
+  type Run,
+} from '../core/scope';
 import { matching } from '../database/documents';
-import { requireMember } from '../family/members';
-import { forEachDue } from '../jobs/forEachDue';
-import { todayIn, transactIn, type CommandScope, type HouseholdScope, type Run } from '../scope';
 import { appendLedgerEntry } from '../wallet/ledger';
 import { requirePremium } from './requirePremium';
-import { randomUUID } from 'node:crypto';
 
 export async function startChallenge(
   scope: CommandScope,

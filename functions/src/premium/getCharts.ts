@@ -5,9 +5,9 @@ import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { buildCharts, chartSpan, type Charts } from '../../../domain/premium/charts';
 import { chartsRequestSchema } from '../../../domain/reports';
-import { loadCaller } from '../command/caller';
-import { activeMembers } from '../family/members';
-import { todayIn, type Run, type SignIn } from '../scope';
+import { loadCaller } from '../core/caller';
+import { activeMembers } from '../core/members';
+import { todayIn, type Run, type SignIn } from '../core/scope';
 import { requirePremium } from './requirePremium';
 
 export async function getCharts(

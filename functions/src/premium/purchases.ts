@@ -1,8 +1,8 @@
 import { paths, type Path } from '../../../domain/paths';
 import type { Platform } from '../../../domain/reminders/notification';
-import { DAY, HOUR, MINUTE, after, before } from '../../../domain/time/durations';
+import { after, before, DAY, HOUR, MINUTE } from '../../../domain/time/durations';
+import type { HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import type { HouseholdScope } from '../scope';
 
 /** A store charges at about the moment of expiry, so it is asked often from shortly before. */
 const RENEWAL_WATCH = HOUR;

@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions/logger';
-import { forEachDue } from '../jobs/forEachDue';
-import { transactIn, type Run } from '../scope';
+import { forEachDue } from '../core/forEachDue';
+import { transactIn, type Run } from '../core/scope';
 import { ended, purchasesPath, recordPurchase, type Purchase } from './purchases';
 
 async function recheck(run: Run, { id, householdId, platform, receipt }: Purchase): Promise<void> {

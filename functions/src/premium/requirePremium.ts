@@ -1,6 +1,6 @@
 import { isPremium } from '../../../domain/family/household';
 import { Refusal } from '../../../domain/refusal';
-import type { HouseholdScope } from '../scope';
+import type { HouseholdScope } from '../core/scope';
 
 export function requirePremium({
   household,

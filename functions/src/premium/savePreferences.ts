@@ -3,8 +3,8 @@ import { isParent, may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { needsPremium } from '../../../domain/premium/preferences';
 import { permit } from '../../../domain/refusal';
+import type { CommandScope } from '../core/scope';
 import { releaseHeldReminders } from '../reminders/sendReminders';
-import type { CommandScope } from '../scope';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
 import { requirePremium } from './requirePremium';
 

@@ -4,10 +4,10 @@ import { idSchema, parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { purchaseClaimSchema } from '../../../domain/premium/purchase';
 import { Refusal } from '../../../domain/refusal';
-import { digestOf } from '../accounts/secrets';
-import { loadCaller } from '../command/caller';
-import { requireOwner } from '../family/members';
-import { transactIn, type Run, type SignIn } from '../scope';
+import { loadCaller } from '../core/caller';
+import { requireOwner } from '../core/members';
+import { transactIn, type Run, type SignIn } from '../core/scope';
+import { digestOf } from '../core/secrets';
 import { ended, purchasesPath, recordPurchase } from './purchases';
 
 function refuseAsUnavailable(error: unknown): never {

@@ -2,11 +2,11 @@ import type { Occurrence } from '../../../domain/chores/occurrence';
 import { groupBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { nextReminderAt, quietUntil } from '../../../domain/reminders/timing';
-import { MINUTE, after } from '../../../domain/time/durations';
-import { forEachDueGroup } from '../jobs/forEachDue';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
-import { loadAudience, pushTo, remindedFor, type Recipient } from './notify';
-import { reminderNotice } from './wording';
+import { after, MINUTE } from '../../../domain/time/durations';
+import { forEachDueGroup } from '../core/forEachDue';
+import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { loadAudience, pushTo, remindedFor, type Recipient } from '../push/notify';
+import { reminderNotice } from '../push/wording';
 
 const RETRY_AFTER = 5 * MINUTE;
 

@@ -5,9 +5,15 @@ import { permit } from '../../../domain/refusal';
 import type { Day } from '../../../domain/time/days';
 import { startOfDay } from '../../../domain/time/zones';
 import { endOfPeriod, firstUnpaidPayday, type Allowance } from '../../../domain/wallet/allowance';
-import { requireMember } from '../family/members';
-import { forEachDue } from '../jobs/forEachDue';
-import { todayIn, transactIn, type CommandScope, type HouseholdScope, type Run } from '../scope';
+import { forEachDue } from '../core/forEachDue';
+import { requireMember } from '../core/members';
+import {
+  todayIn,
+  transactIn,
+  type CommandScope,
+  type HouseholdScope,
+  type Run,
+} from '../core/scope';
 import { appendLedgerEntry } from './ledger';
 
 function store(

@@ -5,11 +5,11 @@ import { addDays, nextWeekday } from '../../../domain/time/days';
 import { instantOf } from '../../../domain/time/zones';
 import { isPositive, negated, type Amount } from '../../../domain/wallet/amount';
 import { autoPayoutId } from '../../../domain/wallet/wallet';
-import { activeMembers } from '../family/members';
-import { forEachDue } from '../jobs/forEachDue';
-import { notifyAfterCommit } from '../reminders/notify';
-import { autoPayoutNotice } from '../reminders/wording';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../scope';
+import { forEachDue } from '../core/forEachDue';
+import { activeMembers } from '../core/members';
+import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { notifyAfterCommit } from '../push/notify';
+import { autoPayoutNotice } from '../push/wording';
 import { payDueAllowance } from './allowances';
 import { appendLedgerEntry, loadAvailable } from './ledger';
 

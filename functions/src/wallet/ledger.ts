@@ -5,9 +5,9 @@ import { Refusal } from '../../../domain/refusal';
 import { exceeds, sum, type Amount, type Unit } from '../../../domain/wallet/amount';
 import { availableBalance, type SpendRequest } from '../../../domain/wallet/spending';
 import { emptyWallet, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
-import { addToTally } from '../chores/tallies';
+import { todayIn, type HouseholdScope } from '../core/scope';
+import { addToTally } from '../core/tallies';
 import { matching } from '../database/documents';
-import { todayIn, type HouseholdScope } from '../scope';
 
 type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt'>;
 type Charge = Pick<LedgerEntry, 'memberId' | 'amount' | 'unit'>;

@@ -1,9 +1,9 @@
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import { negated } from '../../../domain/wallet/amount';
-import type { CommandScope } from '../scope';
+import type { CommandScope } from '../core/scope';
 import { appendLedgerEntry, requireAvailable } from './ledger';
 
 /** A former member counts too, so that what they are still owed can be settled. */

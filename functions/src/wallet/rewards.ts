@@ -3,7 +3,7 @@ import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, requireRoom } from '../../../domain/refusal';
-import type { CommandScope } from '../scope';
+import type { CommandScope } from '../core/scope';
 
 export async function saveReward(
   { transaction, household, caller }: CommandScope,

@@ -4,12 +4,12 @@ import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { targetOf } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
-import { Refusal, permit, requireRoom } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { negated } from '../../../domain/wallet/amount';
 import type { SpendRequest } from '../../../domain/wallet/spending';
-import { notifyAfterCommit } from '../reminders/notify';
-import { requestNotice, requestVerdictNotice } from '../reminders/wording';
-import type { CommandScope } from '../scope';
+import type { CommandScope } from '../core/scope';
+import { notifyAfterCommit } from '../push/notify';
+import { requestNotice, requestVerdictNotice } from '../push/wording';
 import { appendLedgerEntry, requireAvailable, requireBalance, waitingRequests } from './ledger';
 
 type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;

@@ -1,7 +1,7 @@
 import type { Path } from '../../../domain/paths';
 import { Refusal, type Reason } from '../../../domain/refusal';
-import { HOUR, after, minutesUntil } from '../../../domain/time/durations';
-import type { TransactionScope } from '../scope';
+import { after, HOUR, minutesUntil } from '../../../domain/time/durations';
+import type { TransactionScope } from './scope';
 import { digestOf } from './secrets';
 
 interface Attempts {

@@ -3,12 +3,12 @@ import { reopened, taken } from '../../../domain/chores/lifecycle';
 import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
+import type { CommandScope } from '../core/scope';
+import { addToTally } from '../core/tallies';
 import { advanceChallenges } from '../premium/challenges';
-import type { CommandScope } from '../scope';
 import { appendLedgerEntry } from '../wallet/ledger';
 import { archiveIfFinished, othersOnSameDay, requireChore, writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
-import { addToTally } from './tallies';
 
 /** Work is not handed back if its chore has been deleted since, or its assignee is gone or away. */
 async function writeReopened(scope: CommandScope, occurrence: Occurrence): Promise<void> {
@@ -52,7 +52,7 @@ async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<v
 }
 
 /** Stores a member's change of an occurrence's status, with all that follows from it. */
-export async function moveOccurrence(
+export async function changeStatus(
   scope: CommandScope,
   before: Occurrence,
   after: Occurrence,

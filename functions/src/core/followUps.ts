@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Path } from '../../../domain/paths';
-import { MINUTE, after } from '../../../domain/time/durations';
-import type { Run, TransactionScope } from '../scope';
+import { after, MINUTE } from '../../../domain/time/durations';
+import type { Run, TransactionScope } from './scope';
 
 /** Longer than a request can last, so the job takes only what was cut off. */
 const RETRY_AFTER = 2 * MINUTE;

@@ -1,6 +1,6 @@
 import { inHousehold } from '../../../domain/paths';
-import { DAY, after } from '../../../domain/time/durations';
-import type { HouseholdScope } from '../scope';
+import { after, DAY } from '../../../domain/time/durations';
+import type { HouseholdScope } from './scope';
 
 const RECEIPT_LIFETIME = 90 * DAY;
 

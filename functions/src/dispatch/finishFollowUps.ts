@@ -1,12 +1,12 @@
 import { householdErasure } from '../accounts/householdErasure';
-import { personErasure, signInRemoval } from '../accounts/personErasure';
 import { reportDelivery } from '../chats/reportMessage';
 import { pastAbsenceClearance } from '../chores/absences';
 import { departureClearance, replanning } from '../chores/replanning';
+import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from '../core/followUps';
+import { forEachDue } from '../core/forEachDue';
+import type { Run } from '../core/scope';
+import { personErasure, signInRemoval } from '../family/personErasure';
 import { unsharing } from '../links/unsharing';
-import type { Run } from '../scope';
-import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from './followUps';
-import { forEachDue } from './forEachDue';
 
 const followUps: FollowUp<unknown>[] = [
   contentsRemoval,

@@ -1,9 +1,9 @@
 import type { Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { eraseChatIdentity } from '../chats/eraseChatIdentity';
-import type { FollowUp } from '../jobs/followUps';
-import type { Run } from '../scope';
-import { ignoreUnknownUser } from './authUsers';
+import { ignoreUnknownUser } from '../core/authUsers';
+import type { FollowUp } from '../core/followUps';
+import type { Run } from '../core/scope';
 
 export const signInRemoval: FollowUp<{ uid: string }> = {
   name: 'signInRemoval',

@@ -1,12 +1,12 @@
 import type { Auth } from 'firebase-admin/auth';
-import type { Household } from '../../domain/family/household';
-import type { Member, ProfileClaims } from '../../domain/family/member';
-import { paths } from '../../domain/paths';
-import type { Day } from '../../domain/time/days';
-import { dayAt } from '../../domain/time/zones';
-import type { Database } from './database/database';
-import type { Transaction } from './database/transaction';
-import type { Gateways } from './gateways/gateways';
+import type { Household } from '../../../domain/family/household';
+import type { Member, ProfileClaims } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import type { Day } from '../../../domain/time/days';
+import { dayAt } from '../../../domain/time/zones';
+import type { Database } from '../database/database';
+import type { Transaction } from '../database/transaction';
+import type { Gateways } from '../gateways/gateways';
 
 export interface Server {
   database: Database;

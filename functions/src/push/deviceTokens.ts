@@ -2,7 +2,7 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import type { DeviceToken } from '../../../domain/reminders/notification';
-import type { Run, SignIn } from '../scope';
+import type { Run, SignIn } from '../core/scope';
 
 /** At sign-out. A phone that a parent handed over is registered in that parent's name. */
 export async function forgetPhone(

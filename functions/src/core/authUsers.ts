@@ -1,6 +1,6 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { Refusal } from '../../../domain/refusal';
-import type { Server } from '../scope';
+import type { Server } from './scope';
 
 /** For `catch`: turns "no such user" into null. */
 export function ignoreUnknownUser(error: unknown): null {

@@ -4,7 +4,7 @@ import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { matching } from '../database/documents';
 import type { Transaction } from '../database/transaction';
-import type { CommandScope, HouseholdScope } from '../scope';
+import type { CommandScope, HouseholdScope } from './scope';
 
 export function activeMembers(
   reader: Pick<Transaction, 'list'>,

@@ -6,9 +6,9 @@ import type {
   Notification,
   NotificationKind,
 } from '../../../domain/reminders/notification';
+import { activeMembers } from '../core/members';
+import type { HouseholdScope, Server } from '../core/scope';
 import type { Transaction } from '../database/transaction';
-import { activeMembers } from '../family/members';
-import type { HouseholdScope, Server } from '../scope';
 
 export interface Recipient extends Member {
   devices: DeviceToken[];

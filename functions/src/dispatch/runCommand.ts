@@ -7,11 +7,11 @@ import {
 } from '../../../domain/commands';
 import { parseInput } from '../../../domain/input';
 import { Refusal } from '../../../domain/refusal';
-import { transact, type CommandScope, type Run, type SignIn } from '../scope';
-import { callerDocuments, loadCaller } from './caller';
+import { callerDocuments, loadCaller } from '../core/caller';
+import { receiptsPath, writeReceipt } from '../core/receipts';
+import { transact, type CommandScope, type Run, type SignIn } from '../core/scope';
 import { handlers } from './handlers';
 import { likelyReads } from './likelyReads';
-import { receiptsPath, writeReceipt } from './receipts';
 
 const schemas: { [Name in CommandName]: v.GenericSchema<unknown, CommandInput<Name>> } =
   commandSchemas;

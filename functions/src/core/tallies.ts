@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Tally } from '../../../domain/chores/tally';
 import { paths } from '../../../domain/paths';
 import type { Day } from '../../../domain/time/days';
-import type { HouseholdScope } from '../scope';
+import type { HouseholdScope } from './scope';
 
 export function addToTally(
   { transaction, household }: HouseholdScope,

@@ -3,11 +3,11 @@ import type { GrantableRole } from '../../../domain/family/commands';
 import { limits } from '../../../domain/limits';
 import { paths, type Path } from '../../../domain/paths';
 import type { Reason } from '../../../domain/refusal';
-import { DAY, MINUTE, after } from '../../../domain/time/durations';
-import { checkHourlyLimit } from '../accounts/hourlyLimit';
-import { digestOf, randomText } from '../accounts/secrets';
+import { after, DAY, MINUTE } from '../../../domain/time/durations';
 import { CountedRefusal } from '../database/database';
-import type { CommandScope, HouseholdScope, TransactionScope } from '../scope';
+import { checkHourlyLimit } from './hourlyLimit';
+import type { CommandScope, HouseholdScope, TransactionScope } from './scope';
+import { digestOf, randomText } from './secrets';
 
 type Grant =
   | { kind: 'invite'; role: GrantableRole }

@@ -3,9 +3,9 @@ import {
   type CallableRequest,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
-import { profileClaimsOf } from '../../domain/family/claims';
-import { Refusal, type Reason } from '../../domain/refusal';
-import type { SignIn } from './scope';
+import { profileClaimsOf } from '../../../domain/family/claims';
+import { Refusal, type Reason } from '../../../domain/refusal';
+import type { SignIn } from '../core/scope';
 
 const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',

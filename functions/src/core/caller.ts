@@ -2,7 +2,7 @@ import { isSignInValid } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import type { DocumentKey, Transaction } from '../database/transaction';
-import type { CommandScope, SignIn } from '../scope';
+import type { CommandScope, SignIn } from './scope';
 
 /** What `loadCaller` reads, for a caller that fetches other documents in the same round trip. */
 export function callerDocuments({ uid, handedOverBy }: SignIn, householdId: string): DocumentKey[] {
