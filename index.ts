@@ -4,7 +4,7 @@ import { createElement } from 'react';
 import { App } from './App';
 import { storeBillingModule } from './modules/store-billing';
 import type { Services } from './src/context/ServicesContext';
-import { createBackend } from './src/data/backend';
+import { createBackend } from './src/data/server/backend';
 import { readBuildSettings } from './src/services/buildSettings';
 import { createDevicePush } from './src/services/devicePush';
 import { createDeviceNetwork } from './src/services/network';

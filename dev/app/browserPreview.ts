@@ -3,7 +3,7 @@ import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { TextInput } from 'react-native';
-import type { Backend } from '../../src/data/backend';
+import type { Backend } from '../../src/data/server/backend';
 import { demoOptions } from './connectEmulators';
 
 /** What the app needs in order to be looked at in a browser. */

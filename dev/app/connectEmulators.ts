@@ -1,7 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import type { Backend } from '../../src/data/backend';
+import type { Backend } from '../../src/data/server/backend';
 import { PROJECT_ID, type EmulatorAddress } from '../emulators';
 
 export const demoOptions = { apiKey: 'demo', projectId: PROJECT_ID };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { SECOND } from '../../domain/time/durations';
-import type { Storage } from '../../src/data/storage';
+import type { Storage } from '../../src/data/storage/storage';
 import type { Push, PushMessage, PushPermission } from '../../src/services/push';
 import type { EmulatorAddress } from '../emulators';
 import { fetchInbox } from '../inbox';

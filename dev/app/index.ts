@@ -5,7 +5,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../../App';
 import type { Services } from '../../src/context/ServicesContext';
-import { createBackend } from '../../src/data/backend';
+import { createBackend } from '../../src/data/server/backend';
 import { createDeviceNetwork } from '../../src/services/network';
 import { localEmulators } from '../emulators';
 import { createBrowserBackend } from './browserPreview';

@@ -53,7 +53,7 @@ export function isParent(member: Pick<Member, 'role'>): boolean {
   return member.role !== 'child';
 }
 
-export function isProfile(member: Member): boolean {
+export function isChildProfile(member: Member): boolean {
   return member.userId === null;
 }
 
@@ -90,14 +90,14 @@ export function looksAfter(actor: Member, other: Member): boolean {
 
 /** A child with an e-mail account has no PIN: it would open their other households too. */
 export function maySetPin(actor: Member, other: Member): boolean {
-  return looksAfter(actor, other) && (isParent(other) || isProfile(other));
+  return looksAfter(actor, other) && (isParent(other) || isChildProfile(other));
 }
 
 /** Whether the other's PIN may switch the actor's phone over to them. */
 export function maySwitchTo(actor: Member, handedOverBy: string | null, other: Member): boolean {
   if (actor.id === other.id) return false;
-  if (isParent(actor)) return isProfile(other);
-  return handedOverBy !== null && (isProfile(other) || other.id === handedOverBy);
+  if (isParent(actor)) return isChildProfile(other);
+  return handedOverBy !== null && (isChildProfile(other) || other.id === handedOverBy);
 }
 
 /** Tokens outlive a removal by up to an hour, so the member documents decide. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAction } from '../hooks/useAction';
+import { useAction } from '../hooks/ui/useAction';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text, type TextColor } from './Text';

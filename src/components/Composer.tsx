@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '../context/ThemeContext';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../hooks/ui/useDiscardGuard';
 import { problemText } from '../i18n/problemText';
 import { bodyFont } from '../theme/fonts';
 import { IconButton } from './Button';

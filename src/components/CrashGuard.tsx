@@ -3,18 +3,18 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
-import { Placard } from './Placard';
+import { EmptyState } from './EmptyState';
 import { Hint } from './Text';
 
 function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <View className="flex-1 justify-center">
-      <Placard icon="healing" title={t('common.crashTitle')} text={t('common.crashText')}>
+      <EmptyState icon="healing" title={t('common.crashTitle')} text={t('common.crashText')}>
         <Hint selectable className="text-center">
           {String(error)}
         </Hint>
         <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
-      </Placard>
+      </EmptyState>
     </View>
   );
 }

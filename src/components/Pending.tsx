@@ -4,7 +4,7 @@ import { range } from '../../domain/collections';
 import type { Live } from '../context/useLive';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
-import { Placard } from './Placard';
+import { EmptyState } from './EmptyState';
 import { ROW_FRAME } from './Row';
 
 function LoadingRows(): ReactNode {
@@ -29,22 +29,28 @@ export function Pending({ live }: { live: Pick<Live<unknown>, 'status' | 'retry'
   switch (live.status) {
     case 'offline':
       return (
-        <Placard
+        <EmptyState
           icon="cloud-off"
           title={t('common.notLoadedTitle')}
           text={t('common.notLoadedText')}
         >
           {retry}
-        </Placard>
+        </EmptyState>
       );
     case 'failed':
       return (
-        <Placard icon="error-outline" title={t('common.failedTitle')} text={t('common.failedText')}>
+        <EmptyState
+          icon="error-outline"
+          title={t('common.failedTitle')}
+          text={t('common.failedText')}
+        >
           {retry}
-        </Placard>
+        </EmptyState>
       );
     case 'denied':
-      return <Placard icon="lock" title={t('common.deniedTitle')} text={t('common.deniedText')} />;
+      return (
+        <EmptyState icon="lock" title={t('common.deniedTitle')} text={t('common.deniedText')} />
+      );
     default:
       return <LoadingRows />;
   }

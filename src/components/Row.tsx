@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAction } from '../hooks/useAction';
+import { useAction } from '../hooks/ui/useAction';
 import { Icon, type IconName } from './Icon';
 import { Pills, pillsText, type PillProps } from './Pill';
 import { Spinner } from './Spinner';

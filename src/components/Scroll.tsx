@@ -9,7 +9,7 @@ import {
 import { FlatList, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Identified } from '../../domain/paths';
-import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
+import { useFocusedFieldInView } from '../hooks/ui/useFocusedFieldInView';
 
 export const TAB_BAR_HEIGHT = 72;
 

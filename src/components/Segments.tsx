@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Binding } from '../hooks/useForm';
+import type { Binding } from '../hooks/forms/useCheckedForm';
 import type { Option } from './form/Choice';
 import { Text } from './Text';
 import { Touch } from './Touch';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Pages } from '../hooks/usePages';
+import type { Pages } from '../hooks/sync/usePages';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
 

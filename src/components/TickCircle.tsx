@@ -1,4 +1,4 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Animated, {
@@ -8,7 +8,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { useAction } from '../hooks/useAction';
+import { useAction } from '../hooks/ui/useAction';
 import { Icon, type IconName } from './Icon';
 import { Touch } from './Touch';
 

@@ -5,8 +5,8 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { watchAccount, type Account } from '../data/auth';
-import { wipeCaches } from '../data/cache';
+import { watchAccount, type Account } from '../data/server/auth';
+import { wipeCaches } from '../data/storage/cache';
 import { usePhoneState } from './PhoneStateContext';
 import { useServices } from './ServicesContext';
 import { useRequired } from './useRequired';

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import type { User } from '../../domain/family/household';
-import { userSource } from '../data/sources/family';
+import { userSource } from '../data/resources/family';
 import { t } from '../i18n/translate';
 import { useAccount } from './AccountContext';
 import { useMemberData } from './MemberDataContext';

@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { loadPhoneState, savePhoneState, type PhoneState } from '../data/phoneState';
+import { loadPhoneState, savePhoneState, type PhoneState } from '../data/storage/phoneState';
 import { useServices } from './ServicesContext';
 import { useRequired } from './useRequired';
 

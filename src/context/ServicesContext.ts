@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import type { Backend } from '../data/backend';
-import type { Storage } from '../data/storage';
+import type { Backend } from '../data/server/backend';
+import type { Storage } from '../data/storage/storage';
 import type { Billing } from '../services/billing';
 import type { Pages } from '../services/buildSettings';
 import type { Network } from '../services/network';

@@ -1,7 +1,7 @@
 import { useMemo, useState, useSyncExternalStore } from 'react';
-import type { LiveState } from '../data/feed';
-import type { LiveStore } from '../data/liveStore';
-import type { Source } from '../data/source';
+import type { ListenerPool } from '../data/live/listenerPool';
+import type { LiveState } from '../data/live/sharedListener';
+import type { Source } from '../data/live/source';
 import { useMemberData } from './MemberDataContext';
 
 export interface Live<Data> extends LiveState<Data> {
@@ -20,21 +20,21 @@ interface Watch<Data> {
   retry(): void;
 }
 
-function createWatch<Data>(store: LiveStore, sources: Source<Data>[], key: string): Watch<Data> {
+function createWatch<Data>(pool: ListenerPool, sources: Source<Data>[], key: string): Watch<Data> {
   let last: LiveState<Data>[] = [];
   return {
     key,
     subscribe(onChange) {
-      const stops = sources.map((source) => store.watch(source, onChange));
+      const stops = sources.map((source) => pool.watch(source, onChange));
       return () => stops.forEach((stop) => stop());
     },
     read() {
       // React needs the same array back for as long as nothing has changed.
-      const states = sources.map((source) => store.read(source));
+      const states = sources.map((source) => pool.read(source));
       if (states.some((state, index) => state !== last[index])) last = states;
       return last;
     },
-    retry: () => sources.forEach((source) => store.retry(source)),
+    retry: () => sources.forEach((source) => pool.retry(source)),
   };
 }
 
@@ -43,10 +43,10 @@ export function useLiveEach<Data>(sources: Source<Data>[]): {
   states: LiveState<Data>[];
   retry(): void;
 } {
-  const { live: store } = useMemberData();
+  const { live: pool } = useMemberData();
   const key = sources.map((source) => source.key).join('\n');
-  const [watch, setWatch] = useState(() => createWatch(store, sources, key));
-  const current = watch.key === key ? watch : createWatch(store, sources, key);
+  const [watch, setWatch] = useState(() => createWatch(pool, sources, key));
+  const current = watch.key === key ? watch : createWatch(pool, sources, key);
   if (current !== watch) setWatch(current);
   return { states: useSyncExternalStore(current.subscribe, current.read), retry: current.retry };
 }

@@ -1,17 +1,17 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Refusal } from '../../domain/refusal';
 import type { Network } from '../services/network';
-import type { Backend } from './backend';
-import { Cache, wipeCaches } from './cache';
-import { sendCommand } from './calls';
-import { catchUp } from './catchUp';
-import { LiveStore } from './liveStore';
-import { Outbox } from './outbox';
-import type { Storage } from './storage';
+import { ListenerPool } from './live/listenerPool';
+import { catchUp } from './outbox/catchUp';
+import { Outbox } from './outbox/outbox';
+import type { Backend } from './server/backend';
+import { sendCommand } from './server/calls';
+import { Cache, wipeCaches } from './storage/cache';
+import type { Storage } from './storage/storage';
 
 /** Everything that the phone holds for the signed-in member. */
 export interface MemberData {
-  live: LiveStore;
+  live: ListenerPool;
   outbox: Outbox;
   close(): void;
   /** Closes, and removes it all from the phone. */
@@ -30,7 +30,7 @@ export async function openMemberData(
   report: (refusal: Refusal) => void,
 ): Promise<MemberData> {
   const cache = await Cache.open(storage, uid);
-  const live = new LiveStore(backend, cache, () => report(new Refusal('notUpToDate')));
+  const live = new ListenerPool(backend, cache, () => report(new Refusal('notUpToDate')));
   const outbox = await Outbox.open(storage, uid, {
     report,
     async send({ name, input, clientId, householdId }) {

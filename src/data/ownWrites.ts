@@ -3,9 +3,9 @@ import type { ChatGroup, Message, ReadMarker } from '../../domain/chats/chat';
 import { paths } from '../../domain/paths';
 import { deviceTokenId, type DeviceToken } from '../../domain/reminders/notification';
 import { SECOND } from '../../domain/time/durations';
-import type { Backend } from './backend';
-import { fetchDocuments } from './source';
-import { withTimeout } from './timing';
+import { fetchDocuments } from './live/source';
+import type { Backend } from './server/backend';
+import { withTimeout } from './server/timing';
 
 // The three kinds of document that a phone writes itself.
 

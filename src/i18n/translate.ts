@@ -1,19 +1,19 @@
 import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
-import accounts from './en/accounts.json';
-import away from './en/away.json';
-import chats from './en/chats.json';
-import chores from './en/chores.json';
-import common from './en/common.json';
-import family from './en/family.json';
-import links from './en/links.json';
-import lists from './en/lists.json';
-import premium from './en/premium.json';
-import problems from './en/problems.json';
-import reminders from './en/reminders.json';
-import settings from './en/settings.json';
-import today from './en/today.json';
-import wallet from './en/wallet.json';
+import accounts from '../../domain/words/en/accounts.json';
+import away from '../../domain/words/en/away.json';
+import chats from '../../domain/words/en/chats.json';
+import chores from '../../domain/words/en/chores.json';
+import common from '../../domain/words/en/common.json';
+import family from '../../domain/words/en/family.json';
+import links from '../../domain/words/en/links.json';
+import lists from '../../domain/words/en/lists.json';
+import premium from '../../domain/words/en/premium.json';
+import problems from '../../domain/words/en/problems.json';
+import reminders from '../../domain/words/en/reminders.json';
+import settings from '../../domain/words/en/settings.json';
+import today from '../../domain/words/en/today.json';
+import wallet from '../../domain/words/en/wallet.json';
 
 const en = {
   accounts,

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useUnfinishedPurchases } from '../hooks/usePurchases';
-import { useWaitingInvite } from '../hooks/useWaitingInvite';
+import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
+import { useUnfinishedPurchases } from '../hooks/premium/usePurchases';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';

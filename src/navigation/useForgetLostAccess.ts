@@ -4,7 +4,7 @@ import { useFamily } from '../context/FamilyContext';
 import { useMemberData } from '../context/MemberDataContext';
 import { useMembership } from '../context/MembershipContext';
 import { useWhenRemoved } from '../context/useWhenRemoved';
-import { useActiveLinks } from '../hooks/useLinks';
+import { useActiveLinks } from '../hooks/family/useLinks';
 
 const PARENTS_SEE_MORE =
   /wallets|ledger|allowances|spendRequests|challenges|tallies|charts|familyLinks/;

@@ -1,10 +1,10 @@
 import { may } from '../../domain/family/member';
 import { awaitsAnswerFrom } from '../../domain/links/link';
 import { useFamily } from '../context/FamilyContext';
-import { useChatGroups, useUnreadGroups } from '../hooks/useChatGroups';
-import { useLinks } from '../hooks/useLinks';
-import { useWaitingForApproval } from '../hooks/useOccurrences';
-import { useWaitingRequests } from '../hooks/useWallet';
+import { useChatGroups, useUnreadGroups } from '../hooks/chats/useChatGroups';
+import { useWaitingForApproval } from '../hooks/chores/useOccurrences';
+import { useLinks } from '../hooks/family/useLinks';
+import { useWaitingRequests } from '../hooks/wallet/useWallet';
 import type { TabRoutes } from '../screens/routes';
 
 /** How many things on each tab wait for this member. */

@@ -1,5 +1,5 @@
 import { PASSWORD } from '../../dev/stage/stage';
-import { signInWithPassword } from '../../src/data/auth';
+import { signInWithPassword } from '../../src/data/server/auth';
 import { eventually } from '../support/eventually';
 import { outcomeOf } from '../support/outcomes';
 import { Phone } from '../support/phone/phone';

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { positionAt } from '../../domain/lists/position';
 import { receiptsPath } from '../../functions/src/core/receipts';
-import { itemsSource } from '../../src/data/sources/lists';
+import { itemsSource } from '../../src/data/resources/lists';
 import { eventually } from '../support/eventually';
 import { HeadlessPhone } from '../support/phone/headlessPhone';
 import { familyOfFour, sharedStage } from '../support/scenes';

@@ -1,7 +1,7 @@
-import type { Backend } from '../../src/data/backend';
-import { Cache } from '../../src/data/cache';
-import { Feed } from '../../src/data/feed';
-import { Outbox, type Queueable } from '../../src/data/outbox';
+import { SharedListener } from '../../src/data/live/sharedListener';
+import { Outbox, type Queueable } from '../../src/data/outbox/outbox';
+import type { Backend } from '../../src/data/server/backend';
+import { Cache } from '../../src/data/storage/cache';
 import { memoryStorage } from '../support/phone/memoryStorage';
 
 const tick = (occurrenceId: string): Queueable => ({ name: 'tickChore', input: { occurrenceId } });
@@ -88,14 +88,17 @@ test('a listener that fails is started again, after longer and longer waits', as
     return () => undefined;
   });
   const onStale = jest.fn();
-  const feed = new Feed(
+  const listener = new SharedListener(
     {} as Backend,
     { key: 'chores', isLive: true, listen },
     { status: 'loading', data: 'cached' },
     { onData: jest.fn(), onDenied: jest.fn(), onStale },
   );
-  feed.start();
+  listener.start();
   await jest.advanceTimersByTimeAsync(7400);
   expect(onStale).toHaveBeenCalledTimes(1);
-  expect([listen.mock.calls.length, feed.state]).toEqual([4, { status: 'failed', data: 'cached' }]);
+  expect([listen.mock.calls.length, listener.state]).toEqual([
+    4,
+    { status: 'failed', data: 'cached' },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { isProfile } from '../../../domain/family/member';
+import { isChildProfile } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { feedTokensPath } from '../calendar/feedTokens';
 import { codesPath } from '../core/codes';
@@ -31,6 +31,6 @@ export async function closeHousehold(scope: HouseholdScope): Promise<void> {
   for (const link of await linksOf(scope)) removeLink(scope, link);
   await transaction.deleteMatching(codesPath, { householdId: household.id });
   await transaction.deleteMatching(feedTokensPath, { householdId: household.id });
-  const profileIds = members.filter(isProfile).map(({ id }) => id);
+  const profileIds = members.filter(isChildProfile).map(({ id }) => id);
   startFollowUp(scope, householdErasure, { householdId: household.id, profileIds });
 }

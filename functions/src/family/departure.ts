@@ -1,5 +1,5 @@
 import type { CommandInput } from '../../../domain/commands';
-import { isParent, isProfile, mayManage, type Member } from '../../../domain/family/member';
+import { isParent, isChildProfile, mayManage, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
@@ -43,13 +43,13 @@ export async function removeMember(
   if (!member || (!member.active && !eraseHistory)) throw new Refusal('memberGone');
   permit(mayManage(scope.caller, member));
   // Someone with an account of their own decides for themselves what is erased.
-  permit(isProfile(member) || !eraseHistory);
+  permit(isChildProfile(member) || !eraseHistory);
   if (member.active) await dismissMember(scope, member);
-  if (isProfile(member))
+  if (isChildProfile(member))
     startFollowUp(scope, eraseHistory ? personErasure : signInRemoval, { uid: memberId });
 }
 
 export async function leaveHousehold(scope: CommandScope): Promise<void> {
-  permit(!isProfile(scope.caller));
+  permit(!isChildProfile(scope.caller));
   await dismissMember(scope, scope.caller);
 }

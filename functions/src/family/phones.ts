@@ -2,7 +2,7 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import type { CommandInput } from '../../../domain/commands';
 import {
   isParent,
-  isProfile,
+  isChildProfile,
   maySwitchTo,
   type Member,
   type ProfileClaims,
@@ -23,13 +23,15 @@ async function tokenFor(
   handedOverBy: string | null,
 ): Promise<{ token: string }> {
   const claims: ProfileClaims = { signInVersion: member.signInVersion, handedOverBy };
-  return { token: await auth.createCustomToken(member.id, isProfile(member) ? claims : undefined) };
+  return {
+    token: await auth.createCustomToken(member.id, isChildProfile(member) ? claims : undefined),
+  };
 }
 
 async function requireChildProfile(scope: CommandScope, memberId: string): Promise<Member> {
   permit(isParent(scope.caller));
   const member = await requireMember(scope, memberId);
-  permit(isProfile(member));
+  permit(isChildProfile(member));
   return member;
 }
 

@@ -3,7 +3,7 @@ import {
   canHold,
   defaultPermissions,
   isParent,
-  isProfile,
+  isChildProfile,
   mayManage,
   type Member,
 } from '../../../domain/family/member';
@@ -39,7 +39,7 @@ export async function setRole(
 ): Promise<void> {
   const member = await requireManaged(scope, memberId);
   if (member.role === role) return;
-  if (isProfile(member)) throw new Refusal('needsOwnAccount');
+  if (isChildProfile(member)) throw new Refusal('needsOwnAccount');
   updateMember(scope, memberId, { role, permissions: defaultPermissions(role) });
   if (role === 'child') await revokeParentAccess(scope, memberId);
   else scope.transaction.delete(paths.allowances(member.householdId), memberId);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { units, type Unit } from '../../../domain/wallet/amount';
 import { unitsOf } from '../../../domain/wallet/wallet';
 import { useFamily } from '../../context/FamilyContext';
-import type { Binding } from '../../hooks/useForm';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { Choice, optionsOf } from './Choice';
 import { TextField } from './TextField';

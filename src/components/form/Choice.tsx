@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { toggled } from '../../../domain/collections';
 import type { Member } from '../../../domain/family/member';
 import type { Weekday } from '../../../domain/time/days';
-import type { Binding } from '../../hooks/useForm';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { formatWeekday, weekdaysFrom } from '../../i18n/format';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';

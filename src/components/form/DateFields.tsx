@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { utcMidnight, type Day } from '../../../domain/time/days';
 import { dayAt, instantOf, timeAt, type Time } from '../../../domain/time/zones';
 import { useFamily } from '../../context/FamilyContext';
-import type { Binding } from '../../hooks/useForm';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FormStatus } from '../../hooks/useForm';
+import type { FormStatus } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { Button } from '../Button';
 import { ErrorText } from './Field';

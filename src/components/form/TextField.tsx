@@ -3,7 +3,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { PIN_LENGTH } from '../../../domain/family/codes';
 import { usePalette } from '../../context/ThemeContext';
-import type { Binding } from '../../hooks/useForm';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { bodyFont } from '../../theme/fonts';
 import { IconButton } from '../Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { usePalette } from '../../context/ThemeContext';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/ui/useAction';
 import { Spinner } from '../Spinner';
 import { Hint, Text } from '../Text';
 import { Touch } from '../Touch';

@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { callAccount } from '../../data/calls';
+import { callAccount } from '../../data/server/calls';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { AccountFrame } from './AccountFrame';

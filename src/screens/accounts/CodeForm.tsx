@@ -8,9 +8,9 @@ import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { signInWithToken } from '../../data/auth';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { signInWithToken } from '../../data/server/auth';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 
 const codeOnlySchema = v.object({
@@ -32,7 +32,7 @@ interface Props {
 export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNode {
   const { backend } = useServices();
   const { tell } = useToaster();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: resetsPassword ? withPasswordSchema : codeOnlySchema,
     initial: { code: '', newPassword: '' },
     showsFailure: true,

@@ -3,8 +3,8 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { AccountFrame } from './AccountFrame';
@@ -13,7 +13,7 @@ import { CodeForm } from './CodeForm';
 export function CodeSignInScreen({ route: { params } }: ScreenProps<'CodeSignIn'>): ReactNode {
   const { backend } = useServices();
   const [sentTo, setSentTo] = useState<string | null>(null);
-  const form = useForm({
+  const form = useCheckedForm({
     schema: accountCalls.requestSignInCode,
     initial: { email: params.email },
     showsFailure: true,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { signOut } from '../../data/auth';
+import { signOut } from '../../data/server/auth';
 import { t } from '../../i18n/translate';
 import { AccountFrame } from './AccountFrame';
 import { CodeForm } from './CodeForm';

@@ -12,10 +12,10 @@ import { useMembership } from '../../context/MembershipContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
 import { useLive, useLiveEach } from '../../context/useLive';
-import { callAccount } from '../../data/calls';
-import { householdSource, membersSource } from '../../data/sources/family';
-import { useCommandIn } from '../../hooks/useCommand';
-import { useSignOut } from '../../hooks/useSignOut';
+import { householdSource, membersSource } from '../../data/resources/family';
+import { callAccount } from '../../data/server/calls';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useCommandIn } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from '../family/transferQuestion';
 

@@ -4,15 +4,15 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
-import { signInWithToken } from '../../data/auth';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { signInWithToken } from '../../data/server/auth';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { AccountFrame } from './AccountFrame';
 
 export function PairPhoneScreen(): ReactNode {
   const { backend } = useServices();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: accountCalls.pairPhone,
     initial: { code: '', pin: '' },
     showsFailure: true,

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { useAccount } from '../../context/AccountContext';
 import { useMemberData } from '../../context/MemberDataContext';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { t } from '../../i18n/translate';
 
 export function SignOutButton(): ReactNode {

@@ -16,9 +16,9 @@ import { Hint, Text } from '../../components/Text';
 import { usePhoneState } from '../../context/PhoneStateContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { signInWithPassword, signUp, type Credentials } from '../../data/auth';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { signInWithPassword, signUp, type Credentials } from '../../data/server/auth';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     await callAccount(backend, 'requestSignInCode', { email: credentials.email }).catch(complain);
   }
 
-  const form = useForm({
+  const form = useCheckedForm({
     schema: isNew ? signUpSchema : signInSchema,
     initial: { email: '', password: '' },
     onSubmit: enter,

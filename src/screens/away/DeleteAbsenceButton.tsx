@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DeleteButton } from '../../components/DeleteButton';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 export function DeleteAbsenceButton({ absenceId }: { absenceId: string }): ReactNode {

@@ -6,7 +6,7 @@ import { MultipleChoice, type Option } from '../../components/form/Choice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { formatDay, formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';

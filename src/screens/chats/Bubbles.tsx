@@ -5,7 +5,7 @@ import { Avatar, type Face } from '../../components/Avatar';
 import { Button, IconButton } from '../../components/Button';
 import { Gradient } from '../../components/Card';
 import { Text } from '../../components/Text';
-import type { ShownMessage } from '../../hooks/useThread';
+import type { ShownMessage } from '../../hooks/chats/useThread';
 import { t } from '../../i18n/translate';
 
 interface OwnProps {

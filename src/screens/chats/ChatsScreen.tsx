@@ -11,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useAuthors, useChatGroups, useUnreadGroups } from '../../hooks/useChatGroups';
-import { useSharedPills } from '../../hooks/useLinks';
+import { useAuthors, useChatGroups, useUnreadGroups } from '../../hooks/chats/useChatGroups';
+import { useSharedPills } from '../../hooks/family/useLinks';
 import { t } from '../../i18n/translate';
 
 function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }): ReactNode {

@@ -5,17 +5,17 @@ import { may } from '../../../domain/family/member';
 import { dayAt, timeAt } from '../../../domain/time/zones';
 import { ClosedComposer, Composer } from '../../components/Composer';
 import { afterConfirming } from '../../components/confirm';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Pill, Pills } from '../../components/Pill';
-import { Placard } from '../../components/Placard';
 import { Scroll } from '../../components/Scroll';
 import { ShowOlder } from '../../components/ShowOlder';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
-import { useAuthors } from '../../hooks/useChatGroups';
-import { useCommand } from '../../hooks/useCommand';
-import { useSharedPills } from '../../hooks/useLinks';
-import { useThread, type ShownMessage } from '../../hooks/useThread';
+import { useAuthors } from '../../hooks/chats/useChatGroups';
+import { useThread, type ShownMessage } from '../../hooks/chats/useThread';
+import { useSharedPills } from '../../hooks/family/useLinks';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { OtherBubble, OwnBubble } from './Bubbles';
@@ -88,7 +88,11 @@ export function Thread({ group }: { group: ChatGroup }): ReactNode {
       {messages.length === 0 ? (
         <Scroll>
           {pages.data ? (
-            <Placard icon="waving-hand" title={t('chats.noMessages')} text={t('chats.sayHello')} />
+            <EmptyState
+              icon="waving-hand"
+              title={t('chats.noMessages')}
+              text={t('chats.sayHello')}
+            />
           ) : (
             <Pending live={pages} />
           )}

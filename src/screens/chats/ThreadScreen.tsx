@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
 import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
-import { useChatGroups } from '../../hooks/useChatGroups';
+import { useChatGroups } from '../../hooks/chats/useChatGroups';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { Thread } from './Thread';
@@ -19,7 +19,7 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
   );
   // The screen stays, as a push can lead here a moment before a new chat has reached the phone.
   const absence = groups.isComplete ? (
-    <Placard
+    <EmptyState
       icon="speaker-notes-off"
       title={t('chats.missingTitle')}
       text={t('chats.missingText')}

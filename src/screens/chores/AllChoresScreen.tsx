@@ -3,8 +3,8 @@ import { sortBy } from '../../../domain/collections';
 import { isParent, may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
@@ -12,7 +12,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { activeChoresSource } from '../../data/sources/chores';
+import { activeChoresSource } from '../../data/resources/chores';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { chorePills } from './choreWording';
@@ -51,7 +51,7 @@ export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): React
         }
         empty={
           mine ? (
-            <Placard icon="task-alt" title={t('chores.noneTitle')} text={t('chores.noneText')} />
+            <EmptyState icon="task-alt" title={t('chores.noneTitle')} text={t('chores.noneText')} />
           ) : (
             <Pending live={chores} />
           )

@@ -4,7 +4,7 @@ import { starterNames, starters } from '../../../domain/chores/starters';
 import { Field } from '../../components/form/Field';
 import { Tile } from '../../components/Tile';
 import { Touch } from '../../components/Touch';
-import type { Binding } from '../../hooks/useForm';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 
 export function PictureField({ value, onChange }: Binding<string | null>): ReactNode {

@@ -3,7 +3,7 @@ import { repeats, simpleRepeats, type Repeat } from '../../../domain/chores/sche
 import { Choice, MultipleChoice, optionsOf, weekdayOptions } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { useFamily } from '../../context/FamilyContext';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ChoreValues } from './choreValues';
 

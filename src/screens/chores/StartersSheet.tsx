@@ -18,9 +18,9 @@ import { Sheet } from '../../components/Sheet';
 import { Tile } from '../../components/Tile';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useForm } from '../../hooks/useForm';
-import { useNewId } from '../../hooks/useNewId';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useNewId } from '../../hooks/forms/useNewId';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { valuesOfNewChore, type ChoreValues } from './choreValues';
@@ -57,7 +57,7 @@ export function StartersSheet({ route: { params } }: ScreenProps<'Starters'>): R
     };
   }
 
-  const form = useForm({
+  const form = useCheckedForm({
     schema,
     initial: { picked: [] as StarterName[] },
     onSubmit: ({ picked }) => addChores({ chores: picked.map(choreFor) }),

@@ -6,8 +6,8 @@ import { LegalLinks } from '../../components/LegalLinks';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useForm } from '../../hooks/useForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
@@ -15,7 +15,7 @@ export function AddChildSheet({ navigation }: ScreenProps<'AddChild'>): ReactNod
   const { me } = useFamily();
   const addChild = useCommand('addChild');
   const [added, setAdded] = useState<{ memberId: string }>();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: commandSchemas.addChild,
     initial: { displayName: '', pin: '' },
     onSubmit: async (input) => setAdded(await addChild(input)),

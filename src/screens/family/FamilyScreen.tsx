@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/family/useLinks';
 import { t } from '../../i18n/translate';
 import { RemovedChildren } from './RemovedChildren';
 

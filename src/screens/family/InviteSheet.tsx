@@ -7,7 +7,7 @@ import { Choice, optionsOf } from '../../components/form/Choice';
 import { Sheet } from '../../components/Sheet';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 export function InviteSheet(): ReactNode {

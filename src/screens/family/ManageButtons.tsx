@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { isParent, isProfile, type Member } from '../../../domain/family/member';
+import { isChildProfile, isParent, type Member } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from './transferQuestion';
 import { useErase } from './useErase';
@@ -31,7 +31,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      {!isProfile(member) && (
+      {!isChildProfile(member) && (
         <Button
           look="secondary"
           label={roleQuestion.title}
@@ -51,7 +51,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
         label={t('family.remove')}
         onPress={afterConfirming(removeQuestion, () => removeMember({ memberId }))}
       />
-      {isProfile(member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
+      {isChildProfile(member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { maySetAbsences } from '../../../domain/chores/chore';
-import { isParent, isProfile, looksAfter, mayManage } from '../../../domain/family/member';
+import { isChildProfile, isParent, looksAfter, mayManage } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
@@ -11,8 +11,8 @@ import { Scroll } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Hint, Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { useCommand } from '../../hooks/sync/useCommand';
+import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { ManageButtons } from './ManageButtons';
@@ -71,7 +71,7 @@ export function MemberScreen({ navigation, route: { params } }: ScreenProps<'Mem
         <SectionLabel text={t('family.allowedTo')} />
         <PermissionsCard member={member} />
         {mayManage(me, member) && <ManageButtons member={member} />}
-        {member.id === me.id && !isProfile(me) && <LeaveButton />}
+        {member.id === me.id && !isChildProfile(me) && <LeaveButton />}
       </Scroll>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { CodeMaker } from '../../components/CodeMaker';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 

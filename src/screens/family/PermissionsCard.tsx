@@ -11,7 +11,7 @@ import { Card } from '../../components/Card';
 import { Toggle } from '../../components/form/Toggle';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 function PermissionToggle({

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { isParent, isProfile, maySetPin, type Member } from '../../../domain/family/member';
+import { isChildProfile, isParent, maySetPin, type Member } from '../../../domain/family/member';
 import { afterConfirming } from '../../components/confirm';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 /** How a member gets onto a phone: their PIN and, for a child profile, pairing. */
@@ -35,7 +35,7 @@ export function PhoneRows({ member }: { member: Member }): ReactNode {
           onPress={() => navigation.navigate('SetPin', forMember)}
         />
       )}
-      {isParent(me) && isProfile(member) && (
+      {isParent(me) && isChildProfile(member) && (
         <>
           <Row
             icon="smartphone"

@@ -5,7 +5,7 @@ import { Choice } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 

@@ -6,9 +6,9 @@ import { Refusal } from '../../../domain/refusal';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
@@ -17,16 +17,16 @@ import { useAccount } from '../../context/AccountContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useServices } from '../../context/ServicesContext';
-import { signInWithToken } from '../../data/auth';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { signInWithToken } from '../../data/server/auth';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
 function PinCard({ member }: { member: Member }): ReactNode {
   const { backend } = useServices();
   const { outbox } = useMemberData();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: accountCalls.switchProfile,
     initial: { householdId: member.householdId, memberId: member.id, pin: '' },
     showsFailure: true,
@@ -63,12 +63,12 @@ export function SwitchProfileScreen({ navigation }: ScreenProps<'SwitchProfile'>
   function renderStep(): ReactNode {
     if (!me.hasPin) {
       return (
-        <Placard icon="pin" title={t('family.ownPinFirst')} text={t('problems.parentPinNeeded')}>
+        <EmptyState icon="pin" title={t('family.ownPinFirst')} text={t('problems.parentPinNeeded')}>
           <Button
             label={t('family.setPin')}
             onPress={() => navigation.navigate('SetPin', { memberId: me.id })}
           />
-        </Placard>
+        </EmptyState>
       );
     }
     if (chosen) {

@@ -1,6 +1,6 @@
 import type { Member } from '../../../domain/family/member';
 import { afterConfirming } from '../../components/confirm';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 /** A press handler that erases a child profile, after asking. */

@@ -8,10 +8,10 @@ import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/calls';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import { useNewId } from '../../hooks/useNewId';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useNewId } from '../../hooks/forms/useNewId';
+import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { t } from '../../i18n/translate';
 import { HouseholdFields } from './HouseholdFields';
 import { useOpenHousehold } from './useOpenHousehold';
@@ -31,7 +31,7 @@ function settingsOfPhone(): HouseholdSettings {
 export function CreateHouseholdScreen(): ReactNode {
   const { backend } = useServices();
   const openHousehold = useOpenHousehold();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: accountCalls.createHousehold,
     initial: { ...settingsOfPhone(), householdId: useNewId(), displayName: '' },
     showsFailure: true,

@@ -6,7 +6,7 @@ import { currencyNames } from '../../../domain/wallet/currencies';
 import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice';
 import { SearchField } from '../../components/form/SearchField';
 import { TextField } from '../../components/form/TextField';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 
 const currencyOptions = optionsOf(

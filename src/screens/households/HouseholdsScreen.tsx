@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Placard } from '../../components/Placard';
+import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useMembership } from '../../context/MembershipContext';
 import { useLive } from '../../context/useLive';
-import { householdSource } from '../../data/sources/family';
-import { useWaitingInvite } from '../../hooks/useWaitingInvite';
+import { householdSource } from '../../data/resources/family';
+import { useWaitingInvite } from '../../hooks/account/useWaitingInvite';
 import { t } from '../../i18n/translate';
 import { SignOutButton } from '../accounts/SignOutButton';
 import type { ScreenProps } from '../routes';
@@ -37,7 +37,7 @@ export function HouseholdsScreen({ navigation }: ScreenProps<'Households'>): Rea
     <Screen title={t('family.households')}>
       <Scroll>
         {hasNone && (
-          <Placard
+          <EmptyState
             icon="cottage"
             title={t('family.noHouseholdTitle')}
             text={t('family.noHouseholdText')}

@@ -6,8 +6,8 @@ import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/calls';
-import { useForm } from '../../hooks/useForm';
+import { callAccount } from '../../data/server/calls';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { useOpenHousehold } from './useOpenHousehold';
@@ -17,7 +17,7 @@ export function JoinHouseholdScreen({
 }: ScreenProps<'JoinHousehold'>): ReactNode {
   const { backend } = useServices();
   const openHousehold = useOpenHousehold();
-  const form = useForm({
+  const form = useCheckedForm({
     schema: accountCalls.joinHousehold,
     initial: { code: params?.code ?? '', displayName: '' },
     showsFailure: true,

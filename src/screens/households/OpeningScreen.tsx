@@ -8,7 +8,7 @@ import { Scroll } from '../../components/Scroll';
 import { useMembership } from '../../context/MembershipContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
 import { useLiveEach, type Live } from '../../context/useLive';
-import { householdSource } from '../../data/sources/family';
+import { householdSource } from '../../data/resources/family';
 import { SignOutButton } from '../accounts/SignOutButton';
 
 /** Shown until the phone has a household's basics, from its cache or from the server. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { t } from '../../i18n/translate';
 
 export function EnterLinkCodeSheet(): ReactNode {

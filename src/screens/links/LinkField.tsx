@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { otherFamily } from '../../../domain/links/link';
 import { Choice } from '../../components/form/Choice';
 import { useFamily } from '../../context/FamilyContext';
-import type { Binding } from '../../hooks/useForm';
-import { useActiveLinks } from '../../hooks/useLinks';
+import { useActiveLinks } from '../../hooks/family/useLinks';
+import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 
 /** Picks the linked family to share with. Shows nothing while there is none. */

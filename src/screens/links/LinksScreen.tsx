@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { awaitsAnswerFrom, otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useLinks } from '../../hooks/useLinks';
+import { useLinks } from '../../hooks/family/useLinks';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
@@ -72,7 +72,11 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactNode {
         renderItem={(link) => <LinkRow link={link} />}
         empty={
           links.data ? (
-            <Placard icon="diversity-3" title={t('links.noneTitle')} text={t('links.noneText')} />
+            <EmptyState
+              icon="diversity-3"
+              title={t('links.noneTitle')}
+              text={t('links.noneText')}
+            />
           ) : (
             <Pending live={links} />
           )

@@ -11,8 +11,8 @@ import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useForm } from '../../hooks/useForm';
-import { useListEditor } from '../../hooks/useLists';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useListEditor } from '../../hooks/lists/useLists';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
@@ -32,7 +32,7 @@ export function ItemEditorSheet({
   // The other family may keep another currency, so prices are set at home.
   const hasPrice = params.isWish && householdId === household.id;
 
-  const form = useForm({
+  const form = useCheckedForm({
     schema,
     initial: {
       text: item.text,

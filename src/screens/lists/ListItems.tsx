@@ -6,13 +6,13 @@ import ReorderableList from 'react-native-reorderable-list';
 import { mayEditItems, type List, type ListItem } from '../../../domain/lists/list';
 import { Button } from '../../components/Button';
 import { ClosedComposer, Composer } from '../../components/Composer';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Pills } from '../../components/Pill';
-import { Placard } from '../../components/Placard';
 import { Scroll } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
-import { useSharedPills } from '../../hooks/useLinks';
-import { useListEditor, useListItems } from '../../hooks/useLists';
+import { useSharedPills } from '../../hooks/family/useLinks';
+import { useListEditor, useListItems } from '../../hooks/lists/useLists';
 import { t } from '../../i18n/translate';
 import { ItemRow } from './ItemRow';
 
@@ -86,7 +86,7 @@ export function ListItems({ list }: { list: List }): ReactNode {
           </View>
         )}
         ListEmptyComponent={
-          <Placard
+          <EmptyState
             icon="playlist-add"
             title={t('lists.emptyTitle')}
             text={editor ? t('lists.emptyText') : t('lists.readOnly')}

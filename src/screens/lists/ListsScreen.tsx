@@ -5,18 +5,18 @@ import { isParent } from '../../../domain/family/member';
 import { listTypes, mayEditList, type List, type ListType } from '../../../domain/lists/list';
 import { Avatar } from '../../components/Avatar';
 import { Button, IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { optionsOf } from '../../components/form/Choice';
 import type { IconName } from '../../components/Icon';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { Segments } from '../../components/Segments';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
-import { useSharedPills } from '../../hooks/useLinks';
-import { useListItems, useLists } from '../../hooks/useLists';
+import { useSharedPills } from '../../hooks/family/useLinks';
+import { useListItems, useLists } from '../../hooks/lists/useLists';
 import { t } from '../../i18n/translate';
 
 const icons: Record<ListType, IconName> = {
@@ -92,13 +92,13 @@ export function ListsScreen(): ReactNode {
         }
         empty={
           lists.data ? (
-            <Placard
+            <EmptyState
               icon={icons[type]}
               title={t('lists.noneTitle')}
               text={t(`lists.purposes.${type}`)}
             >
               {canCreate && <Button icon="add" label={t('lists.start')} onPress={create} />}
-            </Placard>
+            </EmptyState>
           ) : (
             <Pending live={lists} />
           )

@@ -4,8 +4,8 @@ import { isParent } from '../../../domain/family/member';
 import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { Pills, type PillProps } from '../../components/Pill';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useWaitingRequests } from '../../hooks/useWallet';
+import { useCommand } from '../../hooks/sync/useCommand';
+import { useWaitingRequests } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { Savings } from '../wallet/Savings';
 

@@ -10,7 +10,7 @@ import { Pills, type PillProps } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Hint, Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 

@@ -7,7 +7,7 @@ import { DayField } from '../../components/form/DateFields';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { t } from '../../i18n/translate';
 
 export function ChallengeEditorSheet(): ReactNode {

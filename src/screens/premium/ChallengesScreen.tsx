@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { sortBy } from '../../../domain/collections';
 import { may } from '../../../domain/family/member';
 import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { ShowOlder } from '../../components/ShowOlder';
 import { useFamily } from '../../context/FamilyContext';
-import { challengesQuery } from '../../data/sources/premium';
-import { usePages } from '../../hooks/usePages';
+import { challengesQuery } from '../../data/resources/premium';
+import { usePages } from '../../hooks/sync/usePages';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { ChallengeCard } from './ChallengeCard';
@@ -20,7 +20,7 @@ export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>): Rea
   const challenges = usePages(challengesQuery(me));
   const explanation = t('premium.challengesText');
   const none = challenges.data ? (
-    <Placard icon="emoji-events" title={t('premium.noChallenges')} text={explanation} />
+    <EmptyState icon="emoji-events" title={t('premium.noChallenges')} text={explanation} />
   ) : (
     <Pending live={challenges} />
   );

@@ -4,17 +4,17 @@ import { completionRate, type Charts, type WeekFigures } from '../../../domain/p
 import { isZero, units } from '../../../domain/wallet/amount';
 import { unitsOf } from '../../../domain/wallet/wallet';
 import { Card } from '../../components/Card';
-import { MultipleChoice, memberOptions } from '../../components/form/Choice';
+import { EmptyState } from '../../components/EmptyState';
+import { memberOptions, MultipleChoice } from '../../components/form/Choice';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { ROW_FRAME } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { chartsSource } from '../../data/sources/premium';
+import { chartsSource } from '../../data/resources/premium';
 import { formatNumber, formatPercent } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { LineChart, type Series } from './LineChart';
@@ -53,7 +53,7 @@ function FamilyCharts({ charts: { weeks, lines } }: { charts: Charts }): ReactNo
   const [pickedIds, setPickedIds] = useState<string[]>();
   if (busy.length === 0)
     return (
-      <Placard
+      <EmptyState
         icon="insights"
         title={t('premium.noChartsTitle')}
         text={t('premium.noChartsText')}

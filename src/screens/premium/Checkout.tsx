@@ -9,8 +9,8 @@ import { Pending } from '../../components/Pending';
 import { Hint } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useLive } from '../../context/useLive';
-import { oneTimeSource } from '../../data/source';
-import { useCheckout } from '../../hooks/usePurchases';
+import { oneTimeSource } from '../../data/live/source';
+import { useCheckout } from '../../hooks/premium/usePurchases';
 import { t } from '../../i18n/translate';
 
 /** The plans and the buy button, which only the owner sees. */

@@ -10,7 +10,7 @@ import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useServices } from '../../context/ServicesContext';
-import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { Checkout } from './Checkout';

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { Hint, Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 /** Android has no app for `webcal:` links. Google Calendar's page subscribes there. */

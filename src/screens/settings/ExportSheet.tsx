@@ -5,7 +5,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useServices } from '../../context/ServicesContext';
-import { fetchExport } from '../../data/calls';
+import { fetchExport } from '../../data/server/calls';
 import { t } from '../../i18n/translate';
 import { shareCsv } from '../../services/shareFile';
 

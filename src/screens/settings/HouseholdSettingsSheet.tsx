@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { t } from '../../i18n/translate';
 import { HouseholdFields } from '../households/HouseholdFields';
 

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 function KindToggle({ kind }: { kind: NotificationKind }): ReactNode {

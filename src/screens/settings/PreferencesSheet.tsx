@@ -7,7 +7,7 @@ import { Toggle } from '../../components/form/Toggle';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 

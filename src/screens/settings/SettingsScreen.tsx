@@ -11,7 +11,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useAccount } from '../../context/AccountContext';
 import { useFamily } from '../../context/FamilyContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
-import { appearances } from '../../data/phoneState';
+import { appearances } from '../../data/storage/phoneState';
 import { t } from '../../i18n/translate';
 import { SignOutButton } from '../accounts/SignOutButton';
 import type { ScreenProps } from '../routes';

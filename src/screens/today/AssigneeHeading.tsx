@@ -5,7 +5,7 @@ import { isParent, type Member } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { useStreak } from '../../hooks/useStreak';
+import { useStreak } from '../../hooks/chores/useStreak';
 import { t } from '../../i18n/translate';
 
 function StreakPill({ member }: { member: Member }): ReactNode {

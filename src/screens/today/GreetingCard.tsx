@@ -6,8 +6,8 @@ import { Gradient } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import { useFamily } from '../../context/FamilyContext';
-import { useDay } from '../../hooks/useOccurrences';
-import { useWallet } from '../../hooks/useWallet';
+import { useDay } from '../../hooks/chores/useOccurrences';
+import { useWallet } from '../../hooks/wallet/useWallet';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isProfile, maySwitchTo } from '../../../domain/family/member';
+import { isChildProfile, maySwitchTo } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -19,9 +19,9 @@ export function TodayHeader(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 px-5 py-1.5">
       <Touch
-        label={isProfile(me) ? household.name : t('today.switchHousehold')}
+        label={isChildProfile(me) ? household.name : t('today.switchHousehold')}
         aria-valuetext={household.name}
-        disabled={isProfile(me)}
+        disabled={isChildProfile(me)}
         onPress={() => navigation.navigate('Households')}
         className="flex-1 flex-row items-center gap-2"
       >
@@ -29,7 +29,7 @@ export function TodayHeader(): ReactNode {
         <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
           {household.name}
         </Text>
-        {!isProfile(me) && <Icon name="expand-more" color="soft" />}
+        {!isChildProfile(me) && <Icon name="expand-more" color="soft" />}
       </Touch>
       {canHandOver && (
         <IconButton

@@ -6,17 +6,17 @@ import { isParent, may } from '../../../domain/family/member';
 import { addDays, type Day } from '../../../domain/time/days';
 import { isZero } from '../../../domain/wallet/amount';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { daySource } from '../../data/sources/chores';
-import { useDay, useWaitingForApproval } from '../../hooks/useOccurrences';
+import { daySource } from '../../data/resources/chores';
+import { useDay, useWaitingForApproval } from '../../hooks/chores/useOccurrences';
 import { t } from '../../i18n/translate';
 import { ChoreRow, type OnTicked } from '../chores/ChoreRow';
 import { AddChoreButton } from './AddChoreButton';
@@ -104,9 +104,9 @@ export function TodayScreen(): ReactNode {
           <>
             {!chores.data && <Pending live={chores} />}
             {chores.data?.length === 0 && (
-              <Placard icon="wb-sunny" title={t('today.emptyTitle')} text={t('today.emptyText')}>
+              <EmptyState icon="wb-sunny" title={t('today.emptyTitle')} text={t('today.emptyText')}>
                 {addChore && <Button icon="add" label={t('today.addOne')} onPress={addChore} />}
-              </Placard>
+              </EmptyState>
             )}
             {away.length > 0 && (
               <Notice

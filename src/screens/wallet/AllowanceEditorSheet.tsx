@@ -6,8 +6,8 @@ import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice'
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useCommandForm } from '../../hooks/useCommandForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 

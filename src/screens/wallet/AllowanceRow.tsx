@@ -5,7 +5,7 @@ import { mainUnit } from '../../../domain/wallet/wallet';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { allowanceSource } from '../../data/sources/wallet';
+import { allowanceSource } from '../../data/resources/wallet';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 

@@ -4,7 +4,7 @@ import { magnitude } from '../../../domain/wallet/amount';
 import { Notice } from '../../components/Notice';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { autoPayoutSource } from '../../data/sources/wallet';
+import { autoPayoutSource } from '../../data/resources/wallet';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { isParent, may } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { ShowOlder } from '../../components/ShowOlder';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { ledgerQuery } from '../../data/sources/wallet';
-import { usePages } from '../../hooks/usePages';
-import { useWaitingRequests, useWallet } from '../../hooks/useWallet';
+import { ledgerQuery } from '../../data/resources/wallet';
+import { usePages } from '../../hooks/sync/usePages';
+import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { AllowanceRow } from './AllowanceRow';
 import { LedgerRow } from './LedgerRow';
@@ -79,7 +79,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
       }
       empty={
         ledger.data ? (
-          <Placard icon="savings" title={t('wallet.emptyTitle')} text={t('wallet.emptyText')} />
+          <EmptyState icon="savings" title={t('wallet.emptyTitle')} text={t('wallet.emptyText')} />
         ) : (
           <Pending live={ledger} />
         )

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
 function RequestRow({ request }: { request: SpendRequest }): ReactNode {

@@ -5,9 +5,9 @@ import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useCommandForm } from '../../hooks/useCommandForm';
-import { useNewId } from '../../hooks/useNewId';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useNewId } from '../../hooks/forms/useNewId';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 

@@ -4,16 +4,16 @@ import { sortBy } from '../../../domain/collections';
 import { isParent, may } from '../../../domain/family/member';
 import type { Reward } from '../../../domain/wallet/spending';
 import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Placard } from '../../components/Placard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { rewardsSource } from '../../data/sources/wallet';
-import { useCommand } from '../../hooks/useCommand';
-import { useWaitingRequests } from '../../hooks/useWallet';
+import { rewardsSource } from '../../data/resources/wallet';
+import { useCommand } from '../../hooks/sync/useCommand';
+import { useWaitingRequests } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { RequestList } from './RequestList';
@@ -75,7 +75,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>): ReactNode
         renderItem={(reward) => <RewardRow reward={reward} />}
         empty={
           rewards.data ? (
-            <Placard
+            <EmptyState
               icon="redeem"
               title={t('wallet.noRewardsTitle')}
               text={t('wallet.noRewardsText')}

@@ -14,7 +14,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
-import { useWaitingRequests, useWallet } from '../../hooks/useWallet';
+import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 
 interface Props {

@@ -11,10 +11,10 @@ import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/useCommand';
-import { useCommandForm } from '../../hooks/useCommandForm';
-import { useForm, type Form, type FormStatus } from '../../hooks/useForm';
-import { useWallet } from '../../hooks/useWallet';
+import { useCheckedForm, type Form, type FormStatus } from '../../hooks/forms/useCheckedForm';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useCommand } from '../../hooks/sync/useCommand';
+import { useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
@@ -67,7 +67,7 @@ function ManualEntry({ params, unit }: { params: Params; unit: Unit }): ReactNod
     return adjustWallet({ ...entry, amount: negated(entry.amount, entry.unit) });
   }
 
-  const form = useForm({
+  const form = useCheckedForm({
     schema: entrySchema,
     initial: { memberId, unit, amount, reason },
     onSubmit: save,

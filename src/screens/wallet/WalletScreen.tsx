@@ -10,7 +10,7 @@ import { Scroll } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Hint, Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useWaitingRequests, useWallet } from '../../hooks/useWallet';
+import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { AutoPayoutNotice } from './AutoPayoutNotice';
 import { MemberWallet } from './MemberWallet';

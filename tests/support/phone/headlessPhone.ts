@@ -1,11 +1,11 @@
 import { Person } from '../../../dev/stage/person';
 import type { Reason } from '../../../domain/refusal';
-import { createListEditor } from '../../../src/data/listEditor';
+import type { Source } from '../../../src/data/live/source';
 import { openMemberData, type MemberData } from '../../../src/data/memberData';
-import type { Queueable } from '../../../src/data/outbox';
-import type { Source } from '../../../src/data/source';
-import { itemsSource } from '../../../src/data/sources/lists';
-import { withQueuedEdits } from '../../../src/data/views';
+import type { Queueable } from '../../../src/data/outbox/outbox';
+import { withQueuedEdits } from '../../../src/data/outbox/withQueued';
+import { createListEditor } from '../../../src/data/resources/listEditor';
+import { itemsSource } from '../../../src/data/resources/lists';
 import { eventually } from '../eventually';
 import { Device } from './device';
 import { Wire } from './wire';

@@ -1,6 +1,6 @@
 import { Person } from '../../../dev/stage/person';
 import { Refusal } from '../../../domain/refusal';
-import { Outbox, type Queueable, type QueuedCommand } from '../../../src/data/outbox';
+import { Outbox, type Queueable, type QueuedCommand } from '../../../src/data/outbox/outbox';
 import { memoryStorage } from '../phone/memoryStorage';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

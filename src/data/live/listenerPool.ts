@@ -1,0 +1,150 @@
+import { MINUTE, SECOND } from '../../../domain/time/durations';
+import type { Backend } from '../server/backend';
+import { withTimeout } from '../server/timing';
+import type { Cache } from '../storage/cache';
+import { SharedListener, type LiveState, type LiveStatus } from './sharedListener';
+import type { Source } from './source';
+
+/** A listener outlives its screen for a while, as starting it again bills its whole result. */
+const LINGER = 2 * MINUTE;
+
+const HEAD_START = 3 * SECOND;
+
+/** All the server data that one member is looking at, backed by their cache. */
+export class ListenerPool {
+  private readonly listeners = new Map<string, SharedListener<unknown>>();
+  private readonly lingering = new Map<string, ReturnType<typeof setTimeout>>();
+  private isOnline = true;
+  private isClosed = false;
+
+  constructor(
+    private readonly backend: Backend,
+    private readonly cache: Cache,
+    /** Called when a listener has failed and its old data is still on show. */
+    private readonly onStale: () => void,
+  ) {}
+
+  read<Data>(source: Source<Data>): LiveState<Data> {
+    return this.listenerOf(source).state;
+  }
+
+  watch(source: Source<unknown>, watcher: () => void): () => void {
+    if (this.isClosed) return () => undefined;
+    const listener = this.listenerOf(source);
+    clearTimeout(this.lingering.get(source.key));
+    listener.watchers.add(watcher);
+    listener.start();
+    return () => {
+      listener.watchers.delete(watcher);
+      if (listener.watchers.size > 0 || this.listeners.get(source.key) !== listener) return;
+      if (source.isLive)
+        this.lingering.set(
+          source.key,
+          setTimeout(() => this.drop(source.key), LINGER),
+        );
+      else this.drop(source.key);
+    };
+  }
+
+  /** Watches a source until its status is a wanted one. Rejects if that takes too long. */
+  async waitFor(
+    source: Source<unknown>,
+    isWanted: (status: LiveStatus) => boolean,
+    timeout?: number,
+  ): Promise<void> {
+    let stopWatching = (): void => undefined;
+    const reached = new Promise<void>((resolve) => {
+      const check = (): void => {
+        if (isWanted(this.read(source).status)) resolve();
+      };
+      stopWatching = this.watch(source, check);
+      check();
+    });
+    await withTimeout(reached, timeout).finally(stopWatching);
+  }
+
+  /** Gives the listeners that are starting a moment to get their first answer. */
+  async started(): Promise<void> {
+    const starting = [...this.listeners.values()].filter(
+      ({ source, state }) =>
+        source.isLive && state.status === 'loading' && this.isWatched(source.key),
+    );
+    await Promise.allSettled(
+      starting.map(({ source }) =>
+        this.waitFor(source, (status) => status !== 'loading', HEAD_START),
+      ),
+    );
+  }
+
+  retry(source: Source<unknown>): void {
+    const listener = this.listenerOf(source);
+    listener.setStatus('loading');
+    listener.restart();
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    for (const listener of this.listeners.values()) {
+      if (isOnline) this.retry(listener.source);
+      else listener.setStatus('offline');
+    }
+  }
+
+  /** Removes from the phone what the member may no longer see. */
+  forget(isUnwanted: (key: string) => boolean): void {
+    for (const key of [...this.listeners.keys(), ...this.cache.keys()].filter(isUnwanted)) {
+      if (!this.isWatched(key)) this.drop(key);
+      this.cache.remove(key);
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const key of [...this.listeners.keys()]) this.drop(key);
+  }
+
+  private isWatched(key: string): boolean {
+    return Boolean(this.listeners.get(key)?.watchers.size);
+  }
+
+  private drop(key: string): void {
+    clearTimeout(this.lingering.get(key));
+    this.lingering.delete(key);
+    this.listeners.get(key)?.stop();
+    this.listeners.delete(key);
+  }
+
+  private store(key: string, data: unknown): void {
+    // An answer from the server outranks what the phone says about its network.
+    this.isOnline = true;
+    this.cache.set(key, data);
+    this.cache.trim((other) => this.isWatched(other));
+  }
+
+  /** Firestore cuts a listener only when its result changes, so one denial has the rest checked. */
+  private deny(key: string): void {
+    this.cache.remove(key);
+    for (const { source, state } of [...this.listeners.values()]) {
+      if (state.status === 'fresh') this.retry(source);
+    }
+  }
+
+  private listenerOf<Data>(source: Source<Data>): SharedListener<Data> {
+    const { key } = source;
+    if (!this.listeners.has(key)) {
+      const state: LiveState<unknown> = {
+        status: this.isOnline ? 'loading' : 'offline',
+        data: this.cache.get(key),
+      };
+      this.listeners.set(
+        key,
+        new SharedListener<unknown>(this.backend, source, state, {
+          onData: (data) => this.store(key, data),
+          onDenied: () => this.deny(key),
+          onStale: this.onStale,
+        }),
+      );
+    }
+    return this.listeners.get(key) as SharedListener<Data>;
+  }
+}

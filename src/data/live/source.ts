@@ -1,0 +1,141 @@
+import * as firestore from 'firebase/firestore';
+import type { Identified, Path } from '../../../domain/paths';
+import { withDates } from '../../../domain/stored';
+import type { Backend } from '../server/backend';
+import { withTimeout } from '../server/timing';
+
+export interface Observer<Data> {
+  /** The server has confirmed this data. */
+  next(data: Data): void;
+  /** What Firestore holds is no longer known to be current. */
+  unconfirmed(): void;
+  error(error: unknown): void;
+}
+
+/** Something that a screen can show. Sources with the same key are the same. */
+export interface Source<Data> {
+  key: string;
+  /** False for one that answers once, and has to be asked again for news. */
+  isLive: boolean;
+  listen(backend: Backend, observer: Observer<Data>): () => void;
+}
+
+type Field<Document> = keyof NoInfer<Document> & string;
+export type Filter<Document> = [Field<Document>, firestore.WhereFilterOp, unknown];
+
+export interface Query<Document> {
+  path: Path<Document>;
+  where?: Filter<Document>[];
+  newestFirstBy?: Field<Document>;
+  limit?: number;
+}
+
+// Without this, an empty result that was first reported offline is never confirmed.
+const WITH_METADATA = { includeMetadataChanges: true };
+
+function documentOf<Document>(snapshot: firestore.DocumentSnapshot): Document {
+  return withDates({ ...snapshot.data(), id: snapshot.id }, firestore.Timestamp) as Document;
+}
+
+function build<Document>(
+  backend: Backend,
+  { path, where = [], newestFirstBy, limit }: Query<Document>,
+): firestore.Query {
+  const order = newestFirstBy ? [newestFirstBy, firestore.documentId()] : [];
+  return firestore.query(
+    firestore.collection(backend.firestore, path),
+    ...where.map((filter) => firestore.where(...filter)),
+    ...order.map((field) => firestore.orderBy(field, 'desc')),
+    ...(limit ? [firestore.limit(limit)] : []),
+  );
+}
+
+export function isDenial(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'permission-denied';
+}
+
+export function documentSource<Document>(
+  path: Path<Document>,
+  id: string,
+): Source<Document | null> {
+  return {
+    key: `${path}/${id}`,
+    isLive: true,
+    listen: (backend, observer) =>
+      firestore.onSnapshot(
+        firestore.doc(backend.firestore, path, id),
+        WITH_METADATA,
+        (snapshot) => {
+          if (snapshot.metadata.fromCache) observer.unconfirmed();
+          else observer.next(snapshot.exists() ? documentOf<Document>(snapshot) : null);
+        },
+        observer.error,
+      ),
+  };
+}
+
+export function querySource<Document>(query: Query<Document>): Source<Document[]> {
+  return {
+    key: JSON.stringify(query),
+    isLive: true,
+    listen(backend, observer) {
+      // An unchanged document stays the same object, so its row is not drawn again.
+      const documents: Document[] = [];
+      return firestore.onSnapshot(
+        build(backend, query),
+        WITH_METADATA,
+        (snapshot) => {
+          for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
+            if (type !== 'added') documents.splice(oldIndex, 1);
+            if (type !== 'removed') documents.splice(newIndex, 0, documentOf<Document>(doc));
+          }
+          if (snapshot.metadata.fromCache) observer.unconfirmed();
+          else observer.next([...documents]);
+        },
+        observer.error,
+      );
+    },
+  };
+}
+
+export function oneTimeSource<Data>(
+  key: string,
+  load: (backend: Backend) => Promise<Data>,
+): Source<Data> {
+  return {
+    key,
+    isLive: false,
+    listen(backend, observer) {
+      let isWanted = true;
+      withTimeout(load(backend)).then(
+        (data) => isWanted && observer.next(data),
+        (error: unknown) => isWanted && observer.error(error),
+      );
+      return () => {
+        isWanted = false;
+      };
+    },
+  };
+}
+
+export function countSource<Document>(query: Query<Document>): Source<number> {
+  return oneTimeSource(`count ${JSON.stringify(query)}`, async (backend) => {
+    return (await firestore.getCountFromServer(build(backend, query))).data().count;
+  });
+}
+
+/** Reads a query once: from its start, or from after one of its documents. */
+export async function fetchDocuments<Document extends Identified>(
+  backend: Backend,
+  query: Query<Document>,
+  after?: Document,
+): Promise<Document[]> {
+  const cursor =
+    after && query.newestFirstBy
+      ? [firestore.startAfter(after[query.newestFirstBy], after.id)]
+      : [];
+  const { docs } = await firestore.getDocsFromServer(
+    firestore.query(build(backend, query), ...cursor),
+  );
+  return docs.map((snapshot) => documentOf<Document>(snapshot));
+}

@@ -1,0 +1,64 @@
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { keyOfOccurrence } from '../../../domain/chores/occurrence';
+import { paths } from '../../../domain/paths';
+import type { ListenerPool } from '../live/listenerPool';
+import { isDenial, type Source } from '../live/source';
+import { daySource } from '../resources/chores';
+import { membersSource } from '../resources/family';
+import { itemsSource } from '../resources/lists';
+import type { Backend } from '../server/backend';
+import type { QueuedCommand } from './outbox';
+
+/** A document that a command changed, and the source in which the member sees it. */
+interface Effect {
+  documentPath: string;
+  source: Source<unknown>;
+}
+
+function effectOf(
+  live: ListenerPool,
+  uid: string,
+  { householdId, input }: QueuedCommand,
+): Effect | null {
+  if ('occurrenceId' in input) {
+    const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
+    if (!me) return null;
+    const source = daySource(me, keyOfOccurrence(input.occurrenceId).dueDate);
+    return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
+  }
+  const ownerId = input.listHouseholdId ?? householdId;
+  const itemId = 'itemId' in input ? input.itemId : input.itemIds[0];
+  return {
+    documentPath: `${paths.items(ownerId, input.listId)}/${itemId}`,
+    source: itemsSource(ownerId, input.listId),
+  };
+}
+
+async function readAfresh(
+  backend: Backend,
+  live: ListenerPool,
+  { documentPath, source }: Effect,
+): Promise<void> {
+  try {
+    // All of a client's listeners move forward together, so none is older than this read.
+    await getDocFromServer(doc(backend.firestore, documentPath));
+    // This starts the listener if its screen is closed, or the cache would lack the change.
+    await live.waitFor(source, (status) => status === 'fresh');
+  } catch (error) {
+    if (!isDenial(error)) throw error;
+  }
+}
+
+/** Waits until the sources that show these answered commands include what they did. */
+export async function catchUp(
+  backend: Backend,
+  live: ListenerPool,
+  uid: string,
+  commands: QueuedCommand[],
+): Promise<void> {
+  const effects = commands.flatMap((command) => effectOf(live, uid, command) ?? []);
+  const latestBySource = new Map(effects.map((effect) => [effect.source.key, effect]));
+  await Promise.all(
+    [...latestBySource.values()].map((effect) => readAfresh(backend, live, effect)),
+  );
+}

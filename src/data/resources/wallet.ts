@@ -1,0 +1,42 @@
+import type { Member } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
+import type { Day } from '../../../domain/time/days';
+import type { Allowance } from '../../../domain/wallet/allowance';
+import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
+import { autoPayoutId, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
+import { documentSource, querySource, type Query, type Source } from '../live/source';
+import { ownUnlessParent } from './ownUnlessParent';
+
+export function walletSource(householdId: string, memberId: string): Source<Wallet | null> {
+  return documentSource(paths.wallets(householdId), memberId);
+}
+
+export function ledgerQuery(householdId: string, memberId: string): Query<LedgerEntry> {
+  return {
+    path: paths.ledger(householdId),
+    where: [['memberId', '==', memberId]],
+    newestFirstBy: 'createdAt',
+  };
+}
+
+export function autoPayoutSource(householdId: string, day: Day): Source<LedgerEntry[]> {
+  return querySource({
+    path: paths.ledger(householdId),
+    where: [['refId', '==', autoPayoutId(day)]],
+  });
+}
+
+export function allowanceSource(householdId: string, memberId: string): Source<Allowance | null> {
+  return documentSource(paths.allowances(householdId), memberId);
+}
+
+export function rewardsSource(householdId: string): Source<Reward[]> {
+  return querySource({ path: paths.rewards(householdId) });
+}
+
+export function waitingRequestsSource(viewer: Member): Source<SpendRequest[]> {
+  return querySource({
+    path: paths.spendRequests(viewer.householdId),
+    where: [['status', '==', 'waiting'], ...ownUnlessParent(viewer, 'memberId')],
+  });
+}

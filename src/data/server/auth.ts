@@ -1,0 +1,80 @@
+import { FirebaseError } from 'firebase/app';
+import * as firebaseAuth from 'firebase/auth';
+import { profileClaimsOf } from '../../../domain/family/claims';
+import type { ProfileClaims } from '../../../domain/family/member';
+import { Refusal, type RefusalDetails } from '../../../domain/refusal';
+import type { Backend } from './backend';
+import { withTimeout } from './timing';
+
+export interface Account extends ProfileClaims {
+  uid: string;
+  /** Null for a child profile. */
+  email: string | null;
+  isEmailConfirmed: boolean;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+const wrongPassword: RefusalDetails = { reason: 'wrongPassword', field: 'password' };
+
+const refusalsByCode: Record<string, RefusalDetails> = {
+  'auth/invalid-credential': wrongPassword,
+  'auth/wrong-password': wrongPassword,
+  'auth/user-not-found': wrongPassword,
+  'auth/user-disabled': wrongPassword,
+  'auth/invalid-email': { reason: 'emailInvalid', field: 'email' },
+  'auth/email-already-in-use': { reason: 'emailTaken', field: 'email' },
+  'auth/too-many-requests': { reason: 'tooManySignIns', field: 'password' },
+};
+
+async function attempt(signingIn: Promise<unknown>): Promise<void> {
+  try {
+    await withTimeout(signingIn);
+  } catch (error) {
+    const details = error instanceof FirebaseError && refusalsByCode[error.code];
+    throw details ? new Refusal(details.reason, details) : error;
+  }
+}
+
+export function signUp({ auth }: Backend, { email, password }: Credentials): Promise<void> {
+  return attempt(firebaseAuth.createUserWithEmailAndPassword(auth, email, password));
+}
+
+export function signInWithPassword(
+  { auth }: Backend,
+  { email, password }: Credentials,
+): Promise<void> {
+  return attempt(firebaseAuth.signInWithEmailAndPassword(auth, email, password));
+}
+
+export function signInWithToken({ auth }: Backend, { token }: { token: string }): Promise<void> {
+  return attempt(firebaseAuth.signInWithCustomToken(auth, token));
+}
+
+export function signOut({ auth }: Backend): Promise<void> {
+  return auth.signOut();
+}
+
+export function watchAccount(
+  { auth }: Backend,
+  listener: (account: Account | null) => void,
+): () => void {
+  return auth.onIdTokenChanged((user) => {
+    if (!user) return listener(null);
+    user.getIdTokenResult().then(
+      ({ claims }) => {
+        if (auth.currentUser?.uid !== user.uid) return;
+        listener({
+          uid: user.uid,
+          email: user.email,
+          isEmailConfirmed: user.emailVerified,
+          ...profileClaimsOf(claims),
+        });
+      },
+      () => undefined, // The token expired offline. This runs again once it has been renewed.
+    );
+  });
+}

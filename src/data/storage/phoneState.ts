@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import type { Account } from '../server/auth';
+import { decode, encode, KEY_PREFIX, type Storage } from './storage';
+
+const KEY = `${KEY_PREFIX}/phone`;
+
+export const appearances = ['system', 'light', 'dark'] as const;
+
+/** What this installation remembers between starts. */
+export interface PhoneState {
+  endpointId: string;
+  appearance: (typeof appearances)[number];
+  /** Auth can take a minute to answer on a network that hangs, and the app opens on this meanwhile. */
+  account: Account | null;
+  householdId: string | null;
+  /** From an invite link, kept until its holder has signed up. */
+  inviteCode: string | null;
+  pushOffer: 'open' | 'accepted' | 'declined';
+}
+
+export async function loadPhoneState(storage: Storage): Promise<PhoneState> {
+  const stored = await storage.getItem(KEY);
+  if (stored !== null) return decode(stored);
+  return {
+    endpointId: randomUUID(),
+    appearance: 'system',
+    account: null,
+    householdId: null,
+    inviteCode: null,
+    pushOffer: 'open',
+  };
+}
+
+export function savePhoneState(storage: Storage, state: PhoneState): Promise<void> {
+  return storage.setItem(KEY, encode(state));
+}

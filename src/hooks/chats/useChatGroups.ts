@@ -1,0 +1,31 @@
+import { hasUnread, type ChatGroup } from '../../../domain/chats/chat';
+import type { Face } from '../../components/Avatar';
+import { useFamily } from '../../context/FamilyContext';
+import { useLiveEach, type LiveUnion } from '../../context/useLive';
+import { groupSources, readMarkerSource } from '../../data/resources/chats';
+import { useAcrossLinks } from '../family/useLinks';
+
+export function useChatGroups(): LiveUnion<ChatGroup> {
+  const { me } = useFamily();
+  return useAcrossLinks((links) => groupSources(me, links));
+}
+
+export function useUnreadGroups(groups: ChatGroup[] = []): ChatGroup[] {
+  const { me } = useFamily();
+  const candidates = groups.filter((group) => hasUnread(group, me.id, null));
+  const { states } = useLiveEach(candidates.map((group) => readMarkerSource(group, me.id)));
+  return candidates.filter((group, index) => {
+    const marker = states[index]?.data;
+    return marker !== undefined && hasUnread(group, me.id, marker);
+  });
+}
+
+/** Gives a function that finds an author at home, or else among the names that the chat stores. */
+export function useAuthors(group: ChatGroup): (authorId: string) => Face {
+  const { memberOf, nameOf } = useFamily();
+  return (authorId) =>
+    memberOf(authorId) ?? {
+      displayName: group.memberNames[authorId] ?? nameOf(authorId),
+      avatarColor: 'slate',
+    };
+}

@@ -1,0 +1,30 @@
+import { sortBy } from '../../../domain/collections';
+import type { SpendRequest } from '../../../domain/wallet/spending';
+import { emptyWallet, shownUnits, type Wallet } from '../../../domain/wallet/wallet';
+import { useFamily } from '../../context/FamilyContext';
+import { useLive, type Live } from '../../context/useLive';
+import { waitingRequestsSource, walletSource } from '../../data/resources/wallet';
+
+interface LiveWallet extends Live<Wallet> {
+  /** Each balance worth showing, as text. None until the wallet has loaded. */
+  balances: string[];
+}
+
+/** With no member it reads nothing. */
+export function useWallet(memberId: string | null): LiveWallet {
+  const { household, amountText } = useFamily();
+  const live = useLive(memberId === null ? null : walletSource(household.id, memberId));
+  if (memberId === null || live.data === undefined)
+    return { ...live, data: undefined, balances: [] };
+  const wallet = live.data ?? emptyWallet(memberId);
+  const balances = shownUnits(wallet, household.rewardMode).map((unit) =>
+    amountText(wallet[unit], unit),
+  );
+  return { ...live, data: wallet, balances };
+}
+
+/** Everyone's for a parent, and a child's own. */
+export function useWaitingRequests(): SpendRequest[] {
+  const { data = [] } = useLive(waitingRequestsSource(useFamily().me));
+  return sortBy(data, ({ createdAt }) => createdAt);
+}
