@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Refusal, type InputReason } from './refusal';
 import { isDay } from './time/days';
 import { isTimeZone } from './time/zones';
+import { plainlyTyped, repaired, withoutThousandsMarks } from './typedText';
 
 /** Every message in our schemas is a reason key. This has the compiler check its spelling. */
 export function because(reason: InputReason): InputReason {
@@ -42,8 +43,13 @@ export function parseInput<Output>(
 }
 
 function trimmedText(limit: number): v.GenericSchema<string> {
-  // Code points, so that an emoji counts once.
-  return v.pipe(v.string(), v.trim(), v.maxCodePoints(limit, because('tooLong')));
+  return v.pipe(
+    v.string(),
+    v.transform(repaired),
+    v.trim(),
+    // Code points, so that an emoji counts once.
+    v.maxCodePoints(limit, because('tooLong')),
+  );
 }
 
 export function requiredText(limit: number): v.GenericSchema<string> {
@@ -70,7 +76,9 @@ export function typedWholeNumber(
 ): v.GenericSchema<number | string, number> {
   return v.pipe(
     v.union([v.number(), v.string()]),
-    v.transform((typed) => String(typed).trim()),
+    v.transform((typed) =>
+      typeof typed === 'number' ? String(typed) : withoutThousandsMarks(plainlyTyped(typed)),
+    ),
     v.digits(because('notWholeNumber')),
     v.transform(Number),
     wholeNumber(least, most),

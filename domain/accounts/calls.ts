@@ -3,9 +3,11 @@ import { codeSchema, pinSchema, signInCodeSchema } from '../family/codes';
 import { displayNameSchema, householdSettingsSchema } from '../family/commands';
 import { because, idSchema, setOf } from '../input';
 import { limits } from '../limits';
+import { withoutInvisibles } from '../typedText';
 
 export const emailSchema = v.pipe(
   v.string(),
+  v.transform(withoutInvisibles),
   v.trim(),
   v.toLowerCase(),
   v.nonEmpty(because('required')),

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import * as v from 'valibot';
 import { limits } from '../limits';
 import type { InputReason } from '../refusal';
+import { plainlyTyped, withoutThousandsMarks } from '../typedText';
 import { toAmount, units, type Amount, type Unit } from './amount';
 import { currencyNames } from './currencies';
 
@@ -25,16 +26,8 @@ const NOTATIONS = [
 /** One and a half in some countries, and fifteen hundred in others. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** The zeros of the Arabic, Persian, Devanagari and full-width digits that number pads type. */
-const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0xff10];
-const OTHER_SIGNS: Record<string, string> = { '−': '-', '٫': '.', '．': '.', '，': ',' };
-
-function inAscii(character: string): string {
-  const digit = OTHER_ZEROS.map((zero) => character.charCodeAt(0) - zero).find(
-    (value) => value >= 0 && value <= 9,
-  );
-  return digit?.toString() ?? OTHER_SIGNS[character] ?? character;
-}
+/** As on a price tag, where `5,-` is five and no cents. */
+const DASH_FOR_NO_FRACTION = /(\d[.,])--?$/;
 
 function withoutCurrency(text: string): string {
   const withoutCode = text.replace(/^[a-z]{3}|[a-z]{3}$/i, (letters) =>
@@ -43,11 +36,15 @@ function withoutCurrency(text: string): string {
   return withoutCode.replace(SIGN_AT_AN_END, '$1').trim();
 }
 
-function readNumber(typed: string): Big | InputReason {
+function readNumber(typed: string, unit: Unit): Big | InputReason {
   if (typed === '') return 'required';
   if (typed.length > LONGEST_TEXT) return 'amountNotNumber';
-  const signed = withoutCurrency([...typed].map(inAscii).join(''));
-  const digits = signed.replace(/^[+-]\s*/, '');
+  const signed = withoutCurrency(typed).replace(
+    DASH_FOR_NO_FRACTION,
+    (_, whole: string) => `${whole}00`,
+  );
+  const unsigned = signed.replace(/^[+-]\s*/, '');
+  const digits = unit === 'points' ? withoutThousandsMarks(unsigned) : unsigned;
   if (AMBIGUOUS.test(digits)) return 'amountAmbiguous';
   const notation = NOTATIONS.find(({ pattern }) => pattern.test(digits));
   if (!notation) return 'amountNotNumber';
@@ -57,7 +54,7 @@ function readNumber(typed: string): Big | InputReason {
 
 /** Reads an amount as people type it: a point or a comma, spaces, a currency's sign. */
 export function readAmount(typed: string, unit: Unit, range: AmountRange): Reading {
-  const value = readNumber(typed.trim());
+  const value = readNumber(plainlyTyped(typed), unit);
   if (typeof value === 'string') return { problem: value };
   const amount = toAmount(value, unit);
   if (!value.eq(amount))
@@ -70,7 +67,7 @@ export function readAmount(typed: string, unit: Unit, range: AmountRange): Readi
 
 export const blankAsZero = v.pipe(
   v.string(),
-  v.transform((typed) => typed.trim() || '0'),
+  v.transform((typed) => plainlyTyped(typed) || '0'),
 );
 
 export const unitSchema = v.picklist(units);

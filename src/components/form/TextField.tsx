@@ -1,7 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { PIN_LENGTH } from '../../../domain/family/codes';
 import { usePalette } from '../../context/ThemeContext';
 import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
@@ -23,7 +22,8 @@ const kinds = {
   newPassword: { ...exact, secureTextEntry: true, autoComplete: 'new-password' },
   signInCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   code: { ...exact, autoCapitalize: 'characters', autoComplete: 'off' },
-  pin: { inputMode: 'numeric', secureTextEntry: true, autoComplete: 'off', maxLength: PIN_LENGTH },
+  // No `maxLength`: it counts invisible marks, and counts the digits of some scripts twice.
+  pin: { inputMode: 'numeric', secureTextEntry: true, autoComplete: 'off' },
   wholeNumber: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
 } satisfies Record<string, TextInputProps>;
