@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { chatCommands } from './chats/commands';
 import { choreCommands, type ChoreResults } from './chores/commands';
+import type { Changes } from './edits/changes';
+import type { EditName } from './edits/editRules';
 import { familyCommands, type FamilyResults } from './family/commands';
-import { idSchema } from './input';
+import { idSchema, parseInput } from './input';
 import { linkCommands, type LinkResults } from './links/commands';
 import { listCommands } from './lists/commands';
 import { premiumCommands, type PremiumResults } from './premium/commands';
@@ -31,8 +33,12 @@ type Results = FamilyResults &
 
 export type CommandName = keyof Schemas;
 
-/** Input as it is typed and sent. */
-export type CommandDraft<Name extends CommandName> = v.InferInput<Schemas[Name]>;
+/** The whole input, as it is typed. */
+export type TypedInput<Name extends CommandName> = v.InferInput<Schemas[Name]>;
+/** Input as it is sent. `mustExist` keeps an edit from bringing back what was deleted meanwhile. */
+export type CommandDraft<Name extends CommandName> =
+  | TypedInput<Name>
+  | (Name extends EditName ? Changes<TypedInput<Name>> & { mustExist?: boolean } : never);
 
 /** Input once its schema has cleaned it. */
 export type CommandInput<Name extends CommandName> = v.InferOutput<Schemas[Name]>;
@@ -56,4 +62,20 @@ export const envelopeSchema = v.object({
 export interface Envelope<Name extends CommandName> extends v.InferInput<typeof envelopeSchema> {
   name: Name;
   input: CommandDraft<Name>;
+}
+
+const schemas: { [Name in CommandName]: v.GenericSchema<unknown, CommandInput<Name>> } =
+  commandSchemas;
+
+export function schemaOf<Name extends CommandName>(
+  name: Name,
+): v.GenericSchema<unknown, CommandInput<Name>> {
+  return schemas[name];
+}
+
+export function parseCommand<Name extends CommandName>(
+  name: Name,
+  typed: unknown,
+): CommandInput<Name> {
+  return parseInput(schemaOf(name), typed);
 }

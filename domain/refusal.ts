@@ -73,11 +73,13 @@ type ChoreReason =
   | 'nobodyToNudge'
   | 'quietNow'
   | 'awayThatDay'
+  | 'absenceGone'
   | 'absenceLimit';
 
 type WalletReason =
   | 'balanceTooLow'
   | 'balanceReserved'
+  | 'allowanceGone'
   | 'rewardGone'
   | 'rewardLimit'
   | 'requestLimit'

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FAMILY_CHAT_ID } from '../../domain/chats/chat';
 import { occurrenceIdOf } from '../../domain/chores/occurrence';
-import type { CommandDraft, CommandName, CommandResult } from '../../domain/commands';
+import type { CommandDraft, CommandName, CommandResult, TypedInput } from '../../domain/commands';
 import type { GrantableRole } from '../../domain/family/commands';
 import { paths } from '../../domain/paths';
 import type { PlanId } from '../../domain/premium/purchase';
@@ -78,9 +78,9 @@ export class Person {
   /** Unless told otherwise: a one-off that is due today and pays 1.00 without approval. */
   async saveChore(
     assignees: Person[],
-    fields: Partial<CommandDraft<'saveChore'>> = {},
+    fields: Partial<TypedInput<'saveChore'>> = {},
   ): Promise<string> {
-    const chore: CommandDraft<'saveChore'> = {
+    const chore: TypedInput<'saveChore'> = {
       choreId: randomUUID(),
       title: 'Feed the cat',
       assigneeIds: assignees.map(({ id }) => id),
@@ -116,10 +116,10 @@ export class Person {
   }
 
   async saveList(
-    fields: Partial<CommandDraft<'saveList'>> = {},
+    fields: Partial<TypedInput<'saveList'>> = {},
     items: string[] = [],
   ): Promise<string> {
-    const list: CommandDraft<'saveList'> = {
+    const list: TypedInput<'saveList'> = {
       listId: randomUUID(),
       type: 'shopping',
       name: 'Groceries',

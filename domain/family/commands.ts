@@ -43,7 +43,7 @@ export const familyCommands = {
   transferOwnership: oneMemberSchema,
   removeMember: v.object({ memberId: idSchema, eraseHistory: v.optional(v.boolean(), false) }),
   leaveHousehold: noInput,
-  updateHousehold: v.partial(householdSettingsSchema),
+  updateHousehold: householdSettingsSchema,
 };
 
 export interface FamilyResults {

@@ -31,9 +31,8 @@ export const listCommands = {
     listId: idSchema,
     type: v.picklist(listTypes),
     name: requiredText(textLimits.name),
-    ownerMemberId: v.nullish(idSchema),
-    /** Null stops sharing. Leaving it out changes nothing. */
-    sharedWithLinkId: v.nullish(idSchema),
+    ownerMemberId: v.nullish(idSchema, null),
+    sharedWithLinkId: v.nullish(idSchema, null),
   }),
   deleteList: v.object({ listId: idSchema }),
   addListItem: v.object({ ...itemFields, text: itemTextSchema }),

@@ -1,5 +1,5 @@
 import { keyOfOccurrence } from '../../../domain/chores/occurrence';
-import type { CommandInput, CommandName } from '../../../domain/commands';
+import { parseCommand, type CommandName } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
 import type { DocumentKey } from '../database/transaction';
 
@@ -7,21 +7,29 @@ import type { DocumentKey } from '../database/transaction';
  * What a tick, a review or a list edit is about to read. Fetching it along with the caller saves
  * these commonest commands a round trip for each document. No handler depends on it.
  */
-export function likelyReads(householdId: string, input: CommandInput<CommandName>): DocumentKey[] {
-  if ('occurrenceId' in input) {
-    const { assigneeId } = keyOfOccurrence(input.occurrenceId);
-    return [
-      [paths.occurrences(householdId), input.occurrenceId],
-      [paths.members(householdId), assigneeId],
-      [paths.wallets(householdId), assigneeId],
-    ];
+export function likelyReads(householdId: string, name: CommandName, sent: unknown): DocumentKey[] {
+  switch (name) {
+    case 'tickChore':
+    case 'takeBackTick':
+    case 'reviewChore': {
+      const { occurrenceId } = parseCommand(name, sent);
+      const { assigneeId } = keyOfOccurrence(occurrenceId);
+      return [
+        [paths.occurrences(householdId), occurrenceId],
+        [paths.members(householdId), assigneeId],
+        [paths.wallets(householdId), assigneeId],
+      ];
+    }
+    case 'addListItem':
+    case 'editListItem': {
+      const { listHouseholdId, listId, itemId } = parseCommand(name, sent);
+      const ownerId = listHouseholdId ?? householdId;
+      return [
+        [paths.lists(ownerId), listId],
+        [paths.items(ownerId, listId), itemId],
+      ];
+    }
+    default:
+      return [];
   }
-  if ('itemId' in input) {
-    const ownerId = ('listHouseholdId' in input && input.listHouseholdId) || householdId;
-    return [
-      [paths.lists(ownerId), input.listId],
-      [paths.items(ownerId, input.listId), input.itemId],
-    ];
-  }
-  return [];
 }

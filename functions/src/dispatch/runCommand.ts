@@ -1,7 +1,6 @@
-import type * as v from 'valibot';
 import {
-  commandSchemas,
   envelopeSchema,
+  parseCommand,
   type CommandInput,
   type CommandName,
 } from '../../../domain/commands';
@@ -12,13 +11,7 @@ import { receiptsPath, writeReceipt } from '../core/receipts';
 import { transact, type CommandScope, type Run, type SignIn } from '../core/scope';
 import { handlers } from './handlers';
 import { likelyReads } from './likelyReads';
-
-const schemas: { [Name in CommandName]: v.GenericSchema<unknown, CommandInput<Name>> } =
-  commandSchemas;
-
-function parse<Name extends CommandName>(name: Name, draft: unknown): CommandInput<Name> {
-  return parseInput(schemas[name], draft);
-}
+import { wholeInput } from './wholeInput';
 
 function handle<Name extends CommandName>(
   name: Name,
@@ -30,8 +23,7 @@ function handle<Name extends CommandName>(
 
 /** Carries out one change to a household, once however often it is sent. */
 export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promise<unknown> {
-  const { name, clientId, householdId, input: draft, isEdited } = parseInput(envelopeSchema, data);
-  const input = parse(name, draft);
+  const { name, clientId, householdId, input: sent, isEdited } = parseInput(envelopeSchema, data);
   const receiptId = `${signIn.uid}_${clientId}`;
 
   return transact(run, async (base) => {
@@ -39,7 +31,7 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
     await transaction.preload(
       [receiptsPath(householdId), receiptId],
       ...callerDocuments(signIn, householdId),
-      ...likelyReads(householdId, input),
+      ...likelyReads(householdId, name, sent),
     );
     const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
 
@@ -48,6 +40,7 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
     if (receipt && isEdited) throw new Refusal('earlierSaveArrived');
     if (receipt) return receipt.result;
 
+    const input = parseCommand(name, await wholeInput(scope, name, sent));
     const result = (await handle(name, scope, input)) ?? {};
     writeReceipt(scope, { id: receiptId, callerId: signIn.uid, result });
     return result;

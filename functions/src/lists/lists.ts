@@ -45,7 +45,7 @@ export async function saveList(
     (await newList(scope, input));
   permit(mayEditList(caller, list));
 
-  const { name, sharedWithLinkId = list.sharedWithLinkId } = input;
+  const { name, sharedWithLinkId } = input;
   if (sharedWithLinkId !== list.sharedWithLinkId) {
     permit(isParent(caller));
     if (sharedWithLinkId !== null) await requireActiveLink(scope, sharedWithLinkId);

@@ -1,0 +1,76 @@
+import { isInChat, type ChatGroup } from '../chats/chat';
+import type { Trip, TwoHomes } from '../chores/absence';
+import { termsOf, type Chore } from '../chores/chore';
+import type { CommandInput } from '../commands';
+import type { Household } from '../family/household';
+import type { Member } from '../family/member';
+import type { List } from '../lists/list';
+import type { Allowance } from '../wallet/allowance';
+import type { Reward } from '../wallet/spending';
+
+// Each stored thing as the input that would save it unchanged. A sheet opens on this, and the
+// server lays a save's changes over it.
+
+export function choreDraftOf(chore: Chore): CommandInput<'saveChore'> {
+  const { id, notes, assigneeIds, dueDate, repeat, repeatDays, repeatEvery } = chore;
+  return {
+    ...termsOf(chore),
+    choreId: id,
+    notes,
+    assigneeIds,
+    dueDate,
+    repeat,
+    repeatDays,
+    repeatEvery,
+  };
+}
+
+export function tripDraftOf({ id, memberId, from, through }: Trip): CommandInput<'saveTrip'> {
+  return { absenceId: id, memberId, from, through };
+}
+
+export function twoHomesDraftOf({
+  memberId,
+  from,
+  awayDays,
+}: TwoHomes): CommandInput<'saveTwoHomes'> {
+  return { memberId, from, awayDays };
+}
+
+export function allowanceDraftOf(allowance: Allowance): CommandInput<'saveAllowance'> {
+  const { id, amount, unit, period, weekday, dayOfMonth } = allowance;
+  return { memberId: id, amount, unit, period, weekday, dayOfMonth };
+}
+
+export function rewardDraftOf({ id, title, amount, unit }: Reward): CommandInput<'saveReward'> {
+  return { rewardId: id, title, amount, unit };
+}
+
+export function listDraftOf(list: List): CommandInput<'saveList'> {
+  const { id, type, name, ownerMemberId, sharedWithLinkId } = list;
+  return { listId: id, type, name, ownerMemberId, sharedWithLinkId };
+}
+
+/** With this household's side alone. */
+export function chatDraftOf(group: ChatGroup, members: Member[]): CommandInput<'saveChatGroup'> {
+  const memberIds = members.filter((member) => isInChat(member, group)).map(({ id }) => id);
+  return { groupId: group.id, name: group.name, linkId: group.linkId, memberIds };
+}
+
+export function profileDraftOf({
+  id,
+  displayName,
+  avatarColor,
+}: Member): CommandInput<'updateProfile'> {
+  return { memberId: id, displayName, avatarColor };
+}
+
+export function householdDraftOf(household: Household): CommandInput<'updateHousehold'> {
+  const { name, currency, rewardMode, weekStart, timeZone } = household;
+  return { name, currency, rewardMode, weekStart, timeZone };
+}
+
+export function preferencesDraftOf(household: Household): CommandInput<'savePreferences'> {
+  const { approvalByDefault, quietStart, quietEnd, autoPayoutDay } = household;
+  return { approvalByDefault, quietStart, quietEnd, autoPayoutDay };
+}

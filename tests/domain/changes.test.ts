@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { changesBetween, withChanges } from '../../domain/edits/changes';
+
+const together = [['amount', 'unit']];
+
+test('a field that was not touched does not travel', () => {
+  expect(
+    changesBetween({ name: 'Home', currency: 'GBP' }, { name: 'Cabin', currency: 'GBP' }),
+  ).toEqual({ name: 'Cabin' });
+});
+
+test('an amount travels with its unit', () => {
+  expect(
+    changesBetween({ amount: '5', unit: 'points' }, { amount: '50', unit: 'points' }, together),
+  ).toEqual({ amount: '50', unit: 'points' });
+});
+
+test('members travel as who was added and who was removed', () => {
+  expect(changesBetween({ memberIds: ['jo', 'sam'] }, { memberIds: ['jo', 'mia'] })).toEqual({
+    memberIds: { added: ['mia'], removed: ['sam'] },
+  });
+});
+
+test('null clears a field', () => {
+  expect(withChanges({ title: 'Dishes', notes: 'Pans too' }, { notes: null })).toEqual({
+    title: 'Dishes',
+    notes: null,
+  });
+});
+
+test('two parents who add the same child add them once', () => {
+  expect(withChanges({ memberIds: ['jo', 'mia'] }, { memberIds: { added: ['mia'] } })).toEqual({
+    memberIds: ['jo', 'mia'],
+  });
+});
+
+test('with no other edit in between, any new list of members arrives in its order', () => {
+  const draft = fc.record({ assigneeIds: fc.shuffledSubarray(['jo', 'alex', 'sam', 'mia']) });
+  fc.assert(
+    fc.property(draft, draft, (opened, saved) => {
+      expect(withChanges(opened, changesBetween(opened, saved))).toEqual(saved);
+    }),
+    { seed: 11 },
+  );
+});
