@@ -55,7 +55,7 @@ export type Routes = {
   ChatEditor: { draft: CommandInput<'saveChatGroup'> } | undefined;
 
   Member: ForMember;
-  ProfileEditor: ForMember;
+  ProfileEditor: { draft: CommandInput<'updateProfile'> };
   SetPin: ForMember;
   PairingCode: ForMember;
   AddChild: undefined;

@@ -1,15 +1,19 @@
 import type { FieldValues } from 'react-hook-form';
-import type * as v from 'valibot';
-import { commandSchemas, type CommandDraft, type CommandName } from '../../../domain/commands';
+import { schemaOf, type CommandName, type TypedInput } from '../../../domain/commands';
+import type { EditName } from '../../../domain/edits/editRules';
 import { useCommand } from '../sync/useCommand';
 import { useCheckedForm, type Form } from './useCheckedForm';
 
 /** A form whose values are one command's input. */
 export function useCommandForm<
-  Name extends CommandName,
-  Values extends CommandDraft<Name> & FieldValues,
+  Name extends Exclude<CommandName, EditName>,
+  Values extends TypedInput<Name> & FieldValues,
 >(name: Name, initial: Values): Form<Values> {
+  const send = useCommand(name);
   // Cleaned input is valid input too.
-  const schema = commandSchemas[name] as v.GenericSchema<unknown, CommandDraft<Name>>;
-  return useCheckedForm({ schema, initial, onSubmit: useCommand(name) });
+  return useCheckedForm({
+    schema: schemaOf(name),
+    initial,
+    onSubmit: (input) => send(input as TypedInput<Name>),
+  });
 }

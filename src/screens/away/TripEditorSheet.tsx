@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { tripDraftOf } from '../../../domain/edits/drafts';
 import { addDays } from '../../../domain/time/days';
 import { Choice, memberOptions } from '../../components/form/Choice';
 import { DayField } from '../../components/form/DateFields';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -12,9 +13,10 @@ import { DeleteAbsenceButton } from './DeleteAbsenceButton';
 
 export function TripEditorSheet({ route: { params } }: ScreenProps<'TripEditor'>): ReactNode {
   const { members, today } = useFamily();
-  const newTrip = { id: useNewId(), memberId: null, from: today, through: addDays(today, 1) };
-  const { id, memberId, from, through } = params?.trip ?? newTrip;
-  const form = useCommandForm('saveTrip', { absenceId: id, memberId, from, through });
+  const stored = params ? tripDraftOf(params.trip) : null;
+  const blank = { absenceId: useNewId(), memberId: null, from: today, through: addDays(today, 1) };
+  const form = useEditForm('saveTrip', stored, stored ?? blank);
+
   return (
     <Sheet title={t('away.tripTitle')} form={form}>
       <Choice
@@ -24,7 +26,7 @@ export function TripEditorSheet({ route: { params } }: ScreenProps<'TripEditor'>
       />
       <DayField {...form.bind('from')} label={t('away.from')} hint={t('away.pastHint')} />
       <DayField {...form.bind('through')} label={t('common.lastDay')} />
-      {params && <DeleteAbsenceButton absenceId={id} />}
+      {params && <DeleteAbsenceButton absenceId={params.trip.id} />}
     </Sheet>
   );
 }

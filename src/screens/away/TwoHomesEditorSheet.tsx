@@ -6,7 +6,7 @@ import { MultipleChoice, type Option } from '../../components/form/Choice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { formatDay, formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -23,7 +23,8 @@ export function TwoHomesEditorSheet({
   const awayDays = range(FORTNIGHT).filter(
     (offset) => pattern && isAway([pattern], memberId, addDays(from, offset + FORTNIGHT)),
   );
-  const form = useCommandForm('saveTwoHomes', { memberId, from, awayDays });
+  const draft = { memberId, from, awayDays };
+  const form = useEditForm('saveTwoHomes', pattern ? draft : null, draft);
 
   function weekOptions(firstOffset: number): Option<number>[] {
     return range(7).map((index) => {

@@ -6,7 +6,7 @@ import { memberOptions, MultipleChoice } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
@@ -26,7 +26,7 @@ export function ChatEditorSheet({
     linkId: null,
   };
   const draft = params?.draft ?? newDraft;
-  const form = useCommandForm('saveChatGroup', draft);
+  const form = useEditForm('saveChatGroup', params?.draft ?? null, draft);
   const { linkId, memberIds } = form.values;
   // A child who was picked before the chat was shared stays on show, to be taken out.
   const others = members.filter(

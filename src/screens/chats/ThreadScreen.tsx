@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import { mayEditChat } from '../../../domain/chats/chat';
+import { chatDraftOf } from '../../../domain/edits/drafts';
 import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
@@ -12,7 +13,7 @@ import type { ScreenProps } from '../routes';
 import { Thread } from './Thread';
 
 export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Chat'>): ReactNode {
-  const { me, memberOf } = useFamily();
+  const { me, members } = useFamily();
   const groups = useChatGroups();
   const group = groups.data?.find(
     ({ id, householdId }) => id === params.groupId && householdId === params.householdId,
@@ -28,18 +29,19 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
     <Pending live={groups} />
   );
 
-  function edit({ id, name, memberIds, linkId }: ChatGroup): void {
-    const ownSide = memberIds.filter((memberId) => memberOf(memberId)?.active);
-    navigation.navigate('ChatEditor', { draft: { groupId: id, name, linkId, memberIds: ownSide } });
-  }
-
   return (
     <Screen
       title={group?.name ?? ''}
       action={
         group &&
         mayEditChat(me, group) && (
-          <IconButton icon="edit" label={t('chats.edit')} onPress={() => edit(group)} />
+          <IconButton
+            icon="edit"
+            label={t('chats.edit')}
+            onPress={() =>
+              navigation.navigate('ChatEditor', { draft: chatDraftOf(group, members) })
+            }
+          />
         )
       }
     >

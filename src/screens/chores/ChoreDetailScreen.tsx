@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
-import { mayEditChore, termsOf, type Chore } from '../../../domain/chores/chore';
+import { mayEditChore, type Chore } from '../../../domain/chores/chore';
 import { keyOfOccurrence, type Occurrence } from '../../../domain/chores/occurrence';
 import { nextScheduledDay } from '../../../domain/chores/schedule';
 import { without } from '../../../domain/collections';
-import type { CommandInput } from '../../../domain/commands';
+import { choreDraftOf } from '../../../domain/edits/drafts';
 import { laterDay, type Day } from '../../../domain/time/days';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
@@ -123,20 +123,6 @@ function PickedOccurrence({
   return occurrence && <OccurrenceCard occurrence={occurrence} chore={chore} />;
 }
 
-function draftOf(chore: Chore): CommandInput<'saveChore'> {
-  const { id, notes, assigneeIds, dueDate, repeat, repeatDays, repeatEvery } = chore;
-  return {
-    ...termsOf(chore),
-    choreId: id,
-    notes,
-    assigneeIds,
-    dueDate,
-    repeat,
-    repeatDays,
-    repeatEvery,
-  };
-}
-
 export function ChoreDetailScreen({
   navigation,
   route: { params },
@@ -152,7 +138,7 @@ export function ChoreDetailScreen({
       label={t('chores.edit')}
       onPress={() =>
         navigation.navigate('ChoreEditor', {
-          draft: draftOf(chore),
+          draft: choreDraftOf(chore),
           alwaysNeedsApproval: chore.createdByChild,
         })
       }

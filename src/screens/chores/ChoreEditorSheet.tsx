@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import type { Form } from '../../hooks/forms/useCheckedForm';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -43,7 +43,7 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
   const initial = isNew
     ? valuesOfNewChore(newId, params.day, family, now)
     : valuesOfDraft(params.draft);
-  const form = useCommandForm('saveChore', initial);
+  const form = useEditForm('saveChore', isNew ? null : params.draft, initial);
   const [showsMore, setShowsMore] = useState(!isNew);
 
   const { bind, values } = form;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { maySetAbsences } from '../../../domain/chores/chore';
+import { profileDraftOf } from '../../../domain/edits/drafts';
 import { isChildProfile, isParent, looksAfter, mayManage } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -57,7 +58,7 @@ export function MemberScreen({ navigation, route: { params } }: ScreenProps<'Mem
           <Row
             icon="palette"
             title={t('family.nameAndColor')}
-            onPress={() => navigation.navigate('ProfileEditor', params)}
+            onPress={() => navigation.navigate('ProfileEditor', { draft: profileDraftOf(member) })}
           />
         )}
         {maySetAbsences(me) && !isParent(member) && (

@@ -4,15 +4,12 @@ import { Avatar } from '../../components/Avatar';
 import { Choice } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
-import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
 export function ProfileEditorSheet({ route: { params } }: ScreenProps<'ProfileEditor'>): ReactNode {
-  const { displayName = '', avatarColor = avatarColors[0] } =
-    useFamily().memberOf(params.memberId) ?? {};
-  const form = useCommandForm('updateProfile', { ...params, displayName, avatarColor });
+  const form = useEditForm('updateProfile', params.draft, params.draft);
   const colorOptions = avatarColors.map((color) => ({
     value: color,
     label: t(`family.colors.${color}`),

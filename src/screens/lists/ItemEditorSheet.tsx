@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import * as v from 'valibot';
+import { changesBetween } from '../../../domain/edits/changes';
 import { itemTextSchema } from '../../../domain/lists/commands';
 import { targetOf } from '../../../domain/lists/list';
 import { isZero } from '../../../domain/wallet/amount';
@@ -41,12 +42,10 @@ export function ItemEditorSheet({
     },
     onSubmit({ text, amount, unit }) {
       const target = isZero(amount) ? null : { amount, unit };
-      const hasNewTarget = JSON.stringify(target) !== JSON.stringify(targetOf(item));
-      // Only what was changed is sent, so another phone's edit of the rest survives.
-      editor.edit(item.id, {
-        ...(text !== item.text && { text }),
-        ...(hasNewTarget && { target }),
-      });
+      editor.edit(
+        item.id,
+        changesBetween({ text: item.text, target: targetOf(item) }, { text, target }),
+      );
     },
   });
 

@@ -6,7 +6,7 @@ import { Choice, memberOptions } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
@@ -22,13 +22,9 @@ export function ListEditorSheet({
   const newId = useNewId();
   const isNew = 'type' in params;
   const draft: CommandInput<'saveList'> = isNew
-    ? { listId: newId, type: params.type, name: '' }
+    ? { listId: newId, type: params.type, name: '', ownerMemberId: me.id, sharedWithLinkId: null }
     : params.draft;
-  const form = useCommandForm('saveList', {
-    ...draft,
-    ownerMemberId: draft.ownerMemberId ?? me.id,
-    sharedWithLinkId: draft.sharedWithLinkId ?? null,
-  });
+  const form = useEditForm('saveList', isNew ? null : draft, draft);
   const owners = members.filter(({ id }) =>
     mayEditList(me, { householdId: me.householdId, type: 'wish', ownerMemberId: id }),
   );

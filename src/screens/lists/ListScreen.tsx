@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { CommandInput } from '../../../domain/commands';
-import { mayEditList, type List } from '../../../domain/lists/list';
+import { listDraftOf } from '../../../domain/edits/drafts';
+import { mayEditList } from '../../../domain/lists/list';
 import { IconButton } from '../../components/Button';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
@@ -11,16 +11,6 @@ import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { ListItems } from './ListItems';
-
-function draftOf({
-  id,
-  type,
-  name,
-  ownerMemberId,
-  sharedWithLinkId,
-}: List): CommandInput<'saveList'> {
-  return { listId: id, type, name, ownerMemberId, sharedWithLinkId };
-}
 
 export function ListScreen({ navigation, route: { params } }: ScreenProps<'List'>): ReactNode {
   const { me } = useFamily();
@@ -39,7 +29,7 @@ export function ListScreen({ navigation, route: { params } }: ScreenProps<'List'
           <IconButton
             icon="edit"
             label={t('lists.edit')}
-            onPress={() => navigation.navigate('ListEditor', { draft: draftOf(list) })}
+            onPress={() => navigation.navigate('ListEditor', { draft: listDraftOf(list) })}
           />
         )
       }

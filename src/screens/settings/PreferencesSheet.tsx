@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { preferencesDraftOf } from '../../../domain/edits/drafts';
 import { may } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { Choice, weekdayOptions } from '../../components/form/Choice';
@@ -7,25 +8,20 @@ import { Toggle } from '../../components/form/Toggle';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
 export function PreferencesSheet({ navigation }: ScreenProps<'Preferences'>): ReactNode {
   const { me, household, hasPremium } = useFamily();
-  const { approvalByDefault, quietStart, quietEnd, autoPayoutDay } = household;
-  const form = useCommandForm('savePreferences', {
-    approvalByDefault,
-    quietStart,
-    quietEnd,
-    autoPayoutDay,
-  });
+  const stored = preferencesDraftOf(household);
+  const form = useEditForm('savePreferences', stored, stored);
   const start = form.bind('quietStart');
   const end = form.bind('quietEnd');
 
   function setQuiet(isOn: boolean): void {
-    start.onChange(isOn ? (quietStart ?? '20:00') : null);
-    end.onChange(isOn ? (quietEnd ?? '07:00') : null);
+    start.onChange(isOn ? (stored.quietStart ?? '20:00') : null);
+    end.onChange(isOn ? (stored.quietEnd ?? '07:00') : null);
   }
 
   return (

@@ -6,7 +6,7 @@ import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice'
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -16,7 +16,10 @@ export function AllowanceEditorSheet({
 }: ScreenProps<'AllowanceEditor'>): ReactNode {
   const { draft, isRunning } = params;
   const stopAllowance = useCommand('stopAllowance');
-  const form = useCommandForm('saveAllowance', { ...draft, dayOfMonth: String(draft.dayOfMonth) });
+  const form = useEditForm('saveAllowance', isRunning ? draft : null, {
+    ...draft,
+    dayOfMonth: String(draft.dayOfMonth),
+  });
   const { household } = useFamily();
   const { bind, values } = form;
   const dayOfMonth = bind('dayOfMonth');

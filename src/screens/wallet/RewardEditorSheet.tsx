@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { rewardDraftOf } from '../../../domain/edits/drafts';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
@@ -14,9 +15,14 @@ import type { ScreenProps } from '../routes';
 export function RewardEditorSheet({ route: { params } }: ScreenProps<'RewardEditor'>): ReactNode {
   const { household } = useFamily();
   const deleteReward = useCommand('deleteReward');
-  const newReward = { id: useNewId(), title: '', amount: '', unit: mainUnit(household.rewardMode) };
-  const { id: rewardId, ...reward } = params?.reward ?? newReward;
-  const form = useCommandForm('saveReward', { rewardId, ...reward });
+  const stored = params ? rewardDraftOf(params.reward) : null;
+  const blank = {
+    rewardId: useNewId(),
+    title: '',
+    amount: '',
+    unit: mainUnit(household.rewardMode),
+  };
+  const form = useEditForm('saveReward', stored, stored ?? blank);
   return (
     <Sheet title={t('chores.reward')} form={form}>
       <TextField
@@ -30,12 +36,12 @@ export function RewardEditorSheet({ route: { params } }: ScreenProps<'RewardEdit
         amount={form.bind('amount')}
         unit={form.bind('unit')}
       />
-      {params && (
+      {stored && (
         <DeleteButton
           label={t('wallet.deleteReward')}
-          question={t('common.deleteNamed', { name: reward.title })}
+          question={t('common.deleteNamed', { name: stored.title })}
           consequence={t('wallet.deleteRewardText')}
-          onDelete={() => deleteReward({ rewardId })}
+          onDelete={() => deleteReward({ rewardId: stored.rewardId })}
         />
       )}
     </Sheet>
