@@ -13,7 +13,7 @@ function daysOf(
   );
 }
 
-test('weekdays from a Saturday start on Monday, and skip the next weekend', () => {
+test('weekdays from a Saturday skip every weekend', () => {
   const days = daysOf({ dueDate: '2027-02-06', repeat: 'weekdays' }, '2027-02-15');
   expect(days.map((day) => day.slice(8))).toEqual(['08', '09', '10', '11', '12', '15']);
 });

@@ -45,11 +45,12 @@ test('a phone that knows a zone only by its old name still gets the right day', 
   olderPhone.mockRestore();
 });
 
-test('a Sunday starts one week and ends another, by the week’s first day', () => {
-  expect([startOfWeek('2027-02-07', 0), startOfWeek('2027-02-07', 1)]).toEqual([
-    '2027-02-07',
-    '2027-02-01',
-  ]);
+test('with weeks from Sunday, a Sunday starts its week', () => {
+  expect(startOfWeek('2027-02-07', 0)).toBe('2027-02-07');
+});
+
+test('with weeks from Monday, a Sunday ends its week', () => {
+  expect(startOfWeek('2027-02-07', 1)).toBe('2027-02-01');
 });
 
 describe('quiet hours from 21:00 to 07:00', () => {
