@@ -17,11 +17,9 @@ test('a feed holds that member’s chores from 30 days back to 60 ahead', async 
   stage.setTime('2027-03-10T09:00Z');
   await stage.runJob('extendSeries');
   const starts = eventsIn(await feedOf(sam)).map(({ start }) => start);
-  expect([starts.length, starts[0], starts[90]]).toEqual([
-    91,
-    '2027-02-08T18:00:00.000Z',
-    '2027-05-09T17:00:00.000Z',
-  ]);
+  expect(starts).toHaveLength(91);
+  expect(starts[0]).toBe('2027-02-08T18:00:00.000Z');
+  expect(starts[90]).toBe('2027-05-09T17:00:00.000Z');
 });
 
 test.each(['Cups, plates; and \\ forks\nEND:VEVENT', '🧹'.repeat(80)])(

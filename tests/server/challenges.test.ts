@@ -38,17 +38,16 @@ test('the winning chore, approved twice at once, pays one reward and one bonus',
     (id) => jo.send('reviewChore', approval, id),
     (id) => alex.send('reviewChore', approval, id),
   );
-  expect([await ledgerOf(sam), await balanceOf(sam)]).toEqual([
-    ['bonus 5.00', 'reward 1.00'],
-    '6.00',
-  ]);
+  expect(await ledgerOf(sam)).toEqual(['bonus 5.00', 'reward 1.00']);
+  expect(await balanceOf(sam)).toBe('6.00');
 });
 
 test('more work after a win pays no second bonus', async () => {
   const { jo, sam, submit, challenge } = await challengedChild(1);
   await jo.send('reviewChore', await submit());
   await jo.send('reviewChore', await submit());
-  expect([(await challenge()).status, await balanceOf(sam)]).toEqual(['won', '7.00']);
+  expect((await challenge()).status).toBe('won');
+  expect(await balanceOf(sam)).toBe('7.00');
 });
 
 test('neither work from before the start nor a sibling’s counts', async () => {
@@ -69,7 +68,7 @@ test('a challenge expires at the end of its last day', async () => {
   expect(statuses).toEqual(['active', 'expired']);
 });
 
-test('a challenge waits for the review of work submitted in time, and pays even after a lapse', async () => {
+test('work submitted in time wins the bonus even if it is reviewed after a lapse', async () => {
   const { jo, sam, submit } = await challengedChild(1);
   stage.setTime('2027-03-07T23:00Z');
   const approval = await submit();

@@ -50,7 +50,7 @@ async function lastTwoWeeks(member: Person, weekStart: number) {
   }));
 }
 
-test('with weeks from Monday, Sunday’s chore is last week’s and its late pay is this week’s', async () => {
+test('with weeks from Monday, Sunday’s chore counts a week before its late pay', async () => {
   expect(await lastTwoWeeks(family.sam, 1)).toEqual([
     { week: '2027-03-22', rate: 67, money: '0.50', points: '0' },
     { week: '2027-03-29', rate: null, money: '0.50', points: '0' },
@@ -73,7 +73,12 @@ test('a gift is not counted as earned', async () => {
   });
 });
 
-test('a child gets only their own line, for eight weeks', async () => {
-  const { weeks, lines } = await family.sam.call(getCharts);
-  expect([weeks.length, lines.map(({ memberId }) => memberId)]).toEqual([8, [family.sam.id]]);
+test('a child gets only their own line', async () => {
+  const { lines } = await family.sam.call(getCharts);
+  expect(lines.map(({ memberId }) => memberId)).toEqual([family.sam.id]);
+});
+
+test('the charts cover eight weeks', async () => {
+  const { weeks } = await family.sam.call(getCharts);
+  expect(weeks).toHaveLength(8);
 });

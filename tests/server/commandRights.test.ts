@@ -42,7 +42,10 @@ test.each(commandNames)('%s is refused for each role without the right', async (
 });
 
 test('the same commands all succeed for those who have the right', async () => {
+  const refused = [];
   for (const [name, { input, by = people.jo }] of Object.entries(samples)) {
-    expect([name, await outcomeOf(by.send(name as CommandName, input))]).toEqual([name, 'done']);
+    const outcome = await outcomeOf(by.send(name as CommandName, input));
+    if (outcome !== 'done') refused.push(`${name}: ${outcome}`);
   }
+  expect(refused).toEqual([]);
 });

@@ -48,7 +48,9 @@ test('pages meet without a gap or a repeat, even among entries of the same insta
   const first = await jo.call(exportHistory, { kind: 'ledger' });
   const second = await jo.call(exportHistory, { kind: 'ledger', cursor: first.cursor });
   const rows = (first.csv + second.csv).trim().split('\r\n').slice(1);
-  expect([rows.length, new Set(rows).size, second.cursor]).toEqual([1002, 1002, null]);
+  expect(rows).toHaveLength(1002);
+  expect(new Set(rows).size).toBe(1002);
+  expect(second.cursor).toBeNull();
 });
 
 test('a child cannot export', async () => {

@@ -45,27 +45,41 @@ test('premium stops at a thousand chores', async () => {
   });
 });
 
-test('a free household that calls the server directly gets nothing paid', async () => {
-  const jo = await stage.createHome();
-  await jo.call(runCommand, {
-    name: 'updateHousehold',
-    clientId: 'one',
-    input: { ...quiet, premiumUntil: '2099-01-01' },
+describe('a free household that calls the server directly', () => {
+  test('cannot slip paid fields into its settings', async () => {
+    const jo = await stage.createHome();
+    await jo.call(runCommand, {
+      name: 'updateHousehold',
+      clientId: 'one',
+      input: { ...quiet, premiumUntil: '2099-01-01' },
+    });
+    expect(await householdOf(jo)).toMatchObject({ premiumUntil: null, quietStart: null });
   });
-  expect(await householdOf(jo)).toMatchObject({ premiumUntil: null, quietStart: null });
-  expect(await outcomeOf(jo.call(getCharts))).toBe('premiumNeeded');
-  expect(await outcomeOf(jo.send('savePreferences', quiet))).toBe('premiumNeeded');
-  expect(
-    await outcomeOf(
-      jo.send('startChallenge', {
-        memberId: jo.id,
-        targetCount: 1,
-        lastDay: '2027-02-07',
-        bonusAmount: '1',
-        unit: 'money',
-      }),
-    ),
-  ).toBe('premiumNeeded');
+
+  test('gets no charts', async () => {
+    const jo = await stage.createHome();
+    expect(await outcomeOf(jo.call(getCharts))).toBe('premiumNeeded');
+  });
+
+  test('gets no quiet hours', async () => {
+    const jo = await stage.createHome();
+    expect(await outcomeOf(jo.send('savePreferences', quiet))).toBe('premiumNeeded');
+  });
+
+  test('cannot start a challenge', async () => {
+    const jo = await stage.createHome();
+    expect(
+      await outcomeOf(
+        jo.send('startChallenge', {
+          memberId: jo.id,
+          targetCount: 1,
+          lastDay: '2027-02-07',
+          bonusAmount: '1',
+          unit: 'money',
+        }),
+      ),
+    ).toBe('premiumNeeded');
+  });
 });
 
 describe('after a lapse', () => {
@@ -78,22 +92,30 @@ describe('after a lapse', () => {
     return { jo, choreIds };
   }
 
-  test('chores stay and can be edited, and new ones wait until there are fewer than fifteen', async () => {
+  test('chores above the limit can still be edited', async () => {
     const { jo, choreIds } = await lapsedHome(16);
     expect(await outcomeOf(jo.saveChore([jo], { choreId: choreIds[2], title: 'Edited' }))).toBe(
       'done',
     );
+  });
+
+  test('a new chore waits until there are fewer than fifteen', async () => {
+    const { jo, choreIds } = await lapsedHome(16);
     await jo.send('deleteChore', { choreId: choreIds[0] });
     expect(await outcomeOf(jo.saveChore([jo]))).toBe('freeChoreLimit');
     await jo.send('deleteChore', { choreId: choreIds[1] });
     expect(await outcomeOf(jo.saveChore([jo]))).toBe('done');
   });
 
-  test('a preference can be turned off, but not changed', async () => {
+  test('a preference cannot be changed', async () => {
     const { jo } = await lapsedHome(0);
     expect(await outcomeOf(jo.send('savePreferences', { ...quiet, autoPayoutDay: 0 }))).toBe(
       'premiumNeeded',
     );
+  });
+
+  test('a preference can be turned off', async () => {
+    const { jo } = await lapsedHome(0);
     await jo.send('savePreferences', quiet);
     expect(await householdOf(jo)).toMatchObject({ quietStart: '21:00', autoPayoutDay: null });
   });

@@ -19,17 +19,30 @@ async function invitation(role: GrantableRole = 'parent') {
   return { jo, guest: await stage.createAccount(), ...(await jo.send('createInvite', { role })) };
 }
 
-test('creating a household again is a replay for its owner, and refused for anyone else', async () => {
-  const { jo, guest } = await invitation();
-  const again = {
-    ...(await householdOf(jo)),
-    householdId: jo.householdId,
-    name: 'Other',
-    displayName: 'Eve',
-  };
-  expect(await outcomeOf(jo.call(createHousehold, again))).toBe('done');
-  expect(await outcomeOf(guest.call(createHousehold, again))).toBe('householdIdTaken');
-  expect(await householdOf(jo)).toMatchObject({ name: 'Home', ownerId: jo.id });
+describe('creating a household again', () => {
+  async function existingHome() {
+    const jo = await stage.createHome();
+    const again = {
+      ...(await householdOf(jo)),
+      householdId: jo.householdId,
+      name: 'Other',
+      displayName: 'Eve',
+    };
+    return { jo, again };
+  }
+
+  test('is a replay for its owner', async () => {
+    const { jo, again } = await existingHome();
+    expect(await outcomeOf(jo.call(createHousehold, again))).toBe('done');
+    expect(await householdOf(jo)).toMatchObject({ name: 'Home', ownerId: jo.id });
+  });
+
+  test('is refused for anyone else', async () => {
+    const { jo, again } = await existingHome();
+    const guest = await stage.createAccount();
+    expect(await outcomeOf(guest.call(createHousehold, again))).toBe('householdIdTaken');
+    expect(await householdOf(jo)).toMatchObject({ name: 'Home', ownerId: jo.id });
+  });
 });
 
 test('a code carries the role that the parent chose, however it is typed', async () => {
@@ -52,7 +65,8 @@ test('a code works once', async () => {
 
 test('someone whose reply was lost can send their code again', async () => {
   const { guest, code } = await invitation();
-  expect([await join(guest, code), await join(guest, code)]).toEqual(['done', 'done']);
+  expect(await join(guest, code)).toBe('done');
+  expect(await join(guest, code)).toBe('done');
 });
 
 test('a removed member’s old code does not let them back in', async () => {
@@ -97,13 +111,22 @@ test('a child profile cannot join elsewhere, even with a confirmed address attac
   expect(await join(sam, code)).toBe('notPermitted');
 });
 
-test('a household has at most twenty members', async () => {
-  const { jo, guest, code } = await invitation();
-  for (const index of range(19)) await jo.addChild(`Child ${index}`);
-  expect([await outcomeOf(jo.addChild('One more')), await join(guest, code)]).toEqual([
-    'memberLimit',
-    'memberLimit',
-  ]);
+describe('a household of twenty', () => {
+  async function fullHome() {
+    const scene = await invitation();
+    for (const index of range(19)) await scene.jo.addChild(`Child ${index}`);
+    return scene;
+  }
+
+  test('has no room for another child', async () => {
+    const { jo } = await fullHome();
+    expect(await outcomeOf(jo.addChild('One more'))).toBe('memberLimit');
+  });
+
+  test('has no room for someone with a code', async () => {
+    const { guest, code } = await fullHome();
+    expect(await join(guest, code)).toBe('memberLimit');
+  });
 });
 
 test('the household’s chat follows its membership', async () => {

@@ -18,20 +18,41 @@ function addMilk(guest: Person, host: Person, listId: string) {
   );
 }
 
-test('a pending link shares nothing, and the family that asked cannot accept it', async () => {
-  const [jo, nana] = [await stage.createHome(), await stage.createHome()];
-  const { linkId } = await nana.send('requestLink', await jo.send('createLinkCode', {}));
-  expect(await outcomeOf(nana.send('acceptLink', { linkId }))).toBe('notPermitted');
-  expect(await outcomeOf(nana.saveList({ sharedWithLinkId: linkId }))).toBe('linkGone');
+describe('a pending link', () => {
+  async function askedByNana() {
+    const [jo, nana] = [await stage.createHome(), await stage.createHome()];
+    const { linkId } = await nana.send('requestLink', await jo.send('createLinkCode', {}));
+    return { nana, linkId };
+  }
+
+  test('shares nothing', async () => {
+    const { nana, linkId } = await askedByNana();
+    expect(await outcomeOf(nana.saveList({ sharedWithLinkId: linkId }))).toBe('linkGone');
+  });
+
+  test('cannot be accepted by the family that asked', async () => {
+    const { nana, linkId } = await askedByNana();
+    expect(await outcomeOf(nana.send('acceptLink', { linkId }))).toBe('notPermitted');
+  });
 });
 
-test('a family links neither with itself nor twice with another', async () => {
+test('a family cannot link with itself', async () => {
+  const jo = await stage.createHome();
+  const code = await jo.send('createLinkCode', {});
+  expect(await outcomeOf(jo.send('requestLink', code))).toBe('linkToSelf');
+});
+
+test('a code that its own family tried still works for another', async () => {
+  const [jo, nana] = [await stage.createHome(), await stage.createHome()];
+  const code = await jo.send('createLinkCode', {});
+  await outcomeOf(jo.send('requestLink', code));
+  expect(await outcomeOf(nana.send('requestLink', code))).toBe('done');
+});
+
+test('a family cannot link twice with another', async () => {
   const { jo, nana } = await linkedFamilies(stage);
   const code = await jo.send('createLinkCode', {});
-  expect([
-    await outcomeOf(jo.send('requestLink', code)),
-    await outcomeOf(nana.send('requestLink', code)),
-  ]).toEqual(['linkToSelf', 'alreadyLinked']);
+  expect(await outcomeOf(nana.send('requestLink', code))).toBe('alreadyLinked');
 });
 
 test('wrong link codes are counted, although the command is refused', async () => {
@@ -59,16 +80,32 @@ test('renaming a shared list leaves it shared', async () => {
   ]);
 });
 
-test('after unlinking, each family keeps what it owns and the other is shut out', async () => {
-  const { jo, nana, linkId } = await linkedFamilies(stage);
-  const listId = await jo.saveList({ sharedWithLinkId: linkId }, ['Jam']);
-  await jo.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });
-  await nana.send('unlink', { linkId });
-  expect(await addMilk(nana, jo, listId)).toBe('listGone');
-  expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'Jam' }]);
-  expect(await storedIn(jo, paths.chatGroups, { name: 'Shared' })).toMatchObject([
-    { linkId: null, memberIds: [jo.id] },
-  ]);
+describe('after unlinking', () => {
+  async function unlinkedFamilies() {
+    const { jo, nana, linkId } = await linkedFamilies(stage);
+    const listId = await jo.saveList({ sharedWithLinkId: linkId }, ['Jam']);
+    await jo.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });
+    await nana.send('unlink', { linkId });
+    return { jo, nana, listId };
+  }
+
+  test('the other family is shut out of a list that was shared', async () => {
+    const { jo, nana, listId } = await unlinkedFamilies();
+    expect(await addMilk(nana, jo, listId)).toBe('listGone');
+    expect(await itemsOf(jo, listId)).toHaveLength(1);
+  });
+
+  test('a family keeps the list that it owns', async () => {
+    const { jo, listId } = await unlinkedFamilies();
+    expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'Jam' }]);
+  });
+
+  test('a family has the chat that it owns to itself', async () => {
+    const { jo } = await unlinkedFamilies();
+    expect(await storedIn(jo, paths.chatGroups, { name: 'Shared' })).toMatchObject([
+      { linkId: null, memberIds: [jo.id] },
+    ]);
+  });
 });
 
 describe('a shared chat', () => {
@@ -116,11 +153,9 @@ describe('a shared chat', () => {
       groupId: 'shared',
       messageId: await jo.say('Lunch?', 'shared'),
     });
-    expect(await Promise.all([jo, sam, nana].map((person) => pushesTo(person)))).toEqual([
-      [],
-      [],
-      ['Jo in Shared / Lunch?'],
-    ]);
+    expect(await pushesTo(nana)).toEqual(['Jo in Shared / Lunch?']);
+    expect(await pushesTo(jo)).toEqual([]);
+    expect(await pushesTo(sam)).toEqual([]);
   });
 
   test('mails a reported message to support, quoted', async () => {

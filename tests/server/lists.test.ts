@@ -53,10 +53,21 @@ test('deleting a list deletes its items', async () => {
   expect(await itemsOf(jo, listId)).toEqual([]);
 });
 
-test('the free tier has three lists of each type, and a change of type is no way round', async () => {
-  const jo = await stage.createHome();
-  for (const name of ['One', 'Two', 'Three']) await jo.saveList({ name });
-  expect(await outcomeOf(jo.saveList())).toBe('freeListLimit');
-  await jo.saveList({ listId: await jo.saveList({ type: 'task' }), type: 'shopping' });
-  expect(await storedIn(jo, paths.lists, { type: 'shopping' })).toHaveLength(3);
+describe('a free household with three shopping lists', () => {
+  async function ownerOfThreeLists() {
+    const jo = await stage.createHome();
+    for (const name of ['One', 'Two', 'Three']) await jo.saveList({ name });
+    return jo;
+  }
+
+  test('is refused a fourth', async () => {
+    const jo = await ownerOfThreeLists();
+    expect(await outcomeOf(jo.saveList())).toBe('freeListLimit');
+  });
+
+  test('gets no fourth by changing a task list’s type', async () => {
+    const jo = await ownerOfThreeLists();
+    await jo.saveList({ listId: await jo.saveList({ type: 'task' }), type: 'shopping' });
+    expect(await storedIn(jo, paths.lists, { type: 'shopping' })).toHaveLength(3);
+  });
 });

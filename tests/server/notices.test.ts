@@ -15,15 +15,15 @@ async function familyWithPhones() {
   return { ...family, work: family.sam.occurrence(choreId) };
 }
 
-test('those who may approve are told of submitted work', async () => {
+test('only those who may approve are told of submitted work', async () => {
   const { jo, alex, sam, mia, work } = await familyWithPhones();
   await allow(jo, alex, 'approve', false);
   await sam.send('tickChore', work);
-  expect([await pushesTo(jo), await pushesTo(alex), await pushesTo(mia)]).toEqual([
-    ['Sam finished a chore / Feed the cat is waiting for your approval'],
-    [],
-    [],
+  expect(await pushesTo(jo)).toEqual([
+    'Sam finished a chore / Feed the cat is waiting for your approval',
   ]);
+  expect(await pushesTo(alex)).toEqual([]);
+  expect(await pushesTo(mia)).toEqual([]);
 });
 
 test.each([
@@ -44,15 +44,30 @@ test('a failed push does not fail the tick behind it', async () => {
   expect(log).toContain('A push was not sent');
 });
 
-test('a message is told to the group, but not to its author or to someone who muted messages', async () => {
-  const { jo, sam, mia } = await familyWithPhones();
-  await mia.send('setNotification', { kind: 'messages', isOn: false });
-  await jo.say('Dinner!');
-  expect([await pushesTo(sam), await pushesTo(jo), await pushesTo(mia)]).toEqual([
-    ['Jo in Everyone / Dinner!'],
-    [],
-    [],
-  ]);
+describe('a message', () => {
+  async function familyWhereMiaMuted() {
+    const family = await familyWithPhones();
+    await family.mia.send('setNotification', { kind: 'messages', isOn: false });
+    return family;
+  }
+
+  test('is told to the group', async () => {
+    const { jo, sam } = await familyWhereMiaMuted();
+    await jo.say('Dinner!');
+    expect(await pushesTo(sam)).toEqual(['Jo in Everyone / Dinner!']);
+  });
+
+  test('is not told to its author', async () => {
+    const { jo } = await familyWithPhones();
+    await jo.say('Dinner!');
+    expect(await pushesTo(jo)).toEqual([]);
+  });
+
+  test('is not told to someone who muted messages', async () => {
+    const { jo, mia } = await familyWhereMiaMuted();
+    await jo.say('Dinner!');
+    expect(await pushesTo(mia)).toEqual([]);
+  });
 });
 
 test('a chore is nudged at most once an hour, by whichever parent', async () => {
@@ -76,8 +91,6 @@ test('a phone’s next user takes its token from whoever left it behind', async 
     householdId: buyer.householdId,
     tokenId: deviceTokenId(buyer.id, 'same'),
   });
-  expect([
-    (await storedIn(seller, paths.deviceTokens)).length,
-    (await storedIn(buyer, paths.deviceTokens)).length,
-  ]).toEqual([0, 1]);
+  expect(await storedIn(seller, paths.deviceTokens)).toHaveLength(0);
+  expect(await storedIn(buyer, paths.deviceTokens)).toHaveLength(1);
 });

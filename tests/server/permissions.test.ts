@@ -14,12 +14,14 @@ test.each(['approve', 'editWallet'] as const)('a child cannot be given %s', asyn
   expect(await outcomeOf(allow(jo, sam, permission))).toBe('notPermitted');
 });
 
-test('nobody changes their own permissions, or the owner’s', async () => {
+test('nobody changes their own permissions', async () => {
+  const { alex } = await familyOfFour(stage);
+  expect(await outcomeOf(allow(alex, alex, 'approve'))).toBe('notPermitted');
+});
+
+test('nobody changes the owner’s permissions', async () => {
   const { jo, alex } = await familyOfFour(stage);
-  expect([
-    await outcomeOf(allow(alex, alex, 'approve')),
-    await outcomeOf(allow(alex, jo, 'approve', false)),
-  ]).toEqual(['notPermitted', 'notPermitted']);
+  expect(await outcomeOf(allow(alex, jo, 'approve', false))).toBe('notPermitted');
 });
 
 test('a parent cannot set another parent’s PIN', async () => {
@@ -50,12 +52,17 @@ describe('a child who may assign chores', () => {
     ).toMatchObject({ status: 'submitted' });
   });
 
-  test('cannot edit or delete a parent’s chore', async () => {
+  test('cannot edit a parent’s chore', async () => {
     const { jo, sam } = await trustedChild();
     const choreId = await jo.saveChore([sam]);
     expect(await outcomeOf(sam.saveChore([sam], { choreId, rewardAmount: '100' }))).toBe(
       'notPermitted',
     );
+  });
+
+  test('cannot delete a parent’s chore', async () => {
+    const { jo, sam } = await trustedChild();
+    const choreId = await jo.saveChore([sam]);
     expect(await outcomeOf(sam.send('deleteChore', { choreId }))).toBe('notPermitted');
   });
 
@@ -70,27 +77,38 @@ describe('a child who may assign chores', () => {
 });
 
 describe('a child who may manage lists', () => {
-  test('edits a shopping list, but never a sibling’s wishes', async () => {
-    const { jo, sam, mia } = await familyOfFour(stage);
-    await allow(jo, sam, 'manageLists');
-    const addTo = (listId: string) =>
-      outcomeOf(sam.send('addListItem', { listId, itemId: 'one', text: 'Sweets' }));
-    expect([
-      await addTo(await jo.saveList()),
-      await addTo(await mia.saveList({ type: 'wish' })),
-    ]).toEqual(['done', 'notPermitted']);
+  const sweets = { itemId: 'one', text: 'Sweets' };
+
+  async function listKeeper() {
+    const families = await linkedFamilies(stage);
+    await allow(families.jo, families.sam, 'manageLists');
+    return families;
+  }
+
+  test('edits a shopping list', async () => {
+    const { jo, sam } = await listKeeper();
+    const listId = await jo.saveList();
+    expect(await outcomeOf(sam.send('addListItem', { ...sweets, listId }))).toBe('done');
   });
 
-  test('neither shares a list nor edits a linked family’s', async () => {
-    const { jo, sam, nana, linkId } = await linkedFamilies(stage);
-    await allow(jo, sam, 'manageLists');
+  test('cannot edit a sibling’s wishes', async () => {
+    const { jo, sam } = await listKeeper();
+    const mia = await jo.addChild('Mia');
+    const listId = await mia.saveList({ type: 'wish' });
+    expect(await outcomeOf(sam.send('addListItem', { ...sweets, listId }))).toBe('notPermitted');
+  });
+
+  test('cannot share a list', async () => {
+    const { sam, linkId } = await listKeeper();
+    expect(await outcomeOf(sam.saveList({ sharedWithLinkId: linkId }))).toBe('notPermitted');
+  });
+
+  test('cannot edit a linked family’s list', async () => {
+    const { sam, nana, linkId } = await listKeeper();
     const theirs = {
       listId: await nana.saveList({ sharedWithLinkId: linkId }),
       listHouseholdId: nana.householdId,
     };
-    expect(await outcomeOf(sam.saveList({ sharedWithLinkId: linkId }))).toBe('notPermitted');
-    expect(
-      await outcomeOf(sam.send('addListItem', { ...theirs, itemId: 'one', text: 'Sweets' })),
-    ).toBe('notPermitted');
+    expect(await outcomeOf(sam.send('addListItem', { ...sweets, ...theirs }))).toBe('notPermitted');
   });
 });

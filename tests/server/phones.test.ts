@@ -47,11 +47,22 @@ test('a parent needs a PIN of their own before handing the phone over', async ()
   expect(await outcomeOf(switchTo(jo.signIn, sam, '1234'))).toBe('parentPinNeeded');
 });
 
-test('a phone goes from parent to child to sibling, and back', async () => {
-  const { jo, sam, mia } = await familyWithPins();
-  const asMia = await switchTo(await switchTo(jo.signIn, sam, '1234'), mia, '1234');
-  expect(asMia).toMatchObject({ uid: mia.id, handedOverBy: jo.id });
-  expect(await switchTo(asMia, jo, '9999')).toEqual(jo.signIn);
+describe('a phone that a parent handed to a child', () => {
+  async function handedToSam() {
+    const family = await familyWithPins();
+    return { ...family, asSam: await switchTo(family.jo.signIn, family.sam, '1234') };
+  }
+
+  test('goes on to a sibling', async () => {
+    const { jo, mia, asSam } = await handedToSam();
+    expect(await switchTo(asSam, mia, '1234')).toMatchObject({ uid: mia.id, handedOverBy: jo.id });
+  });
+
+  test('comes back to the parent from a sibling', async () => {
+    const { jo, mia, asSam } = await handedToSam();
+    const asMia = await switchTo(asSam, mia, '1234');
+    expect(await switchTo(asMia, jo, '9999')).toEqual(jo.signIn);
+  });
 });
 
 test('the right PIN does not lead to the other parent', async () => {
@@ -70,10 +81,8 @@ test('removing a parent ends the sign-ins that they handed over', async () => {
   const { jo, sam, alex } = await familyWithPins();
   const onAlexsPhone = await switchTo(alex.signIn, sam, '1234');
   await jo.send('removeMember', { memberId: alex.id });
-  expect([await actAs(onAlexsPhone, sam), await actAs(sam.signIn, sam)]).toEqual([
-    'notMember',
-    'done',
-  ]);
+  expect(await actAs(onAlexsPhone, sam)).toBe('notMember');
+  expect(await actAs(sam.signIn, sam)).toBe('done');
 });
 
 describe('wrong PINs', () => {
@@ -84,10 +93,20 @@ describe('wrong PINs', () => {
     return details;
   }
 
-  test('lock for five minutes after five, and then for ten', async () => {
+  test('lock for five minutes after five', async () => {
     const { jo, sam } = await familyWithPins();
     expect(await guessWrong(jo, sam, 5)).toMatchObject({ reason: 'pinLocked', minutes: 5 });
+  });
+
+  test('keep the right PIN out while the lock lasts', async () => {
+    const { jo, sam } = await familyWithPins();
+    await guessWrong(jo, sam, 5);
     expect(await outcomeOf(switchTo(jo.signIn, sam, '1234'))).toBe('pinLocked');
+  });
+
+  test('lock for ten minutes after five more', async () => {
+    const { jo, sam } = await familyWithPins();
+    await guessWrong(jo, sam, 5);
     stage.setTime('2027-02-01T09:05Z');
     expect(await guessWrong(jo, sam, 5)).toMatchObject({ reason: 'pinLocked', minutes: 10 });
   });
@@ -125,13 +144,16 @@ describe('a pairing code', () => {
     return { jo, sam, code: await jo.send('createPairingCode', { memberId: sam.id }) };
   }
 
-  test('needs the PIN, and then works once', async () => {
+  test('works only with the right PIN', async () => {
     const { code } = await pairingCode();
-    expect([
-      await outcomeOf(pair(code, '0000')),
-      await outcomeOf(pair(code, '1234')),
-      await outcomeOf(pair(code, '1234')),
-    ]).toEqual(['pinWrong', 'done', 'codeUsed']);
+    expect(await outcomeOf(pair(code, '0000'))).toBe('pinWrong');
+    expect(await outcomeOf(pair(code, '1234'))).toBe('done');
+  });
+
+  test('works once', async () => {
+    const { code } = await pairingCode();
+    await pair(code, '1234');
+    expect(await outcomeOf(pair(code, '1234'))).toBe('codeUsed');
   });
 
   test('lasts ten minutes', async () => {
@@ -140,14 +162,26 @@ describe('a pairing code', () => {
     expect(await outcomeOf(pair(code, '1234'))).toBe('codeExpired');
   });
 
-  test('lets a new phone in while a lost one stays shut out', async () => {
-    const { jo, sam, code } = await pairingCode();
-    const lost = await pair(code, '1234');
-    await jo.send('signOutPhones', { memberId: sam.id });
-    const replacement = await pair(
-      await jo.send('createPairingCode', { memberId: sam.id }),
-      '1234',
-    );
-    expect([await actAs(lost, sam), await actAs(replacement, sam)]).toEqual(['notMember', 'done']);
+  describe('after a lost phone is signed out', () => {
+    async function replacedPhone() {
+      const { jo, sam, code } = await pairingCode();
+      const lost = await pair(code, '1234');
+      await jo.send('signOutPhones', { memberId: sam.id });
+      const replacement = await pair(
+        await jo.send('createPairingCode', { memberId: sam.id }),
+        '1234',
+      );
+      return { sam, lost, replacement };
+    }
+
+    test('lets a new phone in', async () => {
+      const { sam, replacement } = await replacedPhone();
+      expect(await actAs(replacement, sam)).toBe('done');
+    });
+
+    test('does not let the lost one back in', async () => {
+      const { sam, lost } = await replacedPhone();
+      expect(await actAs(lost, sam)).toBe('notMember');
+    });
   });
 });

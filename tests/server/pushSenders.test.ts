@@ -22,22 +22,24 @@ describe('FCM', () => {
     return { delivery: await sender.send('device', notification), requests };
   }
 
+  test('is called at our project with our access token', async () => {
+    const { requests } = await sendThrough(200);
+    expect(requests[0].path).toBe('/v1/projects/ours/messages:send');
+    expect(requests[0].authorization).toBe('Bearer access');
+  });
+
   test('is sent the text, the destination and the channel', async () => {
-    const {
-      delivery,
-      requests: [request],
-    } = await sendThrough(200);
-    expect([delivery, request.path, request.authorization]).toEqual([
-      'sent',
-      '/v1/projects/ours/messages:send',
-      'Bearer access',
-    ]);
-    expect(JSON.parse(request.body).message).toEqual({
+    const { requests } = await sendThrough(200);
+    expect(JSON.parse(requests[0].body).message).toEqual({
       token: 'device',
       notification: { title: 'Feed the cat', body: 'Due today' },
       data: destination,
       android: { priority: 'HIGH', ttl: '600s', notification: { channel_id: 'family' } },
     });
+  });
+
+  test('reports a push that it took as sent', async () => {
+    expect((await sendThrough(200)).delivery).toBe('sent');
   });
 
   test('reports a dead token', async () => {
@@ -82,20 +84,21 @@ describe('APNs', () => {
     return { delivery: await sender.send('abc123', notification).finally(sender.close), requests };
   }
 
-  test('is sent the text, and the destination where the app looks for it', async () => {
-    expect(await sendThrough(200)).toMatchObject({
-      delivery: 'sent',
-      requests: [
-        {
-          headers: {
-            ':path': '/3/device/abc123',
-            'apns-topic': 'com.chorelark.app',
-            'apns-push-type': 'alert',
-          },
-          body: { aps: { alert: { title: 'Feed the cat', body: 'Due today' } }, body: destination },
+  test('is sent the text with the destination where the app looks for it', async () => {
+    expect((await sendThrough(200)).requests).toMatchObject([
+      {
+        headers: {
+          ':path': '/3/device/abc123',
+          'apns-topic': 'com.chorelark.app',
+          'apns-push-type': 'alert',
         },
-      ],
-    });
+        body: { aps: { alert: { title: 'Feed the cat', body: 'Due today' } }, body: destination },
+      },
+    ]);
+  });
+
+  test('reports a push that it took as sent', async () => {
+    expect((await sendThrough(200)).delivery).toBe('sent');
   });
 
   test('reports a dead token', async () => {

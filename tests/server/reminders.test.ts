@@ -79,10 +79,8 @@ test('a child with no phone is reminded, by name, on the parents’', async () =
     jo.saveChore([sam], { reminderOffsetsMin: [60] }),
   ]);
   await remindAt('17:00');
-  expect([await pushesTo(jo), await pushesTo(alex)]).toEqual([
-    [`Sam: ${DUE_AT_SIX}`],
-    [`Sam: ${DUE_AT_SIX}`],
-  ]);
+  expect(await pushesTo(jo)).toEqual([`Sam: ${DUE_AT_SIX}`]);
+  expect(await pushesTo(alex)).toEqual([`Sam: ${DUE_AT_SIX}`]);
 });
 
 test('a member who turned reminders off gets none', async () => {
@@ -92,17 +90,31 @@ test('a member who turned reminders off gets none', async () => {
   expect(await pushesTo(sam)).toEqual([]);
 });
 
-test('a dead token is deleted, and the other phones are served', async () => {
-  const { sam } = await childWithPhone();
-  await givePhone(sam, 'dead');
-  const { ios } = stage.server.gateways.pushSenders;
-  stage.server.gateways.pushSenders.ios = {
-    send: async (token, notification) =>
-      token === 'dead' ? 'deadToken' : ios.send(token, notification),
-  };
-  await remindAt('17:00');
-  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
-  expect(await storedIn(sam, paths.deviceTokens)).toMatchObject([{ token: `phone-of-${sam.id}` }]);
+describe('a dead token', () => {
+  async function childWithDeadToken() {
+    const { sam } = await childWithPhone();
+    await givePhone(sam, 'dead');
+    const { ios } = stage.server.gateways.pushSenders;
+    stage.server.gateways.pushSenders.ios = {
+      send: async (token, notification) =>
+        token === 'dead' ? 'deadToken' : ios.send(token, notification),
+    };
+    return sam;
+  }
+
+  test('is deleted', async () => {
+    const sam = await childWithDeadToken();
+    await remindAt('17:00');
+    expect(await storedIn(sam, paths.deviceTokens)).toMatchObject([
+      { token: `phone-of-${sam.id}` },
+    ]);
+  });
+
+  test('does not keep the reminder from the other phones', async () => {
+    const sam = await childWithDeadToken();
+    await remindAt('17:00');
+    expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+  });
 });
 
 test('a reminder that an outage swallowed is sent five minutes later', async () => {

@@ -13,11 +13,9 @@ test('a new series runs from today to 60 days ahead, however long ago it starts'
     jo,
     await jo.saveChore([sam], { ...daily, dueDate: '2026-01-01' }),
   );
-  expect([occurrences.length, occurrences[0].dueDate, occurrences[60].dueDate]).toEqual([
-    61,
-    '2027-02-01',
-    '2027-04-02',
-  ]);
+  expect(occurrences).toHaveLength(61);
+  expect(occurrences[0].dueDate).toBe('2027-02-01');
+  expect(occurrences[60].dueDate).toBe('2027-04-02');
 });
 
 test('a series keeps its wall-clock time when the clocks change', async () => {
@@ -112,7 +110,7 @@ test('an edit leaves a series’ overdue occurrence as it was', async () => {
   ]);
 });
 
-test('deleting a series removes what is open, and keeps history and submitted work', async () => {
+test('deleting a series leaves only its history and submitted work', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam], { ...daily, requiresApproval: true });
   await sam.tick(choreId);
@@ -148,9 +146,13 @@ test('moving a one-off does not hand it again to someone who has done it', async
   ]);
 });
 
-test('a one-off may be due earlier today, but not yesterday', async () => {
+test('a one-off may be due earlier today', async () => {
   const { jo, sam } = await parentAndChild(stage);
   expect(await outcomeOf(jo.saveChore([sam], { dueTime: '07:00' }))).toBe('done');
+});
+
+test('a one-off cannot be due yesterday', async () => {
+  const { jo, sam } = await parentAndChild(stage);
   expect(await outcomeOf(jo.saveChore([sam], { dueDate: '2027-01-31' }))).toBe('dateInPast');
 });
 

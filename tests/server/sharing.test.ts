@@ -46,7 +46,12 @@ describe('turns', () => {
     };
   }
 
-  test('follow the order picked, and a deleted day or a rejection shifts none', async () => {
+  test('follow the order picked', async () => {
+    const { jo, choreId } = await dishesInTurns();
+    expect(await rota(jo, choreId)).toBe('M S A M S A');
+  });
+
+  test('are not shifted by a deleted day or a rejection', async () => {
     const { jo, sam, mia, choreId } = await dishesInTurns();
     await mia.tick(choreId);
     await jo.send('reviewChore', { ...mia.occurrence(choreId), verdict: 'reject' });
@@ -89,7 +94,8 @@ describe('first come', () => {
         ),
       ),
     ).toEqual(['done', 'takenByOther']);
-    expect([...(await ledgerOf(sam)), ...(await ledgerOf(mia))]).toEqual(['reward 1.00']);
+    const paidToEither = [...(await ledgerOf(sam)), ...(await ledgerOf(mia))];
+    expect(paidToEither).toEqual(['reward 1.00']);
   });
 
   test('leaves no missed mark on the child who did not win', async () => {
@@ -136,15 +142,20 @@ describe('away', () => {
     };
   }
 
-  test('for everyone clears those days, and they come back when the trip is deleted', async () => {
+  test('for everyone clears those days', async () => {
     const { jo, choreId } = await dailyForBoth();
     await sendAway(jo, null, '2027-02-02', '2027-02-03');
     expect(await rota(jo, choreId, 4)).toBe('MS - - MS');
+  });
+
+  test('gives the days back when the trip is deleted', async () => {
+    const { jo, choreId } = await dailyForBoth();
+    await sendAway(jo, null, '2027-02-02', '2027-02-03');
     await jo.send('deleteAbsence', { absenceId: 'trip' });
     expect(await rota(jo, choreId, 4)).toBe('MS MS MS MS');
   });
 
-  test('in the past clears missed marks, and keeps work that was done', async () => {
+  test('in the past clears only the missed marks', async () => {
     const { jo, sam, choreId } = await dailyForBoth();
     await sam.tick(choreId);
     stage.setTime('2027-02-06T09:00Z');

@@ -78,7 +78,8 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const { jo, truth, claim } = await ownerAtStore(platform);
     captureServerLog();
     truth.state = state;
-    expect([await claim(), (await householdOf(jo)).premiumUntil]).toEqual([reason, null]);
+    expect(await claim()).toBe(reason);
+    expect((await householdOf(jo)).premiumUntil).toBeNull();
   });
 
   test.each([
@@ -123,10 +124,8 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   test('a subscription whose household is gone moves to one other', async () => {
     const { jo, claim } = await subscriber();
     await jo.call(deleteAccount, { householdIdsToDelete: [jo.householdId] });
-    expect([await claim(await stage.createHome()), await claim(await stage.createHome())]).toEqual([
-      'done',
-      'purchaseElsewhere',
-    ]);
+    expect(await claim(await stage.createHome())).toBe('done');
+    expect(await claim(await stage.createHome())).toBe('purchaseElsewhere');
   });
 
   test('a subscription that is bought anew for another household serves that one alone', async () => {
@@ -134,10 +133,8 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const atCabin = await jo.createHome();
     truth.householdId = atCabin.householdId;
     await claim(atCabin);
-    expect([
-      isPremium(await householdOf(jo), stage.now),
-      isPremium(await householdOf(atCabin), stage.now),
-    ]).toEqual([false, true]);
+    expect(isPremium(await householdOf(jo), stage.now)).toBe(false);
+    expect(isPremium(await householdOf(atCabin), stage.now)).toBe(true);
   });
 
   test('a co-parent cannot claim a purchase', async () => {
@@ -157,6 +154,12 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   });
 });
 
+test('Apple is asked about the receipt’s subscription', async () => {
+  const { claim, requests } = await ownerAtStore('ios');
+  await claim();
+  expect(requests[0].path).toBe('/inApps/v1/subscriptions/1000');
+});
+
 test('Apple is asked with a token signed by our key', async () => {
   const { claim, requests } = await ownerAtStore('ios');
   await claim();
@@ -164,10 +167,7 @@ test('Apple is asked with a token signed by our key', async () => {
     requests[0].authorization!.replace('Bearer ', ''),
     keys.publicKey,
   );
-  expect([requests[0].path, payload]).toMatchObject([
-    '/inApps/v1/subscriptions/1000',
-    { iss: 'issuer', aud: 'appstoreconnect-v1', bid: APP_ID },
-  ]);
+  expect(payload).toMatchObject({ iss: 'issuer', aud: 'appstoreconnect-v1', bid: APP_ID });
 });
 
 test('a purchase by App Review is found in the sandbox', async () => {

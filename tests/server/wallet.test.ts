@@ -116,17 +116,35 @@ describe('a request to spend 3.00 of 5.00', () => {
     );
   });
 
-  test('is left out of the automatic payout, which is made once and told to the owner', async () => {
-    const { jo, sam } = await waitingRequest();
-    await givePhone(jo);
-    await jo.buyPremium();
-    await jo.send('savePreferences', { ...standardPreferences, autoPayoutDay: 6 });
-    stage.setTime('2027-02-06T09:30Z');
-    await stage.runJob('payOutAutomatically');
-    await jo.credit(sam, '1');
-    await stage.runJob('payOutAutomatically');
-    expect(await ledgerOf(sam)).toEqual(['manual 1.00', 'manual 5.00', 'payout -2.00']);
-    expect(await pushesTo(jo)).toEqual(['Pocket money to hand over / Sam: £2.00']);
+  describe('on the day of the automatic payout', () => {
+    async function paidOutOnSaturday() {
+      const { jo, sam } = await waitingRequest();
+      await givePhone(jo);
+      await jo.buyPremium();
+      await jo.send('savePreferences', { ...standardPreferences, autoPayoutDay: 6 });
+      stage.setTime('2027-02-06T09:30Z');
+      await stage.runJob('payOutAutomatically');
+      return { jo, sam };
+    }
+
+    test('is left in the wallet', async () => {
+      const { sam } = await paidOutOnSaturday();
+      expect(await ledgerOf(sam)).toEqual(['manual 5.00', 'payout -2.00']);
+    });
+
+    test('the rest is paid out once, though more money comes in', async () => {
+      const { jo, sam } = await paidOutOnSaturday();
+      await jo.credit(sam, '1');
+      await stage.runJob('payOutAutomatically');
+      expect(await ledgerOf(sam)).toEqual(['manual 1.00', 'manual 5.00', 'payout -2.00']);
+    });
+
+    test('the owner is told once to hand over the rest', async () => {
+      const { jo, sam } = await paidOutOnSaturday();
+      await jo.credit(sam, '1');
+      await stage.runJob('payOutAutomatically');
+      expect(await pushesTo(jo)).toEqual(['Pocket money to hand over / Sam: £2.00']);
+    });
   });
 });
 
