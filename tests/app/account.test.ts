@@ -8,12 +8,22 @@ import { codeMailedTo, householdOf } from '../support/stored';
 
 const stage = sharedStage();
 
-test('a wrong password is told inline, and the right one survives a restart', async () => {
+async function afterWrongPassword() {
   const { email } = await stage.createHome();
   const phone = await Phone.signedOut();
   await phone.fill({ 'E-mail': ` ${email!.toUpperCase()} `, Password: 'not this one' });
   await phone.press('Sign in');
+  return phone;
+}
+
+test('a wrong password is told inline', async () => {
+  const phone = await afterWrongPassword();
   await phone.see('The e-mail address or the password is wrong.');
+});
+
+test('a sign-in at the second try survives a restart', async () => {
+  const phone = await afterWrongPassword();
+  await phone.see(/password is wrong/);
   await phone.fill({ Password: PASSWORD });
   await phone.press('Sign in');
   await phone.see('Hi, Jo!');
@@ -51,10 +61,8 @@ test('a forgotten password is reset by code', async () => {
 
   const { backend } = (await Phone.unboxed()).services;
   const attempt = (password: string) => outcomeOf(signInWithPassword(backend, { email, password }));
-  expect([await attempt(PASSWORD), await attempt('a better password')]).toEqual([
-    'wrongPassword',
-    'done',
-  ]);
+  expect(await attempt(PASSWORD)).toBe('wrongPassword');
+  expect(await attempt('a better password')).toBe('done');
 });
 
 test('a parent changes the household’s name, currency and time zone', async () => {

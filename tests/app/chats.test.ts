@@ -97,20 +97,31 @@ test('a member without the chat permission can read, and has nowhere to write', 
   await allow(jo, sam, 'chat', false);
   await jo.say('Bedtime');
   const phone = await openChat(sam);
-  expect([phone.shows('Bedtime'), phone.offers('Send')]).toEqual([true, false]);
+  expect(phone.shows('Bedtime')).toBe(true);
+  expect(phone.offers('Send')).toBe(false);
 });
 
-test('a linked parent writes in a shared chat, and reports a message', async () => {
-  const { jo, nana, linkId } = await linkedFamilies(stage);
-  await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups', memberIds: [], linkId });
-  const messageId = await jo.say('Something rude', 'shared');
-  const phone = await openChat(nana, 'Grown-ups');
-  await write(phone, 'Well!');
-  await phone.press('Report message');
-  await phone.answer('Report');
-  await phone.see('Reported. Thank you.');
-  expect((await stage.inbox()).mail).toContainEqual(
-    expect.objectContaining({ text: expect.stringContaining(messageId) }),
-  );
-  await eventually(async () => expect(await messagesOf(jo, 'shared')).toContain('Well!'));
+describe('in a shared chat, a linked parent', () => {
+  async function nanaInSharedChat() {
+    const { jo, nana, linkId } = await linkedFamilies(stage);
+    await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups', memberIds: [], linkId });
+    const messageId = await jo.say('Something rude', 'shared');
+    return { jo, messageId, phone: await openChat(nana, 'Grown-ups') };
+  }
+
+  test('writes a message', async () => {
+    const { jo, phone } = await nanaInSharedChat();
+    await write(phone, 'Well!');
+    await eventually(async () => expect(await messagesOf(jo, 'shared')).toContain('Well!'));
+  });
+
+  test('reports a message', async () => {
+    const { messageId, phone } = await nanaInSharedChat();
+    await phone.press('Report message');
+    await phone.answer('Report');
+    await phone.see('Reported. Thank you.');
+    expect((await stage.inbox()).mail).toContainEqual(
+      expect.objectContaining({ text: expect.stringContaining(messageId) }),
+    );
+  });
 });

@@ -40,7 +40,8 @@ test('a child sees only their own chores and wallet', async () => {
   expect(phone.shows('No chores for this day')).toBe(true);
   await phone.press('Wallet');
   await phone.see('Nothing here yet');
-  expect([phone.shows('Mia'), phone.offers('Pay out')]).toEqual([false, false]);
+  expect(phone.shows('Mia')).toBe(false);
+  expect(phone.offers('Pay out')).toBe(false);
 });
 
 test('bad input gets a message beside its field, and nothing typed is lost', async () => {
@@ -52,11 +53,9 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
   await phone.see(/^That could mean thousands or decimals/);
   await phone.press('Close');
   expect(await phone.answer('Cancel')).toBe('Discard what you entered?');
-  expect([
-    await phone.typed('Title'),
-    await phone.typed('Reward (GBP)'),
-    await storedIn(jo, paths.chores),
-  ]).toEqual(['Dishes', '1,500', []]);
+  expect(await phone.typed('Title')).toBe('Dishes');
+  expect(await phone.typed('Reward (GBP)')).toBe('1,500');
+  expect(await storedIn(jo, paths.chores)).toEqual([]);
 });
 
 test('a chore picked for a far-off day is under All chores, and can be deleted there', async () => {

@@ -25,18 +25,30 @@ test.each([
   expect(await createDevicePush().getPermission()).toBe(permission);
 });
 
-test('the tap that started the app is delivered, and then forgotten', () => {
+describe('the tap that started the app', () => {
   const destination = { screen: 'wallet', householdId: 'home' };
-  const content = { title: 'Hello', body: null, data: { ...destination, 'google.ttl': 600 } };
-  jest
-    .mocked(Notifications.getLastNotificationResponse)
-    .mockReturnValue({ notification: { request: { content } } } as never);
-  const listener = jest.fn();
-  createDevicePush().onMessage(listener);
-  expect(listener.mock.calls).toEqual([
-    [{ title: 'Hello', body: '', destination, wasTapped: true }],
-  ]);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  function startedByTap() {
+    const content = { title: 'Hello', body: null, data: { ...destination, 'google.ttl': 600 } };
+    jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
+    jest
+      .mocked(Notifications.getLastNotificationResponse)
+      .mockReturnValue({ notification: { request: { content } } } as never);
+    return createDevicePush();
+  }
+
+  test('is delivered', () => {
+    const listener = jest.fn();
+    startedByTap().onMessage(listener);
+    expect(listener.mock.calls).toEqual([
+      [{ title: 'Hello', body: '', destination, wasTapped: true }],
+    ]);
+  });
+
+  test('is forgotten once it is delivered', () => {
+    startedByTap().onMessage(jest.fn());
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });
 
 test('the store’s products become our plans, in our order', async () => {

@@ -38,7 +38,8 @@ test('offline edits show throughout a restart and a reconnection, and are applie
   const watching = setInterval(() => seen.add(shownItems(phone).join()), 5);
   phone.goOnline();
   await phone.synced().finally(() => clearInterval(watching));
-  expect([[...seen], await stored()]).toEqual([['Milk ✓,Bread'], ['Milk ✓', 'Bread']]);
+  expect(seen).toEqual(new Set(['Milk ✓,Bread']));
+  expect(await stored()).toEqual(['Milk ✓', 'Bread']);
 });
 
 test('a shopping list that was only seen in the overview opens with no signal', async () => {
@@ -58,7 +59,8 @@ test('pasted lines become one item each', async () => {
   await phone.fill({ 'Add an item': '- Eggs\n\n- Jam\n' });
   await phone.press('Add');
   await phone.synced();
-  expect([await stored(), await phone.typed('Add an item')]).toEqual([['Eggs', 'Jam'], '']);
+  expect(await stored()).toEqual(['Eggs', 'Jam']);
+  expect(await phone.typed('Add an item')).toBe('');
 });
 
 test('a paste with one line too long adds nothing, and keeps the text', async () => {
@@ -67,7 +69,8 @@ test('a paste with one line too long adds nothing, and keeps the text', async ()
   await phone.fill({ 'Add an item': pasted });
   await phone.press('Add');
   await phone.see('Use at most 120 characters.');
-  expect([shownItems(phone), await phone.typed('Add an item')]).toEqual([['Bread'], pasted]);
+  expect(shownItems(phone)).toEqual(['Bread']);
+  expect(await phone.typed('Add an item')).toBe(pasted);
 });
 
 test('clearing ticked items can be undone, and they return to their places', async () => {

@@ -21,10 +21,8 @@ test('a tick whose reply is lost is resent after a restart, and pays once withou
   phone.wire.repliesToLose = 0;
   await phone.see('Approved');
   await phone.synced();
-  expect([await ledgerOf(sam), phone.screen.queryAllByRole('alert').length]).toEqual([
-    ['reward 1.00'],
-    0,
-  ]);
+  expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
+  expect(phone.screen.queryAllByRole('alert')).toHaveLength(0);
 });
 
 test('a tick on a chore that was deleted meanwhile gives a toast, and later ticks still go', async () => {

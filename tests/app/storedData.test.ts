@@ -10,7 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('the cache', () => {
-  test('gives dates back as dates, and text that looks like one as text', async () => {
+  test('tells a date from text that looks like one', async () => {
     const storage = memoryStorage();
     const data = { at: new Date('2027-02-01T09:00Z'), title: '2027-02-01T09:00:00.000Z' };
     const cache = await Cache.open(storage, 'sam');
@@ -57,7 +57,8 @@ describe('the outbox', () => {
     );
     outbox.add('home', [tick('first'), tick('second')], new Date());
     await jest.advanceTimersByTimeAsync(1000);
-    expect([sentIds(), outbox.commands]).toEqual([['first', 'first', 'second'], []]);
+    expect(sentIds()).toEqual(['first', 'first', 'second']);
+    expect(outbox.commands).toEqual([]);
   });
 
   test('sends what format 1 stored', async () => {
@@ -71,34 +72,59 @@ describe('the outbox', () => {
     expect(sentIds()).toEqual(['kept']);
   });
 
-  test('says so when the phone cannot store a command, and still sends it', async () => {
-    const { outbox, report, sentIds } = await outboxWith(jest.fn(), {
-      ...memoryStorage(),
-      setItem: () => Promise.reject(new Error('Disk full')),
+  describe('on a phone that cannot store a command', () => {
+    const outboxOnFullDisk = () =>
+      outboxWith(jest.fn(), {
+        ...memoryStorage(),
+        setItem: () => Promise.reject(new Error('Disk full')),
+      });
+
+    test('says so', async () => {
+      const { outbox, report } = await outboxOnFullDisk();
+      outbox.add('home', [tick('first')], new Date());
+      await outbox.flush();
+      expect(report.mock.calls[0][0].message).toBe('phoneStorageFull');
     });
-    outbox.add('home', [tick('first')], new Date());
-    await outbox.flush();
-    expect([sentIds(), report.mock.calls[0][0].message]).toEqual([['first'], 'phoneStorageFull']);
+
+    test('still sends it', async () => {
+      const { outbox, sentIds } = await outboxOnFullDisk();
+      outbox.add('home', [tick('first')], new Date());
+      await outbox.flush();
+      expect(sentIds()).toEqual(['first']);
+    });
   });
 });
 
-test('a listener that fails is started again, after longer and longer waits', async () => {
-  const listen = jest.fn((_backend, observer) => {
-    queueMicrotask(() => observer.error(new Error('Unavailable')));
-    return () => undefined;
+describe('a listener that keeps failing', () => {
+  async function failingFor(milliseconds: number) {
+    const listen = jest.fn((_backend, observer) => {
+      queueMicrotask(() => observer.error(new Error('Unavailable')));
+      return () => undefined;
+    });
+    const onStale = jest.fn();
+    const listener = new SharedListener(
+      {} as Backend,
+      { key: 'chores', isLive: true, listen },
+      { status: 'loading', data: 'cached' },
+      { onData: jest.fn(), onDenied: jest.fn(), onStale },
+    );
+    listener.start();
+    await jest.advanceTimersByTimeAsync(milliseconds);
+    return { listener, listen, onStale };
+  }
+
+  test('is started again after longer and longer waits', async () => {
+    const { listen } = await failingFor(7400);
+    expect(listen).toHaveBeenCalledTimes(4);
   });
-  const onStale = jest.fn();
-  const listener = new SharedListener(
-    {} as Backend,
-    { key: 'chores', isLive: true, listen },
-    { status: 'loading', data: 'cached' },
-    { onData: jest.fn(), onDenied: jest.fn(), onStale },
-  );
-  listener.start();
-  await jest.advanceTimersByTimeAsync(7400);
-  expect(onStale).toHaveBeenCalledTimes(1);
-  expect([listen.mock.calls.length, listener.state]).toEqual([
-    4,
-    { status: 'failed', data: 'cached' },
-  ]);
+
+  test('says once that its data is stale', async () => {
+    const { onStale } = await failingFor(7400);
+    expect(onStale).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps its cached data', async () => {
+    const { listener } = await failingFor(7400);
+    expect(listener.state).toEqual({ status: 'failed', data: 'cached' });
+  });
 });
