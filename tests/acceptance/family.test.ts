@@ -126,7 +126,8 @@ test('an owner who deletes their account is offered a transfer first', async () 
   await phone.answer('Delete');
 
   await phone.see('Your account has been deleted.');
-  expect([(await householdOf(alex)).ownerId, await memberOf(jo)]).toEqual([alex.id, null]);
+  expect((await householdOf(alex)).ownerId).toBe(alex.id);
+  expect(await memberOf(jo)).toBeNull();
 });
 
 test('two families link by a code, and unlinking closes an open shared list', async () => {

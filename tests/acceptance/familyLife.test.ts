@@ -65,7 +65,8 @@ test('two children tick a first-come chore offline and reconnect together: one r
     () => expect(phones.filter((phone) => phone.shows(/got there first/)).length).toBe(1),
     60_000,
   );
-  expect([...(await ledgerOf(sam)), ...(await ledgerOf(mia))]).toEqual(['reward 1.00']);
+  const paidToEither = [...(await ledgerOf(sam)), ...(await ledgerOf(mia))];
+  expect(paidToEither).toEqual(['reward 1.00']);
 });
 
 test('a trip clears the day, and Today says who is away', async () => {
@@ -131,9 +132,10 @@ test('a child prices a wish, saves up and asks for it', async () => {
     requestId: (await storedIn(sam, paths.spendRequests))[0].id,
     verdict: 'approve',
   });
-  await eventually(async () =>
-    expect([await phone.isChecked('Kite'), await balanceOf(sam)]).toEqual([true, '2.00']),
-  );
+  await eventually(async () => {
+    expect(await phone.isChecked('Kite')).toBe(true);
+    expect(await balanceOf(sam)).toBe('2.00');
+  });
 });
 
 test('after adding a child, a parent saves several starter chores with their pictures', async () => {

@@ -71,10 +71,8 @@ test('4. Approval and rejection', async () => {
   await phone.press('Send back');
 
   await phone.see('Fresh water too');
-  expect([(await occurrenceOf(sam, choreId)).status, await balanceOf(sam)]).toEqual([
-    'open',
-    '0.00',
-  ]);
+  expect((await occurrenceOf(sam, choreId)).status).toBe('open');
+  expect(await balanceOf(sam)).toBe('0.00');
 });
 
 test('5. Missed chore', async () => {
@@ -158,10 +156,8 @@ test('10. Shared list', async () => {
   await theirs.press('Add');
 
   await ours.see('Milk');
-  expect([ours.shows('Shared with Nana’s'), theirs.shows('Shared with Home')]).toEqual([
-    true,
-    true,
-  ]);
+  expect(ours.shows('Shared with Nana’s')).toBe(true);
+  expect(theirs.shows('Shared with Home')).toBe(true);
 });
 
 test('11. Offline tick', async () => {
@@ -178,5 +174,6 @@ test('11. Offline tick', async () => {
 
   await phone.see('£1.00');
   await phone.seeNo('Waiting to send');
-  expect([phone.shows('Approved'), await ledgerOf(sam)]).toEqual([true, ['reward 1.00']]);
+  expect(phone.shows('Approved')).toBe(true);
+  expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
 });
