@@ -2,7 +2,7 @@ import { range } from '../../domain/collections';
 import { addDays, daysBetween, utcMidnight, type Day, type Weekday } from '../../domain/time/days';
 import { dayAt, timeAt, type Time } from '../../domain/time/zones';
 import type { Amount, Unit } from '../../domain/wallet/amount';
-import { formatMoney } from '../../domain/wallet/formatMoney';
+import { amountText } from '../../domain/words/amountText';
 import { locale, t } from './translate';
 
 const A_SUNDAY: Day = '2023-01-01';
@@ -68,7 +68,5 @@ export function formatNumber(value: number): string {
 }
 
 export function formatAmount(amount: Amount, unit: Unit, currency: string): string {
-  if (unit === 'money') return formatMoney(amount, currency, locale);
-  const points = Number(amount);
-  return t('wallet.points', { count: Math.abs(points), points: formatNumber(points) });
+  return amountText({ amount, unit, currency }, locale, formatNumber);
 }

@@ -4,8 +4,10 @@ import { parseInput } from '../../../domain/input';
 import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { after, MINUTE } from '../../../domain/time/durations';
+import { translatorFor } from '../../../domain/words/translator';
 import { ignoreUnknownUser } from '../core/authUsers';
 import { checkHourlyLimit } from '../core/hourlyLimit';
+import { localeOf } from '../core/locale';
 import { transact, type Run, type TransactionScope } from '../core/scope';
 import {
   digestOf,
@@ -48,12 +50,10 @@ export async function requestSignInCode(run: Run, data: unknown): Promise<void> 
     });
   });
 
-  const text = [
-    `Your Chorelark code is ${code}`,
-    `It works once, for ${LIFETIME_MINUTES} minutes. If you did not ask for it, you can ignore this message.`,
-  ].join('\n\n');
+  const t = translatorFor(localeOf({ email }));
+  const text = t('mail.signIn.text', { code, minutes: LIFETIME_MINUTES });
   try {
-    await run.gateways.mailer.send({ to: email, subject: 'Your Chorelark code', text });
+    await run.gateways.mailer.send({ to: email, subject: t('mail.signIn.subject'), text });
   } catch (error) {
     logger.error('A sign-in code was not sent', error);
     throw new Refusal('mailNotSent');

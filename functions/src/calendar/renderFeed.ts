@@ -1,9 +1,11 @@
 import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
-import type { Occurrence, Status } from '../../../domain/chores/occurrence';
+import type { Occurrence } from '../../../domain/chores/occurrence';
 import { DAYS_AHEAD } from '../../../domain/chores/plan';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
 import { after, MINUTE } from '../../../domain/time/durations';
+import { translatorFor, type Translate } from '../../../domain/words/translator';
+import { localeOf } from '../core/locale';
 import { todayIn, type Run } from '../core/scope';
 import { feedTokensPath, tokenInPath } from './feedTokens';
 
@@ -24,20 +26,12 @@ const UTC_ZONE = [
   'END:VTIMEZONE',
 ];
 
-const descriptions: Record<Status, string> = {
-  open: 'To do',
-  submitted: 'Waiting for approval',
-  approved: 'Done',
-  missed: 'Missed',
-  taken: 'Done by someone else',
-};
-
 /** iCalendar text may hold no control character but a tab and an escaped line break. */
 function asText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
 }
 
-function eventOf(occurrence: Occurrence, now: Date): ICalEventData {
+function eventOf(occurrence: Occurrence, now: Date, t: Translate): ICalEventData {
   const { householdId, choreId, assigneeId, title, dueAt, status } = occurrence;
   // A one-off that moves to another day is still the same event.
   const id = occurrence.isOneOff ? `${choreId}_${assigneeId}` : occurrence.id;
@@ -47,14 +41,14 @@ function eventOf(occurrence: Occurrence, now: Date): ICalEventData {
     start: dueAt,
     end: after(dueAt, EVENT_LENGTH),
     summary: asText(title),
-    description: descriptions[status],
+    description: t(`calendar.statuses.${status}`),
     // A chore should not make anyone look busy.
     transparency: ICalEventTransparency.TRANSPARENT,
   };
 }
 
-function calendarText(memberName: string, events: ICalEventData[]): string {
-  const name = `Chorelark: ${asText(memberName).replace(/[\s\\;,]+/g, ' ')}`;
+function calendarText(memberName: string, events: ICalEventData[], t: Translate): string {
+  const name = t('calendar.name', { name: asText(memberName).replace(/[\s\\;,]+/g, ' ') });
   const text = ical({
     name,
     prodId: '//Chorelark//Chores//EN',
@@ -83,8 +77,10 @@ export async function renderFeed({ database, now }: Run, path: string): Promise<
       .where('dueDate', '>=', addDays(today, -DAYS_BACK))
       .where('dueDate', '<=', addDays(today, DAYS_AHEAD)),
   );
+  const t = translatorFor(localeOf(member));
   return calendarText(
     member.displayName,
-    occurrences.map((occurrence) => eventOf(occurrence, now)),
+    occurrences.map((occurrence) => eventOf(occurrence, now, t)),
+    t,
   );
 }

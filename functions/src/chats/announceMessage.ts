@@ -3,7 +3,7 @@ import { paths } from '../../../domain/paths';
 import { receiptsPath, writeReceipt } from '../core/receipts';
 import { transactIn, type Run } from '../core/scope';
 import { hears, loadAudience, pushTo } from '../push/notify';
-import { messageNotice } from '../push/wording';
+import { messageNotice } from './notices';
 
 interface MessageAddress {
   householdId: string;

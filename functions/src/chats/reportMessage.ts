@@ -3,23 +3,36 @@ import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
+import { translatorFor, type Translate } from '../../../domain/words/translator';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { checkHourlyLimit } from '../core/hourlyLimit';
+import { localeOf } from '../core/locale';
 import type { CommandScope } from '../core/scope';
+import type { Gateways } from '../gateways/gateways';
 import { requireActiveLink } from '../links/links';
+
+function translatorForSupport({ supportAddress }: Gateways): Translate {
+  return translatorFor(localeOf({ email: supportAddress }));
+}
 
 /** A follow-up, so that a report outlasts a mail outage. */
 export const reportDelivery: FollowUp<{ text: string }> = {
   name: 'reportDelivery',
-  finish: ({ gateways }, { text }) =>
-    gateways.mailer.send({ to: gateways.supportAddress, subject: 'Reported message', text }),
+  finish({ gateways }, { text }) {
+    const t = translatorForSupport(gateways);
+    return gateways.mailer.send({
+      to: gateways.supportAddress,
+      subject: t('mail.report.subject'),
+      text,
+    });
+  },
 };
 
 export async function reportMessage(
   scope: CommandScope,
   { chatHouseholdId, groupId, messageId }: CommandInput<'reportMessage'>,
 ): Promise<void> {
-  const { transaction, household, caller } = scope;
+  const { transaction, household, caller, gateways } = scope;
   const group = await transaction.get(paths.chatGroups(chatHouseholdId), groupId);
   permit(group !== null && group.linkId !== null && isInChat(caller, group));
   await requireActiveLink(scope, group.linkId);
@@ -29,11 +42,15 @@ export async function reportMessage(
 
   const reports = await checkHourlyLimit(scope, caller.id, limits.reportsPerHour, 'reportLimit');
   reports.count();
+  const t = translatorForSupport(gateways);
   const text = [
-    `Reported by: ${caller.id} of household ${household.id}`,
-    `Author: ${message.authorId}`,
-    `Message: ${messages}/${messageId}`,
-    `Sent: ${message.sentAt.toISOString()}`,
+    t('mail.report.facts', {
+      reporterId: caller.id,
+      householdId: household.id,
+      authorId: message.authorId,
+      path: `${messages}/${messageId}`,
+      sentAt: message.sentAt.toISOString(),
+    }),
     '',
     ...message.text.split(/\r\n?|\n/).map((line) => `> ${line}`),
   ].join('\n');

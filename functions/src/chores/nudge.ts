@@ -7,7 +7,7 @@ import { quietUntil } from '../../../domain/reminders/timing';
 import { after, HOUR, minutesUntil } from '../../../domain/time/durations';
 import type { CommandScope } from '../core/scope';
 import { loadAudience, pushTo, remindedFor } from '../push/notify';
-import { nudgeNotice } from '../push/wording';
+import { nudgeNotice } from './notices';
 import { requireChore, requireOccurrence } from './occurrences';
 
 export async function nudge(
@@ -30,8 +30,8 @@ export async function nudge(
   if (!assignee || recipients.length === 0) throw new Refusal('nobodyToNudge');
 
   transaction.update(paths.chores(household.id), chore.id, { nudgedAt: now });
-  const notification = nudgeNotice(occurrence, caller, assignee);
+  const notice = nudgeNotice(occurrence, caller, assignee);
   transaction.afterCommit(() =>
-    Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notification))),
+    Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notice))),
   );
 }

@@ -4,8 +4,8 @@ import { may } from '../../../domain/family/member';
 import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
-import { reviewNotice } from '../push/wording';
 import { changeStatus } from './changeStatus';
+import { reviewNotice } from './notices';
 import { requireOccurrence } from './occurrences';
 
 export async function reviewChore(
@@ -25,6 +25,6 @@ export async function reviewChore(
   notifyAfterCommit(scope, {
     kind: 'reviews',
     isFor: ({ id }) => id === occurrence.assigneeId && id !== caller.id,
-    notification: reviewNotice(reviewed, household),
+    notice: reviewNotice(reviewed, household),
   });
 }

@@ -13,8 +13,8 @@ import { permit, Refusal } from '../../../domain/refusal';
 import { requireMember } from '../core/members';
 import { todayIn, type CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
-import { submissionNotice } from '../push/wording';
 import { changeStatus } from './changeStatus';
+import { submissionNotice } from './notices';
 import { requireChore, requireOccurrence } from './occurrences';
 
 /** A tick that waited offline still finds work that has been moved to another day. */
@@ -50,7 +50,7 @@ export async function tickChore(
     notifyAfterCommit(scope, {
       kind: 'submissions',
       isFor: (member) => may(member, 'approve') && member.id !== scope.caller.id,
-      notification: submissionNotice(done, assignee),
+      notice: submissionNotice(done, assignee),
     });
   }
   return { occurrenceId: done.id, status: done.status };

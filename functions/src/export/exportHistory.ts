@@ -5,7 +5,9 @@ import { parseInput } from '../../../domain/input';
 import { paths, type Identified } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import { exportRequestSchema, type ExportPage } from '../../../domain/reports';
+import { translatorFor } from '../../../domain/words/translator';
 import { loadCaller } from '../core/caller';
+import { localeOf } from '../core/locale';
 import type { Run, SignIn } from '../core/scope';
 import { choreTable, ledgerTable, type Lookup, type Table } from './tables';
 
@@ -27,8 +29,9 @@ async function exportPage<
   ).get();
   const rows = docs.map((snapshot) => snapshot.data());
   const isFirstPage = cursor === null;
-  const records = rows.map((row) => Object.values(table).map((cellOf) => cellOf(row, lookup)));
-  const csv = stringify(isFirstPage ? [Object.keys(table), ...records] : records, {
+  const records = rows.map((row) => table.map(({ cellOf }) => cellOf(row, lookup)));
+  const headings = table.map(({ heading }) => lookup.t(`spreadsheet.headings.${heading}`));
+  const csv = stringify(isFirstPage ? [headings, ...records] : records, {
     // Without the mark, Excel misreads every letter outside ASCII.
     bom: isFirstPage,
     record_delimiter: 'windows',
@@ -53,6 +56,7 @@ export async function exportHistory(
   const members = await database.list(paths.members(householdId));
   const lookup: Lookup = {
     household,
+    t: translatorFor(localeOf(caller)),
     nameOf: (memberId) => members.find(({ id }) => id === memberId)?.displayName ?? '',
   };
   if (kind === 'ledger')

@@ -3,43 +3,61 @@ import type { Household } from '../../../domain/family/household';
 import { dayAt, timeAt } from '../../../domain/time/zones';
 import type { Unit } from '../../../domain/wallet/amount';
 import type { LedgerEntry } from '../../../domain/wallet/wallet';
+import type { Catalogue } from '../../../domain/words/catalogues';
+import type { Translate } from '../../../domain/words/translator';
 
 export interface Lookup {
   household: Household;
+  /** In the language of the parent who exports. */
+  t: Translate;
   nameOf(memberId: string | null): string;
 }
 
-/** Each column's heading, and how a row fills it. */
-export type Table<Row> = Record<string, (row: Row, lookup: Lookup) => string | number | null>;
+interface Column<Row> {
+  heading: keyof Catalogue['spreadsheet']['headings'];
+  cellOf(row: Row, lookup: Lookup): string | number | null;
+}
+
+export type Table<Row> = Column<Row>[];
 
 function localTime(instant: Date | null, { household: { timeZone } }: Lookup): string | null {
   return instant && `${dayAt(instant, timeZone)} ${timeAt(instant, timeZone)}`;
 }
 
-function unitName(unit: Unit, currency: string): string {
-  return unit === 'money' ? currency : unit;
+function unitName(unit: Unit, currency: string, t: Translate): string {
+  return unit === 'money' ? currency : t('spreadsheet.points');
 }
 
 // Amounts go out as numbers: as text, a minus sign would be escaped like the start of a formula.
 
-export const ledgerTable: Table<LedgerEntry> = {
-  Time: (entry, lookup) => localTime(entry.createdAt, lookup),
-  Member: (entry, { nameOf }) => nameOf(entry.memberId),
-  Kind: (entry) => entry.kind,
-  Amount: (entry) => Number(entry.amount),
-  Unit: (entry) => unitName(entry.unit, entry.currency),
-  Reason: (entry) => entry.reason,
-  'Recorded by': (entry, { nameOf }) => nameOf(entry.createdBy),
-};
+export const ledgerTable: Table<LedgerEntry> = [
+  { heading: 'time', cellOf: (entry, lookup) => localTime(entry.createdAt, lookup) },
+  { heading: 'member', cellOf: (entry, { nameOf }) => nameOf(entry.memberId) },
+  { heading: 'kind', cellOf: (entry, { t }) => t(`spreadsheet.ledgerKinds.${entry.kind}`) },
+  { heading: 'amount', cellOf: (entry) => Number(entry.amount) },
+  { heading: 'unit', cellOf: (entry, { t }) => unitName(entry.unit, entry.currency, t) },
+  { heading: 'reason', cellOf: (entry) => entry.reason },
+  { heading: 'recordedBy', cellOf: (entry, { nameOf }) => nameOf(entry.createdBy) },
+];
 
-export const choreTable: Table<Occurrence> = {
-  Due: (occurrence) => `${occurrence.dueDate} ${occurrence.dueTime}`,
-  Member: (occurrence, { nameOf }) => nameOf(occurrence.assigneeId),
-  Chore: (occurrence) => occurrence.title,
-  Status: (occurrence) => occurrence.status,
-  Reward: (occurrence) => Number(occurrence.rewardAmount),
-  Unit: (occurrence, { household }) => unitName(occurrence.rewardUnit, household.currency),
-  Completed: (occurrence, lookup) => localTime(occurrence.completedAt, lookup),
-  'Reviewed by': (occurrence, { nameOf }) => nameOf(occurrence.reviewedBy),
-  Note: (occurrence) => occurrence.note,
-};
+export const choreTable: Table<Occurrence> = [
+  { heading: 'due', cellOf: (occurrence) => `${occurrence.dueDate} ${occurrence.dueTime}` },
+  { heading: 'member', cellOf: (occurrence, { nameOf }) => nameOf(occurrence.assigneeId) },
+  { heading: 'chore', cellOf: (occurrence) => occurrence.title },
+  {
+    heading: 'status',
+    cellOf: (occurrence, { t }) => t(`spreadsheet.statuses.${occurrence.status}`),
+  },
+  { heading: 'reward', cellOf: (occurrence) => Number(occurrence.rewardAmount) },
+  {
+    heading: 'unit',
+    cellOf: (occurrence, { household, t }) =>
+      unitName(occurrence.rewardUnit, household.currency, t),
+  },
+  {
+    heading: 'completed',
+    cellOf: (occurrence, lookup) => localTime(occurrence.completedAt, lookup),
+  },
+  { heading: 'reviewedBy', cellOf: (occurrence, { nameOf }) => nameOf(occurrence.reviewedBy) },
+  { heading: 'note', cellOf: (occurrence) => occurrence.note },
+];

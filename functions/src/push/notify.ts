@@ -6,9 +6,12 @@ import type {
   Notification,
   NotificationKind,
 } from '../../../domain/reminders/notification';
+import { localeOf } from '../core/locale';
 import { activeMembers } from '../core/members';
 import type { HouseholdScope, Server } from '../core/scope';
 import type { Transaction } from '../database/transaction';
+import type { Notice } from './notice';
+import { renderNotice } from './renderNotice';
 
 export interface Recipient extends Member {
   devices: DeviceToken[];
@@ -60,12 +63,9 @@ async function pushToDevice(
   }
 }
 
-/** Sends to each of a member's phones, and never rejects. */
-export function pushTo(
-  server: Server,
-  recipient: Recipient,
-  notification: Notification,
-): Promise<Delivery[]> {
+/** Sends to each of a member's phones, in their language, and never rejects. */
+export function pushTo(server: Server, recipient: Recipient, notice: Notice): Promise<Delivery[]> {
+  const notification = renderNotice(notice, localeOf(recipient));
   return Promise.all(
     recipient.devices.map((device) =>
       pushToDevice(server, recipient.householdId, device, notification),
@@ -73,19 +73,19 @@ export function pushTo(
   );
 }
 
-interface Notice {
+interface Announcement {
   kind: NotificationKind;
   isFor(member: Member): boolean;
-  notification: Notification;
+  notice: Notice;
 }
 
 export function notifyAfterCommit(
   scope: HouseholdScope,
-  { kind, isFor, notification }: Notice,
+  { kind, isFor, notice }: Announcement,
 ): void {
   scope.transaction.afterCommit(async () => {
     const audience = await loadAudience(scope.database, scope.household.id);
     const recipients = audience.filter((member) => isFor(member) && hears(member, kind));
-    await Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notification)));
+    await Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notice)));
   });
 }

@@ -6,7 +6,7 @@ import { after, MINUTE } from '../../../domain/time/durations';
 import { forEachDueGroup } from '../core/forEachDue';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { loadAudience, pushTo, remindedFor, type Recipient } from '../push/notify';
-import { reminderNotice } from '../push/wording';
+import { reminderNotice } from './notices';
 
 const RETRY_AFTER = 5 * MINUTE;
 

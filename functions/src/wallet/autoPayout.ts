@@ -9,9 +9,9 @@ import { forEachDue } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
-import { autoPayoutNotice } from '../push/wording';
 import { payDueAllowance } from './allowances';
 import { appendLedgerEntry, loadAvailable } from './ledger';
+import { autoPayoutNotice } from './notices';
 
 /** Late enough that the message to the owner wakes nobody. */
 const PAYOUT_TIME = '09:00';
@@ -50,8 +50,8 @@ async function payChildrenOut(scope: HouseholdScope): Promise<void> {
     });
   }
   if (payouts.length === 0) return;
-  const notification = autoPayoutNotice(payouts, household);
-  notifyAfterCommit(scope, { kind: 'money', isFor: ({ role }) => role === 'owner', notification });
+  const notice = autoPayoutNotice(payouts, household);
+  notifyAfterCommit(scope, { kind: 'money', isFor: ({ role }) => role === 'owner', notice });
 }
 
 export function payOutAutomatically(run: Run): Promise<void> {

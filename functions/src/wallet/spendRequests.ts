@@ -9,8 +9,8 @@ import { negated } from '../../../domain/wallet/amount';
 import type { SpendRequest } from '../../../domain/wallet/spending';
 import type { CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
-import { requestNotice, requestVerdictNotice } from '../push/wording';
 import { appendLedgerEntry, requireAvailable, requireBalance, waitingRequests } from './ledger';
+import { requestNotice, requestVerdictNotice } from './notices';
 
 type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;
 
@@ -33,7 +33,7 @@ async function ask(scope: CommandScope, wanted: Wanted): Promise<{ requestId: st
   notifyAfterCommit(scope, {
     kind: 'money',
     isFor: (member) => may(member, 'editWallet') && member.id !== caller.id,
-    notification: requestNotice(request, caller, household),
+    notice: requestNotice(request, caller, household),
   });
   return { requestId: request.id };
 }
@@ -104,7 +104,7 @@ export async function reviewRequest(
   notifyAfterCommit(scope, {
     kind: 'money',
     isFor: ({ id }) => id === request.memberId && id !== caller.id,
-    notification: requestVerdictNotice(reviewed, household),
+    notice: requestVerdictNotice(reviewed, household),
   });
 }
 

@@ -1,0 +1,11 @@
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import type { Household } from '../../../domain/family/household';
+import type { Destination } from '../../../domain/reminders/notification';
+
+export function toChore({ id, householdId }: Occurrence): Destination {
+  return { screen: 'chore', householdId, occurrenceId: id };
+}
+
+export function toWallet({ id }: Household): Destination {
+  return { screen: 'wallet', householdId: id };
+}
