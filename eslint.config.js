@@ -45,6 +45,11 @@ const zones = [
   ...oneWay(appLayers),
   ...oneWay(serverLayers),
   { target: 'src/components', from: 'src/data' },
+  {
+    target: ['src/navigation', 'src/screens'],
+    from: ['src/data', 'src/context/useLive.ts', 'src/context/MemberDataContext.tsx'],
+    message: 'Screens reach data through hooks.',
+  },
   { target: ['domain', 'functions'], from: ['src', 'modules'] },
   { target: ['domain', 'src'], from: 'functions/src' },
   { target: ['App.tsx', 'index.ts', 'src', 'domain', 'functions'], from: 'dev' },

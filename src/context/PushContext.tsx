@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { registerDevice } from '../data/ownWrites';
+import { registerDevice } from '../data/resources/deviceTokens';
 import { platform } from '../services/platform';
 import type { PushMessage, PushPermission } from '../services/push';
 import { useAccount } from './AccountContext';

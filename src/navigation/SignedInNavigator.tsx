@@ -3,9 +3,8 @@ import { useAccount } from '../context/AccountContext';
 import { FamilyProvider } from '../context/FamilyContext';
 import { useMembership } from '../context/MembershipContext';
 import { useToaster } from '../context/ToastContext';
-import { useLive } from '../context/useLive';
-import { householdSource, membersSource } from '../data/resources/family';
 import { useSignOut } from '../hooks/account/useSignOut';
+import { useHousehold, useMembers } from '../hooks/family/useHouseholds';
 import { t } from '../i18n/translate';
 import { OpeningScreen } from '../screens/households/OpeningScreen';
 import { FamilyStack } from './FamilyStack';
@@ -31,8 +30,8 @@ function useProfileSignOut(isShutOut: boolean): void {
 export function SignedInNavigator(): ReactNode {
   const { uid } = useAccount();
   const { user, householdId } = useMembership();
-  const household = useLive(householdId === null ? null : householdSource(householdId));
-  const members = useLive(householdId === null ? null : membersSource(householdId));
+  const household = useHousehold(householdId);
+  const members = useMembers(householdId);
   const me = members.data?.find(({ id }) => id === uid);
   useProfileSignOut(members.status === 'denied');
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
 import { useUnfinishedPurchases } from '../hooks/premium/usePurchases';
+import { useForgetLostAccess } from '../hooks/sync/useForgetLostAccess';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -9,7 +10,6 @@ import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { TabBar } from './TabBar';
-import { useForgetLostAccess } from './useForgetLostAccess';
 import { usePushMessages } from './usePushMessages';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

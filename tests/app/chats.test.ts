@@ -3,7 +3,7 @@ import { Person } from '../../dev/stage/person';
 import { FAMILY_CHAT_ID, type Message } from '../../domain/chats/chat';
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
-import { sendMessage } from '../../src/data/ownWrites';
+import { sendMessage } from '../../src/data/resources/chats';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { allow, linkedFamilies, parentAndChild, sharedStage, writeAll } from '../support/scenes';

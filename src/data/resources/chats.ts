@@ -1,8 +1,12 @@
+import { doc, runTransaction, serverTimestamp, setDoc } from 'firebase/firestore';
 import type { ChatGroup, Message, ReadMarker } from '../../../domain/chats/chat';
 import type { Member } from '../../../domain/family/member';
 import { otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
+import { SECOND } from '../../../domain/time/durations';
 import { documentSource, querySource, type Filter, type Query, type Source } from '../live/source';
+import type { Backend } from '../server/backend';
+import { withTimeout } from '../server/timing';
 
 /** The viewer's chats at home, then those that each linked family started. */
 export function groupSources(
@@ -27,4 +31,39 @@ export function readMarkerSource(group: ChatGroup, memberId: string): Source<Rea
 
 export function messagesQuery(group: ChatGroup): Query<Message> {
   return { path: paths.messages(group.householdId, group.id), newestFirstBy: 'sentAt' };
+}
+
+const MESSAGE_TIMEOUT = 8 * SECOND;
+
+/** A transaction, as a plain write would queue offline. Sending the same id again adds nothing. */
+export async function sendMessage(
+  { firestore }: Backend,
+  group: ChatGroup,
+  { id, authorId, text }: Omit<Message, 'sentAt'>,
+): Promise<void> {
+  const reference = doc(firestore, paths.messages(group.householdId, group.id), id);
+  let hasGivenUp = false;
+  const sending = runTransaction(
+    firestore,
+    async (transaction) => {
+      const hasArrived = (await transaction.get(reference)).exists();
+      // Once it shows as not sent, it must not go out by itself when the network returns.
+      if (!hasArrived && !hasGivenUp)
+        transaction.set(reference, { authorId, text, sentAt: serverTimestamp() });
+    },
+    { maxAttempts: 1 },
+  );
+  try {
+    await withTimeout(sending, MESSAGE_TIMEOUT);
+  } finally {
+    hasGivenUp = true;
+  }
+}
+
+export function markRead(
+  { firestore }: Backend,
+  group: ChatGroup,
+  marker: ReadMarker,
+): Promise<void> {
+  return setDoc(doc(firestore, paths.readMarkers(group.householdId, group.id), marker.id), marker);
 }

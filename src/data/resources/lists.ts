@@ -1,7 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+import type { CommandInput } from '../../../domain/commands';
+import { parseInput } from '../../../domain/input';
+import { limits } from '../../../domain/limits';
 import { otherFamily, type FamilyLink } from '../../../domain/links/link';
-import type { List, ListItem } from '../../../domain/lists/list';
+import { itemTextSchema } from '../../../domain/lists/commands';
+import { itemsInText } from '../../../domain/lists/edits';
+import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
+import { positionAt, positionBetween } from '../../../domain/lists/position';
 import { paths } from '../../../domain/paths';
+import { Refusal } from '../../../domain/refusal';
 import { querySource, type Source } from '../live/source';
+import type { MemberData } from '../memberData';
+import type { Queueable } from '../outbox/outbox';
+import { withQueuedEdits } from '../outbox/withQueued';
 
 /** The household's own lists, then those that each linked family shares with it. */
 export function listSources(householdId: string, links: FamilyLink[]): Source<List[]>[] {
@@ -18,4 +29,74 @@ export function listSources(householdId: string, links: FamilyLink[]): Source<Li
 
 export function itemsSource(householdId: string, listId: string): Source<ListItem[]> {
   return querySource({ path: paths.items(householdId, listId) });
+}
+
+export interface ListEditor {
+  /** Adds an item for each line. If any line is refused, none is added. */
+  add(text: string): void;
+  edit(
+    itemId: string,
+    changes: Pick<CommandInput<'editListItem'>, 'text' | 'done' | 'position' | 'target'>,
+  ): void;
+  move(itemId: string, places: number): void;
+  remove(items: ListItem[]): void;
+}
+
+/** Turns what a person does to a list into commands for the outbox. */
+export function createListEditor(
+  { live, outbox }: MemberData,
+  listHouseholdId: string,
+  listId: string,
+  enqueue: (...commands: Queueable[]) => void,
+  offerUndo: (removed: ListItem[], undo: () => void) => void,
+): ListEditor {
+  const list = { listHouseholdId, listId };
+  const shownItems = (): ListItem[] =>
+    withQueuedEdits(
+      listId,
+      live.read(itemsSource(listHouseholdId, listId)).data ?? [],
+      outbox.commands,
+    );
+
+  const edit: ListEditor['edit'] = (itemId, changes) =>
+    enqueue({ name: 'editListItem', input: { ...list, itemId, ...changes } });
+
+  /** Under a new id, so that another phone's late delete of the old one cannot remove it again. */
+  function restoring(item: ListItem): Queueable {
+    const { text, done, position } = item;
+    return {
+      name: 'addListItem',
+      input: { ...list, itemId: randomUUID(), text, done, position, target: targetOf(item) },
+    };
+  }
+
+  return {
+    edit,
+    add(typed) {
+      const lines = itemsInText(typed);
+      const items = shownItems();
+      if (items.length + lines.length > limits.listItems)
+        throw new Refusal('itemLimit', { limit: limits.listItems });
+      let position = items.at(-1)?.position ?? null;
+      const commands = lines.map((line): Queueable => {
+        const itemId = randomUUID();
+        position = positionBetween(position, null, itemId);
+        return {
+          name: 'addListItem',
+          input: { ...list, itemId, position, text: parseInput(itemTextSchema, line) },
+        };
+      });
+      enqueue(...commands);
+    },
+    move(itemId, places) {
+      const items = shownItems();
+      const index = items.findIndex(({ id }) => id === itemId) + places;
+      if (places !== 0 && index >= 0 && index < items.length)
+        edit(itemId, { position: positionAt(items, itemId, index) });
+    },
+    remove(items) {
+      enqueue({ name: 'deleteListItems', input: { ...list, itemIds: items.map(({ id }) => id) } });
+      offerUndo(items, () => enqueue(...items.map(restoring)));
+    },
+  };
 }

@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import type { appearances } from '../../theme/appearances';
 import type { Account } from '../server/auth';
 import { decode, encode, KEY_PREFIX, type Storage } from './storage';
 
 const KEY = `${KEY_PREFIX}/phone`;
-
-export const appearances = ['system', 'light', 'dark'] as const;
 
 /** What this installation remembers between starts. */
 export interface PhoneState {

@@ -8,8 +8,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useIsOffline } from '../../context/MembershipContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLive } from '../../context/useLive';
-import { markRead, sendMessage } from '../../data/ownWrites';
-import { messagesQuery, readMarkerSource } from '../../data/resources/chats';
+import { markRead, messagesQuery, readMarkerSource, sendMessage } from '../../data/resources/chats';
 import { usePages, type Pages } from '../sync/usePages';
 
 export interface ShownMessage extends Message {

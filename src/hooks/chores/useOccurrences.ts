@@ -8,6 +8,8 @@ import { withQueuedTicks, type ShownOccurrence } from '../../data/outbox/withQue
 import { daySource, submittedSource } from '../../data/resources/chores';
 import { useQueuedCommands } from '../sync/useOutbox';
 
+export type { ShownOccurrence };
+
 function inDueOrder(occurrences: ShownOccurrence[]): ShownOccurrence[] {
   return sortBy(
     occurrences,

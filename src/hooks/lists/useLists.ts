@@ -5,11 +5,17 @@ import { useMemberData } from '../../context/MemberDataContext';
 import { useToaster } from '../../context/ToastContext';
 import { useLive, type Live, type LiveUnion } from '../../context/useLive';
 import { withQueuedEdits } from '../../data/outbox/withQueued';
-import { createListEditor, type ListEditor } from '../../data/resources/listEditor';
-import { itemsSource, listSources } from '../../data/resources/lists';
+import {
+  createListEditor,
+  itemsSource,
+  listSources,
+  type ListEditor,
+} from '../../data/resources/lists';
 import { t } from '../../i18n/translate';
 import { useAcrossLinks } from '../family/useLinks';
 import { useEnqueue, useQueuedCommands } from '../sync/useOutbox';
+
+export type { ListEditor };
 
 export function useLists(): LiveUnion<List> {
   const { household } = useFamily();

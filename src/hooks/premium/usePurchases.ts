@@ -4,10 +4,12 @@ import { Refusal } from '../../../domain/refusal';
 import { useFamily } from '../../context/FamilyContext';
 import { useIsOffline } from '../../context/MembershipContext';
 import { useServices, type Services } from '../../context/ServicesContext';
-import { verifyPurchase } from '../../data/server/calls';
+import { useLive, type Live } from '../../context/useLive';
+import { oneTimeSource } from '../../data/live/source';
+import { verifyPurchase } from '../../data/resources/premium';
 import { problemText } from '../../i18n/problemText';
 import { t } from '../../i18n/translate';
-import type { StorePurchase } from '../../services/billing';
+import type { Plan, StorePurchase } from '../../services/billing';
 import { platform } from '../../services/platform';
 
 /** The store keeps offering a purchase until it is finished, so the server has to have it first. */
@@ -32,6 +34,11 @@ export function useUnfinishedPurchases(): void {
       deliver(services, purchase.accountToken || household.id, purchase).catch(() => undefined);
     });
   }, [shouldDeliver, services, household.id]);
+}
+
+export function usePlans(): Live<Plan[]> {
+  const { billing } = useServices();
+  return useLive(oneTimeSource('store plans', () => billing.getPlans()));
 }
 
 interface Report {

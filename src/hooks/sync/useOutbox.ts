@@ -18,3 +18,7 @@ export function useEnqueue(): (...commands: Queueable[]) => void {
     [outbox, householdId, now],
   );
 }
+
+export function useUnsentCount(): number {
+  return useQueuedCommands().filter(({ isAnswered }) => !isAnswered).length;
+}

@@ -1,9 +1,24 @@
 import { sortBy } from '../../../domain/collections';
-import type { SpendRequest } from '../../../domain/wallet/spending';
-import { emptyWallet, shownUnits, type Wallet } from '../../../domain/wallet/wallet';
+import type { Day } from '../../../domain/time/days';
+import type { Allowance } from '../../../domain/wallet/allowance';
+import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
+import {
+  emptyWallet,
+  shownUnits,
+  type LedgerEntry,
+  type Wallet,
+} from '../../../domain/wallet/wallet';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive, type Live } from '../../context/useLive';
-import { waitingRequestsSource, walletSource } from '../../data/resources/wallet';
+import {
+  allowanceSource,
+  autoPayoutSource,
+  ledgerQuery,
+  rewardsSource,
+  waitingRequestsSource,
+  walletSource,
+} from '../../data/resources/wallet';
+import { usePages, type Pages } from '../sync/usePages';
 
 interface LiveWallet extends Live<Wallet> {
   /** Each balance worth showing, as text. None until the wallet has loaded. */
@@ -27,4 +42,21 @@ export function useWallet(memberId: string | null): LiveWallet {
 export function useWaitingRequests(): SpendRequest[] {
   const { data = [] } = useLive(waitingRequestsSource(useFamily().me));
   return sortBy(data, ({ createdAt }) => createdAt);
+}
+
+export function useLedger(memberId: string): Pages<LedgerEntry> {
+  return usePages(ledgerQuery(useFamily().household.id, memberId));
+}
+
+export function useAllowance(memberId: string): Live<Allowance | null> {
+  return useLive(allowanceSource(useFamily().household.id, memberId));
+}
+
+export function useRewards(): Live<Reward[]> {
+  return useLive(rewardsSource(useFamily().household.id));
+}
+
+export function useAutoPayouts(day: Day | null): LedgerEntry[] {
+  const { household } = useFamily();
+  return useLive(day === null ? null : autoPayoutSource(household.id, day)).data ?? [];
 }

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
-import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { AccountFrame } from './AccountFrame';
@@ -12,13 +11,13 @@ import { CodeForm } from './CodeForm';
 
 /** By a mailed code, which also serves an account that has never had a password. */
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
-  const { backend } = useServices();
+  const { requestCode } = useAccountActions();
   const { tell } = useToaster();
   const email = useAccount().email ?? '';
   const [isSent, setIsSent] = useState(false);
 
   async function sendCode(): Promise<void> {
-    await callAccount(backend, 'requestSignInCode', { email });
+    await requestCode(email);
     setIsSent(true);
   }
 

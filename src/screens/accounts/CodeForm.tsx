@@ -6,10 +6,8 @@ import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
-import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { signInWithToken } from '../../data/server/auth';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 
@@ -30,23 +28,20 @@ interface Props {
 
 /** Takes the code that was mailed, and signs in with it. */
 export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNode {
-  const { backend } = useServices();
+  const { requestCode, signInWithCode } = useAccountActions();
   const { tell } = useToaster();
   const form = useCheckedForm({
     schema: resetsPassword ? withPasswordSchema : codeOnlySchema,
     initial: { code: '', newPassword: '' },
     showsFailure: true,
     async onSubmit(typed: { code: string; newPassword: string | null }) {
-      await signInWithToken(
-        backend,
-        await callAccount(backend, 'confirmSignInCode', { email, ...typed }),
-      );
+      await signInWithCode({ email, ...typed });
       onConfirmed?.();
     },
   });
 
   async function sendAgain(): Promise<void> {
-    await callAccount(backend, 'requestSignInCode', { email });
+    await requestCode(email);
     tell(t('accounts.codeSent'));
   }
 

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
-import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -11,14 +10,14 @@ import { AccountFrame } from './AccountFrame';
 import { CodeForm } from './CodeForm';
 
 export function CodeSignInScreen({ route: { params } }: ScreenProps<'CodeSignIn'>): ReactNode {
-  const { backend } = useServices();
+  const { requestCode } = useAccountActions();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useCheckedForm({
     schema: accountCalls.requestSignInCode,
     initial: { email: params.email },
     showsFailure: true,
     async onSubmit({ email }) {
-      await callAccount(backend, 'requestSignInCode', { email });
+      await requestCode(email);
       setSentTo(email);
     },
   });

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useAccount } from '../../context/AccountContext';
-import { useServices } from '../../context/ServicesContext';
-import { signOut } from '../../data/server/auth';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { t } from '../../i18n/translate';
 import { AccountFrame } from './AccountFrame';
 import { CodeForm } from './CodeForm';
 
 export function ConfirmEmailScreen(): ReactNode {
-  const { backend } = useServices();
+  const { cancelSignIn } = useAccountActions();
   const { email } = useAccount();
   return (
     <AccountFrame title={t('accounts.confirmTitle')}>
       <CodeForm email={email ?? ''} resetsPassword={false} />
-      <Button look="quiet" label={t('accounts.otherAddress')} onPress={() => signOut(backend)} />
+      <Button look="quiet" label={t('accounts.otherAddress')} onPress={cancelSignIn} />
     </AccountFrame>
   );
 }

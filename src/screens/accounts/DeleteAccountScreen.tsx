@@ -9,18 +9,16 @@ import { Scroll } from '../../components/Scroll';
 import { Hint, Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import { useMembership } from '../../context/MembershipContext';
-import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { useLive, useLiveEach } from '../../context/useLive';
-import { householdSource, membersSource } from '../../data/resources/family';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { useHouseholds, useMembers } from '../../hooks/family/useHouseholds';
 import { useCommandIn } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from '../family/transferQuestion';
 
 function OwnedHousehold({ household }: { household: Household }): ReactNode {
-  const { data: members = [] } = useLive(membersSource(household.id));
+  const { data: members = [] } = useMembers(household.id);
   const transferOwnership = useCommandIn(household.id, 'transferOwnership');
   const coParents = members.filter(({ active, role }) => active && role === 'parent');
   return (
@@ -46,12 +44,13 @@ function OwnedHousehold({ household }: { household: Household }): ReactNode {
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { backend } = useServices();
+  const account = useAccountActions();
   const { uid } = useAccount();
   const { tell } = useToaster();
   const signOut = useSignOut();
-  const { states } = useLiveEach(useMembership().householdIds.map(householdSource));
-  const owned = states.flatMap(({ data }) => (data?.ownerId === uid ? [data] : []));
+  const owned = useHouseholds(useMembership().householdIds).filter(
+    ({ ownerId }) => ownerId === uid,
+  );
 
   const question = {
     title: t('accounts.deleteQuestion'),
@@ -63,9 +62,7 @@ export function DeleteAccountScreen(): ReactNode {
   };
 
   async function deleteAccount(): Promise<void> {
-    await callAccount(backend, 'deleteAccount', {
-      householdIdsToDelete: owned.map(({ id }) => id),
-    });
+    await account.deleteAccount({ householdIdsToDelete: owned.map(({ id }) => id) });
     await signOut();
     tell(t('accounts.deleted'));
   }

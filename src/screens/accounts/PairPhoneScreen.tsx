@@ -3,21 +3,18 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
-import { useServices } from '../../context/ServicesContext';
-import { signInWithToken } from '../../data/server/auth';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { AccountFrame } from './AccountFrame';
 
 export function PairPhoneScreen(): ReactNode {
-  const { backend } = useServices();
+  const { pairPhone } = useAccountActions();
   const form = useCheckedForm({
     schema: accountCalls.pairPhone,
     initial: { code: '', pin: '' },
     showsFailure: true,
-    onSubmit: async (typed) =>
-      signInWithToken(backend, await callAccount(backend, 'pairPhone', typed)),
+    onSubmit: pairPhone,
   });
   return (
     <AccountFrame title={t('accounts.pairTitle')}>

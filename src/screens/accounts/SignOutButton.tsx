@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { useAccount } from '../../context/AccountContext';
-import { useMemberData } from '../../context/MemberDataContext';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { useUnsentCount } from '../../hooks/sync/useOutbox';
 import { t } from '../../i18n/translate';
 
 export function SignOutButton(): ReactNode {
-  const { outbox } = useMemberData();
+  const count = useUnsentCount();
   const { email } = useAccount();
   const signOut = useSignOut();
 
   function warning(): string {
-    const count = outbox.unsent().length;
     if (count > 0) return t('accounts.unsentWarning', { count });
     if (email === null) return t('accounts.childSignOut');
     return t('accounts.signOutText');

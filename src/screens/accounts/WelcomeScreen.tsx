@@ -14,10 +14,9 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { Hint, Text } from '../../components/Text';
 import { usePhoneState } from '../../context/PhoneStateContext';
-import { useServices } from '../../context/ServicesContext';
 import { useToaster } from '../../context/ToastContext';
-import { signInWithPassword, signUp, type Credentials } from '../../data/server/auth';
-import { callAccount } from '../../data/server/calls';
+import type { Credentials } from '../../data/server/auth';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -29,16 +28,16 @@ const signInSchema = v.object({
 });
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
-  const { backend } = useServices();
+  const { signIn, signUp, requestCode } = useAccountActions();
   const { inviteCode } = usePhoneState();
   const { complain } = useToaster();
   const [isNew, setIsNew] = useState(false);
 
   async function enter(credentials: Credentials): Promise<void> {
-    if (!isNew) return signInWithPassword(backend, credentials);
-    await signUp(backend, credentials);
+    if (!isNew) return signIn(credentials);
+    await signUp(credentials);
     // This screen has closed by now, so a failure needs a toast.
-    await callAccount(backend, 'requestSignInCode', { email: credentials.email }).catch(complain);
+    await requestCode(credentials.email).catch(complain);
   }
 
   const form = useCheckedForm({

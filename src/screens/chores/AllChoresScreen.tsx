@@ -11,16 +11,15 @@ import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { activeChoresSource } from '../../data/resources/chores';
+import { useActiveChores } from '../../hooks/chores/useChores';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { chorePills } from './choreWording';
 
 export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): ReactNode {
   const family = useFamily();
-  const { me, household, today, hasPremium, nameOf } = family;
-  const chores = useLive(activeChoresSource(household.id));
+  const { me, today, hasPremium, nameOf } = family;
+  const chores = useActiveChores();
   const mine = chores.data?.filter(
     ({ assigneeIds, createdBy }) => isParent(me) || [...assigneeIds, createdBy].includes(me.id),
   );

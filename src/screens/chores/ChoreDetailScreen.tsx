@@ -1,11 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { mayEditChore, type Chore } from '../../../domain/chores/chore';
 import { keyOfOccurrence, type Occurrence } from '../../../domain/chores/occurrence';
-import { nextScheduledDay } from '../../../domain/chores/schedule';
-import { without } from '../../../domain/collections';
 import { choreDraftOf } from '../../../domain/edits/drafts';
-import { laterDay, type Day } from '../../../domain/time/days';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -18,12 +15,12 @@ import { ShowOlder } from '../../components/ShowOlder';
 import { Hint } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive, useLiveEach } from '../../context/useLive';
+import { useLive } from '../../context/useLive';
 import type { ShownOccurrence } from '../../data/outbox/withQueued';
-import { choreSource, daySource, historyQuery } from '../../data/resources/chores';
-import { useDay, useQueuedTicks } from '../../hooks/chores/useOccurrences';
+import { choreSource } from '../../data/resources/chores';
+import { useChoreHistory } from '../../hooks/chores/useChoreHistory';
+import { useDay } from '../../hooks/chores/useOccurrences';
 import { useCommand } from '../../hooks/sync/useCommand';
-import { usePages } from '../../hooks/sync/usePages';
 import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
@@ -42,32 +39,20 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
   const family = useFamily();
   const { me, today } = family;
   const now = useNow();
-  const show = useQueuedTicks();
   const deleteChore = useCommand('deleteChore');
   const list = useRef<FlatList<ShownOccurrence>>(null);
-  // The next one is listed too, so that it can be ticked ahead of its day.
-  const history = usePages(
-    historyQuery(me, chore.id, laterDay(today, nextScheduledDay(chore, today))),
-  );
+  const history = useChoreHistory(chore);
 
-  // Older pages are read once, so the days that have been acted on come from their own listeners.
-  const [pickedDays, setPickedDays] = useState<Day[]>([]);
-  const { states } = useLiveEach(pickedDays.map((day) => daySource(me, day)));
-  const occurrences = history.data?.flatMap(
-    (paged) =>
-      states[pickedDays.indexOf(paged.dueDate)]?.data?.filter(({ id }) => id === paged.id) ?? paged,
-  );
-
-  function pick({ id, dueDate }: Occurrence): void {
-    setPickedDays([...without(pickedDays, dueDate), dueDate]);
-    onPick(id);
+  function pick(occurrence: Occurrence): void {
+    history.keepFresh(occurrence);
+    onPick(occurrence.id);
     list.current?.scrollToOffset({ offset: 0 });
   }
 
   return (
     <ScrollList
       ref={list}
-      items={occurrences?.map(show)}
+      items={history.data}
       header={
         <>
           <ChoreSummary chore={chore} />

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { isParent, maySwitchTo, type Member } from '../../../domain/family/member';
-import { Refusal } from '../../../domain/refusal';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,27 +14,18 @@ import { Scroll } from '../../components/Scroll';
 import { Hint } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import { useFamily } from '../../context/FamilyContext';
-import { useMemberData } from '../../context/MemberDataContext';
-import { useServices } from '../../context/ServicesContext';
-import { signInWithToken } from '../../data/server/auth';
-import { callAccount } from '../../data/server/calls';
+import { useHandOver } from '../../hooks/account/useHandOver';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
 function PinCard({ member }: { member: Member }): ReactNode {
-  const { backend } = useServices();
-  const { outbox } = useMemberData();
+  const handOver = useHandOver();
   const form = useCheckedForm({
     schema: accountCalls.switchProfile,
     initial: { householdId: member.householdId, memberId: member.id, pin: '' },
     showsFailure: true,
-    async onSubmit(input) {
-      // What waits belongs to the present member, and could not be sent as the next.
-      await outbox.flush();
-      if (outbox.unsent().length > 0) throw new Refusal('changesStillWaiting');
-      await signInWithToken(backend, await callAccount(backend, 'switchProfile', input));
-    },
+    onSubmit: handOver,
   });
   return (
     <Card>

@@ -7,8 +7,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
-import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
@@ -29,14 +28,14 @@ function settingsOfPhone(): HouseholdSettings {
 }
 
 export function CreateHouseholdScreen(): ReactNode {
-  const { backend } = useServices();
+  const { createHousehold } = useAccountActions();
   const openHousehold = useOpenHousehold();
   const form = useCheckedForm({
     schema: accountCalls.createHousehold,
     initial: { ...settingsOfPhone(), householdId: useNewId(), displayName: '' },
     showsFailure: true,
     async onSubmit(input) {
-      await callAccount(backend, 'createHousehold', input);
+      await createHousehold(input);
       openHousehold(input.householdId);
     },
   });

@@ -6,9 +6,8 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useMembership } from '../../context/MembershipContext';
-import { useLive } from '../../context/useLive';
-import { householdSource } from '../../data/resources/family';
 import { useWaitingInvite } from '../../hooks/account/useWaitingInvite';
+import { useHousehold } from '../../hooks/family/useHouseholds';
 import { t } from '../../i18n/translate';
 import { SignOutButton } from '../accounts/SignOutButton';
 import type { ScreenProps } from '../routes';
@@ -16,7 +15,7 @@ import { useOpenHousehold } from './useOpenHousehold';
 
 function HouseholdRow({ householdId }: { householdId: string }): ReactNode {
   const isOpen = useMembership().householdId === householdId;
-  const { data } = useLive(householdSource(householdId));
+  const { data } = useHousehold(householdId);
   const openHousehold = useOpenHousehold();
   return (
     <Row

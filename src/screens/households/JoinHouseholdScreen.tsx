@@ -5,8 +5,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
-import { useServices } from '../../context/ServicesContext';
-import { callAccount } from '../../data/server/calls';
+import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
@@ -15,14 +14,13 @@ import { useOpenHousehold } from './useOpenHousehold';
 export function JoinHouseholdScreen({
   route: { params },
 }: ScreenProps<'JoinHousehold'>): ReactNode {
-  const { backend } = useServices();
+  const { joinHousehold } = useAccountActions();
   const openHousehold = useOpenHousehold();
   const form = useCheckedForm({
     schema: accountCalls.joinHousehold,
     initial: { code: params?.code ?? '', displayName: '' },
     showsFailure: true,
-    onSubmit: async (input) =>
-      openHousehold((await callAccount(backend, 'joinHousehold', input)).householdId),
+    onSubmit: async (input) => openHousehold((await joinHousehold(input)).householdId),
   });
   return (
     <Screen title={t('family.joinTitle')}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Pending } from '../../components/Pending';
@@ -7,18 +7,14 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useMembership } from '../../context/MembershipContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
-import { useLiveEach, type Live } from '../../context/useLive';
-import { householdSource } from '../../data/resources/family';
+import { useHouseholds } from '../../hooks/family/useHouseholds';
 import { SignOutButton } from '../accounts/SignOutButton';
 
 /** Shown until the phone has a household's basics, from its cache or from the server. */
-export function OpeningScreen({ live }: { live: Live<unknown> }): ReactNode {
+export function OpeningScreen({ live }: ComponentProps<typeof Pending>): ReactNode {
   const { householdId, householdIds } = useMembership();
   const { remember } = usePhoneState();
-  const { states } = useLiveEach(
-    householdIds.filter((id) => id !== householdId).map(householdSource),
-  );
-  const others = states.flatMap(({ data }) => data ?? []);
+  const others = useHouseholds(householdIds.filter((id) => id !== householdId));
   return (
     <Screen>
       <Scroll>

@@ -8,7 +8,7 @@ import { ROW_FRAME } from '../../components/Row';
 import { Swipe } from '../../components/Swipe';
 import { TickCircle } from '../../components/TickCircle';
 import { Touch } from '../../components/Touch';
-import type { ListEditor } from '../../data/resources/listEditor';
+import type { ListEditor } from '../../hooks/lists/useLists';
 import { t } from '../../i18n/translate';
 import { StruckText } from './StruckText';
 import { WishProgress } from './WishProgress';

@@ -8,8 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { ShowOlder } from '../../components/ShowOlder';
 import { useFamily } from '../../context/FamilyContext';
-import { challengesQuery } from '../../data/resources/premium';
-import { usePages } from '../../hooks/sync/usePages';
+import { useChallenges } from '../../hooks/premium/usePremiumFeatures';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { ChallengeCard } from './ChallengeCard';
@@ -17,7 +16,7 @@ import { Locked } from './Locked';
 
 export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>): ReactNode {
   const { me, hasPremium } = useFamily();
-  const challenges = usePages(challengesQuery(me));
+  const challenges = useChallenges();
   const explanation = t('premium.challengesText');
   const none = challenges.data ? (
     <EmptyState icon="emoji-events" title={t('premium.noChallenges')} text={explanation} />

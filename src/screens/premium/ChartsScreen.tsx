@@ -13,8 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { chartsSource } from '../../data/resources/premium';
+import { useCharts } from '../../hooks/premium/usePremiumFeatures';
 import { formatNumber, formatPercent } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { LineChart, type Series } from './LineChart';
@@ -118,8 +117,8 @@ function FamilyCharts({ charts: { weeks, lines } }: { charts: Charts }): ReactNo
 }
 
 export function ChartsScreen(): ReactNode {
-  const { household, hasPremium } = useFamily();
-  const charts = useLive(hasPremium ? chartsSource(household.id) : null);
+  const { hasPremium } = useFamily();
+  const charts = useCharts();
   const content = charts.data ? <FamilyCharts charts={charts.data} /> : <Pending live={charts} />;
   const isStale = charts.data && (charts.status === 'failed' || charts.status === 'offline');
   return (

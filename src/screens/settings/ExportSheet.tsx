@@ -1,24 +1,13 @@
 import type { ReactNode } from 'react';
-import { exportKinds, type ExportKind } from '../../../domain/reports';
+import { exportKinds } from '../../../domain/reports';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useFamily } from '../../context/FamilyContext';
-import { useServices } from '../../context/ServicesContext';
-import { fetchExport } from '../../data/server/calls';
+import { useShareHistory } from '../../hooks/family/useShareHistory';
 import { t } from '../../i18n/translate';
-import { shareCsv } from '../../services/shareFile';
 
 export function ExportSheet(): ReactNode {
-  const { backend } = useServices();
-  const { household, today } = useFamily();
-
-  async function share(kind: ExportKind): Promise<void> {
-    await shareCsv(
-      `chorelark-${kind}-${today}.csv`,
-      await fetchExport(backend, household.id, kind),
-    );
-  }
+  const share = useShareHistory();
 
   return (
     <Sheet title={t('settings.export')}>

@@ -14,8 +14,6 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { daySource } from '../../data/resources/chores';
 import { useDay, useWaitingForApproval } from '../../hooks/chores/useOccurrences';
 import { t } from '../../i18n/translate';
 import { ChoreRow, type OnTicked } from '../chores/ChoreRow';
@@ -65,7 +63,7 @@ export function TodayScreen(): ReactNode {
   const chores = useDay(day);
   const waiting = useWaitingForApproval();
   // Loaded ahead, so that tomorrow morning works without a connection.
-  useLive(daySource(me, addDays(today, 1)));
+  useDay(addDays(today, 1));
 
   const addChore = may(me, 'assignChores')
     ? () => navigation.navigate('ChoreEditor', { day })

@@ -4,8 +4,7 @@ import { may } from '../../../domain/family/member';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { allowanceSource } from '../../data/resources/wallet';
+import { useAllowance } from '../../hooks/wallet/useWallet';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
@@ -14,7 +13,7 @@ const SATURDAY = 6;
 export function AllowanceRow({ memberId }: { memberId: string }): ReactNode {
   const navigation = useNavigation();
   const { me, household, today, amountText } = useFamily();
-  const { data: allowance } = useLive(allowanceSource(household.id, memberId));
+  const { data: allowance } = useAllowance(memberId);
   const canEdit = may(me, 'editWallet');
   if (allowance === undefined || (!allowance?.nextPayday && !canEdit)) return null;
 

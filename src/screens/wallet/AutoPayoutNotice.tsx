@@ -3,8 +3,7 @@ import { daysBetween } from '../../../domain/time/days';
 import { magnitude } from '../../../domain/wallet/amount';
 import { Notice } from '../../components/Notice';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { autoPayoutSource } from '../../data/resources/wallet';
+import { useAutoPayouts } from '../../hooks/wallet/useWallet';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
@@ -15,7 +14,7 @@ export function AutoPayoutNotice(): ReactNode {
   const { household, today, hasPremium, nameOf, amountText } = useFamily();
   const { autoPayoutDay, lastAutoPayoutOn: day } = household;
   const isRecent = day !== null && daysBetween(day, today) < DAYS_SHOWN;
-  const { data: entries = [] } = useLive(isRecent ? autoPayoutSource(household.id, day) : null);
+  const entries = useAutoPayouts(isRecent ? day : null);
   const payouts = entries.map(
     ({ memberId, amount }) =>
       `${nameOf(memberId)} ${amountText(magnitude(amount, 'money'), 'money')}`,

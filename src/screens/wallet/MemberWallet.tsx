@@ -11,9 +11,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { ShowOlder } from '../../components/ShowOlder';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { ledgerQuery } from '../../data/resources/wallet';
-import { usePages } from '../../hooks/sync/usePages';
-import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
+import { useLedger, useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { AllowanceRow } from './AllowanceRow';
 import { LedgerRow } from './LedgerRow';
@@ -46,8 +44,8 @@ function BalanceCard({ memberId }: { memberId: string }): ReactNode {
 /** One member's balance and ledger: a child's Wallet tab, and a parent's view of anyone. */
 export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
   const navigation = useNavigation();
-  const { me, household, memberOf } = useFamily();
-  const ledger = usePages(ledgerQuery(household.id, memberId));
+  const { me, memberOf } = useFamily();
+  const ledger = useLedger(memberId);
   const requests = useWaitingRequests().filter((request) => request.memberId === memberId);
   const member = memberOf(memberId);
 

@@ -10,10 +10,8 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import { rewardsSource } from '../../data/resources/wallet';
 import { useCommand } from '../../hooks/sync/useCommand';
-import { useWaitingRequests } from '../../hooks/wallet/useWallet';
+import { useRewards, useWaitingRequests } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { RequestList } from './RequestList';
@@ -46,8 +44,8 @@ function RewardRow({ reward }: { reward: Reward }): ReactNode {
 }
 
 export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>): ReactNode {
-  const { me, household } = useFamily();
-  const rewards = useLive(rewardsSource(household.id));
+  const { me } = useFamily();
+  const rewards = useRewards();
   const requests = useWaitingRequests();
   return (
     <Screen

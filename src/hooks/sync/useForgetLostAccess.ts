@@ -1,10 +1,10 @@
-import { isParent } from '../../domain/family/member';
-import { otherFamily } from '../../domain/links/link';
-import { useFamily } from '../context/FamilyContext';
-import { useMemberData } from '../context/MemberDataContext';
-import { useMembership } from '../context/MembershipContext';
-import { useWhenRemoved } from '../context/useWhenRemoved';
-import { useActiveLinks } from '../hooks/family/useLinks';
+import { isParent } from '../../../domain/family/member';
+import { otherFamily } from '../../../domain/links/link';
+import { useFamily } from '../../context/FamilyContext';
+import { useMemberData } from '../../context/MemberDataContext';
+import { useMembership } from '../../context/MembershipContext';
+import { useWhenRemoved } from '../../context/useWhenRemoved';
+import { useActiveLinks } from '../family/useLinks';
 
 const PARENTS_SEE_MORE =
   /wallets|ledger|allowances|spendRequests|challenges|tallies|charts|familyLinks/;

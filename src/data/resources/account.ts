@@ -1,0 +1,46 @@
+import type { AccountCallDraft } from '../../../domain/accounts/calls';
+import {
+  signInWithPassword,
+  signInWithToken,
+  signOut,
+  signUp,
+  type Credentials,
+} from '../server/auth';
+import type { Backend } from '../server/backend';
+import { callAccount } from '../server/calls';
+
+export interface AccountActions {
+  signUp(credentials: Credentials): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  signInWithCode(input: AccountCallDraft<'confirmSignInCode'>): Promise<void>;
+  pairPhone(input: AccountCallDraft<'pairPhone'>): Promise<void>;
+  switchProfile(input: AccountCallDraft<'switchProfile'>): Promise<void>;
+  /** For an account that has nothing on the phone yet. */
+  cancelSignIn(): Promise<void>;
+  createHousehold(input: AccountCallDraft<'createHousehold'>): Promise<void>;
+  joinHousehold(input: AccountCallDraft<'joinHousehold'>): Promise<{ householdId: string }>;
+  deleteAccount(input: AccountCallDraft<'deleteAccount'>): Promise<void>;
+}
+
+export function createAccountActions(backend: Backend): AccountActions {
+  async function signInThrough<Name extends 'confirmSignInCode' | 'pairPhone' | 'switchProfile'>(
+    name: Name,
+    input: AccountCallDraft<Name>,
+  ): Promise<void> {
+    await signInWithToken(backend, await callAccount(backend, name, input));
+  }
+
+  return {
+    signUp: (credentials) => signUp(backend, credentials),
+    signIn: (credentials) => signInWithPassword(backend, credentials),
+    requestCode: (email) => callAccount(backend, 'requestSignInCode', { email }),
+    signInWithCode: (input) => signInThrough('confirmSignInCode', input),
+    pairPhone: (input) => signInThrough('pairPhone', input),
+    switchProfile: (input) => signInThrough('switchProfile', input),
+    cancelSignIn: () => signOut(backend),
+    createHousehold: (input) => callAccount(backend, 'createHousehold', input),
+    joinHousehold: (input) => callAccount(backend, 'joinHousehold', input),
+    deleteAccount: (input) => callAccount(backend, 'deleteAccount', input),
+  };
+}

@@ -1,0 +1,12 @@
+import type { Chore } from '../../../domain/chores/chore';
+import { useFamily } from '../../context/FamilyContext';
+import { useLive, type Live } from '../../context/useLive';
+import { activeChoresSource, choreSource } from '../../data/resources/chores';
+
+export function useActiveChores(): Live<Chore[]> {
+  return useLive(activeChoresSource(useFamily().household.id));
+}
+
+export function useChore(choreId: string): Live<Chore | null> {
+  return useLive(choreSource(useFamily().household.id, choreId));
+}
