@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch, type FieldValues, type Resolver } from 'react-hook-form';
 import type * as v from 'valibot';
 import { checkInput } from '../../../domain/input';
@@ -34,6 +35,8 @@ export interface Form<Values> extends FormStatus {
 interface FormOptions<Values, Output> {
   schema: v.GenericSchema<unknown, Output>;
   initial: Values;
+  /** Asked once the input is clean. On false, nothing is submitted and the form stays as it is. */
+  confirmFirst?(output: Output): Promise<boolean>;
   onSubmit(output: Output): unknown;
   /** The form shows `failure` itself, in place of a toast. */
   showsFailure?: boolean;
@@ -57,7 +60,8 @@ function resolverFor<Output>(
 export function useCheckedForm<Values extends FieldValues, Output>(
   options: FormOptions<Values, Output>,
 ): Form<Values> {
-  const { schema, initial, onSubmit, showsFailure } = options;
+  const { schema, initial, confirmFirst, onSubmit, showsFailure } = options;
+  const [isSaved, setIsSaved] = useState(false);
   const navigation = useNavigation();
   const { complain } = useToaster();
   const form = useForm<FieldValues, unknown, { output: Output }>({
@@ -65,7 +69,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     resolver: resolverFor(schema),
   });
   const values = useWatch({ control: form.control }) as Values;
-  const { errors, isDirty, isSubmitted, isSubmitSuccessful } = form.formState;
+  const { errors, isDirty, isSubmitted } = form.formState;
   const { root, ...fieldErrors } = errors;
 
   function showFailure(error: unknown): void {
@@ -81,9 +85,10 @@ export function useCheckedForm<Values extends FieldValues, Output>(
 
   const submitting = useAction(
     form.handleSubmit(async ({ output }) => {
+      if (confirmFirst && !(await confirmFirst(output))) return;
       try {
-        // An error of any kind is how the library is told that nothing was saved.
-        if ((await onSubmit(output)) === 'cancelled') form.setError('root', { type: 'cancelled' });
+        await onSubmit(output);
+        setIsSaved(true);
       } catch (error) {
         showFailure(error);
       }
@@ -100,7 +105,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     }),
     submit: () => submitting.run(),
     isSubmitting: submitting.isRunning,
-    isSaved: isSubmitSuccessful,
+    isSaved,
     isDirty,
     hasFieldErrors: Object.keys(fieldErrors).length > 0,
     failure: root?.message,

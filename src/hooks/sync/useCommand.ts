@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
 import type { CommandDraft, CommandName, CommandResult } from '../../../domain/commands';
 import { Refusal } from '../../../domain/refusal';
@@ -8,18 +9,25 @@ import { sendCommand } from '../../data/server/calls';
 
 type Sender<Name extends CommandName> = (input: CommandDraft<Name>) => Promise<CommandResult<Name>>;
 
+interface Unanswered {
+  clientId: string;
+  firstInput: unknown;
+  /** Some try since the first has had other input. */
+  isEdited: boolean;
+}
+
 /** Keeps one `clientId` until the server answers, so pressing again after a lost reply acts once. */
 export function useCommandIn<Name extends CommandName>(
   householdId: string,
   name: Name,
 ): Sender<Name> {
   const { backend } = useServices();
-  const unanswered = useRef<{ clientId: string; inputs: Set<string> } | null>(null);
+  const unanswered = useRef<Unanswered | null>(null);
 
   return async (input) => {
-    unanswered.current ??= { clientId: randomUUID(), inputs: new Set() };
-    const { clientId, inputs } = unanswered.current;
-    const isEdited = inputs.add(JSON.stringify(input)).size > 1;
+    unanswered.current ??= { clientId: randomUUID(), firstInput: input, isEdited: false };
+    if (!isEqual(input, unanswered.current.firstInput)) unanswered.current.isEdited = true;
+    const { clientId, isEdited } = unanswered.current;
     try {
       const result = await sendCommand(backend, { name, input, clientId, householdId, isEdited });
       unanswered.current = null;

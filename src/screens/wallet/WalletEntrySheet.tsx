@@ -59,18 +59,20 @@ function ManualEntry({ params, unit }: { params: Params; unit: Unit }): ReactNod
   const { data: wallet } = useWallet(memberId);
   const adjustWallet = useCommand('adjustWallet');
 
-  async function save(entry: CommandInput<'adjustWallet'>): Promise<'cancelled' | void> {
-    if (kind === 'credit') return adjustWallet(entry);
-    const question = { title: t('wallet.belowZeroTitle'), action: t('wallet.entryKinds.debit') };
-    const overdraws = !wallet || exceeds(entry.amount, wallet[entry.unit]);
-    if (overdraws && !(await confirm(question))) return 'cancelled';
-    return adjustWallet({ ...entry, amount: negated(entry.amount, entry.unit) });
+  async function confirmOverdraft(entry: CommandInput<'adjustWallet'>): Promise<boolean> {
+    const isCovered = wallet && !exceeds(entry.amount, wallet[entry.unit]);
+    if (kind === 'credit' || isCovered) return true;
+    return confirm({ title: t('wallet.belowZeroTitle'), action: t('wallet.entryKinds.debit') });
   }
 
   const form = useCheckedForm({
     schema: entrySchema,
     initial: { memberId, unit, amount, reason },
-    onSubmit: save,
+    confirmFirst: confirmOverdraft,
+    onSubmit: (entry) =>
+      adjustWallet(
+        kind === 'credit' ? entry : { ...entry, amount: negated(entry.amount, entry.unit) },
+      ),
   });
   return (
     <EntryFrame params={params} form={form}>
