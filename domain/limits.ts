@@ -20,6 +20,7 @@ export const limits = {
   amount: 1_000_000,
   wrongCodesPerHour: 10,
   reportsPerHour: 10,
+  errorReportsPerHour: 10,
   waitingCommands: 2000,
 } as const;
 

@@ -111,7 +111,14 @@ type PremiumReason =
   | 'storeUnavailable';
 
 type DeliveryReason =
-  'earlierSaveArrived' | 'outboxFull' | 'changesStillWaiting' | 'phoneStorageFull' | 'notUpToDate';
+  | 'earlierSaveArrived'
+  | 'outboxFull'
+  | 'changesStillWaiting'
+  | 'phoneStorageFull'
+  | 'notUpToDate'
+  | 'setAside'
+  | 'waitingWorkLost'
+  | 'tooManyErrorReports';
 
 /** A stable key that the app translates. */
 export type Reason =
@@ -131,6 +138,8 @@ export interface RefusalDetails {
   limit?: number;
   minutes?: number;
   name?: string;
+  /** The chore or item that a queued command was about, as its screen may be long closed. */
+  subject?: string;
 }
 
 /** A final "no". Sending the same thing again would not help, unlike after any other error. */

@@ -5,6 +5,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../../App';
 import type { Services } from '../../src/context/ServicesContext';
+import { createErrorReporter } from '../../src/data/resources/errorReports';
 import { createBackend } from '../../src/data/server/backend';
 import { createDeviceNetwork } from '../../src/services/network';
 import { localEmulators } from '../emulators';
@@ -37,6 +38,7 @@ const services: Services = {
     privacyUrl: 'https://chorelark.example/privacy',
     termsUrl: 'https://chorelark.example/terms',
   },
+  reportError: createErrorReporter(backend, 'dev'),
   now: () => new Date(),
 };
 

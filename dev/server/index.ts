@@ -12,6 +12,7 @@ export const {
   requestSignInCode,
   confirmSignInCode,
   pairPhone,
+  reportError,
   command,
   createHousehold,
   joinHousehold,

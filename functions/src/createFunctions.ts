@@ -7,6 +7,7 @@ import {
 } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import { deleteAccount } from './accounts/deleteAccount';
+import { reportError } from './accounts/reportError';
 import { confirmSignInCode, requestSignInCode } from './accounts/signInCodes';
 import { renderFeed } from './calendar/renderFeed';
 import { announceMessage } from './chats/announceMessage';
@@ -51,6 +52,9 @@ export function createFunctions(getServer: () => Server) {
     ),
     pairPhone: forAnyone((run, request) => pairPhone(run, request.data, networkAddressOf(request))),
 
+    reportError: forAnyone((run, request) =>
+      reportError(run, request.data, networkAddressOf(request)),
+    ),
     command: forSignedIn(runCommand),
     createHousehold: forSignedIn(createHousehold),
     joinHousehold: forSignedIn(joinHousehold),

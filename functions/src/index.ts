@@ -10,6 +10,7 @@ export const {
   requestSignInCode,
   confirmSignInCode,
   pairPhone,
+  reportError,
   command,
   createHousehold,
   joinHousehold,

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
+import { useServices } from '../context/ServicesContext';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -21,5 +22,13 @@ function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
 
 /** Keeps a fault in one screen from closing the app. */
 export function CrashGuard({ children }: PropsWithChildren): ReactNode {
-  return <ErrorBoundary FallbackComponent={Apology}>{children}</ErrorBoundary>;
+  const { reportError } = useServices();
+  return (
+    <ErrorBoundary
+      FallbackComponent={Apology}
+      onError={(error) => void reportError({ kind: 'crash', error })}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -3,6 +3,7 @@ import type { Backend } from '../data/server/backend';
 import type { Storage } from '../data/storage/storage';
 import type { Billing } from '../services/billing';
 import type { Pages } from '../services/buildSettings';
+import type { ReportError } from '../services/errors';
 import type { Network } from '../services/network';
 import type { Push } from '../services/push';
 import { useRequired } from './useRequired';
@@ -15,6 +16,7 @@ export interface Services {
   push: Push;
   billing: Billing;
   pages: Pages;
+  reportError: ReportError;
   now(): Date;
 }
 

@@ -5,6 +5,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useIsOffline } from '../../context/MembershipContext';
 import { useServices, type Services } from '../../context/ServicesContext';
 import { useLive, type Live } from '../../context/useLive';
+import { noHousehold } from '../../data/live/access';
 import { oneTimeSource } from '../../data/live/source';
 import { verifyPurchase } from '../../data/resources/premium';
 import { problemText } from '../../i18n/problemText';
@@ -14,12 +15,17 @@ import { platform } from '../../services/platform';
 
 /** The store keeps offering a purchase until it is finished, so the server has to have it first. */
 async function deliver(
-  { backend, billing }: Services,
+  { backend, billing, reportError }: Services,
   householdId: string,
   purchase: StorePurchase,
 ): Promise<void> {
-  await verifyPurchase(backend, { householdId, platform, receipt: purchase.receipt });
-  await billing.finish(purchase);
+  try {
+    await verifyPurchase(backend, { householdId, platform, receipt: purchase.receipt });
+    await billing.finish(purchase);
+  } catch (error) {
+    void reportError({ kind: 'purchaseUndelivered', error });
+    throw error;
+  }
 }
 
 /** Delivers purchases that were cut off, or that completed after the Paywall had closed. */
@@ -38,7 +44,7 @@ export function useUnfinishedPurchases(): void {
 
 export function usePlans(): Live<Plan[]> {
   const { billing } = useServices();
-  return useLive(oneTimeSource('store plans', () => billing.getPlans()));
+  return useLive(oneTimeSource('store plans', noHousehold, () => billing.getPlans()));
 }
 
 interface Report {

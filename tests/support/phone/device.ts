@@ -6,6 +6,7 @@ import { Person } from '../../../dev/stage/person';
 import type { Services } from '../../../src/context/ServicesContext';
 import { signInWithToken } from '../../../src/data/server/auth';
 import { createBackend } from '../../../src/data/server/backend';
+import type { Mishap } from '../../../src/services/errors';
 import { eventually } from '../eventually';
 import { memoryStorage } from './memoryStorage';
 import { Wire } from './wire';
@@ -21,6 +22,7 @@ export class Device {
   readonly storage = memoryStorage();
   readonly push = createFakePush(this.storage);
   readonly billing = createFakeBilling();
+  readonly mishaps: Mishap[] = [];
   services!: Services;
   /** Null follows the real clock. */
   time: Date | null = null;
@@ -84,6 +86,7 @@ export class Device {
         privacyUrl: 'https://chorelark.example/privacy',
         termsUrl: 'https://chorelark.example/terms',
       },
+      reportError: async (mishap) => void this.mishaps.push(mishap),
       now: () => new Date(this.time ?? Date.now()),
     };
   }

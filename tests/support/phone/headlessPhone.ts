@@ -2,7 +2,7 @@ import { Person } from '../../../dev/stage/person';
 import type { Reason } from '../../../domain/refusal';
 import type { Source } from '../../../src/data/live/source';
 import { openMemberData, type MemberData } from '../../../src/data/memberData';
-import type { Queueable } from '../../../src/data/outbox/outbox';
+import type { Queueable } from '../../../src/data/outbox/queued';
 import { withQueuedEdits } from '../../../src/data/outbox/withQueued';
 import { createListEditor, itemsSource } from '../../../src/data/resources/lists';
 import { eventually } from '../eventually';
