@@ -21,15 +21,14 @@ interface Membership {
 const MembershipContext = createContext<Membership | null>(null);
 
 export function MembershipProvider({ children }: PropsWithChildren): ReactNode {
-  const source = userSource(useAccount().uid);
-  const user = useLive(source);
+  const user = useLive(userSource(useAccount().uid));
   const { live } = useMemberData();
   const { householdId: chosenId } = usePhoneState();
   const { tell } = useToaster();
   const householdIds = useMemo(() => user.data?.householdIds ?? [], [user.data]);
 
   useWhenRemoved(user.data === undefined ? undefined : householdIds, () => {
-    live.forget((key) => key !== source.key && !householdIds.some((id) => key.includes(id)));
+    live.forget(({ householdId }) => householdId !== null && !householdIds.includes(householdId));
     tell(t('family.noLongerMember'));
   });
 

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '../../../domain/time/durations';
 import type { Backend } from '../server/backend';
 import { withTimeout } from '../server/timing';
 import type { Cache } from '../storage/cache';
+import type { Access } from './access';
 import { SharedListener, type LiveState, type LiveStatus } from './sharedListener';
 import type { Source } from './source';
 
@@ -91,11 +92,11 @@ export class ListenerPool {
   }
 
   /** Removes from the phone what the member may no longer see. */
-  forget(isUnwanted: (key: string) => boolean): void {
-    for (const key of [...this.listeners.keys(), ...this.cache.keys()].filter(isUnwanted)) {
-      if (!this.isWatched(key)) this.drop(key);
-      this.cache.remove(key);
+  forget(isLost: (access: Access) => boolean): void {
+    for (const { source } of [...this.listeners.values()]) {
+      if (isLost(source.access) && !this.isWatched(source.key)) this.drop(source.key);
     }
+    this.cache.forget(isLost);
   }
 
   close(): void {
@@ -114,10 +115,10 @@ export class ListenerPool {
     this.listeners.delete(key);
   }
 
-  private store(key: string, data: unknown): void {
+  private store({ key, access }: Source<unknown>, data: unknown): void {
     // An answer from the server outranks what the phone says about its network.
     this.isOnline = true;
-    this.cache.set(key, data);
+    this.cache.set(key, data, access);
     this.cache.trim((other) => this.isWatched(other));
   }
 
@@ -139,7 +140,7 @@ export class ListenerPool {
       this.listeners.set(
         key,
         new SharedListener<unknown>(this.backend, source, state, {
-          onData: (data) => this.store(key, data),
+          onData: (data) => this.store(source, data),
           onDenied: () => this.deny(key),
           onStale: this.onStale,
         }),

@@ -3,6 +3,7 @@ import type { Identified, Path } from '../../../domain/paths';
 import { withDates } from '../../../domain/stored';
 import type { Backend } from '../server/backend';
 import { withTimeout } from '../server/timing';
+import type { Access } from './access';
 
 export interface Observer<Data> {
   /** The server has confirmed this data. */
@@ -15,6 +16,7 @@ export interface Observer<Data> {
 /** Something that a screen can show. Sources with the same key are the same. */
 export interface Source<Data> {
   key: string;
+  access: Access;
   /** False for one that answers once, and has to be asked again for news. */
   isLive: boolean;
   listen(backend: Backend, observer: Observer<Data>): () => void;
@@ -25,6 +27,7 @@ export type Filter<Document> = [Field<Document>, firestore.WhereFilterOp, unknow
 
 export interface Query<Document> {
   path: Path<Document>;
+  access: Access;
   where?: Filter<Document>[];
   newestFirstBy?: Field<Document>;
   limit?: number;
@@ -57,9 +60,11 @@ export function isDenial(error: unknown): boolean {
 export function documentSource<Document>(
   path: Path<Document>,
   id: string,
+  access: Access,
 ): Source<Document | null> {
   return {
     key: `${path}/${id}`,
+    access,
     isLive: true,
     listen: (backend, observer) =>
       firestore.onSnapshot(
@@ -75,8 +80,10 @@ export function documentSource<Document>(
 }
 
 export function querySource<Document>(query: Query<Document>): Source<Document[]> {
+  const { access, ...wanted } = query;
   return {
-    key: JSON.stringify(query),
+    key: JSON.stringify(wanted),
+    access,
     isLive: true,
     listen(backend, observer) {
       // An unchanged document stays the same object, so its row is not drawn again.
@@ -100,10 +107,12 @@ export function querySource<Document>(query: Query<Document>): Source<Document[]
 
 export function oneTimeSource<Data>(
   key: string,
+  access: Access,
   load: (backend: Backend) => Promise<Data>,
 ): Source<Data> {
   return {
     key,
+    access,
     isLive: false,
     listen(backend, observer) {
       let isWanted = true;
@@ -119,7 +128,7 @@ export function oneTimeSource<Data>(
 }
 
 export function countSource<Document>(query: Query<Document>): Source<number> {
-  return oneTimeSource(`count ${JSON.stringify(query)}`, async (backend) => {
+  return oneTimeSource(`count ${querySource(query).key}`, query.access, async (backend) => {
     return (await firestore.getCountFromServer(build(backend, query))).data().count;
   });
 }

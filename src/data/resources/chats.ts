@@ -4,6 +4,7 @@ import type { Member } from '../../../domain/family/member';
 import { otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { SECOND } from '../../../domain/time/durations';
+import { forMembers, forParents, type Access } from '../live/access';
 import { documentSource, querySource, type Filter, type Query, type Source } from '../live/source';
 import type { Backend } from '../server/backend';
 import { withTimeout } from '../server/timing';
@@ -15,22 +16,36 @@ export function groupSources(
 ): Source<ChatGroup[]>[] {
   const mine: Filter<ChatGroup> = ['memberIds', 'array-contains', id];
   return [
-    querySource({ path: paths.chatGroups(householdId), where: [mine] }),
-    ...links.map((link) =>
-      querySource({
-        path: paths.chatGroups(otherFamily(link, householdId).id),
+    querySource({
+      path: paths.chatGroups(householdId),
+      access: forMembers(householdId),
+      where: [mine],
+    }),
+    ...links.map((link) => {
+      const otherId = otherFamily(link, householdId).id;
+      return querySource({
+        path: paths.chatGroups(otherId),
+        access: forParents(otherId),
         where: [mine, ['linkId', '==', link.id]],
-      }),
-    ),
+      });
+    }),
   ];
 }
 
+function accessTo({ householdId, linkId }: ChatGroup): Access {
+  return linkId === null ? forMembers(householdId) : forParents(householdId);
+}
+
 export function readMarkerSource(group: ChatGroup, memberId: string): Source<ReadMarker | null> {
-  return documentSource(paths.readMarkers(group.householdId, group.id), memberId);
+  return documentSource(paths.readMarkers(group.householdId, group.id), memberId, accessTo(group));
 }
 
 export function messagesQuery(group: ChatGroup): Query<Message> {
-  return { path: paths.messages(group.householdId, group.id), newestFirstBy: 'sentAt' };
+  return {
+    path: paths.messages(group.householdId, group.id),
+    access: accessTo(group),
+    newestFirstBy: 'sentAt',
+  };
 }
 
 const MESSAGE_TIMEOUT = 8 * SECOND;

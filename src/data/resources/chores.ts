@@ -3,12 +3,19 @@ import { undoneStatuses, type Occurrence } from '../../../domain/chores/occurren
 import type { Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import type { Day } from '../../../domain/time/days';
+import {
+  forMemberAndParents,
+  forMembers,
+  forParents,
+  forViewer,
+  ownUnlessParent,
+} from '../live/access';
 import { countSource, documentSource, querySource, type Query, type Source } from '../live/source';
-import { ownUnlessParent } from './ownUnlessParent';
 
 export function daySource(viewer: Member, day: Day): Source<Occurrence[]> {
   return querySource({
     path: paths.occurrences(viewer.householdId),
+    access: forViewer(viewer),
     where: [['dueDate', '==', day], ...ownUnlessParent(viewer, 'assigneeId')],
   });
 }
@@ -16,21 +23,27 @@ export function daySource(viewer: Member, day: Day): Source<Occurrence[]> {
 export function submittedSource(householdId: string): Source<Occurrence[]> {
   return querySource({
     path: paths.occurrences(householdId),
+    access: forParents(householdId),
     where: [['status', '==', 'submitted']],
   });
 }
 
 export function choreSource(householdId: string, choreId: string): Source<Chore | null> {
-  return documentSource(paths.chores(householdId), choreId);
+  return documentSource(paths.chores(householdId), choreId, forMembers(householdId));
 }
 
 export function activeChoresSource(householdId: string): Source<Chore[]> {
-  return querySource({ path: paths.chores(householdId), where: [['archived', '==', false]] });
+  return querySource({
+    path: paths.chores(householdId),
+    access: forMembers(householdId),
+    where: [['archived', '==', false]],
+  });
 }
 
 export function historyQuery(viewer: Member, choreId: string, through: Day): Query<Occurrence> {
   return {
     path: paths.occurrences(viewer.householdId),
+    access: forViewer(viewer),
     where: [
       ['choreId', '==', choreId],
       ['dueDate', '<=', through],
@@ -44,6 +57,7 @@ export function historyQuery(viewer: Member, choreId: string, through: Day): Que
 export function streakBreakSource(member: Member, today: Day): Source<Occurrence[]> {
   return querySource({
     path: paths.occurrences(member.householdId),
+    access: forMemberAndParents(member.householdId, member.id),
     where: [
       ['assigneeId', '==', member.id],
       ['status', 'in', undoneStatuses],
@@ -62,6 +76,7 @@ export function streakDaysSource(
 ): Source<number> {
   return countSource({
     path: paths.tallies(member.householdId),
+    access: forMemberAndParents(member.householdId, member.id),
     where: [
       ['memberId', '==', member.id],
       ['day', '>', brokenOn ?? ''],

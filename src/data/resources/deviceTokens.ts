@@ -1,6 +1,7 @@
 import { doc, setDoc } from 'firebase/firestore';
 import { paths } from '../../../domain/paths';
 import { deviceTokenId, type DeviceToken } from '../../../domain/reminders/notification';
+import { forMemberAndParents } from '../live/access';
 import { fetchDocuments } from '../live/source';
 import type { Backend } from '../server/backend';
 
@@ -14,6 +15,7 @@ export async function registerDevice(
   // This runs at every start, and a read costs less than a write and its trigger.
   const stored = await fetchDocuments(backend, {
     path,
+    access: forMemberAndParents(householdId, device.memberId),
     where: [['memberId', '==', device.memberId]],
   });
   if (stored.some((other) => other.id === id && other.token === device.token)) return;

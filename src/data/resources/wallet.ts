@@ -4,16 +4,27 @@ import type { Day } from '../../../domain/time/days';
 import type { Allowance } from '../../../domain/wallet/allowance';
 import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
 import { autoPayoutId, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
+import {
+  forMemberAndParents,
+  forMembers,
+  forParents,
+  forViewer,
+  ownUnlessParent,
+} from '../live/access';
 import { documentSource, querySource, type Query, type Source } from '../live/source';
-import { ownUnlessParent } from './ownUnlessParent';
 
 export function walletSource(householdId: string, memberId: string): Source<Wallet | null> {
-  return documentSource(paths.wallets(householdId), memberId);
+  return documentSource(
+    paths.wallets(householdId),
+    memberId,
+    forMemberAndParents(householdId, memberId),
+  );
 }
 
 export function ledgerQuery(householdId: string, memberId: string): Query<LedgerEntry> {
   return {
     path: paths.ledger(householdId),
+    access: forMemberAndParents(householdId, memberId),
     where: [['memberId', '==', memberId]],
     newestFirstBy: 'createdAt',
   };
@@ -22,21 +33,27 @@ export function ledgerQuery(householdId: string, memberId: string): Query<Ledger
 export function autoPayoutSource(householdId: string, day: Day): Source<LedgerEntry[]> {
   return querySource({
     path: paths.ledger(householdId),
+    access: forParents(householdId),
     where: [['refId', '==', autoPayoutId(day)]],
   });
 }
 
 export function allowanceSource(householdId: string, memberId: string): Source<Allowance | null> {
-  return documentSource(paths.allowances(householdId), memberId);
+  return documentSource(
+    paths.allowances(householdId),
+    memberId,
+    forMemberAndParents(householdId, memberId),
+  );
 }
 
 export function rewardsSource(householdId: string): Source<Reward[]> {
-  return querySource({ path: paths.rewards(householdId) });
+  return querySource({ path: paths.rewards(householdId), access: forMembers(householdId) });
 }
 
 export function waitingRequestsSource(viewer: Member): Source<SpendRequest[]> {
   return querySource({
     path: paths.spendRequests(viewer.householdId),
+    access: forViewer(viewer),
     where: [['status', '==', 'waiting'], ...ownUnlessParent(viewer, 'memberId')],
   });
 }

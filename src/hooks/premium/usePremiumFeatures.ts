@@ -11,6 +11,6 @@ export function useChallenges(): Pages<Challenge> {
 
 /** Never loads without Premium. */
 export function useCharts(): Live<Charts> {
-  const { household, hasPremium } = useFamily();
-  return useLive(hasPremium ? chartsSource(household.id) : null);
+  const { me, hasPremium } = useFamily();
+  return useLive(hasPremium ? chartsSource(me) : null);
 }

@@ -4,10 +4,8 @@ import { useFamily } from '../../context/FamilyContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useWhenRemoved } from '../../context/useWhenRemoved';
+import { isInAudience } from '../../data/live/access';
 import { useActiveLinks } from '../family/useLinks';
-
-const PARENTS_SEE_MORE =
-  /wallets|ledger|allowances|spendRequests|challenges|tallies|charts|familyLinks/;
 
 /** Removes from the phone what an unlinked family had shared, and what only a parent may see. */
 export function useForgetLostAccess(): void {
@@ -16,9 +14,9 @@ export function useForgetLostAccess(): void {
   const { live } = useMemberData();
   const linkedIds = useActiveLinks().map((link) => otherFamily(link, household.id).id);
   useWhenRemoved(linkedIds, (id) => {
-    if (!householdIds.includes(id)) live.forget((key) => key.includes(id));
+    if (!householdIds.includes(id)) live.forget(({ householdId }) => householdId === id);
   });
   useWhenRemoved(isParent(me) ? [household.id] : [], (id) =>
-    live.forget((key) => key.includes(id) && PARENTS_SEE_MORE.test(key)),
+    live.forget(({ householdId, audience }) => householdId === id && !isInAudience(me, audience)),
   );
 }
