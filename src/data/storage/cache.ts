@@ -1,4 +1,6 @@
 import { sortBy } from '../../../domain/collections';
+import type { Access } from '../live/access';
+import { seal, unseal } from './seal';
 import { decode, encode, KEY_PREFIX, type Storage } from './storage';
 
 const PREFIX = `${KEY_PREFIX}/cache/`;
@@ -12,7 +14,18 @@ const ROWS = 150;
 interface Row {
   /** Counts up, so the lowest is the row that was saved longest ago. */
   order: number;
+  access: Access;
   text: string;
+}
+
+/** The data has a line of its own, so that it is parsed only when a screen needs it. */
+export function sealCacheRow({ text, ...heading }: Row): string {
+  return seal(`${encode(heading)}\n${text}`);
+}
+
+function unsealCacheRow(sealed: string): Row | null {
+  const [heading, text] = unseal(sealed)?.split('\n') ?? [];
+  return heading && text ? { ...decode<Omit<Row, 'text'>>(heading), text } : null;
 }
 
 /** Removes everyone's cached data from the phone, or everyone else's. */
@@ -37,18 +50,12 @@ export class Cache {
   ) {}
 
   static async open(storage: Storage, uid: string): Promise<Cache> {
-    await wipeCaches(storage, uid);
     const cache = new Cache(storage, `${PREFIX}${uid}/`);
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(cache.prefix));
-    for (const [key, stored] of await storage.multiGet(keys)) {
-      if (stored === null) continue;
-      // The order stands before the JSON, so a row is parsed only when a screen needs it.
-      const order = parseInt(stored, 10);
-      cache.rows.set(key.slice(cache.prefix.length), {
-        order,
-        text: stored.slice(stored.indexOf(' ') + 1),
-      });
-      cache.lastOrder = Math.max(cache.lastOrder, order);
+    try {
+      await wipeCaches(storage, uid);
+      await cache.load();
+    } catch {
+      // The server has all of it, so the app opens without.
     }
     return cache;
   }
@@ -58,11 +65,11 @@ export class Cache {
     return row && decode<Data>(row.text);
   }
 
-  set(key: string, data: unknown): void {
+  set(key: string, data: unknown, access: Access): void {
     const text = encode(data);
     if (text.length > ROW_CHARACTERS) return this.remove(key);
     this.lastOrder += 1;
-    this.rows.set(key, { order: this.lastOrder, text });
+    this.rows.set(key, { order: this.lastOrder, access, text });
     this.save(key);
   }
 
@@ -71,8 +78,10 @@ export class Cache {
     this.save(key);
   }
 
-  keys(): string[] {
-    return [...this.rows.keys()];
+  forget(isLost: (access: Access) => boolean): void {
+    for (const [key, { access }] of [...this.rows]) {
+      if (isLost(access)) this.remove(key);
+    }
   }
 
   /** Drops the oldest rows beyond the cache's bounds. Those still in use go last. */
@@ -94,6 +103,17 @@ export class Cache {
     return this.saving;
   }
 
+  private async load(): Promise<void> {
+    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+    for (const [storageKey, sealed] of await this.storage.multiGet(keys)) {
+      const key = storageKey.slice(this.prefix.length);
+      const row = unsealCacheRow(sealed ?? '');
+      if (row) this.rows.set(key, row);
+      else this.remove(key);
+      this.lastOrder = Math.max(this.lastOrder, row?.order ?? 0);
+    }
+  }
+
   private save(key: string): void {
     if (this.unsaved.has(key)) return;
     this.unsaved.add(key);
@@ -102,7 +122,7 @@ export class Cache {
         this.unsaved.delete(key);
         const row = this.rows.get(key);
         return row
-          ? this.storage.setItem(this.prefix + key, `${row.order} ${row.text}`)
+          ? this.storage.setItem(this.prefix + key, sealCacheRow(row))
           : this.storage.removeItem(this.prefix + key);
       })
       // On a full disk the app still works, and the server has all of this.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { appearances } from '../../theme/appearances';
 import type { Account } from '../server/auth';
+import { readWithSpare, writeWithSpare } from './seal';
 import { decode, encode, KEY_PREFIX, type Storage } from './storage';
 
 const KEY = `${KEY_PREFIX}/phone`;
@@ -18,7 +19,7 @@ export interface PhoneState {
 }
 
 export async function loadPhoneState(storage: Storage): Promise<PhoneState> {
-  const stored = await storage.getItem(KEY);
+  const stored = await readWithSpare(storage, KEY);
   if (stored !== null) return decode(stored);
   return {
     endpointId: randomUUID(),
@@ -31,5 +32,6 @@ export async function loadPhoneState(storage: Storage): Promise<PhoneState> {
 }
 
 export function savePhoneState(storage: Storage, state: PhoneState): Promise<void> {
-  return storage.setItem(KEY, encode(state));
+  // On a full disk the app still works, and opens on older choices next time.
+  return writeWithSpare(storage, KEY, encode(state)).catch(() => undefined);
 }

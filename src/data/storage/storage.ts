@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { FORMAT } from '../../../domain/format';
 
 export type Storage = Pick<
   AsyncStorageStatic,
@@ -6,7 +7,7 @@ export type Storage = Pick<
 >;
 
 /** Every key names its format, so that a later one can find what it has to migrate. */
-export const KEY_PREFIX = 'chorelark/v1';
+export const KEY_PREFIX = `chorelark/v${FORMAT}`;
 
 /** JSON that keeps dates apart from text that merely looks like one. */
 export function encode(value: unknown): string {
