@@ -1,5 +1,6 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Refusal } from '../../domain/refusal';
+import type { ReportError } from '../services/errors';
 import type { Network } from '../services/network';
 import { ListenerPool } from './live/listenerPool';
 import { catchUp } from './outbox/catchUp';
@@ -22,10 +23,11 @@ interface Surroundings {
   backend: Backend;
   storage: Storage;
   network: Network;
+  reportError: ReportError;
 }
 
 export async function openMemberData(
-  { backend, storage, network }: Surroundings,
+  { backend, storage, network, reportError }: Surroundings,
   uid: string,
   report: (refusal: Refusal) => void,
 ): Promise<MemberData> {
@@ -33,6 +35,7 @@ export async function openMemberData(
   const live = new ListenerPool(backend, cache, () => report(new Refusal('notUpToDate')));
   const outbox = await Outbox.open(storage, uid, {
     report,
+    reportError,
     async send({ name, input, clientId, householdId }) {
       // After a start or a reconnection, a change should not race the listeners that will show it.
       await Promise.all([backend.auth.authStateReady(), live.started()]);

@@ -51,9 +51,9 @@ test('two phones that edit one list through drops, restarts and lost replies end
         const item = shown()[pick % shown().length];
         const edits = {
           add: () => editor.add(`Item ${pick}`),
-          tick: () => editor.edit(item.id, { done: !item.done }),
-          rename: () => editor.edit(item.id, { text: `Name ${pick}` }),
-          move: () => editor.edit(item.id, { position: positionAt(shown(), item.id, 0) }),
+          tick: () => editor.edit(item, { done: !item.done }),
+          rename: () => editor.edit(item, { text: `Name ${pick}` }),
+          move: () => editor.edit(item, { position: positionAt(shown(), item.id, 0) }),
           delete: () => editor.remove([item]),
         };
         if (action === 'drop') phone.goOffline();

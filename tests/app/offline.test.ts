@@ -33,7 +33,7 @@ test('a tick on a chore that was deleted meanwhile gives a toast, and later tick
   await phone.press('Feed the cat, for Sam', 'Homework, for Sam');
   await jo.send('deleteChore', { choreId });
   phone.goOnline();
-  await phone.see('That chore has been deleted.');
+  await phone.see('Feed the cat: That chore has been deleted.');
   await phone.synced();
   expect(await ledgerOf(sam)).toEqual(['reward 2.00']);
 });

@@ -3,8 +3,10 @@ import {
   type CallableRequest,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
+import { logger } from 'firebase-functions/logger';
 import { profileClaimsOf } from '../../../domain/family/claims';
 import { Refusal, type Reason } from '../../../domain/refusal';
+import { serverFaultDetails } from '../../../domain/serverFault';
 import type { SignIn } from '../core/scope';
 
 const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
@@ -14,9 +16,12 @@ const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   ownerOnly: 'permission-denied',
 };
 
-/** Sends a refusal on with its reason in `details`. Any other error reaches the app as `internal`. */
+/** Sends a refusal on with its reason in `details`, and marks any other error as our own fault. */
 export function rethrowForApp(error: unknown): never {
-  if (!(error instanceof Refusal)) throw error;
+  if (!(error instanceof Refusal)) {
+    logger.error('A call failed', error);
+    throw new HttpsError('internal', 'The server failed', serverFaultDetails);
+  }
   const { reason } = error.details;
   throw new HttpsError(errorCodes[reason] ?? 'failed-precondition', reason, error.details);
 }

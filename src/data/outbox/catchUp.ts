@@ -7,7 +7,7 @@ import { daySource } from '../resources/chores';
 import { membersSource } from '../resources/family';
 import { itemsSource } from '../resources/lists';
 import type { Backend } from '../server/backend';
-import type { QueuedCommand } from './outbox';
+import type { QueuedCommand } from './queued';
 
 /** A document that a command changed, and the source in which the member sees it. */
 interface Effect {
@@ -15,23 +15,37 @@ interface Effect {
   source: Source<unknown>;
 }
 
+function effectOnItem(
+  householdId: string,
+  listId: string,
+  itemId: string | undefined,
+): Effect | null {
+  if (itemId === undefined) return null;
+  return {
+    documentPath: `${paths.items(householdId, listId)}/${itemId}`,
+    source: itemsSource(householdId, listId),
+  };
+}
+
 function effectOf(
   live: ListenerPool,
   uid: string,
-  { householdId, input }: QueuedCommand,
+  { name, input, householdId }: QueuedCommand,
 ): Effect | null {
-  if ('occurrenceId' in input) {
-    const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
-    if (!me) return null;
-    const source = daySource(me, keyOfOccurrence(input.occurrenceId).dueDate);
-    return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
+  switch (name) {
+    case 'tickChore':
+    case 'takeBackTick': {
+      const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
+      if (!me) return null;
+      const source = daySource(me, keyOfOccurrence(input.occurrenceId).dueDate);
+      return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
+    }
+    case 'addListItem':
+    case 'editListItem':
+      return effectOnItem(input.listHouseholdId ?? householdId, input.listId, input.itemId);
+    case 'deleteListItems':
+      return effectOnItem(input.listHouseholdId ?? householdId, input.listId, input.itemIds[0]);
   }
-  const ownerId = input.listHouseholdId ?? householdId;
-  const itemId = 'itemId' in input ? input.itemId : input.itemIds[0];
-  return {
-    documentPath: `${paths.items(ownerId, input.listId)}/${itemId}`,
-    source: itemsSource(ownerId, input.listId),
-  };
 }
 
 async function readAfresh(

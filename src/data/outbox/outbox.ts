@@ -1,43 +1,45 @@
 import { randomUUID } from 'expo-crypto';
-import type { CommandInput } from '../../../domain/commands';
+import { sortBy } from '../../../domain/collections';
 import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
+import { ServerFault } from '../../../domain/serverFault';
+import type { ReportError } from '../../services/errors';
+import { readLines, sealLines } from '../storage/seal';
 import { decode, encode, KEY_PREFIX, type Storage } from '../storage/storage';
+import {
+  FAULTS_ALLOWED,
+  isSetAside,
+  laneLeaders,
+  type Queueable,
+  type QueuedCommand,
+} from './queued';
 import { RetryLoop } from './retryLoop';
 
-type QueueableName =
-  'tickChore' | 'takeBackTick' | 'addListItem' | 'editListItem' | 'deleteListItems';
-
-export type Queueable = {
-  [Name in QueueableName]: { name: Name; input: CommandInput<Name> };
-}[QueueableName];
-
-export type QueuedCommand = Queueable & {
-  clientId: string;
-  householdId: string;
-  queuedAt: Date;
-  /** The server has carried it out, but the phone's data may not show that yet. */
-  isAnswered: boolean;
-};
+const SILENCES_BEFORE_GIVING_WAY = 3;
 
 export interface Courier {
   send(command: QueuedCommand): Promise<unknown>;
   /** Resolves once the data on the phone includes what these commands did. */
   catchUp(commands: QueuedCommand[]): Promise<void>;
+  /** Tells the member. */
   report(refusal: Refusal): void;
+  /** Tells us. */
+  reportError: ReportError;
 }
 
-/** One member's ticks and list edits: stored at once, sent in order, dropped only on a refusal. */
+/** One member's ticks and list edits: stored at once, and dropped only on a refusal or on request. */
 export class Outbox {
   private readonly watchers = new Set<() => void>();
   private readonly sending = new RetryLoop(
-    () => this.unsent().length > 0,
-    () => this.sendNext(),
+    () => this.sendable().length > 0,
+    () => this.sendRound(),
   );
   private readonly settling = new RetryLoop(
     () => this.answered().length > 0,
     () => this.settle(),
   );
+  /** How often each command has gone unanswered since the app started. */
+  private readonly silences = new WeakMap<QueuedCommand, number>();
   private isClosed = false;
 
   private constructor(
@@ -49,7 +51,19 @@ export class Outbox {
 
   static async open(storage: Storage, uid: string, courier: Courier): Promise<Outbox> {
     const key = `${KEY_PREFIX}/outbox/${uid}`;
-    return new Outbox(storage, key, courier, decode((await storage.getItem(key)) ?? '[]'));
+    const lines = await readLines(storage, key);
+    const commands = lines
+      .filter((line) => line !== null)
+      .map((line) => decode<QueuedCommand>(line))
+      // A small child cannot read "Retry", so each start gives what was set aside one more try.
+      .map((command) => ({ ...command, faults: Math.min(command.faults, FAULTS_ALLOWED - 1) }));
+
+    const outbox = new Outbox(storage, key, courier, commands);
+    if (commands.length < lines.length) {
+      outbox.update(commands);
+      courier.report(new Refusal('waitingWorkLost'));
+    }
+    return outbox;
   }
 
   add(householdId: string, commands: Queueable[], now: Date): void {
@@ -62,13 +76,31 @@ export class Outbox {
       householdId,
       queuedAt: now,
       isAnswered: false,
+      faults: 0,
     }));
     this.update([...this.commands, ...queued]);
     void this.flush();
   }
 
-  unsent(): QueuedCommand[] {
-    return this.commands.filter(({ isAnswered }) => !isAnswered);
+  /** Whether something waits only for want of a connection. */
+  needsConnection(): boolean {
+    return this.sendable().some(({ faults }) => faults === 0);
+  }
+
+  retrySetAside(): void {
+    this.update(
+      this.commands.map((command) => (isSetAside(command) ? { ...command, faults: 0 } : command)),
+    );
+    void this.flush();
+  }
+
+  discardSetAside(): void {
+    this.discard(this.commands.filter(isSetAside));
+    void this.flush();
+  }
+
+  private discard(unwanted: readonly QueuedCommand[]): void {
+    this.update(this.commands.filter((command) => !unwanted.includes(command)));
   }
 
   /** Tries now, without waiting out a back-off. Resolves when all is sent or a try has failed. */
@@ -97,27 +129,64 @@ export class Outbox {
     return this.commands.filter(({ isAnswered }) => isAnswered);
   }
 
-  private async sendNext(): Promise<void> {
-    const [next] = this.unsent();
-    if (!next) return;
-    try {
-      await this.courier.send(next);
-    } catch (error) {
-      if (!(error instanceof Refusal) || this.isClosed) throw error;
-      this.update(this.commands.filter((command) => command !== next));
-      return this.courier.report(error);
-    }
-    this.update(
-      this.commands.map((command) => (command === next ? { ...next, isAnswered: true } : command)),
+  /** One that keeps going unanswered gives way, in case it is the command that hangs. */
+  private sendable(): QueuedCommand[] {
+    const leaders = laneLeaders(this.commands).filter((command) => !isSetAside(command));
+    return sortBy(leaders, (command) =>
+      Math.floor((this.silences.get(command) ?? 0) / SILENCES_BEFORE_GIVING_WAY),
     );
-    void this.settling.run();
+  }
+
+  /** Tries each command once. A lane whose command the server fails waits for the next round. */
+  private async sendRound(): Promise<void> {
+    const tried = new Set<string>();
+    const untried = (): QueuedCommand | undefined =>
+      this.sendable().find(({ clientId }) => !tried.has(clientId));
+
+    for (let next = untried(); next && !this.isClosed; next = untried()) {
+      tried.add(next.clientId);
+      await this.send(next);
+    }
+    if (this.sendable().length > 0) throw new ServerFault();
+  }
+
+  /** Rejects only if the server gives no answer. */
+  private async send(command: QueuedCommand): Promise<void> {
+    try {
+      await this.courier.send(command);
+      this.replace(command, { ...command, isAnswered: true });
+      void this.settling.run();
+    } catch (error) {
+      if (this.isClosed) throw error;
+      if (error instanceof ServerFault) return this.countFault(command, error);
+      if (error instanceof Refusal) return this.dropRefused(command, error);
+      this.silences.set(command, (this.silences.get(command) ?? 0) + 1);
+      throw error;
+    }
+  }
+
+  private dropRefused(command: QueuedCommand, { details }: Refusal): void {
+    this.discard([command]);
+    this.courier.report(new Refusal(details.reason, { ...details, subject: command.subject }));
+  }
+
+  private countFault(command: QueuedCommand, error: ServerFault): void {
+    const failed = { ...command, faults: command.faults + 1 };
+    this.replace(command, failed);
+    if (!isSetAside(failed)) return;
+    this.courier.report(new Refusal('setAside', { subject: command.subject }));
+    void this.courier.reportError({ kind: 'commandSetAside', error, command: command.name });
   }
 
   /** A command stays applied to the view until the data has caught up, so nothing flickers. */
   private async settle(): Promise<void> {
     const answered = this.answered();
     await this.courier.catchUp(answered);
-    this.update(this.commands.filter((command) => !answered.includes(command)));
+    this.discard(answered);
+  }
+
+  private replace(earlier: QueuedCommand, later: QueuedCommand): void {
+    this.update(this.commands.map((command) => (command === earlier ? later : command)));
   }
 
   private update(commands: QueuedCommand[]): void {
@@ -126,7 +195,7 @@ export class Outbox {
     this.commands = commands;
     for (const watcher of [...this.watchers]) watcher();
     this.storage
-      .setItem(this.key, encode(commands))
+      .setItem(this.key, sealLines(commands.map(encode)))
       .catch(() => this.courier.report(new Refusal('phoneStorageFull')));
   }
 }

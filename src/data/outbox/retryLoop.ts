@@ -35,8 +35,8 @@ export class RetryLoop {
         this.failures = 0;
       } while (this.shouldGoOn());
     } catch {
-      if (!this.isStopped) this.timer = setTimeout(() => void this.run(), backOff(this.failures));
-      this.failures += 1;
+      if (this.shouldGoOn()) this.timer = setTimeout(() => void this.run(), backOff(this.failures));
+      this.failures = this.hasWork() ? this.failures + 1 : 0;
     } finally {
       this.running = null;
     }

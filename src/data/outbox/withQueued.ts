@@ -3,7 +3,7 @@ import type { Occurrence } from '../../../domain/chores/occurrence';
 import { editedItem, newItem } from '../../../domain/lists/edits';
 import type { ListItem } from '../../../domain/lists/list';
 import { inListOrder } from '../../../domain/lists/position';
-import type { QueuedCommand } from './outbox';
+import type { QueuedCommand } from './queued';
 
 // What a screen shows is the server's data with the waiting commands applied, so nothing ever has
 // to be rolled back. Applying a command to data that already includes it changes nothing.
@@ -12,19 +12,30 @@ export interface ShownOccurrence extends Occurrence {
   isUnsent?: boolean;
 }
 
+function withCommand(occurrence: ShownOccurrence, command: QueuedCommand): ShownOccurrence {
+  const { name, input, queuedAt, isAnswered } = command;
+  const shownAfter = (occurrenceId: string, change: typeof ticked): ShownOccurrence =>
+    occurrenceId === occurrence.id
+      ? { ...change(occurrence, queuedAt), isUnsent: !isAnswered }
+      : occurrence;
+
+  switch (name) {
+    case 'tickChore':
+      return shownAfter(input.occurrenceId, ticked);
+    case 'takeBackTick':
+      return shownAfter(input.occurrenceId, takenBack);
+    case 'addListItem':
+    case 'editListItem':
+    case 'deleteListItems':
+      return occurrence;
+  }
+}
+
 export function withQueuedTicks(
   occurrence: Occurrence,
   commands: readonly QueuedCommand[],
 ): ShownOccurrence {
-  let shown: ShownOccurrence = occurrence;
-  for (const { name, input, queuedAt, isAnswered } of commands) {
-    if (!('occurrenceId' in input) || input.occurrenceId !== occurrence.id) continue;
-    shown = {
-      ...(name === 'tickChore' ? ticked : takenBack)(shown, queuedAt),
-      isUnsent: !isAnswered,
-    };
-  }
-  return shown;
+  return commands.reduce(withCommand, occurrence);
 }
 
 export function withQueuedEdits(
@@ -33,15 +44,23 @@ export function withQueuedEdits(
   commands: readonly QueuedCommand[],
 ): ListItem[] {
   const items = new Map(stored.map((item) => [item.id, item]));
-  for (const command of commands) {
-    if (!('listId' in command.input) || command.input.listId !== listId) continue;
-    if (command.name === 'addListItem' && !items.has(command.input.itemId)) {
-      items.set(command.input.itemId, newItem(command.input, null));
-    } else if (command.name === 'editListItem') {
-      const item = items.get(command.input.itemId);
-      if (item) items.set(item.id, editedItem(item, command.input));
-    } else if (command.name === 'deleteListItems') {
-      for (const id of command.input.itemIds) items.delete(id);
+  for (const { name, input } of commands) {
+    switch (name) {
+      case 'addListItem':
+        if (input.listId === listId && !items.has(input.itemId))
+          items.set(input.itemId, newItem(input, null));
+        break;
+      case 'editListItem': {
+        const item = items.get(input.itemId);
+        if (item?.listId === input.listId) items.set(item.id, editedItem(item, input));
+        break;
+      }
+      case 'deleteListItems':
+        if (input.listId === listId) input.itemIds.forEach((id) => items.delete(id));
+        break;
+      case 'tickChore':
+      case 'takeBackTick':
+        break;
     }
   }
   return inListOrder([...items.values()]);

@@ -9,33 +9,36 @@ import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { positionAt, positionBetween } from '../../../domain/lists/position';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
+import { forMembers } from '../live/access';
 import { querySource, type Source } from '../live/source';
 import type { MemberData } from '../memberData';
-import type { Queueable } from '../outbox/outbox';
+import type { Queueable } from '../outbox/queued';
 import { withQueuedEdits } from '../outbox/withQueued';
 
 /** The household's own lists, then those that each linked family shares with it. */
 export function listSources(householdId: string, links: FamilyLink[]): Source<List[]>[] {
   return [
-    querySource({ path: paths.lists(householdId) }),
-    ...links.map((link) =>
-      querySource({
-        path: paths.lists(otherFamily(link, householdId).id),
+    querySource({ path: paths.lists(householdId), access: forMembers(householdId) }),
+    ...links.map((link) => {
+      const otherId = otherFamily(link, householdId).id;
+      return querySource({
+        path: paths.lists(otherId),
+        access: forMembers(otherId),
         where: [['sharedWithLinkId', '==', link.id]],
-      }),
-    ),
+      });
+    }),
   ];
 }
 
 export function itemsSource(householdId: string, listId: string): Source<ListItem[]> {
-  return querySource({ path: paths.items(householdId, listId) });
+  return querySource({ path: paths.items(householdId, listId), access: forMembers(householdId) });
 }
 
 export interface ListEditor {
   /** Adds an item for each line. If any line is refused, none is added. */
   add(text: string): void;
   edit(
-    itemId: string,
+    item: ListItem,
     changes: Pick<CommandInput<'editListItem'>, 'text' | 'done' | 'position' | 'target'>,
   ): void;
   move(itemId: string, places: number): void;
@@ -58,8 +61,8 @@ export function createListEditor(
       outbox.commands,
     );
 
-  const edit: ListEditor['edit'] = (itemId, changes) =>
-    enqueue({ name: 'editListItem', input: { ...list, itemId, ...changes } });
+  const edit: ListEditor['edit'] = ({ id, text }, changes) =>
+    enqueue({ name: 'editListItem', input: { ...list, itemId: id, ...changes }, subject: text });
 
   /** Under a new id, so that another phone's late delete of the old one cannot remove it again. */
   function restoring(item: ListItem): Queueable {
@@ -67,6 +70,7 @@ export function createListEditor(
     return {
       name: 'addListItem',
       input: { ...list, itemId: randomUUID(), text, done, position, target: targetOf(item) },
+      subject: text,
     };
   }
 
@@ -81,21 +85,25 @@ export function createListEditor(
       const commands = lines.map((line): Queueable => {
         const itemId = randomUUID();
         position = positionBetween(position, null, itemId);
-        return {
-          name: 'addListItem',
-          input: { ...list, itemId, position, text: parseInput(itemTextSchema, line) },
-        };
+        const text = parseInput(itemTextSchema, line);
+        return { name: 'addListItem', input: { ...list, itemId, position, text }, subject: text };
       });
       enqueue(...commands);
     },
     move(itemId, places) {
       const items = shownItems();
-      const index = items.findIndex(({ id }) => id === itemId) + places;
-      if (places !== 0 && index >= 0 && index < items.length)
-        edit(itemId, { position: positionAt(items, itemId, index) });
+      const item = items.find(({ id }) => id === itemId);
+      if (!item || places === 0) return;
+      const index = items.indexOf(item) + places;
+      if (index >= 0 && index < items.length)
+        edit(item, { position: positionAt(items, itemId, index) });
     },
     remove(items) {
-      enqueue({ name: 'deleteListItems', input: { ...list, itemIds: items.map(({ id }) => id) } });
+      enqueue({
+        name: 'deleteListItems',
+        input: { ...list, itemIds: items.map(({ id }) => id) },
+        subject: items[0]?.text ?? '',
+      });
       offerUndo(items, () => enqueue(...items.map(restoring)));
     },
   };

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 import type {
   AccountCallDraft,
@@ -6,6 +7,7 @@ import type {
 } from '../../../domain/accounts/calls';
 import type { CommandName, CommandResult, Envelope } from '../../../domain/commands';
 import { Refusal, type RefusalDetails } from '../../../domain/refusal';
+import { ServerFault, serverFaultDetails } from '../../../domain/serverFault';
 import type { Backend } from './backend';
 import { PATIENCE, withTimeout } from './timing';
 
@@ -19,8 +21,9 @@ export async function call<Result>(
     const callable = httpsCallable<unknown, Result>(functions, name, { timeout: PATIENCE });
     return (await withTimeout(callable(data))).data;
   } catch (error) {
-    const details =
-      error instanceof FunctionsError ? (error.details as RefusalDetails | undefined) : undefined;
+    if (!(error instanceof FunctionsError)) throw error;
+    if (isEqual(error.details, serverFaultDetails)) throw new ServerFault();
+    const details = error.details as RefusalDetails | undefined;
     throw details?.reason ? new Refusal(details.reason, details) : error;
   }
 }

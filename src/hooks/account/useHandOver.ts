@@ -8,9 +8,9 @@ export function useHandOver(): AccountActions['switchProfile'] {
   const { switchProfile } = useAccountActions();
 
   return async (input) => {
-    // What waits belongs to the present member, and could not be sent as the next.
+    // What waits could not be sent as the next member. What the server fails stays for this one's return.
     await outbox.flush();
-    if (outbox.unsent().length > 0) throw new Refusal('changesStillWaiting');
+    if (outbox.needsConnection()) throw new Refusal('changesStillWaiting');
     await switchProfile(input);
   };
 }

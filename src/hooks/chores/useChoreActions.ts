@@ -19,6 +19,7 @@ export function useChoreActions(occurrence: ShownOccurrence): ChoreActions {
   const sendNudge = useCommand('nudge');
 
   const input = { occurrenceId: occurrence.id };
+  const subject = occurrence.title;
   const isWithinRights =
     mayTickFor(me, occurrence) && Boolean(memberOf(occurrence.assigneeId)?.active);
   const canTick = isWithinRights && isUndone(occurrence) && hasOpened(occurrence, today);
@@ -27,9 +28,11 @@ export function useChoreActions(occurrence: ShownOccurrence): ChoreActions {
   const canNudge = canTick && isParent(me) && occurrence.assigneeId !== me.id;
 
   return {
-    tick: canTick ? () => enqueue({ name: 'tickChore', input }) : undefined,
+    tick: canTick ? () => enqueue({ name: 'tickChore', input, subject }) : undefined,
     takeBack:
-      isWithinRights && isSubmitted ? () => enqueue({ name: 'takeBackTick', input }) : undefined,
+      isWithinRights && isSubmitted
+        ? () => enqueue({ name: 'takeBackTick', input, subject })
+        : undefined,
     approve: canReview ? () => reviewChore({ ...input, verdict: 'approve' }) : undefined,
     nudge: canNudge ? () => sendNudge(input).then(() => tell(t('chores.nudged'))) : undefined,
   };

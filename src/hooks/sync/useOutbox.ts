@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useFamily } from '../../context/FamilyContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useServices } from '../../context/ServicesContext';
-import type { Queueable, QueuedCommand } from '../../data/outbox/outbox';
+import { isSetAside, type Queueable, type QueuedCommand } from '../../data/outbox/queued';
 
 export function useQueuedCommands(): readonly QueuedCommand[] {
   const { outbox } = useMemberData();
@@ -21,4 +21,17 @@ export function useEnqueue(): (...commands: Queueable[]) => void {
 
 export function useUnsentCount(): number {
   return useQueuedCommands().filter(({ isAnswered }) => !isAnswered).length;
+}
+
+interface SetAside {
+  commands: QueuedCommand[];
+  retry(): void;
+  discard(): void;
+}
+
+/** The commands that the server keeps failing. */
+export function useSetAside(): SetAside {
+  const { outbox } = useMemberData();
+  const commands = useQueuedCommands().filter(isSetAside);
+  return { commands, retry: () => outbox.retrySetAside(), discard: () => outbox.discardSetAside() };
 }

@@ -43,7 +43,7 @@ export function ItemEditorSheet({
     onSubmit({ text, amount, unit }) {
       const target = isZero(amount) ? null : { amount, unit };
       editor.edit(
-        item.id,
+        item,
         changesBetween({ text: item.text, target: targetOf(item) }, { text, target }),
       );
     },

@@ -45,7 +45,7 @@ export const ItemRow = memo(function ItemRow({ item, editor, onOpen, ...list }: 
           <TickCircle
             label={text}
             isTicked={done}
-            onPress={editor ? () => editor.edit(id, { done: !done }) : undefined}
+            onPress={editor ? () => editor.edit(item, { done: !done }) : undefined}
           />
           <Touch
             label={t('lists.editNamed', { text })}

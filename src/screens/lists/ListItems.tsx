@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Pills } from '../../components/Pill';
 import { Scroll } from '../../components/Scroll';
+import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { useFamily } from '../../context/FamilyContext';
 import { useSharedPills } from '../../hooks/family/useLinks';
 import { useListEditor, useListItems } from '../../hooks/lists/useLists';
@@ -60,8 +61,11 @@ export function ListItems({ list }: { list: List }): ReactNode {
 
   return (
     <>
-      <View className="items-center px-5 pb-1">
-        <Pills pills={sharedPills(list.sharedWithLinkId)} />
+      <View className="gap-1 px-5 pb-1">
+        <SetAsideNotice />
+        <View className="items-center">
+          <Pills pills={sharedPills(list.sharedWithLinkId)} />
+        </View>
       </View>
       <ReorderableList
         ref={scroller}

@@ -13,6 +13,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { useFamily } from '../../context/FamilyContext';
 import { useDay, useWaitingForApproval } from '../../hooks/chores/useOccurrences';
 import { t } from '../../i18n/translate';
@@ -94,6 +95,7 @@ export function TodayScreen(): ReactNode {
         header={
           <>
             <GreetingCard />
+            <SetAsideNotice />
             <PushBanner hasChores={Boolean(chores.data?.length)} />
             <DayStrip key={today} day={day} onPick={chooseDay} />
           </>

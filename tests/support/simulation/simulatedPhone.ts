@@ -1,6 +1,7 @@
 import { Person } from '../../../dev/stage/person';
 import { Refusal } from '../../../domain/refusal';
-import { Outbox, type Queueable, type QueuedCommand } from '../../../src/data/outbox/outbox';
+import { Outbox } from '../../../src/data/outbox/outbox';
+import type { Queueable, QueuedCommand } from '../../../src/data/outbox/queued';
 import { memoryStorage } from '../phone/memoryStorage';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
@@ -40,6 +41,7 @@ export class SimulatedPhone {
       send: (command) => this.send(command),
       catchUp: async () => undefined,
       report: () => undefined,
+      reportError: async () => undefined,
     });
     await this.use();
   }
@@ -50,7 +52,7 @@ export class SimulatedPhone {
   }
 
   async drain() {
-    while (this.outbox.unsent().length > 0) await this.setOnline(true);
+    while (this.outbox.needsConnection()) await this.setOnline(true);
     this.outbox.close();
   }
 
