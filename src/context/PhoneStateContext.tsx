@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { loadPhoneState, savePhoneState, type PhoneState } from '../data/storage/phoneState';
+import { upgradePhone } from '../data/upgrade/upgradePhone';
 import { useServices } from './ServicesContext';
 import { useRequired } from './useRequired';
 
@@ -22,7 +23,9 @@ export function PhoneStateProvider({ children }: PropsWithChildren): ReactNode {
   const [state, setState] = useState<PhoneState | null>(null);
 
   useEffect(() => {
-    void loadPhoneState(storage).then(setState);
+    void upgradePhone(storage)
+      .then(() => loadPhoneState(storage))
+      .then(setState);
   }, [storage]);
 
   useEffect(() => {

@@ -1,0 +1,79 @@
+import * as v from 'valibot';
+import { parseCommand } from '../../../domain/commands';
+import { idSchema } from '../../../domain/input';
+import { itemTextSchema } from '../../../domain/lists/commands';
+import { appearances } from '../../theme/appearances';
+import { forParents, noHousehold } from '../live/access';
+import { sealCacheRow } from '../storage/cache';
+import type { PhoneState } from '../storage/phoneState';
+import { joinLines, seal } from '../storage/seal';
+import { decode, encode } from '../storage/storage';
+
+// Format 1 had no checksums, so damage is found by checking the shape.
+
+function parsed<Value>(schema: v.GenericSchema<unknown, Value>, text: string): Value | undefined {
+  try {
+    return v.parse(schema, decode(text));
+  } catch {
+    return undefined;
+  }
+}
+
+const textOrNull = v.nullable(v.string());
+
+const phoneStateSchema = v.object({
+  endpointId: v.string(),
+  appearance: v.picklist(appearances),
+  account: v.nullable(
+    v.object({
+      uid: v.string(),
+      email: textOrNull,
+      isEmailConfirmed: v.boolean(),
+      signInVersion: v.number(),
+      handedOverBy: textOrNull,
+    }),
+  ),
+  householdId: textOrNull,
+  inviteCode: textOrNull,
+  pushOffer: v.picklist(['open', 'accepted', 'declined']),
+});
+
+export function upgradedPhoneState(row: string): PhoneState | undefined {
+  return parsed(phoneStateSchema, row);
+}
+
+const commandSchema = v.object({
+  name: v.picklist(['tickChore', 'takeBackTick', 'addListItem', 'editListItem', 'deleteListItems']),
+  input: v.looseObject({ text: v.optional(itemTextSchema) }),
+  clientId: v.string(),
+  householdId: idSchema,
+  queuedAt: v.date(),
+  isAnswered: v.boolean(),
+});
+
+/** A line without a seal, so that the outbox tells its member that something was lost. */
+const DAMAGED = 'damaged';
+
+function upgradedCommand(stored: unknown): string {
+  try {
+    const command = v.parse(commandSchema, stored);
+    const input = parseCommand(command.name, command.input);
+    return seal(encode({ ...command, input, subject: command.input.text ?? '', faults: 0 }));
+  } catch {
+    return DAMAGED;
+  }
+}
+
+export function upgradedOutbox(row: string): string {
+  return joinLines(parsed(v.array(v.unknown()), row)?.map(upgradedCommand) ?? [DAMAGED]);
+}
+
+export function upgradedCacheRow(key: string, row: string): { key: string; row: string } | null {
+  const data = parsed(v.unknown(), row.slice(row.indexOf(' ') + 1));
+  if (data === undefined) return null;
+
+  // The row does not say whom it is for. The narrowest audience erases it soonest.
+  const householdId = /(?:households\/|charts |household[AB]Id","==",")([\w-]+)/.exec(key)?.[1];
+  const access = householdId ? forParents(householdId) : noHousehold;
+  return { key, row: sealCacheRow({ order: parseInt(row, 10) || 0, access, text: encode(data) }) };
+}
