@@ -13,7 +13,8 @@ export interface Message {
 export interface ChatGroup {
   id: string;
   householdId: string;
-  name: string;
+  /** Null for the family chat, which each reader sees named in their own language. */
+  name: string | null;
   memberIds: string[];
   /** The link across which the chat is shared, if it is. */
   linkId: string | null;

@@ -8,6 +8,8 @@ export type RewardMode = (typeof rewardModes)[number];
 export interface Household {
   id: string;
   name: string;
+  /** Absent until a household of format 1 has been upgraded. */
+  format?: number;
   ownerId: string;
   currency: string;
   rewardMode: RewardMode;

@@ -83,6 +83,7 @@ export function createFunctions(getServer: () => Server) {
 
     sendReminders: every(1, 'sendReminders'),
     finishFollowUps: every(5, 'finishFollowUps'),
+    upgradeData: every(10, 'upgradeData'),
     recheckPurchases: every(15, 'recheckPurchases'),
     markMissed: every(60, 'markMissed'),
     extendSeries: every(60, 'extendSeries'),

@@ -25,6 +25,7 @@ export const {
   claimDeviceToken,
   sendReminders,
   finishFollowUps,
+  upgradeData,
   recheckPurchases,
   markMissed,
   extendSeries,

@@ -38,6 +38,7 @@ test.each([
   'attempts/one',
   'purchases/one',
   'followUps/one',
+  'upgrades/one',
 ])('nobody reads %s', async (path) => {
   expect(await whoCanRead(path)).toEqual([]);
 });

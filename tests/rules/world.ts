@@ -102,6 +102,7 @@ export const documents: Record<string, object> = {
   'signInCodes/one': { hash: 'secret' },
   'attempts/one': { times: [] },
   'purchases/one': { householdId: 'home' },
+  'upgrades/one': { lastHouseholdId: 'home' },
   'followUps/one': { name: 'replanning' },
 };
 

@@ -13,7 +13,10 @@ export function messageNotice(
 ): Notice {
   const characters = [...text];
   return {
-    title: phrase('notices.messageFrom', { name: author.displayName, chat: group.name }),
+    title: phrase('notices.messageFrom', {
+      name: author.displayName,
+      chat: group.name ?? phrase('chats.everyone'),
+    }),
     body:
       characters.length > MESSAGE_CHARACTERS
         ? `${characters.slice(0, MESSAGE_CHARACTERS).join('')}…`

@@ -5,6 +5,8 @@ import { pagesOf } from '../database/pages';
 
 const GROUPS_AT_ONCE = 10;
 
+type AfterPage = (lastId: string) => Promise<unknown>;
+
 /**
  * Works through a query page by page, a group of documents at a time. A group that fails stops no
  * other. Its work is still due on the next run, and this run ends in an error.
@@ -13,6 +15,7 @@ export async function forEachDueGroup<Document>(
   query: Query<Document>,
   keyOf: (document: Document) => string,
   work: (key: string, documents: Document[]) => Promise<void>,
+  afterPage?: AfterPage,
 ): Promise<void> {
   const limit = pLimit(GROUPS_AT_ONCE);
   const failures: unknown[] = [];
@@ -26,6 +29,7 @@ export async function forEachDueGroup<Document>(
         limit(work, key, documents).catch((error: unknown) => failures.push(error)),
       ),
     );
+    for (const { id } of page.slice(-1)) await afterPage?.(id);
   }
   if (failures.length > 0)
     throw new AggregateError(failures, `${failures.length} pieces of work failed`);
@@ -35,6 +39,7 @@ export async function forEachDueGroup<Document>(
 export function forEachDue<Document extends { id: string; householdId?: string }>(
   query: Query<Document>,
   work: (document: Document) => Promise<void>,
+  afterPage?: AfterPage,
 ): Promise<void> {
   return forEachDueGroup(
     query,
@@ -42,5 +47,6 @@ export function forEachDue<Document extends { id: string; householdId?: string }
     async (_key, documents) => {
       for (const document of documents) await work(document);
     },
+    afterPage,
   );
 }

@@ -3,6 +3,7 @@ import { markMissed } from '../chores/markMissed';
 import { expireChallenges } from '../premium/challenges';
 import { recheckPurchases } from '../premium/recheckPurchases';
 import { sendReminders } from '../reminders/sendReminders';
+import { upgradeData } from '../upgrade/upgradeData';
 import { payAllowances } from '../wallet/allowances';
 import { payOutAutomatically } from '../wallet/autoPayout';
 import { finishFollowUps } from './finishFollowUps';
@@ -17,6 +18,7 @@ export const jobs = {
   payOutAutomatically,
   expireChallenges,
   recheckPurchases,
+  upgradeData,
 };
 
 export type JobName = keyof typeof jobs;

@@ -1,5 +1,6 @@
 import { accountCalls } from '../../../domain/accounts/calls';
 import type { Household } from '../../../domain/family/household';
+import { FORMAT } from '../../../domain/format';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { standardPreferences } from '../../../domain/premium/preferences';
@@ -20,6 +21,7 @@ export async function createHousehold(run: Run, data: unknown, { uid }: SignIn):
 
     const household: Household = {
       id: householdId,
+      format: FORMAT,
       ownerId: uid,
       ...settings,
       ...standardPreferences,

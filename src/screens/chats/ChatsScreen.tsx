@@ -14,6 +14,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useAuthors, useChatGroups, useUnreadGroups } from '../../hooks/chats/useChatGroups';
 import { useSharedPills } from '../../hooks/family/useLinks';
 import { t } from '../../i18n/translate';
+import { chatName } from './chatName';
 
 function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -34,7 +35,7 @@ function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }):
   return (
     <Row
       icon={group.linkId === null ? 'forum' : 'diversity-3'}
-      title={group.name}
+      title={chatName(group)}
       spokenDetail={preview}
       pills={pills}
       onPress={() =>

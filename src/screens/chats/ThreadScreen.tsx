@@ -10,6 +10,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useChatGroups } from '../../hooks/chats/useChatGroups';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { chatName } from './chatName';
 import { Thread } from './Thread';
 
 export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Chat'>): ReactNode {
@@ -31,7 +32,7 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
 
   return (
     <Screen
-      title={group?.name ?? ''}
+      title={group ? chatName(group) : ''}
       action={
         group &&
         mayEditChat(me, group) && (
