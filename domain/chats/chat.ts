@@ -46,11 +46,11 @@ export function mayEditChat(member: Member, group: ChatGroup): boolean {
   return isOwn && group.id !== FAMILY_CHAT_ID && isParent(member) && isInChat(member, group);
 }
 
-export function hasUnread(
-  { lastMessage }: ChatGroup,
+export function isUnread(
+  message: Message | null,
   readerId: string,
   marker: ReadMarker | null,
 ): boolean {
-  if (lastMessage === null || lastMessage.authorId === readerId) return false;
-  return marker === null || marker.readThrough < lastMessage.sentAt;
+  if (message === null || message.authorId === readerId) return false;
+  return marker === null || marker.readThrough < message.sentAt;
 }

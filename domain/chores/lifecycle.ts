@@ -13,6 +13,10 @@ export function mayTickFor(
   return isParent(member) || member.id === assigneeId;
 }
 
+export function mayNudge(member: Member, { assigneeId }: Occurrence): boolean {
+  return isParent(member) && member.id !== assigneeId;
+}
+
 export function hasOpened({ opensOn }: Occurrence, today: Day): boolean {
   return opensOn === null || opensOn <= today;
 }

@@ -49,6 +49,10 @@ export interface ProfileClaims {
   handedOverBy: string | null;
 }
 
+export function isOwner(member: Pick<Member, 'role'>): boolean {
+  return member.role === 'owner';
+}
+
 export function isParent(member: Pick<Member, 'role'>): boolean {
   return member.role !== 'child';
 }
@@ -73,14 +77,12 @@ export function canHold(role: Role, permission: Permission): boolean {
 }
 
 export function may(member: Member, permission: Permission): boolean {
-  return (
-    member.role === 'owner' || (canHold(member.role, permission) && member.permissions[permission])
-  );
+  return isOwner(member) || (canHold(member.role, permission) && member.permissions[permission]);
 }
 
 /** Whether the actor may change the other's role and permissions, or remove them. */
 export function mayManage(actor: Member, other: Member): boolean {
-  return isParent(actor) && actor.id !== other.id && other.role !== 'owner';
+  return isParent(actor) && actor.id !== other.id && !isOwner(other);
 }
 
 /** Whether the actor may handle the other's name, colour and calendar feed. */

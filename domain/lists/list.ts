@@ -1,4 +1,6 @@
 import { isParent, may, type Member } from '../family/member';
+import { limits } from '../limits';
+import { Refusal } from '../refusal';
 import type { Amount, Unit } from '../wallet/amount';
 
 export const listTypes = ['shopping', 'task', 'wish'] as const;
@@ -49,4 +51,8 @@ export function mayEditItems(member: Member, list: ListAccess): boolean {
 /** Whether this member may create, rename or delete the list. */
 export function mayEditList(member: Member, list: ListAccess): boolean {
   return list.householdId === member.householdId && mayEditItems(member, list);
+}
+
+export function requireRoomForItems(count: number, added: number): void {
+  if (count + added > limits.listItems) throw new Refusal('itemLimit', { limit: limits.listItems });
 }

@@ -1,4 +1,4 @@
-import { may } from '../../domain/family/member';
+import { isOwner, may } from '../../domain/family/member';
 import { awaitsAnswerFrom } from '../../domain/links/link';
 import { useFamily } from '../context/FamilyContext';
 import { useChatGroups, useUnreadGroups } from '../hooks/chats/useChatGroups';
@@ -21,6 +21,6 @@ export function useTabBadges(): Record<keyof TabRoutes, number> {
     Wallet: may(me, 'editWallet') ? requests.length : 0,
     Lists: 0,
     Chats: unread.length,
-    Family: me.role === 'owner' ? linkRequests.length : 0,
+    Family: isOwner(me) ? linkRequests.length : 0,
   };
 }

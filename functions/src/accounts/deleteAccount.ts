@@ -1,4 +1,5 @@
 import { accountCalls } from '../../../domain/accounts/calls';
+import { isOwner } from '../../../domain/family/member';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
@@ -24,7 +25,7 @@ export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Pr
 
     for (const householdId of user?.householdIds ?? []) {
       const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
-      if (scope.caller.role !== 'owner') await dismissMember(scope, scope.caller);
+      if (!isOwner(scope.caller)) await dismissMember(scope, scope.caller);
       else if (householdIdsToDelete.includes(householdId)) await closeHousehold(scope);
       else throw new Refusal('confirmHouseholdDeletion', { name: scope.household.name });
     }

@@ -1,6 +1,6 @@
 import { FAMILY_CHAT_ID, type ChatGroup } from '../../../domain/chats/chat';
 import { without } from '../../../domain/collections';
-import { isParent, type Member } from '../../../domain/family/member';
+import { isOwner, isParent, type Member } from '../../../domain/family/member';
 import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { deleteWithContents } from '../core/followUps';
@@ -69,7 +69,7 @@ export function removeFromOwnChats(scope: HouseholdScope, memberId: string): Pro
 export async function adoptOrphanedChats(scope: HouseholdScope, parents: Member[]): Promise<void> {
   const { transaction, household } = scope;
   const path = paths.chatGroups(household.id);
-  const owners = parents.filter(({ role }) => role === 'owner');
+  const owners = parents.filter(isOwner);
   for (const group of await transaction.list(path)) {
     if (parents.some(({ id }) => group.memberIds.includes(id))) continue;
     const adopted = { ...group, memberIds: [...group.memberIds, household.ownerId] };

@@ -1,6 +1,6 @@
+import { mayNudge } from '../../../domain/chores/lifecycle';
 import { isUndone } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
-import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { quietUntil } from '../../../domain/reminders/timing';
@@ -15,8 +15,8 @@ export async function nudge(
   { occurrenceId }: CommandInput<'nudge'>,
 ): Promise<void> {
   const { transaction, household, caller, now } = scope;
-  permit(isParent(caller));
   const occurrence = await requireOccurrence(scope, occurrenceId);
+  permit(mayNudge(caller, occurrence));
   if (!isUndone(occurrence)) throw new Refusal('alreadyDone');
   if (quietUntil(household, now)) throw new Refusal('quietNow');
 

@@ -1,5 +1,5 @@
 import { without } from '../../../domain/collections';
-import type { Member } from '../../../domain/family/member';
+import { isOwner, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { matching } from '../database/documents';
@@ -31,7 +31,7 @@ export async function requireMembers(
 }
 
 export function requireOwner({ caller }: Pick<CommandScope, 'caller'>): void {
-  if (caller.role !== 'owner') throw new Refusal('ownerOnly');
+  if (!isOwner(caller)) throw new Refusal('ownerOnly');
 }
 
 export function updateMember(

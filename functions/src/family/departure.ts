@@ -1,5 +1,11 @@
 import type { CommandInput } from '../../../domain/commands';
-import { isParent, isChildProfile, mayManage, type Member } from '../../../domain/family/member';
+import {
+  isChildProfile,
+  isOwner,
+  isParent,
+  mayManage,
+  type Member,
+} from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
@@ -17,7 +23,7 @@ import { revokeParentAccess } from './roles';
 export async function dismissMember(scope: HouseholdScope, member: Member): Promise<void> {
   const { transaction } = scope;
   const { id: memberId, householdId } = member;
-  if (member.role === 'owner') throw new Refusal('ownerMustTransfer');
+  if (isOwner(member)) throw new Refusal('ownerMustTransfer');
 
   await endMembership(scope, member);
   transaction.delete(pinsPath(householdId), memberId);

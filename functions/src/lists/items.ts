@@ -1,9 +1,13 @@
 import type { CommandInput } from '../../../domain/commands';
-import { limits } from '../../../domain/limits';
 import { editedItem, newItem } from '../../../domain/lists/edits';
-import { mayEditItems, type List, type ListItem } from '../../../domain/lists/list';
+import {
+  mayEditItems,
+  requireRoomForItems,
+  type List,
+  type ListItem,
+} from '../../../domain/lists/list';
 import { paths, type Path } from '../../../domain/paths';
-import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
 
@@ -37,7 +41,7 @@ export async function addListItem(
   const { transaction } = scope;
   const { list, items } = await openList(scope, input);
   if (await transaction.get(items, input.itemId)) return;
-  requireRoom(list.itemCount, limits.listItems, 'itemLimit');
+  requireRoomForItems(list.itemCount, 1);
 
   const [last] = input.position
     ? []

@@ -1,5 +1,5 @@
 import { isPremium } from '../../../domain/family/household';
-import { isParent, type Member } from '../../../domain/family/member';
+import { isOwner, isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { addDays, nextWeekday } from '../../../domain/time/days';
 import { instantOf } from '../../../domain/time/zones';
@@ -51,7 +51,7 @@ async function payChildrenOut(scope: HouseholdScope): Promise<void> {
   }
   if (payouts.length === 0) return;
   const notice = autoPayoutNotice(payouts, household);
-  notifyAfterCommit(scope, { kind: 'money', isFor: ({ role }) => role === 'owner', notice });
+  notifyAfterCommit(scope, { kind: 'money', isFor: isOwner, notice });
 }
 
 export function payOutAutomatically(run: Run): Promise<void> {

@@ -1,14 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import type { CommandInput } from '../../../domain/commands';
 import { parseInput } from '../../../domain/input';
-import { limits } from '../../../domain/limits';
 import { otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { itemTextSchema } from '../../../domain/lists/commands';
 import { itemsInText } from '../../../domain/lists/edits';
-import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
+import {
+  requireRoomForItems,
+  targetOf,
+  type List,
+  type ListItem,
+} from '../../../domain/lists/list';
 import { positionAt, positionBetween } from '../../../domain/lists/position';
 import { paths } from '../../../domain/paths';
-import { Refusal } from '../../../domain/refusal';
 import { forMembers } from '../live/access';
 import { querySource, type Source } from '../live/source';
 import type { MemberData } from '../memberData';
@@ -79,8 +82,7 @@ export function createListEditor(
     add(typed) {
       const lines = itemsInText(typed);
       const items = shownItems();
-      if (items.length + lines.length > limits.listItems)
-        throw new Refusal('itemLimit', { limit: limits.listItems });
+      requireRoomForItems(items.length, lines.length);
       let position = items.at(-1)?.position ?? null;
       const commands = lines.map((line): Queueable => {
         const itemId = randomUUID();

@@ -1,4 +1,4 @@
-import { hasUnread, type ChatGroup } from '../../../domain/chats/chat';
+import { isUnread, type ChatGroup } from '../../../domain/chats/chat';
 import type { Face } from '../../components/Avatar';
 import { useFamily } from '../../context/FamilyContext';
 import { useLiveEach, type LiveUnion } from '../../context/useLive';
@@ -12,11 +12,11 @@ export function useChatGroups(): LiveUnion<ChatGroup> {
 
 export function useUnreadGroups(groups: ChatGroup[] = []): ChatGroup[] {
   const { me } = useFamily();
-  const candidates = groups.filter((group) => hasUnread(group, me.id, null));
+  const candidates = groups.filter((group) => isUnread(group.lastMessage, me.id, null));
   const { states } = useLiveEach(candidates.map((group) => readMarkerSource(group, me.id)));
   return candidates.filter((group, index) => {
     const marker = states[index]?.data;
-    return marker !== undefined && hasUnread(group, me.id, marker);
+    return marker !== undefined && isUnread(group.lastMessage, me.id, marker);
   });
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { ChatGroup, Message } from '../../../domain/chats/chat';
+import { isUnread, type ChatGroup, type Message } from '../../../domain/chats/chat';
 import { messageTextSchema } from '../../../domain/chats/commands';
 import { parseInput } from '../../../domain/input';
 import { useFamily } from '../../context/FamilyContext';
@@ -28,11 +28,7 @@ function useMarkRead(group: ChatGroup, newest: Message | undefined): void {
   const { backend } = useServices();
   const { me } = useFamily();
   const marker = useLive(readMarkerSource(group, me.id)).data;
-  const isNews =
-    newest &&
-    newest.authorId !== me.id &&
-    marker !== undefined &&
-    !(marker && marker.readThrough >= newest.sentAt);
+  const isNews = newest && marker !== undefined && isUnread(newest, me.id, marker);
   const seenThrough = useIsFocused() && isNews ? newest.sentAt.getTime() : null;
 
   const mark = useEffectEvent((time: number) =>

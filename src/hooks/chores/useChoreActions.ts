@@ -1,6 +1,6 @@
-import { hasOpened, mayTickFor } from '../../../domain/chores/lifecycle';
+import { hasOpened, mayNudge, mayTickFor } from '../../../domain/chores/lifecycle';
 import { isUndone } from '../../../domain/chores/occurrence';
-import { isParent, may } from '../../../domain/family/member';
+import { may } from '../../../domain/family/member';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
 import type { ShownOccurrence } from '../../data/outbox/withQueued';
@@ -25,7 +25,7 @@ export function useChoreActions(occurrence: ShownOccurrence): ChoreActions {
   const canTick = isWithinRights && isUndone(occurrence) && hasOpened(occurrence, today);
   const isSubmitted = occurrence.status === 'submitted';
   const canReview = isSubmitted && !occurrence.isUnsent && may(me, 'approve');
-  const canNudge = canTick && isParent(me) && occurrence.assigneeId !== me.id;
+  const canNudge = canTick && mayNudge(me, occurrence);
 
   return {
     tick: canTick ? () => enqueue({ name: 'tickChore', input, subject }) : undefined,

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { isOwner } from '../../../domain/family/member';
 import type { PlanId } from '../../../domain/premium/purchase';
 import { Refusal } from '../../../domain/refusal';
 import { useFamily } from '../../context/FamilyContext';
@@ -32,7 +33,7 @@ async function deliver(
 export function useUnfinishedPurchases(): void {
   const services = useServices();
   const { me, household } = useFamily();
-  const shouldDeliver = !useIsOffline() && me.role === 'owner';
+  const shouldDeliver = !useIsOffline() && isOwner(me);
   useEffect(() => {
     if (!shouldDeliver) return;
     return services.billing.onUnfinished((purchase) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isChildProfile, isParent, type Member } from '../../../domain/family/member';
+import { isChildProfile, isOwner, isParent, type Member } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
 import { useFamily } from '../../context/FamilyContext';
@@ -38,7 +38,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
           onPress={afterConfirming(roleQuestion, () => setRole({ memberId, role: otherRole }))}
         />
       )}
-      {me.role === 'owner' && isParent(member) && (
+      {isOwner(me) && isParent(member) && (
         <Button
           look="secondary"
           label={t('family.makeOwner', { name })}

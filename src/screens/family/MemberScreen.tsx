@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { maySetAbsences } from '../../../domain/chores/chore';
 import { profileDraftOf } from '../../../domain/edits/drafts';
-import { isChildProfile, isParent, looksAfter, mayManage } from '../../../domain/family/member';
+import {
+  isChildProfile,
+  isOwner,
+  isParent,
+  looksAfter,
+  mayManage,
+} from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
@@ -23,7 +29,7 @@ import { PhoneRows } from './PhoneRows';
 function LeaveButton(): ReactNode {
   const { me, household } = useFamily();
   const leaveHousehold = useCommand('leaveHousehold');
-  if (me.role === 'owner') return <Hint className="px-1">{t('family.ownerCannotLeave')}</Hint>;
+  if (isOwner(me)) return <Hint className="px-1">{t('family.ownerCannotLeave')}</Hint>;
   const question = {
     title: t('family.leaveTitle', { name: household.name }),
     message: t('family.leaveText'),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   canHold,
+  isOwner,
   may,
   mayManage,
   permissionNames,
@@ -43,9 +44,7 @@ export function PermissionsCard({ member }: { member: Member }): ReactNode {
           <PermissionToggle key={permission} member={member} permission={permission} />
         ))}
       {!mayManage(me, member) && (
-        <Hint>
-          {member.role === 'owner' ? t('family.ownerMayAll') : t('family.notOwnPermissions')}
-        </Hint>
+        <Hint>{isOwner(member) ? t('family.ownerMayAll') : t('family.notOwnPermissions')}</Hint>
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isOwner } from '../../../domain/family/member';
 import { awaitsAnswerFrom, otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
@@ -44,18 +45,18 @@ function LinkRow({ link }: { link: FamilyLink }): ReactNode {
       </Row>
     );
   }
-  const isOwner = me.role === 'owner';
+  const mayAccept = isOwner(me);
   return (
     <Row
       icon="mark-email-unread"
       title={name}
       detail={
-        isOwner
+        mayAccept
           ? t('links.wantsToLink')
           : t('links.waitingForOwner', { name: nameOf(household.ownerId) })
       }
     >
-      {isOwner && (
+      {mayAccept && (
         <Button label={t('links.accept')} onPress={() => acceptLink({ linkId: link.id })} />
       )}
       <Button look="secondary" label={t('common.decline')} onPress={remove} />

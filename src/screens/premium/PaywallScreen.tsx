@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
-import { isParent } from '../../../domain/family/member';
+import { isOwner, isParent } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -36,7 +36,7 @@ function Offer(): ReactNode {
       </>
     );
   }
-  if (me.role === 'owner') return <Checkout />;
+  if (isOwner(me)) return <Checkout />;
   if (isParent(me))
     return (
       <Notice icon="person" text={t('premium.ownerBuys', { name: nameOf(household.ownerId) })} />
