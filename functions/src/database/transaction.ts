@@ -15,6 +15,8 @@ export type DocumentKey = [path: string, id: string];
 export class Transaction {
   readonly tasksAfterCommit: (() => Promise<unknown>)[] = [];
   private readonly known = new Map<string, unknown>();
+  /** Updates of documents that have not been read, to lay over them if they are. */
+  private readonly blindUpdates = new Map<string, object>();
   private readonly writes: (() => void)[] = [];
 
   constructor(
@@ -70,17 +72,16 @@ export class Transaction {
     this.writes.push(() => this.inner.set(reference, document));
   }
 
-  /** Changes some fields of a document that this transaction has read, and returns it whole. */
   update<Document extends Identified>(
     path: Path<Document>,
     id: string,
     changes: Partial<NoInfer<Document>>,
-  ): Document {
-    const reference = this.firestore.doc(`${path}/${id}`);
-    const updated = { ...(this.known.get(reference.path) as Document), ...changes };
-    this.known.set(reference.path, updated);
-    this.writes.push(() => this.inner.update(reference, changes as object));
-    return updated;
+  ): void {
+    const key = `${path}/${id}`;
+    const known = this.known.get(key);
+    if (known) this.known.set(key, { ...known, ...changes });
+    else this.blindUpdates.set(key, { ...this.blindUpdates.get(key), ...changes });
+    this.writes.push(() => this.inner.update(this.firestore.doc(key), changes as object));
   }
 
   /** Writes without reading, as increments need. `get` does not see the result. */
@@ -117,7 +118,8 @@ export class Transaction {
   }
 
   private remember<Document>(key: string, stored: Document): Document | null {
-    if (!this.known.has(key)) this.known.set(key, stored);
+    if (!this.known.has(key))
+      this.known.set(key, stored && { ...stored, ...this.blindUpdates.get(key) });
     return this.known.get(key) as Document | null;
   }
 }

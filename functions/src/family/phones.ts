@@ -87,7 +87,6 @@ export async function signOutPhones(
   const { transaction, household } = scope;
   const signInVersion = (await requireChildProfile(scope, memberId)).signInVersion + 1;
   updateMember(scope, memberId, { signInVersion });
-  await transaction.get(paths.users, memberId);
   transaction.update(paths.users, memberId, { signInVersion });
   await transaction.deleteMatching(paths.deviceTokens(household.id), { memberId });
   await revokeFeed(scope, memberId);

@@ -61,7 +61,8 @@ export async function checkPin(
     return;
   }
 
-  const { wrongTries } = transaction.update(path, memberId, { wrongTries: pin.wrongTries + 1 });
+  const wrongTries = pin.wrongTries + 1;
+  transaction.update(path, memberId, { wrongTries });
   if (wrongTries % TRIES_PER_LOCK !== 0) throw new CountedRefusal('pinWrong', { field: 'pin' });
   const earlierLocks = wrongTries / TRIES_PER_LOCK - 1;
   const lock = Math.min(FIRST_LOCK * 2 ** earlierLocks, LONGEST_LOCK);

@@ -15,7 +15,8 @@ export async function savePreferences(
   const { transaction, household: before, caller } = scope;
   permit(isParent(caller));
   if (needsPremium(before, wanted)) requirePremium(scope);
-  const household = transaction.update(paths.households, before.id, wanted);
+  const household = { ...before, ...wanted };
+  transaction.update(paths.households, before.id, wanted);
 
   if (wanted.quietStart !== before.quietStart || wanted.quietEnd !== before.quietEnd)
     await releaseHeldReminders(scope);

@@ -62,10 +62,9 @@ export function payOutAutomatically(run: Run): Promise<void> {
       if (autoPayoutAt === null || autoPayoutAt > run.now) return;
       // After a lapse the day goes by unpaid, and the preference stays for when premium is back.
       if (isPremium(scope.household, run.now)) await payChildrenOut(scope);
-      const household = scope.transaction.update(paths.households, id, {
-        lastAutoPayoutOn: todayIn(scope),
-      });
-      scheduleAutoPayout({ ...scope, household });
+      const paid = { lastAutoPayoutOn: todayIn(scope) };
+      scope.transaction.update(paths.households, id, paid);
+      scheduleAutoPayout({ ...scope, household: { ...scope.household, ...paid } });
     }),
   );
 }

@@ -100,11 +100,11 @@ export async function reviewRequest(
   const request = await requireWaiting(scope, requestId);
   if (verdict === 'approve') await spend(scope, request);
   const status = verdict === 'approve' ? 'approved' : 'declined';
-  const reviewed = transaction.update(paths.spendRequests(household.id), requestId, { status });
+  transaction.update(paths.spendRequests(household.id), requestId, { status });
   notifyAfterCommit(scope, {
     kind: 'money',
     isFor: ({ id }) => id === request.memberId && id !== caller.id,
-    notice: requestVerdictNotice(reviewed, household),
+    notice: requestVerdictNotice({ ...request, status }, household),
   });
 }
 
