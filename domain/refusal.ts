@@ -11,6 +11,7 @@ export type InputReason =
   | 'passwordTooShort'
   | 'signInCodeFormat'
   | 'codeFormat'
+  | 'codeAmbiguous'
   | 'pinFormat'
   | 'currencyUnknown'
   | 'timeZoneUnknown'

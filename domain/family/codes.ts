@@ -48,7 +48,7 @@ function codesIn(text: string): string[] {
 export const codeSchema = v.pipe(
   v.string(),
   v.transform(codesIn),
-  v.check((codes) => codes.length <= 1, because('codeFormat')),
+  v.check((codes) => codes.length <= 1, because('codeAmbiguous')),
   v.transform(([code = '']) => code),
   v.length(CODE_LENGTH, because('codeFormat')),
 );

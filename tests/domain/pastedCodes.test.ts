@@ -66,7 +66,7 @@ test('the link settles which of two words is the code', () => {
 test.each(['ABCD-2345 or EFGH-6789', filledIn(links.shareMessage, 'MARY-ANNE', 'ABCDEFGH')])(
   'no guess is made between the two codes in %j',
   (typed) => {
-    expect(() => parseInput(codeSchema, typed)).toThrow('codeFormat');
+    expect(() => parseInput(codeSchema, typed)).toThrow('codeAmbiguous');
   },
 );
 
