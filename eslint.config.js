@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
+const oneIdeaATest = require('./tests/eslint.rules');
+
 const app = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}', 'domain/**/*.ts', 'modules/**/*.ts'];
 const product = [...app, 'functions/src/**/*.ts'];
 
@@ -116,6 +118,7 @@ module.exports = defineConfig(
     ignores: ['src/data/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['firebase*'] }] },
   },
+  oneIdeaATest,
   // A Jest mock's factory cannot use imports.
   { files: ['tests/**', 'bench/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );
