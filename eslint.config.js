@@ -46,9 +46,9 @@ function oneWay(layers) {
 const zones = [
   ...oneWay(appLayers),
   ...oneWay(serverLayers),
-  { target: 'src/components', from: 'src/data' },
+  { target: ['src/navigation', 'src/components'], from: 'src/data' },
   {
-    target: ['src/navigation', 'src/screens'],
+    target: 'src/screens',
     from: ['src/data', 'src/context/useLive.ts', 'src/context/MemberDataContext.tsx'],
     message: 'Screens reach data through hooks.',
   },

@@ -7,7 +7,6 @@ import { paths } from '../../../domain/paths';
 import { advanced, countsTowards, type Challenge } from '../../../domain/premium/challenge';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { endOfDay } from '../../../domain/time/zones';
-import { findOccurrences } from '../chores/occurrences';
 import { forEachDue } from '../core/forEachDue';
 import { requireMember } from '../core/members';
 import {
@@ -110,10 +109,10 @@ export function expireChallenges(run: Run): Promise<void> {
     transactIn(run, householdId, async (scope) => {
       const challenge = await scope.transaction.get(paths.challenges(householdId), id);
       if (challenge?.status !== 'active' || challenge.endsAt > run.now) return;
-      const submitted = await findOccurrences(scope, {
-        assigneeId: challenge.memberId,
-        status: 'submitted',
-      });
+      const submitted = await scope.transaction.list(
+        paths.occurrences(householdId),
+        matching({ assigneeId: challenge.memberId, status: 'submitted' }),
+      );
       const awaitsReview = submitted.some((occurrence) => countsTowards(challenge, occurrence));
       if (!awaitsReview)
         scope.transaction.update(paths.challenges(householdId), id, { status: 'expired' });

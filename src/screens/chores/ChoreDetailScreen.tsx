@@ -15,11 +15,9 @@ import { ShowOlder } from '../../components/ShowOlder';
 import { Hint } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
-import { useLive } from '../../context/useLive';
-import type { ShownOccurrence } from '../../data/outbox/withQueued';
-import { choreSource } from '../../data/resources/chores';
 import { useChoreHistory } from '../../hooks/chores/useChoreHistory';
-import { useDay } from '../../hooks/chores/useOccurrences';
+import { useChore } from '../../hooks/chores/useChores';
+import { useDay, type ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { formatRelativeDay } from '../../i18n/format';
@@ -112,8 +110,8 @@ export function ChoreDetailScreen({
   navigation,
   route: { params },
 }: ScreenProps<'ChoreDetail'>): ReactNode {
-  const { me, household } = useFamily();
-  const live = useLive(choreSource(household.id, params.choreId));
+  const { me } = useFamily();
+  const live = useChore(params.choreId);
   const chore = live.data;
   useLeaveWhenGone(chore === null, t('problems.choreGone'));
 

@@ -13,8 +13,8 @@ import { Tile } from '../../components/Tile';
 import { Touch } from '../../components/Touch';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
-import type { ShownOccurrence } from '../../data/outbox/withQueued';
 import { useChoreActions } from '../../hooks/chores/useChoreActions';
+import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import { t } from '../../i18n/translate';
 import { occurrencePills } from './choreWording';
 

@@ -4,7 +4,7 @@ import type { Schedule } from '../../../domain/chores/schedule';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
 import type { Family } from '../../context/FamilyContext';
-import type { ShownOccurrence } from '../../data/outbox/withQueued';
+import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import {
   formatDay,
   formatRelativeDay,

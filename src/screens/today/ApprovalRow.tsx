@@ -7,8 +7,8 @@ import { ROW_FRAME } from '../../components/Row';
 import { Hint, Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import { useFamily } from '../../context/FamilyContext';
-import type { ShownOccurrence } from '../../data/outbox/withQueued';
 import { useChoreActions } from '../../hooks/chores/useChoreActions';
+import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 

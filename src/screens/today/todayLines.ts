@@ -1,6 +1,6 @@
 import { groupBy } from '../../../domain/collections';
 import type { Member } from '../../../domain/family/member';
-import type { ShownOccurrence } from '../../data/outbox/withQueued';
+import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import { t } from '../../i18n/translate';
 
 /** One line of Today's list. */
