@@ -1,4 +1,4 @@
-import { restoreFamily, restorePhone } from '../support/format1';
+import { restoreFamily } from '../support/format1';
 import { Phone } from '../support/phone/phone';
 import { sharedStage } from '../support/scenes';
 import { balanceOf, itemsOf } from '../support/stored';
@@ -14,7 +14,7 @@ async function updatedPhone(holder: 'jo' | 'sam') {
 
   const phone = await Phone.unboxed();
   phone.time = family.capturedAt;
-  await restorePhone(phone.storage, holder === 'jo' ? 'parentPhone' : 'childPhone');
+  await family.restorePhone(phone.storage, holder === 'jo' ? 'parentPhone' : 'childPhone');
   await phone.signInAs(family[holder]);
   // Format 1 left the sign-in as Firebase writes it.
   const signInKey = [...phone.storage.rows.keys()].find((key) =>

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Person } from '../../dev/stage/person';
 import { PASSWORD, Stage } from '../../dev/stage/stage';
+import type { Storage } from '../../src/data/storage/storage';
 
 // What the first release stored. The README beside the fixture says what it holds.
 
@@ -17,27 +19,11 @@ interface Family {
   documents: Record<string, object>;
 }
 
-function readFixture<Content>(name: string): Content {
-  return JSON.parse(
-    readFileSync(join(__dirname, '../fixtures/format1', `${name}.json`), 'utf8'),
-    (_key, value) => (value?.$date ? new Date(value.$date) : value),
-  );
-}
-
-async function wipeHousehold({ database: { firestore } }: Stage, householdId: string) {
-  const references = [
-    ['calendarTokens', 'householdId'],
-    ['codes', 'householdId'],
-    ['purchases', 'householdId'],
-    ['followUps', 'input.householdId'],
-    ['familyLinks', 'householdAId'],
-    ['familyLinks', 'householdBId'],
-  ] as const;
-  for (const [collection, field] of references) {
-    const { docs } = await firestore.collection(collection).where(field, '==', householdId).get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-  await firestore.recursiveDelete(firestore.doc(`households/${householdId}`));
+/** `newIds` says what each of the fixture's ids becomes. */
+function readFixture<Content>(name: string, newIds = new Map<string, string>()): Content {
+  let text = readFileSync(join(__dirname, '../fixtures/format1', `${name}.json`), 'utf8');
+  for (const [oldId, newId] of newIds) text = text.replaceAll(oldId, newId);
+  return JSON.parse(text, (_key, value) => (value?.$date ? new Date(value.$date) : value));
 }
 
 async function writeDocuments({ database: { firestore } }: Stage, { documents }: Family) {
@@ -52,7 +38,6 @@ async function writeDocuments({ database: { firestore } }: Stage, { documents }:
 
 async function restoreAccounts({ server: { auth } }: Stage, { people, documents }: Family) {
   const everyone = Object.values(people);
-  await auth.deleteUsers(everyone.map(({ id }) => id));
   // A removed child profile has neither a user document nor a sign-in.
   for (const { id: uid, email } of everyone.filter(({ id }) => `users/${id}` in documents))
     await auth.createUser(
@@ -60,11 +45,14 @@ async function restoreAccounts({ server: { auth } }: Stage, { people, documents 
     );
 }
 
-/** Replaces whatever is left of both households. It does not set the stage's clock. */
+/** Its people and households get new ids, so that tests share nothing. It sets no clock. */
 export async function restoreFamily(stage: Stage) {
-  const family = readFixture<Family>('family');
+  const oldIds = Object.values(readFixture<Family>('family').people).flatMap(
+    ({ id, householdId }) => [id, householdId],
+  );
+  const newIds = new Map(oldIds.map((id) => [id, randomUUID()]));
+  const family = readFixture<Family>('family', newIds);
   const { people, today, capturedAt } = family;
-  for (const { householdId } of [people.jo, people.nana]) await wipeHousehold(stage, householdId);
   await Promise.all([writeDocuments(stage, family), restoreAccounts(stage, family)]);
   const persons = Object.fromEntries(
     Object.entries(people).map(([name, { id, email, householdId }]) => [
@@ -72,14 +60,11 @@ export async function restoreFamily(stage: Stage) {
       new Person(stage, id, email, householdId),
     ]),
   ) as Record<Name, Person>;
-  return { ...persons, today, capturedAt: new Date(capturedAt) };
-}
+  /** The app's own rows only, so the phone still has to be signed in. */
+  async function restorePhone(storage: Storage, phone: 'parentPhone' | 'childPhone') {
+    for (const [key, row] of Object.entries(readFixture<Record<string, string>>(phone, newIds)))
+      await storage.setItem(key, row);
+  }
 
-/** The app's own rows only, so the phone still has to be signed in. */
-export async function restorePhone(
-  storage: { setItem(key: string, value: string): Promise<void> },
-  phone: 'parentPhone' | 'childPhone',
-) {
-  for (const [key, text] of Object.entries(readFixture<Record<string, string>>(phone)))
-    await storage.setItem(key, text);
+  return { ...persons, today, capturedAt: new Date(capturedAt), restorePhone };
 }
