@@ -47,10 +47,11 @@ async function restoreAccounts({ server: { auth } }: Stage, { people, documents 
 
 /** Its people and households get new ids, so that tests share nothing. It sets no clock. */
 export async function restoreFamily(stage: Stage) {
-  const oldIds = Object.values(readFixture<Family>('family').people).flatMap(
-    ({ id, householdId }) => [id, householdId],
-  );
-  const newIds = new Map(oldIds.map((id) => [id, randomUUID()]));
+  const newIds = new Map<string, string>();
+  for (const { id, householdId, email } of Object.values(readFixture<Family>('family').people)) {
+    newIds.set(id, randomUUID()).set(householdId, randomUUID());
+    if (email) newIds.set(email, `${randomUUID()}@example.com`);
+  }
   const family = readFixture<Family>('family', newIds);
   const { people, today, capturedAt } = family;
   await Promise.all([writeDocuments(stage, family), restoreAccounts(stage, family)]);
