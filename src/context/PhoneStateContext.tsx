@@ -29,7 +29,8 @@ export function PhoneStateProvider({ children }: PropsWithChildren): ReactNode {
   }, [storage]);
 
   useEffect(() => {
-    if (state) void savePhoneState(storage, state);
+    // On a full disk the app still works, and opens on older choices next time.
+    if (state) savePhoneState(storage, state).catch(() => undefined);
   }, [storage, state]);
 
   const remember = useCallback(

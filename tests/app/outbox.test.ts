@@ -168,3 +168,11 @@ describe('on a phone that cannot store a command', () => {
     expect((await tickOnFullDisk()).tried).toEqual(['dishes']);
   });
 });
+
+test('an outbox that cannot be read at one start is still there at the next', async () => {
+  const { outbox, add, storage } = await outboxWith({ dishes: new Error('Offline') });
+  add(tick('dishes'));
+  outbox.close();
+  await outboxWith({}, { ...storage, getItem: () => Promise.reject(new Error('Locked')) });
+  expect((await outboxWith({}, storage)).outbox.commands).toHaveLength(1);
+});

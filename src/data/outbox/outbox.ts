@@ -52,15 +52,16 @@ export class Outbox {
   static async open(storage: Storage, uid: string, courier: Courier): Promise<Outbox> {
     const key = `${KEY_PREFIX}/outbox/${uid}`;
     const lines = await readLines(storage, key);
-    const commands = lines
+    const commands = (lines ?? [])
       .filter((line) => line !== null)
       .map((line) => decode<QueuedCommand>(line))
       // A small child cannot read "Retry", so each start gives what was set aside one more try.
       .map((command) => ({ ...command, faults: Math.min(command.faults, FAULTS_ALLOWED - 1) }));
 
     const outbox = new Outbox(storage, key, courier, commands);
-    if (commands.length < lines.length) {
-      outbox.update(commands);
+    if (commands.length !== lines?.length) {
+      // A row that could not be read is left alone, as it may be readable at the next start.
+      if (lines) outbox.update(commands);
       courier.report(new Refusal('waitingWorkLost'));
     }
     return outbox;

@@ -23,7 +23,8 @@ export function authStorage(storage: Storage): Pick<Storage, 'getItem' | 'setIte
 
   return {
     getItem: async (key) => (await readWithSpare(storage, key)) ?? readUnsealed(key),
-    setItem: (key, text) => writeWithSpare(storage, key, text),
+    // Auth takes a failed write to mean that there is no storage, and would start signed out.
+    setItem: (key, text) => writeWithSpare(storage, key, text).catch(() => undefined),
     removeItem: (key) => storage.removeItem(key),
   };
 }

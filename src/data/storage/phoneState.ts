@@ -32,6 +32,5 @@ export async function loadPhoneState(storage: Storage): Promise<PhoneState> {
 }
 
 export function savePhoneState(storage: Storage, state: PhoneState): Promise<void> {
-  // On a full disk the app still works, and opens on older choices next time.
-  return writeWithSpare(storage, KEY, encode(state)).catch(() => undefined);
+  return writeWithSpare(storage, KEY, encode(state));
 }

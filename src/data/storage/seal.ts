@@ -23,12 +23,14 @@ export function sealLines(texts: readonly string[]): string {
   return joinLines(texts.map(seal));
 }
 
-/** The lines of a row, with null for each that is damaged, or for a row that cannot be read. */
-export function readLines(storage: Storage, key: string): Promise<(string | null)[]> {
-  return storage.getItem(key).then(
-    (row) => (row ?? '').split('\n').filter(Boolean).map(unseal),
-    () => [null],
-  );
+/** The lines of a row, with null for each that is damaged. Null if the row cannot be read. */
+export async function readLines(storage: Storage, key: string): Promise<(string | null)[] | null> {
+  try {
+    const row = await storage.getItem(key).catch(() => storage.getItem(key));
+    return (row ?? '').split('\n').filter(Boolean).map(unseal);
+  } catch {
+    return null;
+  }
 }
 
 /** For a small row that nothing could replace. It is stored twice, and either copy will do. */
@@ -37,5 +39,5 @@ export function writeWithSpare(storage: Storage, key: string, text: string): Pro
 }
 
 export async function readWithSpare(storage: Storage, key: string): Promise<string | null> {
-  return (await readLines(storage, key)).find((copy) => copy !== null) ?? null;
+  return (await readLines(storage, key))?.find((copy) => copy !== null) ?? null;
 }

@@ -44,7 +44,12 @@ export function upgradedPhoneState(row: string): PhoneState | undefined {
 
 const commandSchema = v.object({
   name: v.picklist(['tickChore', 'takeBackTick', 'addListItem', 'editListItem', 'deleteListItems']),
-  input: v.looseObject({ text: v.optional(itemTextSchema) }),
+  input: v.looseObject({
+    text: v.optional(itemTextSchema),
+    occurrenceId: v.optional(v.string()),
+    itemId: v.optional(v.string()),
+    itemIds: v.optional(v.array(v.string())),
+  }),
   clientId: v.string(),
   householdId: idSchema,
   queuedAt: v.date(),
@@ -54,22 +59,41 @@ const commandSchema = v.object({
 /** A line without a seal, so that the outbox tells its member that something was lost. */
 const DAMAGED = 'damaged';
 
-function upgradedCommand(stored: unknown): string {
+function upgradedCommand(stored: unknown, subjects: Map<string, string>): string {
   try {
     const command = v.parse(commandSchema, stored);
     const input = parseCommand(command.name, command.input);
-    return seal(encode({ ...command, input, subject: command.input.text ?? '', faults: 0 }));
+    const { text, occurrenceId, itemId, itemIds } = command.input;
+    const subject = text ?? subjects.get(occurrenceId ?? itemId ?? itemIds?.[0] ?? '') ?? '';
+    return seal(encode({ ...command, input, subject, faults: 0 }));
   } catch {
     return DAMAGED;
   }
 }
 
-export function upgradedOutbox(row: string): string {
-  return joinLines(parsed(v.array(v.unknown()), row)?.map(upgradedCommand) ?? [DAMAGED]);
+/** `subjects` has the titles of chores and the texts of items, by id. */
+export function upgradedOutbox(row: string, subjects: Map<string, string>): string {
+  const commands = parsed(v.array(v.unknown()), row);
+  return joinLines(commands?.map((command) => upgradedCommand(command, subjects)) ?? [DAMAGED]);
+}
+
+function jsonIn(cacheRow: string): string {
+  return cacheRow.slice(cacheRow.indexOf(' ') + 1);
+}
+
+const namedDocumentsSchema = v.array(
+  v.object({ id: v.string(), title: v.optional(v.string()), text: v.optional(v.string(), '') }),
+);
+
+export function subjectsIn(cacheRow: string): [id: string, subject: string][] {
+  return (parsed(namedDocumentsSchema, jsonIn(cacheRow)) ?? []).map(({ id, title, text }) => [
+    id,
+    title ?? text,
+  ]);
 }
 
 export function upgradedCacheRow(key: string, row: string): { key: string; row: string } | null {
-  const data = parsed(v.unknown(), row.slice(row.indexOf(' ') + 1));
+  const data = parsed(v.unknown(), jsonIn(row));
   if (data === undefined) return null;
 
   // The row does not say whom it is for. The narrowest audience erases it soonest.
