@@ -19,7 +19,7 @@ export function MemberDataProvider({ children }: PropsWithChildren): ReactNode {
     void opening.then(setMemberData);
     return () => void opening.then(({ close }) => close());
   }, [services, uid, complain]);
-  useOnForeground(() => void memberData?.outbox.flush());
+  useOnForeground(() => void memberData?.outbox.resume());
 
   return memberData && <MemberDataContext value={memberData}>{children}</MemberDataContext>;
 }

@@ -58,9 +58,9 @@ export async function openMemberData(
       void enableNetwork(backend.firestore);
     }
     live.setOnline(isOnline);
-    if (isOnline) void outbox.flush();
+    if (isOnline) void outbox.resume();
   });
-  void outbox.flush();
+  void outbox.resume();
 
   function close(): void {
     stopWatchingNetwork();

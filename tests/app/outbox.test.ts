@@ -1,8 +1,9 @@
 import { Refusal, type RefusalDetails } from '../../domain/refusal';
 import { ServerFault } from '../../domain/serverFault';
-import { HOUR, SECOND } from '../../domain/time/durations';
+import { HOUR, MINUTE, SECOND } from '../../domain/time/durations';
 import { Outbox } from '../../src/data/outbox/outbox';
 import type { Queueable } from '../../src/data/outbox/queued';
+import { Timeout } from '../../src/data/server/timing';
 import { withEachCharacterCut } from '../support/damage';
 import { memoryStorage } from '../support/phone/memoryStorage';
 
@@ -69,6 +70,31 @@ test('a command that is never answered lets others by', async () => {
   expect(tried).toContain('homework');
 });
 
+test('a command that hangs gives way after one time-out', async () => {
+  const { add, tried } = await outboxWith({ dishes: new Timeout() });
+  add(tick('dishes'), tick('homework'));
+  await jest.advanceTimersByTimeAsync(SECOND);
+  expect(tried.slice(0, 2)).toEqual(['dishes', 'homework']);
+});
+
+test('a command that hangs blocks no hand-over', async () => {
+  const { outbox, add } = await outboxWith({ dishes: new Timeout() });
+  add(tick('dishes'));
+  await outbox.flush();
+  expect(outbox.hasMoreToSend()).toBe(false);
+});
+
+test('quick taps during a short fault set nothing aside', async () => {
+  const { outbox, add, failures } = await outboxWith({ dishes: new ServerFault() });
+  for (const subject of ['dishes', 'bins', 'homework', 'piano', 'teeth', 'toys']) {
+    add(tick(subject));
+    await jest.advanceTimersByTimeAsync(400);
+  }
+  delete failures.dishes;
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(outbox.commands).toEqual([]);
+});
+
 test('a refusal names what it was about', async () => {
   const { add, told } = await outboxWith({ dishes: new Refusal('tooEarlyToTick') });
   add(tick('dishes'));
@@ -116,7 +142,7 @@ describe('a command that the server always fails', () => {
   test('gets one more try at the next start', async () => {
     const { storage, failures } = await failingFor(HOUR);
     const { outbox, tried } = await outboxWith(failures, storage);
-    await outbox.flush();
+    await outbox.resume();
     await jest.advanceTimersByTimeAsync(HOUR);
     expect(tried).toEqual(['dishes']);
   });

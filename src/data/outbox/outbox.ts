@@ -14,8 +14,7 @@ import {
   type QueuedCommand,
 } from './queued';
 import { RetryLoop } from './retryLoop';
-
-const SILENCES_BEFORE_GIVING_WAY = 3;
+import { Setbacks } from './setbacks';
 
 export interface Courier {
   send(command: QueuedCommand): Promise<unknown>;
@@ -38,8 +37,7 @@ export class Outbox {
     () => this.answered().length > 0,
     () => this.settle(),
   );
-  /** How often each command has gone unanswered since the app started. */
-  private readonly silences = new WeakMap<QueuedCommand, number>();
+  private readonly setbacks = new Setbacks();
   private isClosed = false;
 
   private constructor(
@@ -54,9 +52,7 @@ export class Outbox {
     const lines = await readLines(storage, key);
     const commands = (lines ?? [])
       .filter((line) => line !== null)
-      .map((line) => decode<QueuedCommand>(line))
-      // A small child cannot read "Retry", so each start gives what was set aside one more try.
-      .map((command) => ({ ...command, faults: Math.min(command.faults, FAULTS_ALLOWED - 1) }));
+      .map((line) => decode<QueuedCommand>(line));
 
     const outbox = new Outbox(storage, key, courier, commands);
     if (commands.length !== lines?.length) {
@@ -83,15 +79,21 @@ export class Outbox {
     void this.flush();
   }
 
-  /** Whether something waits only for want of a connection. */
-  needsConnection(): boolean {
-    return this.sendable().some(({ faults }) => faults === 0);
+  /** On a start, a return or a reconnection. A small child cannot read "Retry", so all is tried. */
+  resume(): Promise<void> {
+    if (this.commands.some(isSetAside)) this.grantTries(1);
+    return this.flush();
+  }
+
+  /** Leaves out what the server keeps failing or leaves unanswered. */
+  hasMoreToSend(): boolean {
+    return this.sendable().some(
+      (command) => command.faults === 0 && this.setbacks.timesGivenWay(command) === 0,
+    );
   }
 
   retrySetAside(): void {
-    this.update(
-      this.commands.map((command) => (isSetAside(command) ? { ...command, faults: 0 } : command)),
-    );
+    this.grantTries(FAULTS_ALLOWED);
     void this.flush();
   }
 
@@ -130,12 +132,16 @@ export class Outbox {
     return this.commands.filter(({ isAnswered }) => isAnswered);
   }
 
-  /** One that keeps going unanswered gives way, in case it is the command that hangs. */
+  private grantTries(count: number): void {
+    const faults = FAULTS_ALLOWED - count;
+    this.update(
+      this.commands.map((command) => (isSetAside(command) ? { ...command, faults } : command)),
+    );
+  }
+
   private sendable(): QueuedCommand[] {
     const leaders = laneLeaders(this.commands).filter((command) => !isSetAside(command));
-    return sortBy(leaders, (command) =>
-      Math.floor((this.silences.get(command) ?? 0) / SILENCES_BEFORE_GIVING_WAY),
-    );
+    return sortBy(leaders, (command) => this.setbacks.timesGivenWay(command));
   }
 
   /** Tries each command once. A lane whose command the server fails waits for the next round. */
@@ -161,7 +167,7 @@ export class Outbox {
       if (this.isClosed) throw error;
       if (error instanceof ServerFault) return this.countFault(command, error);
       if (error instanceof Refusal) return this.dropRefused(command, error);
-      this.silences.set(command, (this.silences.get(command) ?? 0) + 1);
+      this.setbacks.noteSilence(command, error);
       throw error;
     }
   }
@@ -172,7 +178,7 @@ export class Outbox {
   }
 
   private countFault(command: QueuedCommand, error: ServerFault): void {
-    const failed = { ...command, faults: command.faults + 1 };
+    const failed = this.setbacks.afterFault(command);
     this.replace(command, failed);
     if (!isSetAside(failed)) return;
     this.courier.report(new Refusal('setAside', { subject: command.subject }));

@@ -9,7 +9,7 @@ import type { CommandName, CommandResult, Envelope } from '../../../domain/comma
 import { Refusal, type RefusalDetails } from '../../../domain/refusal';
 import { ServerFault, serverFaultDetails } from '../../../domain/serverFault';
 import type { Backend } from './backend';
-import { PATIENCE, withTimeout } from './timing';
+import { PATIENCE, Timeout, withTimeout } from './timing';
 
 /** Rejects with a `Refusal` when the server said no. After any other error the outcome is unknown. */
 export async function call<Result>(
@@ -22,6 +22,7 @@ export async function call<Result>(
     return (await withTimeout(callable(data))).data;
   } catch (error) {
     if (!(error instanceof FunctionsError)) throw error;
+    if (error.code === 'functions/deadline-exceeded') throw new Timeout();
     if (isEqual(error.details, serverFaultDetails)) throw new ServerFault();
     const details = error.details as RefusalDetails | undefined;
     throw details?.reason ? new Refusal(details.reason, details) : error;

@@ -1,16 +1,21 @@
 import { Refusal } from '../../../domain/refusal';
 import { useMemberData } from '../../context/MemberDataContext';
+import { useIsOffline } from '../../context/MembershipContext';
 import type { AccountActions } from '../../data/resources/account';
 import { useAccountActions } from './useAccountActions';
 
 export function useHandOver(): AccountActions['switchProfile'] {
   const { outbox } = useMemberData();
+  const isOffline = useIsOffline();
   const { switchProfile } = useAccountActions();
 
   return async (input) => {
-    // What waits could not be sent as the next member. What the server fails stays for this one's return.
+    // What waits could not be sent as the next member. What is stuck stays for this one's return.
     await outbox.flush();
-    if (outbox.needsConnection()) throw new Refusal('changesStillWaiting');
+    const isWaiting = isOffline
+      ? outbox.commands.some(({ isAnswered }) => !isAnswered)
+      : outbox.hasMoreToSend();
+    if (isWaiting) throw new Refusal('changesStillWaiting');
     await switchProfile(input);
   };
 }

@@ -52,7 +52,7 @@ export class SimulatedPhone {
   }
 
   async drain() {
-    while (this.outbox.needsConnection()) await this.setOnline(true);
+    while (this.outbox.commands.some(({ isAnswered }) => !isAnswered)) await this.setOnline(true);
     this.outbox.close();
   }
 
