@@ -42,7 +42,7 @@ function withMemberChanges(stored: string[], changes: unknown): string[] {
 
 /** The fields that differ, each with those that it has to travel `together` with. */
 export function changesBetween<Draft extends Fields>(
-  before: Draft,
+  before: Partial<Draft>,
   after: Draft,
   together: readonly (readonly string[])[] = [],
 ): Changes<Draft> {
@@ -59,6 +59,14 @@ export function changesBetween<Draft extends Fields>(
       return [field, isList ? memberChangesBetween(earlier, later) : later];
     });
   return Object.fromEntries(changes);
+}
+
+export function fieldsInCommon<Draft extends Fields>(
+  first: Partial<Draft>,
+  second: Draft,
+): Partial<Draft> {
+  const same = Object.entries(first).filter(([field, value]) => isEqual(value, second[field]));
+  return Object.fromEntries(same) as Partial<Draft>;
 }
 
 /** Lays changes over what is stored. The result has yet to be checked as a whole. */

@@ -21,7 +21,7 @@ export const editRules = {
     ],
     gone: 'choreGone',
   },
-  saveTrip: { id: 'absenceId', gone: 'absenceGone' },
+  saveTrip: { id: 'absenceId', together: [['from', 'through']], gone: 'absenceGone' },
   saveTwoHomes: { id: 'memberId', together: [['from', 'awayDays']], gone: 'absenceGone' },
   saveAllowance: {
     id: 'memberId',
@@ -48,7 +48,7 @@ export function isEditName(name: CommandName): name is EditName {
 /** What an edit sheet sends: which one it is about, and what was changed since it opened. */
 export function editBetween<Name extends EditName>(
   name: Name,
-  before: CommandInput<Name>,
+  before: Partial<CommandInput<Name>>,
   after: CommandInput<Name>,
 ): CommandDraft<Name> {
   const { id, together }: EditRules = editRules[name];

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { changesBetween, withChanges } from '../../domain/edits/changes';
+import { changesBetween, fieldsInCommon, withChanges } from '../../domain/edits/changes';
+import { editBetween } from '../../domain/edits/editRules';
 
 const together = [['amount', 'unit']];
 
@@ -42,4 +43,16 @@ test('with no other edit in between, any new list of members arrives in its orde
     }),
     { seed: 11 },
   );
+});
+
+test('a trip’s last day travels with its first', () => {
+  const trip = { absenceId: 'trip', memberId: null, from: '2027-01-18', through: '2027-01-20' };
+  expect(editBetween('saveTrip', trip, { ...trip, through: '2027-01-21' })).toMatchObject({
+    from: '2027-01-18',
+  });
+});
+
+test('a field that differed between unanswered tries always travels', () => {
+  const known = fieldsInCommon({ title: 'Film', amount: '2' }, { title: 'Film', amount: '20' });
+  expect(changesBetween(known, { title: 'Film', amount: '2' })).toEqual({ amount: '2' });
 });

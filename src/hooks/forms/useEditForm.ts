@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { schemaOf, type CommandInput, type TypedInput } from '../../../domain/commands';
+import { fieldsInCommon } from '../../../domain/edits/changes';
 import { editBetween, type EditName } from '../../../domain/edits/editRules';
 import { isRefusal, Refusal } from '../../../domain/refusal';
 import { useCommand } from '../sync/useCommand';
@@ -16,11 +17,12 @@ export function useEditForm<Name extends EditName, Values extends TypedInput<Nam
   initial: Values,
 ): Form<Values> {
   const send = useCommand(name);
-  const lastSaved = useRef(stored);
-  const unanswered = useRef<CommandInput<Name> | null>(null);
+  const lastSaved = useRef<Partial<CommandInput<Name>> | null>(stored);
+  // Any of the tries that got no answer may have arrived, so only what they share is known.
+  const unanswered = useRef<Partial<CommandInput<Name>> | null>(null);
 
   async function save(input: CommandInput<Name>): Promise<void> {
-    unanswered.current ??= input;
+    unanswered.current = fieldsInCommon(unanswered.current ?? input, input);
     try {
       await send(
         lastSaved.current
@@ -28,7 +30,6 @@ export function useEditForm<Name extends EditName, Values extends TypedInput<Nam
           : (input as TypedInput<Name>),
       );
     } catch (error) {
-      // Changes now count from that try, so that setting a field back is a change too.
       if (isRefusal(error, 'earlierSaveArrived')) lastSaved.current = unanswered.current;
       if (error instanceof Refusal) unanswered.current = null;
       throw error;
