@@ -13,8 +13,8 @@ export interface Message {
 export interface ChatGroup {
   id: string;
   householdId: string;
-  /** Null for the family chat, which each reader sees named in their own language. */
-  name: string | null;
+  /** The family chat's is not shown: each reader sees that one named in their own language. */
+  name: string;
   memberIds: string[];
   /** The link across which the chat is shared, if it is. */
   linkId: string | null;

@@ -54,7 +54,7 @@ export function listDraftOf(list: List): CommandInput<'saveList'> {
 /** With this household's side alone. */
 export function chatDraftOf(group: ChatGroup, members: Member[]): CommandInput<'saveChatGroup'> {
   const memberIds = members.filter((member) => isInChat(member, group)).map(({ id }) => id);
-  return { groupId: group.id, name: group.name ?? '', linkId: group.linkId, memberIds };
+  return { groupId: group.id, name: group.name, linkId: group.linkId, memberIds };
 }
 
 export function profileDraftOf({

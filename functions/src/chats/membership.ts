@@ -11,7 +11,7 @@ import { linksOf } from '../links/links';
 export function emptyGroup(
   { household, now }: HouseholdScope,
   id: string,
-  name: string | null,
+  name: string,
 ): ChatGroup {
   return {
     id,
@@ -30,7 +30,8 @@ export function emptyGroup(
 export async function addToFamilyChat(scope: HouseholdScope, memberId: string): Promise<void> {
   const path = paths.chatGroups(scope.household.id);
   const group =
-    (await scope.transaction.get(path, FAMILY_CHAT_ID)) ?? emptyGroup(scope, FAMILY_CHAT_ID, null);
+    (await scope.transaction.get(path, FAMILY_CHAT_ID)) ??
+    emptyGroup(scope, FAMILY_CHAT_ID, scope.household.name);
   scope.transaction.set(path, { ...group, memberIds: [...group.memberIds, memberId] });
 }
 

@@ -1,4 +1,4 @@
-import type { ChatGroup, Message } from '../../../domain/chats/chat';
+import { FAMILY_CHAT_ID, type ChatGroup, type Message } from '../../../domain/chats/chat';
 import type { Member } from '../../../domain/family/member';
 import { phrase, type Notice } from '../push/notice';
 
@@ -15,7 +15,7 @@ export function messageNotice(
   return {
     title: phrase('notices.messageFrom', {
       name: author.displayName,
-      chat: group.name ?? phrase('chats.everyone'),
+      chat: group.id === FAMILY_CHAT_ID ? phrase('chats.everyone') : group.name,
     }),
     body:
       characters.length > MESSAGE_CHARACTERS
