@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { repeats } from '../../domain/chores/schedule';
+import { repeats, weeksOfMonth } from '../../domain/schedule/schedule';
 import { addDays } from '../../domain/time/days';
 
 export const seeded = { seed: 2027, numRuns: 100 };
@@ -9,7 +9,12 @@ export const dayWithin = (days: number) =>
 
 export const series = fc.record({
   dueDate: dayWithin(40),
-  repeat: fc.constantFrom(...repeats.filter((repeat) => repeat !== 'none')),
+  lastDay: fc.option(dayWithin(900), { freq: 2 }),
+  weekStart: fc.constantFrom(0, 1, 6),
+  repeat: fc.constantFrom(
+    ...repeats.filter((repeat) => repeat !== 'none' && repeat !== 'afterDone'),
+  ),
   repeatDays: fc.uniqueArray(fc.nat(6), { minLength: 1 }),
-  repeatEvery: fc.integer({ min: 1, max: 5 }),
+  repeatWeeks: fc.shuffledSubarray([...weeksOfMonth], { minLength: 1 }),
+  repeatEvery: fc.integer({ min: 1, max: 13 }),
 });

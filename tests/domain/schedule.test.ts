@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { scheduledDays, type Schedule } from '../../domain/chores/schedule';
+import { parseInput } from '../../domain/input';
+import { scheduledDayBefore, scheduledDays } from '../../domain/schedule/calendar';
+import { scheduleSchema, type Schedule } from '../../domain/schedule/schedule';
 import { addDays } from '../../domain/time/days';
 import { dayWithin, seeded, series } from './arbitraries';
 
@@ -8,9 +10,7 @@ function daysOf(
   through: string,
   from = schedule.dueDate,
 ) {
-  return scheduledDays({ repeatDays: [], repeatEvery: 2, ...schedule }, from, through).map(
-    ({ day }) => day,
-  );
+  return scheduledDays({ ...parseInput(scheduleSchema, schedule), weekStart: 1 }, from, through);
 }
 
 test('weekdays from a Saturday skip every weekend', () => {
@@ -53,7 +53,44 @@ test('every two weeks keeps its weekday', () => {
   ]);
 });
 
-test('a span gives the same days and turns however it is cut in two', () => {
+test('every twelve months from a leap day comes back to it', () => {
+  expect(
+    daysOf(
+      { dueDate: '2028-02-29', repeat: 'everyFewMonths', repeatEvery: 12 },
+      '2032-12-31',
+      '2031-01-01',
+    ),
+  ).toEqual(['2031-02-28', '2032-02-29']);
+});
+
+test('a fourth Friday that is also the last comes once', () => {
+  expect(
+    daysOf(
+      { dueDate: '2027-01-01', repeat: 'monthlyByWeekday', repeatDays: [5], repeatWeeks: [4, -1] },
+      '2027-02-28',
+    ),
+  ).toEqual(['2027-01-22', '2027-01-29', '2027-02-26']);
+});
+
+test('a series includes its last day', () => {
+  expect(
+    daysOf({ dueDate: '2027-02-01', repeat: 'weekly', lastDay: '2027-02-08' }, '2027-12-31'),
+  ).toEqual(['2027-02-01', '2027-02-08']);
+});
+
+test('each day knows the one before it', () => {
+  fc.assert(
+    fc.property(series, (schedule) => {
+      const days = scheduledDays(schedule, '2027-01-01', '2028-06-01');
+      expect(days.map((day) => scheduledDayBefore(schedule, day))).toEqual(
+        [null, ...days].slice(0, -1),
+      );
+    }),
+    seeded,
+  );
+});
+
+test('a span gives the same days however it is cut in two', () => {
   fc.assert(
     fc.property(series, dayWithin(400), (schedule, cut) => {
       const parts = [
