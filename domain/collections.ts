@@ -39,3 +39,21 @@ export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
 export function range(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
+
+/** Each item once, in the order in which it first comes. */
+export function union<Item>(...lists: (readonly Item[])[]): Item[] {
+  return [...new Set(lists.flat())];
+}
+
+export function omit<Source extends object, Field extends string>(
+  source: Source,
+  fields: readonly Field[],
+): Omit<Source, Field> {
+  const kept = Object.entries(source).filter(([name]) => !fields.some((field) => field === name));
+  return Object.fromEntries(kept) as Omit<Source, Field>;
+}
+
+/** One item for each id. A later list wins. */
+export function latestById<Item extends { id: string }>(...lists: (readonly Item[])[]): Item[] {
+  return [...new Map(lists.flat().map((item) => [item.id, item])).values()];
+}

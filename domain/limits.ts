@@ -13,6 +13,7 @@ export const limits = {
   rewards: 50,
   waitingRequestsPerMember: 20,
   activeChallenges: 40,
+  approvalsAtOnce: 50,
   remindersPerChore: 3,
   reminderOffsetMinutes: 7 * 24 * 60,
   repeatEvery: 99,

@@ -1,66 +1,86 @@
 import { isParent, may, type Member } from '../family/member';
-import type { Day } from '../time/days';
+import type { Schedule } from '../schedule/schedule';
+import type { Day, Weekday } from '../time/days';
 import type { Time } from '../time/zones';
-import type { Amount, Unit } from '../wallet/amount';
-import type { Schedule } from './schedule';
+import { isZero, sum, units, type Amount, type Unit } from '../wallet/amount';
+import type { Slot } from './occurrence';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
 export type Sharing = (typeof sharings)[number];
 
+export interface ChoreReward {
+  rewardAmount: Amount;
+  rewardUnit: Unit;
+}
+
 /** What each occurrence copies from its chore, so that an edit never changes finished work. */
-export interface ChoreTerms {
+export interface ChoreTerms extends ChoreReward {
   title: string;
   picture: string | null;
   dueTime: Time;
   sharing: Sharing;
-  rewardAmount: Amount;
-  rewardUnit: Unit;
+  /** A job for earning extra. Leaving it undone counts against nobody. */
+  isOptional: boolean;
   requiresApproval: boolean;
   reminderOffsetsMin: number[];
 }
 
-export interface DeletedDay {
-  day: Day;
-  /** Null when the day is deleted for whoever the chore is assigned to. */
-  assigneeId: string | null;
-}
-
-export interface Chore extends ChoreTerms, Schedule {
+/** What a chore has beyond its form. */
+export interface ChoreRecord {
   id: string;
   householdId: string;
-  notes: string | null;
-  /** In the order in which they take turns. */
-  assigneeIds: string[];
-  dueAt: Date;
   createdBy: string;
   createdByChild: boolean;
+  /** Its maker, and everyone who was ever given its work. */
+  involvedIds: string[];
+  /** The household's when the chore was made, so that changing it moves no fortnight. */
+  weekStart: Weekday;
+  dueAt: Date;
   /** Finished or deleted. Either way it no longer counts towards the limit. */
   archived: boolean;
   deleted: boolean;
-  deletedDays: DeletedDay[];
-  /** Those that it has had as a one-off. Done ones stay on their day when the chore moves. */
-  oneOffOccurrenceIds: string[];
   nudgedAt: Date | null;
-  /** The span of days for which occurrences were last made. */
+  /** The day on which its schedule last took effect. Nothing is planned before it. */
   plannedFrom: Day;
   plannedThrough: Day;
-  /** The household's `planVersion` when they were last all gone over. */
+  /** The occurrences that planning needs and could not find by their day, such as a one-off's. */
+  trackedIds: string[];
+  /** The household's `planVersion` when it was last planned. */
   planVersion: number;
-  /** When the series next needs more occurrences. Null if it never will. */
+  /** When the series next needs more occurrences, or ends. Null if neither will happen. */
   extendAt: Date | null;
 }
 
-export function termsOf(source: ChoreTerms): ChoreTerms {
-  return {
-    title: source.title,
-    picture: source.picture,
-    dueTime: source.dueTime,
-    sharing: source.sharing,
-    rewardAmount: source.rewardAmount,
-    rewardUnit: source.rewardUnit,
-    requiresApproval: source.requiresApproval,
-    reminderOffsetsMin: source.reminderOffsetsMin,
+export type Chore = ChoreRecord &
+  ChoreTerms &
+  Schedule & {
+    notes: string | null;
+    /** In the order in which they were picked. */
+    assigneeIds: string[];
   };
+
+export function rewardOf({ rewardAmount, rewardUnit }: ChoreReward): ChoreReward {
+  return { rewardAmount, rewardUnit };
+}
+
+export function termsOf(source: ChoreTerms): ChoreTerms {
+  const { title, picture, dueTime, sharing, isOptional, requiresApproval, reminderOffsetsMin } =
+    source;
+  return {
+    title,
+    picture,
+    dueTime,
+    sharing,
+    isOptional,
+    requiresApproval,
+    reminderOffsetsMin,
+    ...rewardOf(source),
+  };
+}
+
+export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {
+  if (repeat === 'none') return 'oneOff';
+  return repeat === 'afterDone' ? repeat : 'calendar';
 }
 
 export function mayEditChore(member: Member, chore: Pick<Chore, 'createdBy'>): boolean {
@@ -70,4 +90,16 @@ export function mayEditChore(member: Member, chore: Pick<Chore, 'createdBy'>): b
 /** Marking someone away removes chores that others set, so no child may. */
 export function maySetAbsences(member: Member): boolean {
   return isParent(member) && may(member, 'assignChores');
+}
+
+/** What these would pay together, for each unit in which that is more than nothing. */
+export function totalRewards(rewards: readonly ChoreReward[]): ChoreReward[] {
+  return units
+    .map((rewardUnit) => {
+      const amounts = rewards
+        .filter((one) => one.rewardUnit === rewardUnit)
+        .map(({ rewardAmount }) => rewardAmount);
+      return { rewardUnit, rewardAmount: sum(amounts, rewardUnit) };
+    })
+    .filter(({ rewardAmount }) => !isZero(rewardAmount));
 }

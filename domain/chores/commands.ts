@@ -7,17 +7,15 @@ import {
   requiredText,
   setOf,
   timeSchema,
-  typedWholeNumber,
-  weekdaySchema,
   wholeNumber,
 } from '../input';
 import { limits, textLimits } from '../limits';
+import { scheduleSchema } from '../schedule/schedule';
 import { isDay } from '../time/days';
 import { blankAsZero, cleanAmount, unitSchema } from '../wallet/typedAmount';
 import { FORTNIGHT } from './absence';
-import { sharings } from './chore';
+import { sharings, type ChoreReward } from './chore';
 import { keyOfOccurrence, occurrenceIdOf, type Status } from './occurrence';
-import { repeats } from './schedule';
 import { starterNames, starters } from './starters';
 
 export const verdictSchema = v.picklist(['approve', 'reject']);
@@ -30,15 +28,27 @@ const occurrenceIdSchema = v.pipe(
     return (
       occurrenceIdOf(key) === id &&
       v.is(idSchema, key.choreId) &&
-      v.is(idSchema, key.assigneeId) &&
-      isDay(key.dueDate)
+      v.is(idSchema, key.plannedFor) &&
+      isDay(key.plannedDay)
     );
   }),
 );
 
 const oneOccurrenceSchema = v.object({ occurrenceId: occurrenceIdSchema });
 
-const choreSchema = v.pipe(
+const tickSchema = v.object({
+  occurrenceId: occurrenceIdSchema,
+  /** Whose it was on the phone that ticked. It may have been given away since. */
+  doneBy: v.nullish(idSchema, null),
+});
+
+const approvalFields = {
+  occurrenceId: occurrenceIdSchema,
+  /** What the parent saw. An approval is refused if the work would now pay something else. */
+  shownReward: v.nullish(v.object({ rewardAmount: v.string(), rewardUnit: unitSchema }), null),
+};
+
+const termsSchema = v.pipe(
   v.object({
     choreId: idSchema,
     title: requiredText(textLimits.title),
@@ -46,11 +56,8 @@ const choreSchema = v.pipe(
     picture: v.nullish(v.picklist(starterNames.map((name) => starters[name].picture)), null),
     assigneeIds: v.pipe(setOf(idSchema, limits.members), v.nonEmpty(because('pickSomeone'))),
     sharing: v.nullish(v.picklist(sharings), 'each'),
-    dueDate: daySchema,
+    isOptional: v.optional(v.boolean(), false),
     dueTime: timeSchema,
-    repeat: v.picklist(repeats),
-    repeatDays: v.optional(setOf(weekdaySchema, 7), []),
-    repeatEvery: v.optional(typedWholeNumber(1, limits.repeatEvery), 2),
     rewardAmount: blankAsZero,
     rewardUnit: unitSchema,
     requiresApproval: v.boolean(),
@@ -59,14 +66,19 @@ const choreSchema = v.pipe(
       limits.remindersPerChore,
     ),
   }),
+  cleanAmount('rewardAmount', 'rewardUnit', 'zeroOrMore'),
+);
+
+const choreSchema = v.pipe(
+  v.intersect([termsSchema, scheduleSchema]),
   v.forward(
     v.check(
-      ({ repeat, repeatDays }) => repeat !== 'chosenDays' || repeatDays.length > 0,
-      because('pickADay'),
+      ({ repeat, sharing, assigneeIds }) =>
+        repeat !== 'afterDone' || sharing === 'turns' || assigneeIds.length === 1,
+      because('afterDoneShared'),
     ),
-    ['repeatDays'],
+    ['sharing'],
   ),
-  cleanAmount('rewardAmount', 'rewardUnit', 'zeroOrMore'),
 );
 
 export const choreCommands = {
@@ -75,11 +87,16 @@ export const choreCommands = {
     chores: v.pipe(v.array(choreSchema), v.maxLength(starterNames.length, because('tooMany'))),
   }),
   deleteChore: v.object({ choreId: idSchema }),
+  /** Skips it. */
   deleteOccurrence: oneOccurrenceSchema,
-  tickChore: oneOccurrenceSchema,
-  takeBackTick: oneOccurrenceSchema,
+  restoreOccurrence: oneOccurrenceSchema,
+  rescheduleOccurrence: v.object({ occurrenceId: occurrenceIdSchema, dueDate: daySchema }),
+  reassignOccurrence: v.object({ occurrenceId: occurrenceIdSchema, assigneeId: idSchema }),
+  tickChore: tickSchema,
+  takeBackTick: tickSchema,
+  approveChores: v.object({ approvals: setOf(v.object(approvalFields), limits.approvalsAtOnce) }),
   reviewChore: v.object({
-    occurrenceId: occurrenceIdSchema,
+    ...approvalFields,
     verdict: verdictSchema,
     note: optionalText(textLimits.reason),
   }),
@@ -108,7 +125,5 @@ export const choreCommands = {
 };
 
 export interface ChoreResults {
-  /** With the occurrence that it reached, which is another if the work had been moved. */
-  tickChore: { occurrenceId: string; status: Status };
-  takeBackTick: { occurrenceId: string };
+  tickChore: ChoreReward & { status: Status };
 }

@@ -1,46 +1,77 @@
 import { isParent, type Member } from '../family/member';
 import { nextReminderAt } from '../reminders/timing';
-import type { Day } from '../time/days';
-import { isUndone, type Occurrence } from './occurrence';
+import { after } from '../time/durations';
+import { isDone, isUndone, MISSED_AFTER, type Occurrence } from './occurrence';
 
 const REJECTIONS_KEPT = 20;
 
-/** Whether this member may tick the occurrence, or take its tick back. */
-export function mayTickFor(
-  member: Member,
-  { assigneeId }: Pick<Occurrence, 'assigneeId'>,
-): boolean {
-  return isParent(member) || member.id === assigneeId;
+/** Whether this member may tick in someone's name, or take that tick back. */
+export function mayTickFor(member: Member, doerId: string): boolean {
+  return isParent(member) || member.id === doerId;
 }
 
 export function mayNudge(member: Member, { assigneeId }: Occurrence): boolean {
   return isParent(member) && member.id !== assigneeId;
 }
 
-export function hasOpened({ opensOn }: Occurrence, today: Day): boolean {
-  return opensOn === null || opensOn <= today;
+function changeSince(
+  { status, assigneeId }: Occurrence,
+  doerId: string,
+): Occurrence['changedMeanwhile'] {
+  if (status === 'withdrawn' || status === 'skipped') return status;
+  return assigneeId === doerId ? null : 'givenAway';
 }
 
-/** Stored when missed work changes status, so that opening it again cannot skip the review. */
-function needsReview({ requiresApproval, status }: Occurrence): boolean {
-  return requiresApproval || status === 'missed';
-}
-
-/** What a tick leads to. Ticking what is already done changes nothing. */
-export function ticked(occurrence: Occurrence, now: Date): Occurrence {
-  if (!isUndone(occurrence)) return occurrence;
-  const requiresApproval = needsReview(occurrence);
-  const status = requiresApproval ? 'submitted' : 'approved';
-  return { ...occurrence, requiresApproval, status, completedAt: now, remindAt: null };
+/** What a tick leads to. No phone's clock is trusted, so a child's late tick goes to a parent. */
+export function ticked(
+  occurrence: Occurrence,
+  doer: Pick<Member, 'id' | 'role'>,
+  now: Date,
+): Occurrence {
+  if (isDone(occurrence) || occurrence.status === 'taken' || occurrence.status === 'ended')
+    return occurrence;
+  const changedMeanwhile = changeSince(occurrence, doer.id);
+  const isLate = occurrence.wasMissed || changedMeanwhile !== null;
+  const needsReview = occurrence.requiresApproval || (isLate && !isParent(doer));
+  return {
+    ...occurrence,
+    status: needsReview ? 'submitted' : 'approved',
+    assigneeId: doer.id,
+    changedMeanwhile,
+    completedAt: now,
+    remindAt: null,
+  };
 }
 
 export function reopened(occurrence: Occurrence, now: Date): Occurrence {
-  const remindAt = nextReminderAt(occurrence, now);
-  return { ...occurrence, status: 'open', completedAt: null, takenBy: null, remindAt };
+  return {
+    ...occurrence,
+    status: 'open',
+    wasMissed: occurrence.wasMissed || after(occurrence.dueAt, MISSED_AFTER) <= now,
+    skippedAt: null,
+    takenBy: null,
+    remindAt: nextReminderAt(occurrence, now),
+  };
 }
 
+/** Back to what it was before its tick. */
 export function takenBack(occurrence: Occurrence, now: Date): Occurrence {
-  return occurrence.status === 'submitted' ? reopened(occurrence, now) : occurrence;
+  const { status, changedMeanwhile, givenTo, plannedFor } = occurrence;
+  if (status !== 'submitted') return occurrence;
+  const unticked = { ...occurrence, changedMeanwhile: null, completedAt: null };
+
+  switch (changedMeanwhile) {
+    case null:
+      return reopened(unticked, now);
+    case 'givenAway':
+      return reopened(
+        { ...unticked, assigneeId: givenTo ?? plannedFor, reviewedBy: null, note: null },
+        now,
+      );
+    case 'withdrawn':
+    case 'skipped':
+      return { ...unticked, status: changedMeanwhile };
+  }
 }
 
 export function approved(occurrence: Occurrence, by: string, note: string | null): Occurrence {
@@ -54,19 +85,23 @@ export function rejected(
   now: Date,
 ): Occurrence {
   const rejections = [...occurrence.rejections, { at: now, by, note }].slice(-REJECTIONS_KEPT);
-  return { ...reopened(occurrence, now), reviewedBy: by, note, rejections };
+  return takenBack({ ...occurrence, reviewedBy: by, note, rejections }, now);
 }
 
 export function taken(occurrence: Occurrence, by: string): Occurrence {
-  return {
-    ...occurrence,
-    requiresApproval: needsReview(occurrence),
-    status: 'taken',
-    takenBy: by,
-    remindAt: null,
-  };
+  return { ...occurrence, status: 'taken', takenBy: by, remindAt: null };
 }
 
 export function missed(occurrence: Occurrence): Occurrence {
-  return { ...occurrence, status: 'missed', remindAt: null };
+  return { ...occurrence, status: 'missed', wasMissed: true, remindAt: null };
+}
+
+export function skipped(occurrence: Occurrence, now: Date): Occurrence {
+  return { ...occurrence, status: 'skipped', skippedAt: now, remindAt: null };
+}
+
+/** It keeps its terms, so a tick that is still on its way gets the reward that was on show. */
+export function withdrawn(occurrence: Occurrence): Occurrence {
+  if (!isUndone(occurrence)) return occurrence;
+  return { ...occurrence, status: 'withdrawn', movedTo: null, givenTo: null, remindAt: null };
 }

@@ -2,8 +2,23 @@ import type { Day } from '../time/days';
 import { HOUR } from '../time/durations';
 import type { ChoreTerms } from './chore';
 
-/** `taken` is a first-come chore that someone else did. A rejected occurrence is `open` again. */
-export type Status = 'open' | 'submitted' | 'approved' | 'missed' | 'taken';
+/**
+ * - `taken`: someone else did it. A rejected occurrence is `open` again.
+ * - `skipped` by a person, or `withdrawn` by the planner, which may bring it back.
+ * - `ended`: sent back, but no longer wanted. It is withdrawn, and stays on show for its note.
+ */
+export type Status = ShownStatus | 'withdrawn';
+
+export const shownStatuses = [
+  'open',
+  'submitted',
+  'approved',
+  'missed',
+  'taken',
+  'skipped',
+  'ended',
+] as const;
+export type ShownStatus = (typeof shownStatuses)[number];
 
 export const undoneStatuses: Status[] = ['open', 'missed'];
 
@@ -15,39 +30,70 @@ export interface Rejection {
   note: string | null;
 }
 
-export interface Occurrence extends ChoreTerms {
+/** What the schedule says about one piece of work. */
+export interface Slot {
+  kind: 'oneOff' | 'calendar' | 'afterDone';
+  plannedFor: string;
+  plannedDay: Day;
+  /** The first day on which it can be ticked. Null if it always can. */
+  opensOn: Day | null;
+  /** The last day on which it is still worth doing. Null once it has been given up. */
+  carriedThrough: Day | null;
+  /** For a turn: everyone who has had one up to here, with whoever has waited longest first. */
+  queueAfter: string[] | null;
+}
+
+/** Worked out from the rest at every write, as Firestore can only ask for what is stored. */
+export interface Lookups {
+  isTurn: boolean;
+  /** The days on which Today lists it under Still to do. */
+  toDoFrom: Day | null;
+  toDoThrough: Day | null;
+  deleteAt: Date | null;
+}
+
+export interface Occurrence extends ChoreTerms, Slot, Lookups {
   id: string;
   householdId: string;
   choreId: string;
+
+  /** Changes made by hand, which the planner keeps. */
+  movedTo: Day | null;
+  givenTo: string | null;
+  skippedAt: Date | null;
+
+  /** Where it is now, after those changes and any days away. */
   assigneeId: string;
   dueDate: Day;
   dueAt: Date;
-  isOneOff: boolean;
-  /** The first day on which it can be ticked. Null if it always can. */
-  opensOn: Day | null;
+  /** Everyone who has had it. Any of them may have ticked it offline. */
+  holderIds: string[];
+
   status: Status;
+  /** Stays set through a tick that is taken back, so that the next tick is late too. */
+  wasMissed: boolean;
+  /** What had become of it by the time that its tick arrived. */
+  changedMeanwhile: 'withdrawn' | 'skipped' | 'givenAway' | null;
   completedAt: Date | null;
   reviewedBy: string | null;
   /** From the latest review. */
   note: string | null;
   rejections: Rejection[];
   takenBy: string | null;
-  /** The id that its last tick named, if the series had moved to this day meanwhile. */
-  tickedAs: string | null;
   /** When the next reminder goes out. Null unless the occurrence is open. */
   remindAt: Date | null;
 }
 
-type OccurrenceKey = Pick<Occurrence, 'choreId' | 'assigneeId' | 'dueDate'>;
+type OccurrenceKey = Pick<Occurrence, 'choreId' | 'plannedFor' | 'plannedDay'>;
 
-/** The same chore, person and day always give the same id, so generating twice adds nothing. */
-export function occurrenceIdOf({ choreId, assigneeId, dueDate }: OccurrenceKey): string {
-  return `${choreId}_${assigneeId}_${dueDate}`;
+/** The same slot always gives the same id, so planning twice adds nothing. */
+export function occurrenceIdOf({ choreId, plannedFor, plannedDay }: OccurrenceKey): string {
+  return `${choreId}_${plannedFor}_${plannedDay}`;
 }
 
 export function keyOfOccurrence(occurrenceId: string): OccurrenceKey {
-  const [choreId = '', assigneeId = '', dueDate = ''] = occurrenceId.split('_');
-  return { choreId, assigneeId, dueDate };
+  const [choreId = '', plannedFor = '', plannedDay = ''] = occurrenceId.split('_');
+  return { choreId, plannedFor, plannedDay };
 }
 
 export function isUndone({ status }: Occurrence): boolean {
@@ -59,11 +105,40 @@ export function isDone({ status }: Occurrence): boolean {
   return status === 'submitted' || status === 'approved';
 }
 
+export function isWithdrawn({ status }: Occurrence): boolean {
+  return status === 'withdrawn' || status === 'ended';
+}
+
+/** A person has decided what becomes of it, so the planner has no say. */
+export function isSettled(occurrence: Occurrence): boolean {
+  return !isUndone(occurrence) && !isWithdrawn(occurrence);
+}
+
+/** An extra job that nobody took up in time. */
+export function hasLapsed({ isOptional, status }: Occurrence): boolean {
+  return isOptional && status === 'missed';
+}
+
 /** Nobody is expected to do anything more about it. */
-export function isFinished({ status }: Occurrence): boolean {
-  return status !== 'open' && status !== 'submitted';
+export function isFinished(occurrence: Occurrence): boolean {
+  return hasLapsed(occurrence) || (!isUndone(occurrence) && occurrence.status !== 'submitted');
+}
+
+export function isChangedByHand({
+  movedTo,
+  givenTo,
+}: Pick<Occurrence, 'movedTo' | 'givenTo'>): boolean {
+  return movedTo !== null || givenTo !== null;
+}
+
+export function isSentBack(occurrence: Occurrence): boolean {
+  return isUndone(occurrence) && occurrence.reviewedBy !== null;
 }
 
 export function isOverdue({ status, dueAt }: Occurrence, now: Date): boolean {
   return status === 'open' && dueAt < now;
+}
+
+export function hasOpened({ opensOn }: Occurrence, today: Day): boolean {
+  return opensOn === null || opensOn <= today;
 }

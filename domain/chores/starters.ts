@@ -1,6 +1,6 @@
+import type { Repeat } from '../schedule/schedule';
 import type { Time } from '../time/zones';
 import type { Amount, Unit } from '../wallet/amount';
-import type { Repeat } from './schedule';
 
 export const ageGroups = ['3to5', '6to8', '9to12', '13up'] as const;
 export type AgeGroup = (typeof ageGroups)[number];

@@ -11,7 +11,7 @@ export interface Tally extends Record<Unit, number> {
   id: string;
   memberId: string;
   day: Day;
-  /** How many of the chores due that day are done. */
+  /** How many of the chores due that day are done, leaving out extra jobs. */
   done: number;
 }
 
@@ -23,7 +23,15 @@ export function fromHundredths(hundredths: number, unit: Unit): Amount {
   return toAmount(new Big(hundredths).div(100), unit);
 }
 
+/** The "2 of 5" of a day. Extra jobs are no part of it. */
+export function progressOf(occurrences: readonly Occurrence[]): { done: number; total: number } {
+  const duties = occurrences.filter(({ isOptional }) => !isOptional);
+  const done = duties.filter(isDone).length;
+  return { done, total: done + duties.filter(isUndone).length };
+}
+
 /** Today adds to a streak once everything is done, and never breaks one while it lasts. */
 export function streakWithToday(daysBeforeToday: number, todays: readonly Occurrence[]): number {
-  return daysBeforeToday + (todays.some(isDone) && !todays.some(isUndone) ? 1 : 0);
+  const { done, total } = progressOf(todays);
+  return daysBeforeToday + (done > 0 && done === total ? 1 : 0);
 }

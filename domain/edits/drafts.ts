@@ -5,6 +5,7 @@ import type { CommandInput } from '../commands';
 import type { Household } from '../family/household';
 import type { Member } from '../family/member';
 import type { List } from '../lists/list';
+import { scheduleOf } from '../schedule/schedule';
 import type { Allowance } from '../wallet/allowance';
 import type { Reward } from '../wallet/spending';
 
@@ -12,17 +13,8 @@ import type { Reward } from '../wallet/spending';
 // server lays a save's changes over it.
 
 export function choreDraftOf(chore: Chore): CommandInput<'saveChore'> {
-  const { id, notes, assigneeIds, dueDate, repeat, repeatDays, repeatEvery } = chore;
-  return {
-    ...termsOf(chore),
-    choreId: id,
-    notes,
-    assigneeIds,
-    dueDate,
-    repeat,
-    repeatDays,
-    repeatEvery,
-  };
+  const { id, notes, assigneeIds } = chore;
+  return { ...termsOf(chore), ...scheduleOf(chore), choreId: id, notes, assigneeIds };
 }
 
 export function tripDraftOf({ id, memberId, from, through }: Trip): CommandInput<'saveTrip'> {

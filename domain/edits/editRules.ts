@@ -1,5 +1,6 @@
 import type { CommandDraft, CommandInput, CommandName } from '../commands';
 import type { Reason } from '../refusal';
+import { scheduleFields } from '../schedule/schedule';
 import { changesBetween } from './changes';
 
 export interface EditRules<Field extends string = string> {
@@ -11,14 +12,14 @@ export interface EditRules<Field extends string = string> {
   gone: Reason;
 }
 
+/** A field of any member of a union. */
+type FieldOf<Input> = Input extends unknown ? keyof Input & string : never;
+
 /** The commands that take only the changes to something that is stored. */
 export const editRules = {
   saveChore: {
     id: 'choreId',
-    together: [
-      ['rewardAmount', 'rewardUnit'],
-      ['dueDate', 'repeat', 'repeatDays', 'repeatEvery'],
-    ],
+    together: [['rewardAmount', 'rewardUnit'], [...scheduleFields]],
     gone: 'choreGone',
   },
   saveTrip: { id: 'absenceId', together: [['from', 'through']], gone: 'absenceGone' },
@@ -37,7 +38,7 @@ export const editRules = {
   updateProfile: { id: 'memberId', gone: 'memberGone' },
   updateHousehold: { gone: 'notMember' },
   savePreferences: { together: [['quietStart', 'quietEnd']], gone: 'notMember' },
-} satisfies { [Name in CommandName]?: EditRules<keyof CommandInput<Name> & string> };
+} satisfies { [Name in CommandName]?: EditRules<FieldOf<CommandInput<Name>>> };
 
 export type EditName = keyof typeof editRules;
 

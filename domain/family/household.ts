@@ -15,6 +15,8 @@ export interface Household {
   rewardMode: RewardMode;
   weekStart: Weekday;
   timeZone: string;
+  /** The day that it was before the zone last changed. A new zone can turn today back. */
+  dayBeforeZoneChange: Day | null;
   createdAt: Date;
   absences: Absence[];
   /** Goes up when something that all chores depend on changes: the zone, members or absences. */

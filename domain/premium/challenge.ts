@@ -22,6 +22,7 @@ export function countsTowards(
   challenge: Challenge,
   { assigneeId, completedAt }: Occurrence,
 ): boolean {
+  if (challenge.status !== 'active') return false;
   if (assigneeId !== challenge.memberId || completedAt === null) return false;
   return challenge.startsAt <= completedAt && completedAt < challenge.endsAt;
 }

@@ -45,6 +45,8 @@ export interface Notification {
   title: string;
   body: string;
   destination: Destination;
+  /** A notification replaces the one before it that has the same tag. */
+  tag?: string;
 }
 
 export function isAboutChores({ destination: { screen } }: Notification): boolean {

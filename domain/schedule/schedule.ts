@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { because, daySchema, setOf, typedWholeNumber, weekdaySchema } from '../input';
 import { limits } from '../limits';
@@ -43,9 +44,12 @@ export const scheduleSchema = v.variant('repeat', [
     ...span,
     repeat: v.literal('monthlyByWeekday'),
     repeatDays,
-    repeatWeeks: v.pipe(
-      setOf(v.picklist(weeksOfMonth), weeksOfMonth.length),
-      v.nonEmpty(because('pickAWeek')),
+    repeatWeeks: v.optional(
+      v.pipe(
+        setOf(v.picklist(weeksOfMonth), weeksOfMonth.length),
+        v.nonEmpty(because('pickAWeek')),
+      ),
+      [],
     ),
   }),
   v.object({ ...span, repeat: v.literal('afterDone'), repeatEvery }),
@@ -65,4 +69,8 @@ export const scheduleFields = [
 /** Just the schedule, out of anything that has one. */
 export function scheduleOf(source: Schedule): Schedule {
   return v.parse(scheduleSchema, source);
+}
+
+export function hasSameSchedule(first: Schedule, second: Schedule): boolean {
+  return isEqual(scheduleOf(first), scheduleOf(second));
 }

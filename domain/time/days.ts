@@ -53,3 +53,7 @@ export function startOfMonth(day: Day): Day {
 export function laterDay(first: Day, second: Day): Day {
   return first > second ? first : second;
 }
+
+export function earlierDay(first: Day, second: Day): Day {
+  return first < second ? first : second;
+}

@@ -1,0 +1,47 @@
+import { addDays, laterDay, type Day } from '../time/days';
+import { after, DAY } from '../time/durations';
+import { dayAt } from '../time/zones';
+import { hasLapsed, isSentBack, isUndone, type Occurrence } from './occurrence';
+
+/** For work that no repeat comes to replace. */
+export const FOR_EVER: Day = '9999-12-31';
+
+/** How long a repeat stays to do when no next one ends that: it was sent back, or was the last. */
+export const DAYS_OF_GRACE = 7;
+
+/** How long an offline phone has in which to deliver a tick for withdrawn work. */
+const WITHDRAWN_KEPT_FOR = 90 * DAY;
+
+function toDoSpan(occurrence: Occurrence, timeZone: string): [from: Day, through: Day] | null {
+  const { dueDate, carriedThrough, rejections, isOptional } = occurrence;
+  const rejection = rejections.at(-1);
+  const sentBackOn = rejection && dayAt(rejection.at, timeZone);
+  // Its own day may be long past, and its note still has to be seen.
+  if (sentBackOn && occurrence.status === 'ended') return [sentBackOn, addDays(sentBackOn, 1)];
+
+  if (!isUndone(occurrence) || hasLapsed(occurrence) || carriedThrough === null) return null;
+  if (sentBackOn && isSentBack(occurrence))
+    return [sentBackOn, laterDay(carriedThrough, addDays(sentBackOn, DAYS_OF_GRACE))];
+  return isOptional || carriedThrough <= dueDate ? null : [addDays(dueDate, 1), carriedThrough];
+}
+
+export function withLookups(occurrence: Occurrence, timeZone: string, now: Date): Occurrence {
+  const [toDoFrom = null, toDoThrough = null] = toDoSpan(occurrence, timeZone) ?? [];
+  const keptFrom = occurrence.dueAt > now ? occurrence.dueAt : now;
+  return {
+    ...occurrence,
+    isTurn: occurrence.queueAfter !== null,
+    toDoFrom,
+    toDoThrough,
+    deleteAt:
+      occurrence.status === 'withdrawn'
+        ? (occurrence.deleteAt ?? after(keptFrom, WITHDRAWN_KEPT_FOR))
+        : null,
+  };
+}
+
+/** Today's own work is left out, as Today shows that anyway. */
+export function isStillToDo({ toDoFrom, toDoThrough, dueDate }: Occurrence, today: Day): boolean {
+  if (toDoFrom === null || toDoThrough === null) return false;
+  return toDoFrom <= today && today <= toDoThrough && dueDate !== today;
+}
