@@ -99,7 +99,7 @@ export class Person {
 
   /** This person's occurrence of a chore, as a command's input. */
   occurrence(choreId: string, dueDate = this.stage.today): { occurrenceId: string } {
-    return { occurrenceId: occurrenceIdOf({ choreId, assigneeId: this.id, dueDate }) };
+    return { occurrenceId: occurrenceIdOf({ choreId, plannedFor: this.id, plannedDay: dueDate }) };
   }
 
   tick(choreId: string, dueDate?: Day): Promise<CommandResult<'tickChore'>> {

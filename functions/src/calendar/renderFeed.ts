@@ -1,6 +1,6 @@
 import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import type { Occurrence } from '../../../domain/chores/occurrence';
-import { DAYS_AHEAD } from '../../../domain/chores/plan';
+import { DAYS_AHEAD } from '../../../domain/chores/planning/plan';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
 import { after, MINUTE } from '../../../domain/time/durations';
@@ -31,10 +31,14 @@ function asText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
 }
 
-function eventOf(occurrence: Occurrence, now: Date, t: Translate): ICalEventData {
-  const { householdId, choreId, assigneeId, title, dueAt, status } = occurrence;
-  // A one-off that moves to another day is still the same event.
-  const id = occurrence.isOneOff ? `${choreId}_${assigneeId}` : occurrence.id;
+const listedStatuses = ['open', 'submitted', 'approved', 'missed', 'taken'] as const;
+
+function eventOf(occurrence: Occurrence, now: Date, t: Translate): ICalEventData | null {
+  const { householdId, choreId, plannedFor, title, dueAt } = occurrence;
+  const status = listedStatuses.find((listed) => listed === occurrence.status);
+  if (!status) return null;
+  // A one-off's event has always gone by this id, which calendars have stored.
+  const id = occurrence.kind === 'oneOff' ? `${choreId}_${plannedFor}` : occurrence.id;
   return {
     id: `${id}@${householdId}.chorelark`,
     stamp: now,
@@ -74,13 +78,14 @@ export async function renderFeed({ database, now }: Run, path: string): Promise<
   const occurrences = await database.list(paths.occurrences(household.id), (query) =>
     query
       .where('assigneeId', '==', member.id)
+      .where('status', 'in', listedStatuses)
       .where('dueDate', '>=', addDays(today, -DAYS_BACK))
       .where('dueDate', '<=', addDays(today, DAYS_AHEAD)),
   );
   const t = translatorFor(localeOf(member));
   return calendarText(
     member.displayName,
-    occurrences.map((occurrence) => eventOf(occurrence, now, t)),
+    occurrences.flatMap((occurrence) => eventOf(occurrence, now, t) ?? []),
     t,
   );
 }

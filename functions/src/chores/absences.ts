@@ -1,6 +1,6 @@
 import { isAway, type Absence } from '../../../domain/chores/absence';
 import { maySetAbsences } from '../../../domain/chores/chore';
-import { isUndone, undoneStatuses } from '../../../domain/chores/occurrence';
+import { undoneStatuses } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
@@ -8,38 +8,30 @@ import { permit, requireRoom } from '../../../domain/refusal';
 import { addDays, type Day } from '../../../domain/time/days';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { requireMember } from '../core/members';
-import { todayIn, transactIn, type CommandScope } from '../core/scope';
-import { pagesOf } from '../database/pages';
-import { startReplanning } from './replanning';
+import { todayIn, type CommandScope } from '../core/scope';
+import { startReplanning, withdrawAll } from './replanning';
 
 const PAST_TRIPS_KEPT_DAYS = 30;
 
-/** Clears the open and missed marks of an absence's past days, which replanning does not reach. */
+/** Clears a calendar repeat's missed marks on an absence's past days, which replanning does not reach. */
 export const pastAbsenceClearance: FollowUp<{
   householdId: string;
   absence: Absence;
   through: Day;
 }> = {
   name: 'pastAbsenceClearance',
-  async finish(run, { householdId, absence, through }) {
-    const path = paths.occurrences(householdId);
-    const undone = run.database
-      .collection(path)
-      .where('status', 'in', undoneStatuses)
-      .where('dueDate', '>=', absence.from)
-      .where('dueDate', '<=', through);
-    for await (const page of pagesOf(undone)) {
-      await transactIn(run, householdId, async ({ transaction }) => {
-        for (const occurrence of await transaction.getAll(
-          path,
-          page.map(({ id }) => id),
-        )) {
-          const wasAway = isAway([absence], occurrence.assigneeId, occurrence.dueDate);
-          if (wasAway && isUndone(occurrence)) transaction.delete(path, occurrence.id);
-        }
-      });
-    }
-  },
+  finish: (run, { householdId, absence, through }) =>
+    withdrawAll(
+      run,
+      householdId,
+      (query) =>
+        query
+          .where('status', 'in', undoneStatuses)
+          .where('dueDate', '>=', absence.from)
+          .where('dueDate', '<=', through),
+      ({ kind, assigneeId, dueDate }) =>
+        kind === 'calendar' && isAway([absence], assigneeId, dueDate),
+    ),
 };
 
 /** The household's absences without this one, and without trips that are long over. */

@@ -1,15 +1,9 @@
-import { isDone } from '../../../domain/chores/occurrence';
-import { without } from '../../../domain/collections';
+import { withdrawn } from '../../../domain/chores/lifecycle';
 import type { CommandInput } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
-import { Refusal } from '../../../domain/refusal';
-import type { CommandScope } from '../core/scope';
-import {
-  archiveIfFinished,
-  othersOnSameDay,
-  requireEditableChore,
-  requireOccurrence,
-} from './occurrences';
+import { todayIn, type CommandScope } from '../core/scope';
+import { matching } from '../database/documents';
+import { occurrencesOfChore, requireEditableChore, writeOccurrence } from './occurrences';
 
 /** History and ledger stay, and submitted work still waits for its review. */
 export async function deleteChore(
@@ -23,27 +17,14 @@ export async function deleteChore(
     deleted: true,
     extendAt: null,
   });
-  await transaction.deleteMatching(paths.occurrences(household.id), { choreId, status: 'open' });
-}
 
-export async function deleteOccurrence(
-  scope: CommandScope,
-  { occurrenceId }: CommandInput<'deleteOccurrence'>,
-): Promise<void> {
-  const { transaction, household } = scope;
-  const occurrence = await requireOccurrence(scope, occurrenceId);
-  const chore = await requireEditableChore(scope, occurrence.choreId);
-  if (isDone(occurrence)) throw new Refusal('alreadyDone');
-  transaction.delete(paths.occurrences(household.id), occurrenceId);
-
-  // The chore has to remember, or its next edit would bring the occurrence back.
-  const { assigneeId, dueDate } = occurrence;
-  const wasTheOnlyOne = (await othersOnSameDay(scope, occurrence)).length === 0;
-  const deletedDay = { day: dueDate, assigneeId: wasTheOnlyOne ? null : assigneeId };
-  const changes =
-    occurrence.isOneOff && chore.repeat === 'none'
-      ? { assigneeIds: without(chore.assigneeIds, assigneeId) }
-      : { deletedDays: [...chore.deletedDays, deletedDay] };
-  transaction.update(paths.chores(household.id), chore.id, changes);
-  await archiveIfFinished(scope, occurrence);
+  const [open, stillToDo] = await Promise.all([
+    occurrencesOfChore(scope, choreId, matching({ status: 'open' })),
+    occurrencesOfChore(scope, choreId, (query) => query.where('toDoThrough', '>=', todayIn(scope))),
+  ]);
+  for (const occurrence of open) writeOccurrence(scope, withdrawn(occurrence));
+  for (const occurrence of stillToDo) {
+    if (occurrence.status === 'missed')
+      writeOccurrence(scope, { ...occurrence, carriedThrough: null });
+  }
 }

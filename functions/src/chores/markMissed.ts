@@ -1,10 +1,12 @@
 import { missed } from '../../../domain/chores/lifecycle';
 import { MISSED_AFTER, type Occurrence } from '../../../domain/chores/occurrence';
+import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { before } from '../../../domain/time/durations';
 import { forEachDueGroup } from '../core/forEachDue';
 import { transactIn, type Run } from '../core/scope';
-import { archiveIfFinished, writeOccurrence } from './occurrences';
+import { followStatus } from './changeStatus';
+import { writeOccurrence } from './occurrences';
 
 export function markMissed(run: Run): Promise<void> {
   const cutOff = before(run.now, MISSED_AFTER);
@@ -18,6 +20,7 @@ export function markMissed(run: Run): Promise<void> {
     ({ householdId }) => householdId,
     (householdId, found) =>
       transactIn(run, householdId, async (scope) => {
+        if (!isUpgraded(scope.household)) return;
         // Read again, as some may have been ticked or moved since the query.
         const current = await scope.transaction.getAll(
           paths.occurrences(householdId),
@@ -26,7 +29,7 @@ export function markMissed(run: Run): Promise<void> {
         for (const occurrence of current) {
           if (occurrence.status !== 'open' || occurrence.dueAt > cutOff) continue;
           writeOccurrence(scope, missed(occurrence));
-          await archiveIfFinished(scope, occurrence);
+          if (occurrence.isOptional) await followStatus(scope, occurrence, missed(occurrence));
         }
       }),
   );

@@ -1,9 +1,11 @@
 import { mayEditChore, type Chore } from '../../../domain/chores/chore';
-import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
+import { withLookups } from '../../../domain/chores/lookups';
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope, HouseholdScope } from '../core/scope';
-import { matching } from '../database/documents';
+import { matching, type Narrowing } from '../database/documents';
 
 export async function requireOccurrence(
   { transaction, household }: HouseholdScope,
@@ -29,43 +31,45 @@ export async function requireEditableChore(scope: CommandScope, id: string): Pro
   return chore;
 }
 
-export function findOccurrences(
+export function occurrencesOfChore(
   { transaction, household }: HouseholdScope,
-  fields: Partial<Occurrence>,
+  choreId: string,
+  narrow: Narrowing<Occurrence>,
 ): Promise<Occurrence[]> {
-  return transaction.list(paths.occurrences(household.id), matching(fields));
+  return transaction.list(paths.occurrences(household.id), (query) =>
+    narrow(query.where('choreId', '==', choreId)),
+  );
 }
 
-export function oneOffOccurrences(
+export function trackedOccurrences(
   { transaction }: HouseholdScope,
   chore: Chore,
 ): Promise<Occurrence[]> {
-  return transaction.getAll(paths.occurrences(chore.householdId), chore.oneOffOccurrenceIds);
+  return transaction.getAll(paths.occurrences(chore.householdId), chore.trackedIds);
 }
 
-/** The same chore on the same day, for its other assignees. */
-export async function othersOnSameDay(
+/** The other people's occurrences of the same work, where only one of them is to do it. */
+export async function rivalsOf(
   scope: HouseholdScope,
-  { id, choreId, dueDate }: Occurrence,
+  occurrence: Occurrence,
 ): Promise<Occurrence[]> {
-  return (await findOccurrences(scope, { choreId, dueDate })).filter((other) => other.id !== id);
+  const { id, choreId, kind, plannedDay, sharing } = occurrence;
+  if (sharing === 'each') return [];
+  const candidates =
+    kind === 'oneOff'
+      ? await trackedOccurrences(scope, await requireChore(scope, choreId))
+      : await occurrencesOfChore(scope, choreId, matching({ plannedDay }));
+  return candidates.filter(
+    (other) => other.id !== id && other.sharing !== 'each' && sharesSlot(occurrence, other),
+  );
 }
 
 export function writeOccurrence(
-  { transaction, household }: HouseholdScope,
+  { transaction, household, now }: HouseholdScope,
   occurrence: Occurrence,
 ): void {
-  transaction.set(paths.occurrences(household.id), occurrence);
-}
-
-/** Keeps finished one-offs from filling the free tier. */
-export async function archiveIfFinished(
-  scope: HouseholdScope,
-  { choreId, isOneOff }: Occurrence,
-): Promise<void> {
-  if (!isOneOff) return;
-  const chore = await requireChore(scope, choreId);
-  if (chore.repeat === 'none' && (await oneOffOccurrences(scope, chore)).every(isFinished)) {
-    scope.transaction.update(paths.chores(chore.householdId), choreId, { archived: true });
-  }
+  transaction.set(
+    paths.occurrences(household.id),
+    withLookups(occurrence, household.timeZone, now),
+  );
 }

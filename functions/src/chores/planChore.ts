@@ -1,71 +1,133 @@
-import type { Chore } from '../../../domain/chores/chore';
+import isEqual from 'fast-deep-equal';
+import { kindOf, type Chore } from '../../../domain/chores/chore';
 import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
-import { DAYS_AHEAD, daysDoneInAdvance, planOccurrences } from '../../../domain/chores/plan';
-import { nextScheduledDay, type Schedule } from '../../../domain/chores/schedule';
+import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
+import { followEdit } from '../../../domain/chores/planning/followEdit';
+import { DAYS_AHEAD, planOccurrences } from '../../../domain/chores/planning/plan';
+import type { Planning } from '../../../domain/chores/planning/planning';
+import { latestById, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
+import { nextScheduledDay } from '../../../domain/schedule/calendar';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
 import { todayIn, type HouseholdScope } from '../core/scope';
-import { oneOffOccurrences, writeOccurrence } from './occurrences';
+import { occurrencesOfChore, trackedOccurrences, writeOccurrence } from './occurrences';
 
-function occurrencesFrom(
-  { transaction, household }: HouseholdScope,
-  choreId: string,
-  from: Day,
-): Promise<Occurrence[]> {
-  return transaction.list(paths.occurrences(household.id), (query) =>
-    query.where('choreId', '==', choreId).where('dueDate', '>=', from),
+/** Enough to know whose turn is next, and to undo a skip. */
+const ROUNDS_TRACKED = 3;
+
+async function queueBefore(scope: HouseholdScope, chore: Chore, day: Day): Promise<string[]> {
+  if (chore.sharing !== 'turns') return [];
+  const [latest] = await occurrencesOfChore(scope, chore.id, (query) =>
+    query
+      .where('isTurn', '==', true)
+      .where('plannedDay', '<', day)
+      .orderBy('plannedDay', 'desc')
+      .limit(1),
   );
+  return latest?.queueAfter ?? [];
 }
 
-/** Stores the chore, and makes its occurrences from a day on what they should be. */
-export function carryOutPlan(
+export async function planningFrom(
   scope: HouseholdScope,
   chore: Chore,
   from: Day,
-  existing: Occurrence[],
-): void {
-  const { transaction, household, now } = scope;
-  const through = laterDay(addDays(todayIn(scope), DAYS_AHEAD), chore.plannedThrough);
-  const { occurrences, toWrite, toDelete } = planOccurrences(
-    { chore, household, from, through, now },
-    existing,
-  );
-  for (const occurrence of toWrite) writeOccurrence(scope, occurrence);
-  for (const { id } of toDelete) transaction.delete(paths.occurrences(household.id), id);
+  activeIds: string[],
+): Promise<Planning> {
+  const { household, now } = scope;
+  return {
+    chore: { ...chore, assigneeIds: chore.assigneeIds.filter((id) => activeIds.includes(id)) },
+    household,
+    activeIds,
+    from,
+    through: laterDay(addDays(todayIn(scope), DAYS_AHEAD), chore.plannedThrough),
+    queue: await queueBefore(scope, chore, from),
+    now,
+  };
+}
 
-  const isOneOff = chore.repeat === 'none';
-  const isOver = isOneOff && occurrences.length > 0 && occurrences.every(isFinished);
-  const archived = isOver || chore.assigneeIds.length === 0;
-  // A weekly chore is looked at once a week: when its next day comes within reach.
-  const extendOn = addDays(nextScheduledDay(chore, addDays(through, 1)), -DAYS_AHEAD);
-  transaction.set(paths.chores(household.id), {
+function toTrack({ chore, through }: Planning, occurrences: Occurrence[]): Occurrence[] {
+  switch (kindOf(chore)) {
+    case 'oneOff':
+      return occurrences.filter(({ kind }) => kind === 'oneOff');
+    case 'calendar':
+      return occurrences.filter(({ plannedDay }) => plannedDay > through);
+    case 'afterDone': {
+      const ended = sortBy(occurrences.filter(endsARound), ({ plannedDay }) => plannedDay);
+      return [...ended.slice(-ROUNDS_TRACKED), ...occurrences.filter((one) => !isFinished(one))];
+    }
+  }
+}
+
+/** When a calendar repeat's next day comes within reach, or else its last is over. Null if it is. */
+function nextLookOn({ chore, through }: Planning, today: Day): Day | null {
+  if (chore.repeat === 'afterDone' || chore.repeat === 'none') return null;
+  if (chore.assigneeIds.length === 0 || nextScheduledDay(chore, today) === null) return null;
+  const unplanned = nextScheduledDay(chore, addDays(through, 1));
+  return unplanned ? addDays(unplanned, -DAYS_AHEAD) : addDays(chore.lastDay ?? through, 1);
+}
+
+/** Stores the chore, and those of its planned occurrences that differ from the stored ones. */
+export function storePlan(
+  scope: HouseholdScope,
+  planning: Planning,
+  stored: readonly Occurrence[],
+  planned: Occurrence[],
+): void {
+  const {
+    chore,
+    through,
+    household: { timeZone },
+  } = planning;
+  const storedById = new Map(stored.map((one) => [one.id, one]));
+  for (const occurrence of planned) {
+    if (!isEqual(occurrence, storedById.get(occurrence.id))) writeOccurrence(scope, occurrence);
+  }
+
+  const tracked = toTrack(planning, planned);
+  const lookOn = nextLookOn(planning, todayIn(scope));
+  scope.transaction.set(paths.chores(chore.householdId), {
     ...chore,
-    archived,
-    dueAt: instantOf(chore.dueDate, chore.dueTime, household.timeZone),
-    oneOffOccurrenceIds: occurrences.filter((one) => one.isOneOff).map(({ id }) => id),
+    archived: lookOn === null && tracked.every(isFinished),
+    dueAt: instantOf(chore.dueDate, chore.dueTime, timeZone),
+    trackedIds: tracked.map(({ id }) => id).sort(),
     plannedThrough: through,
-    extendAt: archived || isOneOff ? null : startOfDay(extendOn, household.timeZone),
+    extendAt: lookOn === null ? null : startOfDay(lookOn, timeZone),
   });
 }
 
-/** Plans a new or changed chore from today on. */
+interface Cause {
+  /** The chore before it was edited. */
+  before?: Chore | null;
+  /** Occurrences that this transaction has changed, which its queries might not find. */
+  changed?: Occurrence[];
+}
+
+/** Brings a chore's occurrences up to date with it, and with its household. */
 export async function planChore(
   scope: HouseholdScope,
   chore: Chore,
-  before: Schedule = chore,
+  { before, changed = [] }: Cause = {},
 ): Promise<void> {
-  // A new time zone can turn today back to a day that this chore is already past.
+  const { transaction, household } = scope;
   const from = laterDay(todayIn(scope), chore.plannedFrom);
-  const [ahead, oneOffs] = await Promise.all([
-    occurrencesFrom(scope, chore.id, from),
-    oneOffOccurrences(scope, chore),
+  const [involved, ...found] = await Promise.all([
+    transaction.getAll(paths.members(household.id), chore.involvedIds),
+    trackedOccurrences(scope, chore),
+    occurrencesOfChore(scope, chore.id, (query) => query.where('plannedDay', '>=', from)),
+    occurrencesOfChore(scope, chore.id, (query) =>
+      query.where('status', '==', 'open').where('plannedDay', '<', from),
+    ),
   ]);
-  const existing = [...ahead, ...oneOffs.filter(({ dueDate }) => dueDate < from)];
-  const deletedDays = [
-    ...chore.deletedDays.filter(({ day }) => day >= from),
-    ...daysDoneInAdvance(before, chore, existing, from),
-  ];
-  const { planVersion } = scope.household;
-  carryOutPlan(scope, { ...chore, plannedFrom: from, planVersion, deletedDays }, from, existing);
+  const activeIds = involved.filter(({ active }) => active).map(({ id }) => id);
+  const planning = await planningFrom(
+    scope,
+    { ...chore, planVersion: household.planVersion },
+    from,
+    activeIds,
+  );
+
+  const stored = latestById(...found);
+  const existing = followEdit(planning, before ?? chore, latestById(stored, changed));
+  storePlan(scope, planning, stored, planOccurrences(planning, existing));
 }

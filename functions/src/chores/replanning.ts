@@ -1,25 +1,14 @@
-import { firstDayHome } from '../../../domain/chores/absence';
-import type { Chore } from '../../../domain/chores/chore';
+import { withdrawn } from '../../../domain/chores/lifecycle';
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
-import { transactIn, type HouseholdScope } from '../core/scope';
+import { transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { matching, type Narrowing } from '../database/documents';
+import { pagesOf } from '../database/pages';
+import { writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
-
-/** Brings a chore up to date with its household's zone, absences and members. */
-async function replanChore(scope: HouseholdScope, chore: Chore): Promise<void> {
-  const assignees = await scope.transaction.getAll(
-    paths.members(chore.householdId),
-    chore.assigneeIds,
-  );
-  const assigneeIds = assignees.filter(({ active }) => active).map(({ id }) => id);
-  // A series just skips days away. A one-off still has to be done, so it waits for the return.
-  const dueDate =
-    chore.repeat === 'none'
-      ? firstDayHome(scope.household.absences, assigneeIds, chore.dueDate)
-      : chore.dueDate;
-  await planChore(scope, { ...chore, assigneeIds, dueDate });
-}
 
 /**
  * Replans one member's chores, or with null everyone's. A chore that is done carries the new
@@ -30,16 +19,18 @@ export const replanning: FollowUp<{ householdId: string; memberId: string | null
   async finish(run, { householdId, memberId }) {
     const household = await run.database.get(paths.households, householdId);
     if (!household) return;
+    if (!isUpgraded(household)) throw new Error('The household has to be upgraded first');
+
     const chores = paths.chores(householdId);
     const behind = run.database
       .where(chores, { archived: false })
       .where('planVersion', '<', household.planVersion);
     const affected =
-      memberId === null ? behind : behind.where('assigneeIds', 'array-contains', memberId);
+      memberId === null ? behind : behind.where('involvedIds', 'array-contains', memberId);
     await forEachDue(affected, ({ id }) =>
       transactIn(run, householdId, async (scope) => {
         const chore = await scope.transaction.get(chores, id);
-        if (chore && !chore.archived) await replanChore(scope, chore);
+        if (chore && !chore.archived) await planChore(scope, chore);
       }),
     );
   },
@@ -54,18 +45,34 @@ export function startReplanning(scope: HouseholdScope, memberId: string | null):
   startFollowUp(scope, replanning, { householdId: scope.household.id, memberId });
 }
 
+/** Withdraws work that planning no longer reaches, page by page. */
+export async function withdrawAll(
+  run: Run,
+  householdId: string,
+  narrow: Narrowing<Occurrence>,
+  isUnwanted: (occurrence: Occurrence) => boolean,
+): Promise<void> {
+  const path = paths.occurrences(householdId);
+  for await (const page of pagesOf(narrow(run.database.collection(path)))) {
+    await transactIn(run, householdId, async (scope) => {
+      const current = await scope.transaction.getAll(
+        path,
+        page.map(({ id }) => id),
+      );
+      for (const occurrence of current.filter(isUnwanted))
+        writeOccurrence(scope, withdrawn(occurrence));
+    });
+  }
+}
+
 export const departureClearance: FollowUp<{ householdId: string; memberId: string }> = {
   name: 'departureClearance',
   async finish(run, { householdId, memberId }) {
-    const { database } = run;
-    const hasReturned = (await database.get(paths.members(householdId), memberId))?.active;
-    // Replanning alone would leave what is overdue.
-    const open = database.where(paths.occurrences(householdId), {
-      assigneeId: memberId,
-      status: 'open',
-    });
-    if (!hasReturned) await database.deleteAll(open);
     await replanning.finish(run, { householdId, memberId });
+    const hasReturned = (await run.database.get(paths.members(householdId), memberId))?.active;
+    if (hasReturned) return;
+    const open = matching<Occurrence>({ assigneeId: memberId, status: 'open' });
+    await withdrawAll(run, householdId, open, ({ assigneeId }) => assigneeId === memberId);
   },
 };
 

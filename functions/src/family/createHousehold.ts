@@ -26,6 +26,7 @@ export async function createHousehold(run: Run, data: unknown, { uid }: SignIn):
       ...settings,
       ...standardPreferences,
       createdAt: run.now,
+      dayBeforeZoneChange: null,
       absences: [],
       planVersion: 0,
       premiumUntil: null,

@@ -1,7 +1,10 @@
 import type { CommandInput } from '../../../domain/commands';
+import type { Household } from '../../../domain/family/household';
 import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
+import { laterDay } from '../../../domain/time/days';
+import { dayAt } from '../../../domain/time/zones';
 import { isZero } from '../../../domain/wallet/amount';
 import { startReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
@@ -10,7 +13,11 @@ import { rescheduleChallenges } from '../premium/challenges';
 import { rescheduleAllowances } from '../wallet/allowances';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
 
-async function followTimeZone(scope: HouseholdScope): Promise<void> {
+async function followTimeZone(scope: HouseholdScope, before: Household): Promise<void> {
+  const dayThen = dayAt(scope.now, before.timeZone);
+  scope.transaction.update(paths.households, before.id, {
+    dayBeforeZoneChange: laterDay(dayThen, before.dayBeforeZoneChange ?? dayThen),
+  });
   startReplanning(scope, null);
   scheduleAutoPayout(scope);
   await rescheduleAllowances(scope);
@@ -32,5 +39,5 @@ export async function updateHousehold(
       throw new Refusal('currencyInUse', { field: 'currency' });
   }
   if (household.name !== before.name) await renameInLinks({ ...scope, household });
-  if (household.timeZone !== before.timeZone) await followTimeZone({ ...scope, household });
+  if (household.timeZone !== before.timeZone) await followTimeZone({ ...scope, household }, before);
 }

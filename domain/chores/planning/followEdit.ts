@@ -1,0 +1,51 @@
+import { latestById } from '../../collections';
+import { nextScheduledDay, type Calendar } from '../../schedule/calendar';
+import { hasSameSchedule } from '../../schedule/schedule';
+import type { Chore } from '../chore';
+import { skipped } from '../lifecycle';
+import { isDone, isSettled, isUndone, type Occurrence } from '../occurrence';
+import { vacant } from './fillSlot';
+import { slotOf, type Planning } from './planning';
+
+/** The parent's latest word on a one-off's day outranks an earlier move, or that day's skip. */
+function onNewDay({ dueDate }: Chore, occurrence: Occurrence): Occurrence {
+  const isOfThatDay = occurrence.kind !== 'oneOff' && occurrence.plannedDay === dueDate;
+  if (isOfThatDay && occurrence.status === 'skipped')
+    return { ...occurrence, status: 'withdrawn', skippedAt: null, movedTo: null };
+  const isReached = isUndone(occurrence) && (isOfThatDay || occurrence.kind === 'oneOff');
+  return isReached ? { ...occurrence, movedTo: null } : occurrence;
+}
+
+/** Sunday's is done on Monday, and the series moves to Saturdays: this Saturday is skipped. */
+function skipsForWorkDoneAhead(
+  planning: Planning,
+  before: Calendar,
+  calendar: Calendar,
+  existing: readonly Occurrence[],
+): Occurrence[] {
+  const { from, now } = planning;
+  const plannedDay = nextScheduledDay(calendar, from);
+  if (plannedDay === null || plannedDay === nextScheduledDay(before, from)) return [];
+  if (existing.some((one) => one.plannedDay === plannedDay && isSettled(one))) return [];
+
+  const stranded = existing.filter(
+    (one) =>
+      isDone(one) &&
+      one.plannedDay > from &&
+      nextScheduledDay(calendar, one.plannedDay) !== one.plannedDay,
+  );
+  return stranded.map((one) => skipped(vacant(planning, { ...slotOf(one), plannedDay }), now));
+}
+
+/** The few cases in which a new schedule changes what people decided. Planning then does the rest. */
+export function followEdit(
+  planning: Planning,
+  before: Chore,
+  existing: readonly Occurrence[],
+): readonly Occurrence[] {
+  const { chore } = planning;
+  if (hasSameSchedule(before, chore)) return existing;
+  if (chore.repeat === 'none') return existing.map((one) => onNewDay(chore, one));
+  if (chore.repeat === 'afterDone' || before.repeat === 'afterDone') return existing;
+  return latestById(existing, skipsForWorkDoneAhead(planning, before, chore, existing));
+}
