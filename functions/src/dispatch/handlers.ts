@@ -3,9 +3,15 @@ import { getCalendarFeed, resetCalendarFeed } from '../calendar/feedTokens';
 import { deleteChatGroup, saveChatGroup } from '../chats/groups';
 import { reportMessage } from '../chats/reportMessage';
 import { deleteAbsence, saveTrip, saveTwoHomes } from '../chores/absences';
-import { deleteChore, deleteOccurrence } from '../chores/deleteChore';
+import {
+  deleteOccurrence,
+  reassignOccurrence,
+  rescheduleOccurrence,
+  restoreOccurrence,
+} from '../chores/changeOneDay';
+import { deleteChore } from '../chores/deleteChore';
 import { nudge } from '../chores/nudge';
-import { reviewChore } from '../chores/reviewChore';
+import { approveChores, reviewChore } from '../chores/reviewChore';
 import { addChores, saveChore } from '../chores/saveChore';
 import { takeBackTick, tickChore } from '../chores/tickChore';
 import type { CommandScope } from '../core/scope';
@@ -49,6 +55,10 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   addChores,
   deleteChore,
   deleteOccurrence,
+  restoreOccurrence,
+  rescheduleOccurrence,
+  reassignOccurrence,
+  approveChores,
   tickChore,
   takeBackTick,
   reviewChore,

@@ -13,11 +13,11 @@ export function likelyReads(householdId: string, name: CommandName, sent: unknow
     case 'takeBackTick':
     case 'reviewChore': {
       const { occurrenceId } = parseCommand(name, sent);
-      const { assigneeId } = keyOfOccurrence(occurrenceId);
+      const { plannedFor } = keyOfOccurrence(occurrenceId);
       return [
         [paths.occurrences(householdId), occurrenceId],
-        [paths.members(householdId), assigneeId],
-        [paths.wallets(householdId), assigneeId],
+        [paths.members(householdId), plannedFor],
+        [paths.wallets(householdId), plannedFor],
       ];
     }
     case 'addListItem':
