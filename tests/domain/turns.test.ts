@@ -3,9 +3,9 @@ import type { Absence } from '../../domain/chores/absence';
 import { sharings, type Chore } from '../../domain/chores/chore';
 import { ticked } from '../../domain/chores/lifecycle';
 import type { Occurrence } from '../../domain/chores/occurrence';
-import { planOccurrences } from '../../domain/chores/plan';
+import { planOccurrences } from '../../domain/chores/planning/plan';
 import { addDays, utcMidnight } from '../../domain/time/days';
-import { HOUR, after } from '../../domain/time/durations';
+import { after, HOUR } from '../../domain/time/durations';
 import { dayAt } from '../../domain/time/zones';
 import { dayWithin, seeded, series } from './arbitraries';
 

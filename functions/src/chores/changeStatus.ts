@@ -1,41 +1,42 @@
 import { isAway } from '../../../domain/chores/absence';
-import { reopened, taken } from '../../../domain/chores/lifecycle';
-import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import { reopened, taken, withdrawn } from '../../../domain/chores/lifecycle';
+import { isDone, isFinished, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
-import type { CommandScope } from '../core/scope';
+import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { addToTally } from '../core/tallies';
 import { advanceChallenges } from '../premium/challenges';
 import { appendLedgerEntry } from '../wallet/ledger';
-import { archiveIfFinished, othersOnSameDay, requireChore, writeOccurrence } from './occurrences';
+import { requireChore, rivalsOf, trackedOccurrences, writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
 
-/** Work is not handed back if its chore has been deleted since, or its assignee is gone or away. */
-async function writeReopened(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+async function isStillWanted(scope: HouseholdScope, occurrence: Occurrence): Promise<boolean> {
   const { transaction, household } = scope;
-  const { id, assigneeId, dueDate } = occurrence;
+  const { kind, assigneeId, dueDate, givenTo } = occurrence;
   const assignee = await transaction.get(paths.members(household.id), assigneeId);
-  const { deleted } = await requireChore(scope, occurrence.choreId);
-  const isStillWanted =
-    !deleted && assignee?.active && !isAway(household.absences, assigneeId, dueDate);
-  if (isStillWanted) writeOccurrence(scope, occurrence);
-  else transaction.delete(paths.occurrences(household.id), id);
+  const chore = await requireChore(scope, occurrence.choreId);
+  if (chore.deleted || !assignee?.active) return false;
+  if (kind === 'calendar') return !isAway(household.absences, assigneeId, dueDate);
+  return givenTo !== null || chore.assigneeIds.includes(assigneeId);
 }
 
-/** One tick of a first-come chore closes it to the others, and undoing that opens it again. */
-async function settleRace(scope: CommandScope, occurrence: Occurrence): Promise<void> {
-  for (const other of await othersOnSameDay(scope, occurrence)) {
-    if (isDone(occurrence) && isUndone(other))
-      writeOccurrence(scope, taken(other, occurrence.assigneeId));
-    if (!isDone(occurrence) && other.status === 'taken')
-      await writeReopened(scope, reopened(other, scope.now));
+/** For work that opens again: planning passed it by while it was done, and it may be unwanted now. */
+export async function unlessUnwanted(
+  scope: HouseholdScope,
+  occurrence: Occurrence,
+): Promise<Occurrence> {
+  return (await isStillWanted(scope, occurrence)) ? occurrence : withdrawn(occurrence);
+}
+
+/** One tick closes the work to its rivals, and undoing that tick opens it again. */
+async function settleRace(scope: HouseholdScope, occurrence: Occurrence): Promise<void> {
+  for (const rival of await rivalsOf(scope, occurrence)) {
+    if (isDone(occurrence) && isUndone(rival))
+      writeOccurrence(scope, taken(rival, occurrence.assigneeId));
+    if (!isDone(occurrence) && rival.status === 'taken')
+      writeOccurrence(scope, await unlessUnwanted(scope, reopened(rival, scope.now)));
   }
-}
-
-/** A one-off that was moved while this work awaited review opens again on its new day. */
-async function followMove(scope: CommandScope, { choreId, dueAt }: Occurrence): Promise<void> {
-  const chore = await requireChore(scope, choreId);
-  if (!chore.archived && chore.dueAt.getTime() !== dueAt.getTime()) await planChore(scope, chore);
 }
 
 async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<void> {
@@ -51,23 +52,51 @@ async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<v
   });
 }
 
+/** A turn that had been dealt to someone else by the time that its tick arrived. */
+function isLateTurn({ sharing, changedMeanwhile }: Occurrence): boolean {
+  return sharing === 'turns' && changedMeanwhile === 'withdrawn';
+}
+
+/** What a new status means for the chore: a next round, a new rota, a new day, or its end. */
+export async function followStatus(
+  scope: HouseholdScope,
+  before: Occurrence,
+  after: Occurrence,
+): Promise<void> {
+  // The commonest tick reads nothing more.
+  if (after.kind === 'calendar' && ![before, after].some(isLateTurn)) return;
+  const chore = await requireChore(scope, after.choreId);
+  if (chore.deleted) return;
+
+  if (chore.repeat === 'none' && (isDone(after) || !isDone(before))) {
+    // Nothing has opened again, so there is nothing to place.
+    const archived = (await trackedOccurrences(scope, chore)).every(isFinished);
+    if (archived) scope.transaction.update(paths.chores(chore.householdId), chore.id, { archived });
+    return;
+  }
+  const startsNextRound = chore.repeat === 'afterDone' && endsARound(after);
+  await planChore(scope, startsNextRound ? { ...chore, plannedFrom: todayIn(scope) } : chore, {
+    changed: [after],
+  });
+}
+
 /** Stores a member's change of an occurrence's status, with all that follows from it. */
 export async function changeStatus(
   scope: CommandScope,
   before: Occurrence,
   after: Occurrence,
 ): Promise<void> {
-  if (after.status === before.status) return;
-  if (after.status === 'open') await writeReopened(scope, after);
-  else writeOccurrence(scope, after);
+  writeOccurrence(scope, after);
 
   if (isDone(after) !== isDone(before)) {
-    addToTally(scope, after.assigneeId, after.dueDate, { done: isDone(after) ? 1 : -1 });
-    if (after.sharing === 'firstCome') await settleRace(scope, after);
+    const work = isDone(after) ? after : before;
+    if (!work.isOptional)
+      addToTally(scope, work.assigneeId, work.dueDate, { done: isDone(after) ? 1 : -1 });
+    if (work.sharing === 'firstCome' || isLateTurn(work)) await settleRace(scope, after);
   }
-  if (after.status === 'open' && after.isOneOff) await followMove(scope, after);
   if (after.status === 'approved') {
     await payReward(scope, after);
-    await Promise.all([advanceChallenges(scope, after), archiveIfFinished(scope, after)]);
+    await advanceChallenges(scope, after);
   }
+  await followStatus(scope, before, after);
 }

@@ -1,8 +1,9 @@
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { totalRewards } from '../../../domain/chores/chore';
+import { isUndone, type Occurrence } from '../../../domain/chores/occurrence';
 import type { Household } from '../../../domain/family/household';
 import type { Member } from '../../../domain/family/member';
-import { isZero } from '../../../domain/wallet/amount';
-import { toChore } from '../push/destinations';
+import { digestOf } from '../core/secrets';
+import { toChore, toToday } from '../push/destinations';
 import { amountIn, phrase, type Notice } from '../push/notice';
 
 export function nudgeNotice(occurrence: Occurrence, parent: Member, assignee: Member): Notice {
@@ -13,26 +14,52 @@ export function nudgeNotice(occurrence: Occurrence, parent: Member, assignee: Me
   };
 }
 
-export function submissionNotice(occurrence: Occurrence, assignee: Member): Notice {
+/** Each child has one of these on a parent's phone, which counts all that waits. */
+export function submissionNotice(latest: Occurrence, doer: Member, waitingCount: number): Notice {
+  const values = { name: doer.displayName, title: latest.title, count: Math.max(1, waitingCount) };
   return {
-    title: phrase('notices.finished', { name: assignee.displayName }),
-    body: phrase('notices.waitingForApproval', { title: occurrence.title }),
-    destination: toChore(occurrence),
+    title: phrase('notices.finished', values),
+    body: phrase('notices.waitingForApproval', { ...values, others: waitingCount - 1 }),
+    destination: waitingCount > 1 ? toToday(doer.householdId) : toChore(latest),
+    // APNs takes 64 bytes.
+    tag: digestOf(`submissions ${doer.householdId} ${doer.id}`),
   };
 }
 
-export function reviewNotice(occurrence: Occurrence, household: Household): Notice {
-  const { title, status, note, rewardAmount, rewardUnit } = occurrence;
-  const destination = toChore(occurrence);
-  if (status !== 'approved') {
+export function approvalNotice(occurrences: Occurrence[], household: Household): Notice {
+  const [first, second] = totalRewards(occurrences).map(({ rewardAmount, rewardUnit }) =>
+    amountIn(household, rewardAmount, rewardUnit),
+  );
+  const earned =
+    first && second
+      ? phrase('notices.earnedBoth', { first, second })
+      : first && phrase('notices.earned', { amount: first });
+  const body = earned ?? phrase('notices.wellDone');
+
+  const [only] = occurrences;
+  if (only && occurrences.length === 1)
     return {
-      title: phrase('notices.tryAgain', { title }),
-      body: note ?? phrase('notices.oneMoreGo'),
-      destination,
+      title: phrase('notices.approved', { title: only.title }),
+      body,
+      destination: toChore(only),
     };
-  }
-  const body = isZero(rewardAmount)
-    ? phrase('notices.wellDone')
-    : phrase('notices.earned', { amount: amountIn(household, rewardAmount, rewardUnit) });
-  return { title: phrase('notices.approved', { title }), body, destination };
+  return {
+    title: phrase('notices.approvedSeveral', { count: occurrences.length }),
+    body,
+    destination: toToday(household.id),
+  };
+}
+
+export function rejectionNotice(
+  occurrence: Occurrence,
+  doerId: string,
+  note: string | null,
+): Notice {
+  const { title, assigneeId } = occurrence;
+  const mayTryAgain = isUndone(occurrence) && assigneeId === doerId;
+  return {
+    title: phrase(mayTryAgain ? 'notices.tryAgain' : 'notices.ended', { title }),
+    body: note ?? phrase(mayTryAgain ? 'notices.oneMoreGo' : 'notices.notApproved'),
+    destination: toChore(occurrence),
+  };
 }

@@ -1,30 +1,90 @@
+import isEqual from 'fast-deep-equal';
+import { rewardOf, type ChoreReward } from '../../../domain/chores/chore';
 import { approved, rejected } from '../../../domain/chores/lifecycle';
+import { isWithdrawn, type Occurrence } from '../../../domain/chores/occurrence';
+import { groupBy } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
+import type { DocumentKey } from '../database/transaction';
+import type { Notice } from '../push/notice';
 import { notifyAfterCommit } from '../push/notify';
-import { changeStatus } from './changeStatus';
-import { reviewNotice } from './notices';
+import { changeStatus, unlessUnwanted } from './changeStatus';
+import { approvalNotice, rejectionNotice } from './notices';
 import { requireOccurrence } from './occurrences';
+
+async function approve(
+  scope: CommandScope,
+  occurrence: Occurrence,
+  shownReward: ChoreReward | null,
+  note: string | null,
+): Promise<Occurrence> {
+  if (shownReward && !isEqual(shownReward, rewardOf(occurrence)))
+    throw new Refusal('rewardChanged');
+  const reviewed = approved(occurrence, scope.caller.id, note);
+  await changeStatus(scope, occurrence, reviewed);
+  return reviewed;
+}
+
+async function reject(
+  scope: CommandScope,
+  occurrence: Occurrence,
+  note: string | null,
+): Promise<Occurrence> {
+  const sentBack = await unlessUnwanted(
+    scope,
+    rejected(occurrence, scope.caller.id, note, scope.now),
+  );
+  const reviewed: Occurrence = isWithdrawn(sentBack) ? { ...sentBack, status: 'ended' } : sentBack;
+  await changeStatus(scope, occurrence, reviewed);
+  return reviewed;
+}
+
+function tellDoer(scope: CommandScope, doerId: string, notice: Notice): void {
+  notifyAfterCommit(scope, {
+    kind: 'reviews',
+    isFor: ({ id }) => id === doerId && id !== scope.caller.id,
+    notice,
+  });
+}
 
 export async function reviewChore(
   scope: CommandScope,
-  { occurrenceId, verdict, note }: CommandInput<'reviewChore'>,
+  { occurrenceId, verdict, note, shownReward }: CommandInput<'reviewChore'>,
 ): Promise<void> {
-  const { caller, household, now } = scope;
-  permit(may(caller, 'approve'));
+  permit(may(scope.caller, 'approve'));
   const occurrence = await requireOccurrence(scope, occurrenceId);
   if (occurrence.status !== 'submitted') throw new Refusal('alreadyReviewed');
 
-  const reviewed =
+  const doerId = occurrence.assigneeId;
+  const notice =
     verdict === 'approve'
-      ? approved(occurrence, caller.id, note)
-      : rejected(occurrence, caller.id, note, now);
-  await changeStatus(scope, occurrence, reviewed);
-  notifyAfterCommit(scope, {
-    kind: 'reviews',
-    isFor: ({ id }) => id === occurrence.assigneeId && id !== caller.id,
-    notice: reviewNotice(reviewed, household),
-  });
+      ? approvalNotice([await approve(scope, occurrence, shownReward, note)], scope.household)
+      : rejectionNotice(await reject(scope, occurrence, note), doerId, note);
+  tellDoer(scope, doerId, notice);
+}
+
+/** Passes over any that no longer wait, as when the other parent was quicker. */
+export async function approveChores(
+  scope: CommandScope,
+  { approvals }: CommandInput<'approveChores'>,
+): Promise<void> {
+  const { transaction, household, caller } = scope;
+  permit(may(caller, 'approve'));
+  const path = paths.occurrences(household.id);
+  await transaction.preload(
+    ...approvals.map(({ occurrenceId }): DocumentKey => [path, occurrenceId]),
+  );
+
+  const reviewed: Occurrence[] = [];
+  for (const { occurrenceId, shownReward } of approvals) {
+    const occurrence = await transaction.get(path, occurrenceId);
+    if (occurrence?.status === 'submitted')
+      reviewed.push(await approve(scope, occurrence, shownReward, null));
+  }
+  for (const [doerId, theirs] of groupBy(reviewed, ({ assigneeId }) => assigneeId)) {
+    tellDoer(scope, doerId, approvalNotice(theirs, household));
+  }
 }

@@ -1,67 +1,109 @@
-import { hasOpened, mayTickFor, takenBack, ticked } from '../../../domain/chores/lifecycle';
+import { rewardOf } from '../../../domain/chores/chore';
+import { mayTickFor, takenBack, ticked } from '../../../domain/chores/lifecycle';
 import {
+  hasOpened,
   isDone,
+  isUndone,
   keyOfOccurrence,
-  occurrenceIdOf,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
-import { dayMovedTo } from '../../../domain/chores/schedule';
 import type { CommandInput, CommandResult } from '../../../domain/commands';
-import { may } from '../../../domain/family/member';
+import { isParent, may, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
+import { laterDay } from '../../../domain/time/days';
 import { requireMember } from '../core/members';
 import { todayIn, type CommandScope } from '../core/scope';
-import { notifyAfterCommit } from '../push/notify';
-import { changeStatus } from './changeStatus';
+import { notify } from '../push/notify';
+import { changeStatus, unlessUnwanted } from './changeStatus';
 import { submissionNotice } from './notices';
-import { requireChore, requireOccurrence } from './occurrences';
+import { requireChore, rivalsOf, trackedOccurrences } from './occurrences';
 
-/** A tick that waited offline still finds work that has been moved to another day. */
-async function findTicked(scope: CommandScope, occurrenceId: string): Promise<Occurrence> {
-  const key = keyOfOccurrence(occurrenceId);
-  permit(mayTickFor(scope.caller, key));
+/** Format 1 gave a one-off a new id when it moved, and a phone may still hold a tick for the old. */
+async function findOccurrence(scope: CommandScope, occurrenceId: string): Promise<Occurrence> {
   const occurrence = await scope.transaction.get(
     paths.occurrences(scope.household.id),
     occurrenceId,
   );
-  if (occurrence) return { ...occurrence, tickedAs: null };
-  const dueDate = dayMovedTo(await requireChore(scope, key.choreId), key.dueDate);
-  const moved = await requireOccurrence(scope, occurrenceIdOf({ ...key, dueDate }));
-  // A nearby day that has a tick of its own is other work, and must not swallow this one.
-  if (!moved.isOneOff && isDone(moved) && moved.tickedAs !== occurrenceId)
-    throw new Refusal('choreGone');
-  return { ...moved, tickedAs: occurrenceId };
+  if (occurrence) return occurrence;
+
+  const { choreId, plannedFor } = keyOfOccurrence(occurrenceId);
+  const tracked = await trackedOccurrences(scope, await requireChore(scope, choreId));
+  const oneOff = tracked.find((one) => one.kind === 'oneOff' && one.plannedFor === plannedFor);
+  if (!oneOff) throw new Refusal('choreGone');
+  return oneOff;
+}
+
+async function openTick(
+  scope: CommandScope,
+  { occurrenceId, doneBy }: CommandInput<'tickChore'>,
+): Promise<{ occurrence: Occurrence; doerId: string }> {
+  const { caller } = scope;
+  const occurrence = await findOccurrence(scope, occurrenceId);
+  const doerId = doneBy ?? (isParent(caller) ? occurrence.assigneeId : caller.id);
+  permit(mayTickFor(caller, doerId) && occurrence.holderIds.includes(doerId));
+  return { occurrence, doerId };
+}
+
+async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+  if (occurrence.status === 'ended') throw new Refusal('dayChanged');
+  if (
+    !isUndone(occurrence) &&
+    [occurrence, ...(await rivalsOf(scope, occurrence))].some(
+      (one) => isDone(one) || one.status === 'taken',
+    )
+  ) {
+    throw new Refusal('takenByOther');
+  }
+  const today = todayIn(scope);
+  if (!hasOpened(occurrence, laterDay(today, scope.household.dayBeforeZoneChange ?? today)))
+    throw new Refusal('tooEarlyToTick');
+}
+
+function announceSubmission(scope: CommandScope, occurrence: Occurrence, doer: Member): void {
+  const { database, household, caller } = scope;
+  scope.transaction.afterCommit(async () => {
+    const waiting = await database
+      .where(paths.occurrences(household.id), { assigneeId: doer.id, status: 'submitted' })
+      .count()
+      .get();
+    await notify(scope, {
+      kind: 'submissions',
+      isFor: (member) => may(member, 'approve') && member.id !== caller.id,
+      notice: submissionNotice(occurrence, doer, waiting.data().count),
+    });
+  });
+}
+
+function resultOf(occurrence: Occurrence): CommandResult<'tickChore'> {
+  return { status: occurrence.status, ...rewardOf(occurrence) };
 }
 
 export async function tickChore(
   scope: CommandScope,
-  { occurrenceId }: CommandInput<'tickChore'>,
+  input: CommandInput<'tickChore'>,
 ): Promise<CommandResult<'tickChore'>> {
-  const occurrence = await findTicked(scope, occurrenceId);
-  if (isDone(occurrence)) return { occurrenceId: occurrence.id, status: occurrence.status };
-  if (occurrence.status === 'taken') throw new Refusal('takenByOther');
-  if (!hasOpened(occurrence, todayIn(scope))) throw new Refusal('tooEarlyToTick');
-  const assignee = await requireMember(scope, occurrence.assigneeId);
+  const { occurrence, doerId } = await openTick(scope, input);
+  if (isDone(occurrence) && occurrence.assigneeId === doerId) return resultOf(occurrence);
+  await requireTickable(scope, occurrence);
 
-  const done = ticked(occurrence, scope.now);
+  const doer = await requireMember(scope, doerId);
+  const done = ticked(occurrence, doer, scope.now);
   await changeStatus(scope, occurrence, done);
-  if (done.status === 'submitted') {
-    notifyAfterCommit(scope, {
-      kind: 'submissions',
-      isFor: (member) => may(member, 'approve') && member.id !== scope.caller.id,
-      notice: submissionNotice(done, assignee),
-    });
-  }
-  return { occurrenceId: done.id, status: done.status };
+  if (done.status === 'submitted') announceSubmission(scope, done, doer);
+  return resultOf(done);
 }
 
 export async function takeBackTick(
   scope: CommandScope,
-  { occurrenceId }: CommandInput<'takeBackTick'>,
-): Promise<CommandResult<'takeBackTick'>> {
-  const occurrence = await findTicked(scope, occurrenceId);
+  input: CommandInput<'takeBackTick'>,
+): Promise<void> {
+  const { occurrence, doerId } = await openTick(scope, input);
+  if (!isDone(occurrence) || occurrence.assigneeId !== doerId) return;
   if (occurrence.status === 'approved') throw new Refusal('alreadyReviewed');
-  await changeStatus(scope, occurrence, takenBack(occurrence, scope.now));
-  return { occurrenceId: occurrence.id };
+  await changeStatus(
+    scope,
+    occurrence,
+    await unlessUnwanted(scope, takenBack(occurrence, scope.now)),
+  );
 }

@@ -11,11 +11,12 @@ export function createApnsSender(
   const provider = new Provider({ requestTimeout: GATEWAY_TIMEOUT, ...options });
   return {
     async send(token, notification) {
-      const { title, body, destination } = notification;
+      const { title, body, destination, tag } = notification;
       const message = new Notification({
         topic: appId,
         pushType: 'alert',
         alert: { title, body },
+        collapseId: tag,
         sound: 'default',
         expiry: Math.floor(Date.now() / 1000) + lifetimeOf(notification),
         // expo-notifications reads custom data from this key.

@@ -21,11 +21,11 @@ const deadTokenReply = v.object({
 export function createFcmSender({ projectUrl, getAccessToken }: FcmOptions): PushSender {
   return {
     async send(token, notification) {
-      const { title, body, destination } = notification;
+      const { title, body, destination, tag } = notification;
       const android = {
         priority: 'HIGH',
         ttl: `${lifetimeOf(notification)}s`,
-        notification: { channel_id: ANDROID_CHANNEL_ID },
+        notification: { channel_id: ANDROID_CHANNEL_ID, tag },
       };
       const response = await fetch(`${projectUrl}/messages:send`, {
         method: 'POST',

@@ -38,6 +38,6 @@ export async function getCharts(
     from,
     memberIds,
     tallies,
-    undone.filter(({ dueAt }) => dueAt <= now),
+    undone.filter(({ dueAt, isOptional }) => dueAt <= now && !isOptional),
   );
 }

@@ -9,3 +9,7 @@ export function toChore({ id, householdId }: Occurrence): Destination {
 export function toWallet({ id }: Household): Destination {
   return { screen: 'wallet', householdId: id };
 }
+
+export function toToday(householdId: string): Destination {
+  return { screen: 'today', householdId };
+}

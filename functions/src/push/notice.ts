@@ -1,5 +1,5 @@
 import type { Household } from '../../../domain/family/household';
-import type { Destination } from '../../../domain/reminders/notification';
+import type { Notification } from '../../../domain/reminders/notification';
 import type { Day } from '../../../domain/time/days';
 import type { Time } from '../../../domain/time/zones';
 import type { Amount, Unit } from '../../../domain/wallet/amount';
@@ -22,10 +22,9 @@ export type Wording =
   | { kind: 'lines'; lines: Wording[] };
 
 /** A push before it is put into its recipient's words. */
-export interface Notice {
+export interface Notice extends Omit<Notification, 'title' | 'body'> {
   title: Wording;
   body: Wording;
-  destination: Destination;
 }
 
 export function phrase(key: TextKey, values: Phrase['values'] = {}): Wording {

@@ -79,13 +79,15 @@ interface Announcement {
   notice: Notice;
 }
 
-export function notifyAfterCommit(
+export async function notify(
   scope: HouseholdScope,
   { kind, isFor, notice }: Announcement,
-): void {
-  scope.transaction.afterCommit(async () => {
-    const audience = await loadAudience(scope.database, scope.household.id);
-    const recipients = audience.filter((member) => isFor(member) && hears(member, kind));
-    await Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notice)));
-  });
+): Promise<void> {
+  const audience = await loadAudience(scope.database, scope.household.id);
+  const recipients = audience.filter((member) => isFor(member) && hears(member, kind));
+  await Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notice)));
+}
+
+export function notifyAfterCommit(scope: HouseholdScope, announcement: Announcement): void {
+  scope.transaction.afterCommit(() => notify(scope, announcement));
 }

@@ -32,6 +32,6 @@ function textOf(wording: Wording, locale: string): string {
   }
 }
 
-export function renderNotice({ title, body, destination }: Notice, locale: string): Notification {
-  return { title: textOf(title, locale), body: textOf(body, locale), destination };
+export function renderNotice({ title, body, ...rest }: Notice, locale: string): Notification {
+  return { title: textOf(title, locale), body: textOf(body, locale), ...rest };
 }

@@ -1,7 +1,7 @@
 import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { Member } from '../../../domain/family/member';
 import type { Day } from '../../../domain/time/days';
-import { toChore } from '../push/destinations';
+import { toChore, toToday } from '../push/destinations';
 import { phrase, type Notice, type Wording } from '../push/notice';
 
 // A push holds 4 kB in all.
@@ -36,6 +36,6 @@ export function reminderNotice(reminders: Reminder[], recipient: Member, today: 
   return {
     title: phrase('notices.choresToDo', { count: reminders.length }),
     body: { kind: 'lines', lines },
-    destination: { screen: 'today', householdId: recipient.householdId },
+    destination: toToday(recipient.householdId),
   };
 }

@@ -1,5 +1,5 @@
-import { hasOpened, mayNudge, mayTickFor } from '../../../domain/chores/lifecycle';
-import { isUndone } from '../../../domain/chores/occurrence';
+import { mayNudge, mayTickFor } from '../../../domain/chores/lifecycle';
+import { hasOpened, isUndone } from '../../../domain/chores/occurrence';
 import { may } from '../../../domain/family/member';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Chore } from '../../../domain/chores/chore';
 import type { Occurrence } from '../../../domain/chores/occurrence';
-import { nextScheduledDay } from '../../../domain/chores/schedule';
 import { without } from '../../../domain/collections';
+import { nextScheduledDay } from '../../../domain/schedule/calendar';
 import { laterDay, type Day } from '../../../domain/time/days';
 import { useFamily } from '../../context/FamilyContext';
 import { useLiveEach } from '../../context/useLive';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { repeats, simpleRepeats, type Repeat } from '../../../domain/chores/schedule';
+import { repeats, simpleRepeats, type Repeat } from '../../../domain/schedule/schedule';
 import { Choice, MultipleChoice, optionsOf, weekdayOptions } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
 import { useFamily } from '../../context/FamilyContext';

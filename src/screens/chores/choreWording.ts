@@ -1,6 +1,6 @@
 import type { Chore, ChoreTerms } from '../../../domain/chores/chore';
 import { isOverdue, type Occurrence, type Status } from '../../../domain/chores/occurrence';
-import type { Schedule } from '../../../domain/chores/schedule';
+import type { Schedule } from '../../../domain/schedule/schedule';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
 import type { Family } from '../../context/FamilyContext';
