@@ -12,12 +12,7 @@ async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
   const chore = await scope.transaction.get(paths.chores(scope.household.id), choreId);
   if (!isUpgraded(scope.household) || !chore?.extendAt || chore.extendAt > scope.now) return;
   // Whoever leaves is taken off by replanning, so there is no need to read the members.
-  const planning = await planningFrom(
-    scope,
-    chore,
-    addDays(chore.plannedThrough, 1),
-    chore.involvedIds,
-  );
+  const planning = await planningFrom(scope, chore, addDays(chore.plannedThrough, 1));
   const stored = await trackedOccurrences(scope, chore);
   storePlan(scope, planning, stored, planOccurrences(planning, stored));
 }

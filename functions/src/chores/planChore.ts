@@ -32,9 +32,9 @@ export async function planningFrom(
   scope: HouseholdScope,
   chore: Chore,
   from: Day,
-  activeIds: string[],
 ): Promise<Planning> {
   const { household, now } = scope;
+  const activeIds = chore.involvedIds;
   return {
     chore: { ...chore, assigneeIds: chore.assigneeIds.filter((id) => activeIds.includes(id)) },
     household,
@@ -119,12 +119,12 @@ export async function planChore(
       query.where('status', '==', 'open').where('plannedDay', '<', from),
     ),
   ]);
-  const activeIds = involved.filter(({ active }) => active).map(({ id }) => id);
+  // Whoever has left is taken off, so that an active chore holds no trace of someone erased.
+  const involvedIds = involved.filter(({ active }) => active).map(({ id }) => id);
   const planning = await planningFrom(
     scope,
-    { ...chore, planVersion: household.planVersion },
+    { ...chore, involvedIds, planVersion: household.planVersion },
     from,
-    activeIds,
   );
 
   const stored = latestById(...found);
