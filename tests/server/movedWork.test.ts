@@ -1,7 +1,7 @@
 import { Person } from '../../dev/stage/person';
 import { outcomeOf } from '../support/outcomes';
 import { parentAndChild, privateStage } from '../support/scenes';
-import { occurrenceOf, occurrencesOf } from '../support/stored';
+import { diaryOf, occurrenceOf, occurrencesOf } from '../support/stored';
 
 const stage = privateStage();
 
@@ -13,18 +13,19 @@ describe('when Sunday’s weekly chore is moved to Saturday', () => {
     const choreId = await jo.saveChore([sam], sundays);
     await sam.tick(choreId, '2027-02-07');
     await jo.saveChore([sam], { ...sundays, choreId, dueDate: '2027-02-06' });
-    expect((await occurrencesOf(jo, choreId)).slice(0, 2)).toMatchObject([
+    expect((await occurrencesOf(jo, choreId)).slice(0, 3)).toMatchObject([
+      { dueDate: '2027-02-06', status: 'skipped' },
       { dueDate: '2027-02-07', status: 'approved' },
       { dueDate: '2027-02-13', status: 'open' },
     ]);
   });
 
-  test('a tick that waited offline counts for the Saturday', async () => {
+  test('a tick that waited offline goes to a parent', async () => {
     const { jo, sam } = await parentAndChild(stage);
     const choreId = await jo.saveChore([sam], sundays);
     await jo.saveChore([sam], { ...sundays, choreId, dueDate: '2027-02-06' });
     await sam.tick(choreId, '2027-02-07');
-    expect((await occurrenceOf(sam, choreId, '2027-02-06')).status).toBe('approved');
+    expect((await occurrenceOf(sam, choreId, '2027-02-07')).status).toBe('submitted');
   });
 });
 
@@ -36,22 +37,26 @@ test('a week that was done in advance and moved later stays done through the nex
   await jo.saveChore([sam], mondays);
   stage.setTime('2027-02-08T09:00Z');
   await jo.saveChore([sam], { ...mondays, title: 'Feed the tiger' });
-  expect((await occurrencesOf(jo, choreId))[1].dueDate).toBe('2027-02-15');
+  expect(await diaryOf(jo, choreId, 3)).toEqual([
+    '2027-02-07 Sam approved',
+    '2027-02-08 Sam skipped',
+    '2027-02-15 Sam open',
+  ]);
 });
 
-test('a tick for a deleted day does not count for its neighbour', async () => {
+test('a skipped day cannot be ticked before it has opened', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam], { repeat: 'daily' });
   await jo.send('deleteOccurrence', sam.occurrence(choreId, '2027-02-02'));
-  expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('choreGone');
+  expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('tooEarlyToTick');
 });
 
-test('a tick for a day that left the series is not swallowed by a day that is already done', async () => {
+test('a day that left the series cannot be ticked before it has opened', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam], { repeat: 'daily' });
   await sam.tick(choreId);
   await jo.saveChore([sam], { choreId, repeat: 'weekly' });
-  expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('choreGone');
+  expect(await outcomeOf(sam.tick(choreId, '2027-02-02'))).toBe('tooEarlyToTick');
 });
 
 describe('rejected work', () => {
@@ -67,9 +72,10 @@ describe('rejected work', () => {
   }
 
   test('does not bring a deleted chore back', async () => {
-    expect(await rejectedAfter((jo, _sam, choreId) => jo.send('deleteChore', { choreId }))).toEqual(
-      [],
+    const occurrences = await rejectedAfter((jo, _sam, choreId) =>
+      jo.send('deleteChore', { choreId }),
     );
+    expect(occurrences).toMatchObject([{ status: 'ended', note: 'Again' }]);
   });
 
   test('opens on the day that its one-off has been moved to', async () => {

@@ -66,14 +66,14 @@ test('a series that starts beyond the horizon appears when it comes within reach
   expect(await occurrencesOf(jo, choreId)).toMatchObject([{ dueDate: '2027-06-01' }]);
 });
 
-test('a deleted Wednesday stays deleted through an edit and the next generation', async () => {
+test('a skipped Wednesday stays skipped through an edit and the next generation', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const choreId = await jo.saveChore([sam], daily);
   await jo.send('deleteOccurrence', sam.occurrence(choreId, '2027-02-03'));
   await jo.saveChore([sam], { ...daily, choreId, title: 'Feed the tiger' });
   stage.setTime('2027-02-02T09:00Z');
   await stage.runJob('extendSeries');
-  expect(await occurrenceOf(sam, choreId, '2027-02-03')).toBeNull();
+  expect((await occurrenceOf(sam, choreId, '2027-02-03')).status).toBe('skipped');
   expect((await occurrenceOf(sam, choreId, '2027-02-04')).title).toBe('Feed the tiger');
 });
 

@@ -1,36 +1,8 @@
-import { Person } from '../../dev/stage/person';
-import { range } from '../../domain/collections';
-import { paths } from '../../domain/paths';
-import { addDays } from '../../domain/time/days';
 import { outcomeOf, race } from '../support/outcomes';
-import { familyOfFour, parentAndChild, privateStage } from '../support/scenes';
-import { ledgerOf, occurrenceOf, occurrencesOf, storedIn } from '../support/stored';
+import { familyOfFour, parentAndChild, privateStage, sendAway } from '../support/scenes';
+import { ledgerOf, occurrenceOf, rotaOf } from '../support/stored';
 
 const stage = privateStage();
-
-/** The initial of whoever has each of the first days from 1 February, or a dash. */
-async function rota(parent: Person, choreId: string, days = 6) {
-  const [occurrences, members] = await Promise.all([
-    occurrencesOf(parent, choreId),
-    storedIn(parent, paths.members),
-  ]);
-  const initialsOn = (day: string) =>
-    occurrences
-      .filter(({ dueDate }) => dueDate === day)
-      .map(({ assigneeId }) => members.find(({ id }) => id === assigneeId)!.displayName[0]);
-  return range(days)
-    .map((index) => initialsOn(addDays('2027-02-01', index)).sort().join('') || '-')
-    .join(' ');
-}
-
-function sendAway(parent: Person, member: Person | null, from: string, through: string) {
-  return parent.send('saveTrip', {
-    absenceId: 'trip',
-    memberId: member?.id ?? null,
-    from,
-    through,
-  });
-}
 
 describe('turns', () => {
   async function dishesInTurns() {
@@ -48,28 +20,28 @@ describe('turns', () => {
 
   test('follow the order picked', async () => {
     const { jo, choreId } = await dishesInTurns();
-    expect(await rota(jo, choreId)).toBe('M S A M S A');
+    expect(await rotaOf(jo, choreId)).toBe('M S A M S A');
   });
 
-  test('are not shifted by a deleted day or a rejection', async () => {
+  test('are not shifted by a skipped day or a rejection', async () => {
     const { jo, sam, mia, choreId } = await dishesInTurns();
     await mia.tick(choreId);
     await jo.send('reviewChore', { ...mia.occurrence(choreId), verdict: 'reject' });
     await jo.send('deleteOccurrence', sam.occurrence(choreId, '2027-02-02'));
     await jo.send('updateHousehold', { timeZone: 'Europe/Dublin' });
-    expect(await rota(jo, choreId)).toBe('M - A M S A');
+    expect(await rotaOf(jo, choreId)).toBe('M - A M S A');
   });
 
   test('are shared by the rest when someone leaves', async () => {
     const { jo, alex, choreId } = await dishesInTurns();
     await alex.send('leaveHousehold', {});
-    expect(await rota(jo, choreId)).toBe('M S M S M S');
+    expect(await rotaOf(jo, choreId)).toBe('M S M S M S');
   });
 
-  test('pass to the next who is home', async () => {
+  test('pass to whoever is home and has waited longest', async () => {
     const { jo, sam, choreId } = await dishesInTurns();
     await sendAway(jo, sam, '2027-02-02', '2027-02-03');
-    expect(await rota(jo, choreId)).toBe('M A A M S A');
+    expect(await rotaOf(jo, choreId)).toBe('M A M S A M');
   });
 });
 
@@ -145,14 +117,14 @@ describe('away', () => {
   test('for everyone clears those days', async () => {
     const { jo, choreId } = await dailyForBoth();
     await sendAway(jo, null, '2027-02-02', '2027-02-03');
-    expect(await rota(jo, choreId, 4)).toBe('MS - - MS');
+    expect(await rotaOf(jo, choreId, 4)).toBe('MS - - MS');
   });
 
   test('gives the days back when the trip is deleted', async () => {
     const { jo, choreId } = await dailyForBoth();
     await sendAway(jo, null, '2027-02-02', '2027-02-03');
     await jo.send('deleteAbsence', { absenceId: 'trip' });
-    expect(await rota(jo, choreId, 4)).toBe('MS MS MS MS');
+    expect(await rotaOf(jo, choreId, 4)).toBe('MS MS MS MS');
   });
 
   test('in the past clears only the missed marks', async () => {
@@ -161,7 +133,7 @@ describe('away', () => {
     stage.setTime('2027-02-06T09:00Z');
     await stage.runJob('markMissed');
     await sendAway(jo, sam, '2027-02-01', '2027-02-03');
-    expect(await rota(jo, choreId, 4)).toBe('MS M M MS');
+    expect(await rotaOf(jo, choreId, 4)).toBe('MS M M MS');
   });
 
   test('by a two-week pattern also holds for days that are generated later', async () => {
@@ -169,7 +141,7 @@ describe('away', () => {
     await jo.send('saveTwoHomes', { memberId: sam.id, from: '2027-02-01', awayDays: [5, 6] });
     stage.setTime('2027-02-04T09:00Z');
     await stage.runJob('extendSeries');
-    const daysWithoutSam = (await rota(jo, choreId, 64))
+    const daysWithoutSam = (await rotaOf(jo, choreId, 64))
       .split(' ')
       .flatMap((initials, index) => (initials === 'M' ? [index] : []));
     expect(daysWithoutSam).toEqual([5, 6, 19, 20, 33, 34, 47, 48, 61, 62]);
@@ -179,7 +151,7 @@ describe('away', () => {
     const { jo, sam } = await parentAndChild(stage);
     const choreId = await jo.saveChore([sam]);
     await sendAway(jo, null, '2027-02-01', '2027-02-03');
-    expect(await rota(jo, choreId)).toBe('- - - S - -');
+    expect(await rotaOf(jo, choreId)).toBe('- - - S - -');
   });
 
   test('refuses a one-off for a day on which nobody could do it', async () => {

@@ -152,9 +152,9 @@ describe('the missed job', () => {
     expect(await occurrencesOf(jo, choreId)).toMatchObject([{ status: 'missed' }]);
   });
 
-  test('archives a one-off that it marks', async () => {
+  test('leaves a one-off that it marks among the active chores', async () => {
     const { jo, choreId } = await choreLeftUntil('2027-02-02T18:00Z');
-    expect((await choreOf(jo, choreId)).archived).toBe(true);
+    expect((await choreOf(jo, choreId)).archived).toBe(false);
   });
 
   async function workSubmittedDaysAgo() {
@@ -185,7 +185,7 @@ describe('the missed job', () => {
     const [broken, healthy] = [await stage.createHome(), await stage.createHome()];
     await stage.database
       .collection(paths.chores(broken.householdId))
-      .doc(await broken.saveChore([broken]))
+      .doc(await broken.saveChore([broken], { isOptional: true }))
       .delete();
     const choreId = await healthy.saveChore([healthy], { dueTime: '19:00' });
     stage.setTime('2027-02-05T09:00Z');

@@ -71,10 +71,20 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     tickChore: { needs: 'parent', input: sam.occurrence(choreId), by: sam },
     takeBackTick: { needs: 'parent', input: await work(true), by: sam },
     reviewChore: { needs: 'approve', input: { ...(await work(true)), verdict: 'approve' } },
+    approveChores: { needs: 'approve', input: { approvals: [await work(true)] } },
     nudge: { needs: 'parent', input: await work(false) },
     saveChore: { needs: 'assignChores', input: { ...chore, choreId, title: 'Changed' } },
     addChores: { needs: 'assignChores', input: { chores: [{ ...chore, choreId: 'new' }] } },
     deleteOccurrence: { needs: 'assignChores', input: sam.occurrence(choreId, later) },
+    restoreOccurrence: { needs: 'assignChores', input: sam.occurrence(choreId, later) },
+    rescheduleOccurrence: {
+      needs: 'assignChores',
+      input: { ...sam.occurrence(choreId, later), dueDate: today },
+    },
+    reassignOccurrence: {
+      needs: 'assignChores',
+      input: { ...sam.occurrence(choreId, later), assigneeId: teen.id },
+    },
     deleteChore: { needs: 'assignChores', input: { choreId } },
     saveTrip: {
       needs: 'assignChores',

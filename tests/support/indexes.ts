@@ -6,7 +6,7 @@ interface Field {
 }
 
 /** Only ever compared for equality, which Firestore serves by merging single-field indexes. */
-const EQUALITY_FIELDS = /Id$|^(active|createdBy|displayName|isOneOff|role|status)$/;
+const EQUALITY_FIELDS = /Id$|^(active|createdBy|displayName|role|status)$/;
 
 function describeIndex(collection: string, scope: string, fields: Field[]) {
   return `${scope} ${collection}: ${fields.map(({ fieldPath, order = 'CONTAINS' }) => `${fieldPath} ${order}`).join(', ')}`;

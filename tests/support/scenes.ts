@@ -99,6 +99,23 @@ export function allow(parent: Person, member: Person, permission: Permission, gr
   return parent.send('setPermission', { memberId: member.id, permission, granted });
 }
 
+/** A second call corrects the same trip. With null, everyone is away. */
+export function sendAway(parent: Person, member: Person | null, from: string, through: string) {
+  return parent.send('saveTrip', {
+    absenceId: 'trip',
+    memberId: member?.id ?? null,
+    from,
+    through,
+  });
+}
+
+/** Moves the clock on, and runs the chore jobs that would have run by then. */
+export async function waitUntil(stage: Stage, time: string) {
+  stage.setTime(time);
+  await stage.runJob('extendSeries');
+  await stage.runJob('markMissed');
+}
+
 /** Registers a phone, and returns its push token. */
 export async function givePhone({ stage, id, householdId }: Person, token = `phone-of-${id}`) {
   const device = {

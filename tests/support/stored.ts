@@ -1,9 +1,12 @@
 import { Person } from '../../dev/stage/person';
 import { Stage } from '../../dev/stage/stage';
 import { FAMILY_CHAT_ID } from '../../domain/chats/chat';
-import { sortBy } from '../../domain/collections';
+import { isStillToDo } from '../../domain/chores/lookups';
+import type { Occurrence } from '../../domain/chores/occurrence';
+import { range, sortBy } from '../../domain/collections';
 import { inListOrder } from '../../domain/lists/position';
 import { paths, type Path } from '../../domain/paths';
+import { addDays } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
 import { emptyWallet } from '../../domain/wallet/wallet';
 import { matching } from '../../functions/src/database/documents';
@@ -37,8 +40,51 @@ export async function occurrenceOf(person: Person, choreId: string, day?: string
   ))!;
 }
 
+/** Those that a screen can show, so none that is withdrawn. */
 export async function occurrencesOf(person: Person, choreId: string) {
-  return sortBy(await storedIn(person, paths.occurrences, { choreId }), ({ dueDate }) => dueDate);
+  const stored = await storedIn(person, paths.occurrences, { choreId });
+  return sortBy(
+    stored.filter(({ status }) => status !== 'withdrawn'),
+    ({ dueDate }) => dueDate,
+  );
+}
+
+async function namesIn(person: Person) {
+  const members = await storedIn(person, paths.members);
+  return Object.fromEntries(members.map(({ id, displayName }) => [id, displayName]));
+}
+
+async function inWords(person: Person, occurrences: Occurrence[]) {
+  const names = await namesIn(person);
+  return occurrences
+    .map(({ dueDate, assigneeId, status }) => `${dueDate} ${names[assigneeId]} ${status}`)
+    .sort();
+}
+
+/** A chore's occurrences, or its first few, such as `2027-02-01 Sam open`. */
+export async function diaryOf(person: Person, choreId: string, count?: number) {
+  return (await inWords(person, await occurrencesOf(person, choreId))).slice(0, count);
+}
+
+/** What a parent's Today lists under Still to do, worded as `diaryOf` does. */
+export async function stillToDoIn(parent: Person) {
+  const stored = await storedIn(parent, paths.occurrences);
+  return inWords(
+    parent,
+    stored.filter((one) => isStillToDo(one, parent.stage.today)),
+  );
+}
+
+/** The initial of whoever has each of the first days from 1 February, or a dash. */
+export async function rotaOf(parent: Person, choreId: string, days = 6) {
+  const [occurrences, names] = await Promise.all([occurrencesOf(parent, choreId), namesIn(parent)]);
+  const initialsOn = (day: string) =>
+    occurrences
+      .filter(({ dueDate, status }) => dueDate === day && status !== 'skipped')
+      .map(({ assigneeId }) => names[assigneeId][0]);
+  return range(days)
+    .map((index) => initialsOn(addDays('2027-02-01', index)).sort().join('') || '-')
+    .join(' ');
 }
 
 export async function balanceOf({ stage, householdId, id }: Person, unit: Unit = 'money') {
