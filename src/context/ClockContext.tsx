@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { MINUTE } from '../../domain/time/durations';
 import { useServices } from './ServicesContext';
-import { useOnForeground } from './useOnForeground';
+import { useOnForeground } from './useOnAppState';
 import { useRequired } from './useRequired';
 
 const ClockContext = createContext<Date | null>(null);

@@ -13,7 +13,7 @@ import { useAccount } from './AccountContext';
 import { useIsOffline, useMembership } from './MembershipContext';
 import { usePhoneState } from './PhoneStateContext';
 import { useServices } from './ServicesContext';
-import { useOnForeground } from './useOnForeground';
+import { useOnForeground } from './useOnAppState';
 import { useRequired } from './useRequired';
 
 interface PushState {

@@ -5,6 +5,8 @@ import type { Network } from '../services/network';
 import { ListenerPool } from './live/listenerPool';
 import { catchUp } from './outbox/catchUp';
 import { Outbox } from './outbox/outbox';
+import { rewardNews } from './outbox/rewardNews';
+import { householdSource } from './resources/family';
 import type { Backend } from './server/backend';
 import { sendCommand } from './server/calls';
 import { Cache, wipeCaches } from './storage/cache';
@@ -26,21 +28,33 @@ interface Surroundings {
   reportError: ReportError;
 }
 
+interface Messenger {
+  tell(news: string): void;
+  complain(refusal: Refusal): void;
+}
+
 export async function openMemberData(
   { backend, storage, network, reportError }: Surroundings,
   uid: string,
-  report: (refusal: Refusal) => void,
+  { tell, complain: report }: Messenger,
 ): Promise<MemberData> {
   const cache = await Cache.open(storage, uid);
   const live = new ListenerPool(backend, cache, () => report(new Refusal('notUpToDate')));
   const outbox = await Outbox.open(storage, uid, {
     report,
     reportError,
-    async send({ name, input, clientId, householdId }) {
+    async send(command) {
+      const { name, input, clientId, householdId } = command;
       // After a start or a reconnection, a change should not race the listeners that will show it.
       await Promise.all([backend.auth.authStateReady(), live.started()]);
       if (backend.auth.currentUser?.uid !== uid) throw new Error('Someone else is signed in');
-      return sendCommand(backend, { name, input, clientId, householdId });
+      const answer = await sendCommand(backend, { name, input, clientId, householdId });
+      const news = rewardNews(
+        command,
+        answer,
+        live.read(householdSource(householdId)).data?.currency,
+      );
+      if (news) tell(news);
     },
     async catchUp(commands) {
       await catchUp(backend, live, uid, commands);

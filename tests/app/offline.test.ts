@@ -25,17 +25,38 @@ test('a tick whose reply is lost is resent after a restart, and pays once withou
   expect(phone.screen.queryAllByRole('alert')).toHaveLength(0);
 });
 
-test('a tick on a chore that was deleted meanwhile gives a toast, and later ticks still go', async () => {
+test('a tick on a chore that was deleted meanwhile reaches a parent', async () => {
   const { jo, sam, choreId, phone } = await childWithChore();
-  await jo.saveChore([sam], { title: 'Homework', rewardAmount: '2' });
-  await phone.see('Homework');
+  const parents = await Phone.of(jo);
   phone.goOffline();
-  await phone.press('Feed the cat, for Sam', 'Homework, for Sam');
+  await phone.press('Feed the cat, for Sam');
   await jo.send('deleteChore', { choreId });
   phone.goOnline();
-  await phone.see('Feed the cat: That chore has been deleted.');
+  await parents.see('Changed meanwhile');
+  await parents.press('Approve Feed the cat for Sam');
+  await eventually(async () => expect(await ledgerOf(sam)).toEqual(['reward 1.00']));
+});
+
+test('a tick whose reward was cut meanwhile says so, with the chore’s name', async () => {
+  const { jo, choreId, phone } = await childWithChore();
+  phone.goOffline();
+  await phone.press('Feed the cat, for Sam');
+  await jo.send('saveChore', { choreId, rewardAmount: '0.25' });
+  phone.goOnline();
+  await phone.see('Feed the cat: the reward was changed from £1.00 to £0.25.');
+});
+
+test('a tick that is refused names its chore, and later ticks still go', async () => {
+  const { jo, sam, phone } = await childWithChore();
+  const raceId = await jo.saveChore([sam, jo], { title: 'Bins', sharing: 'firstCome' });
+  await phone.see('Bins');
+  phone.goOffline();
+  await phone.press('Bins, for Sam', 'Feed the cat, for Sam');
+  await jo.tick(raceId);
+  phone.goOnline();
+  await phone.see(/^Bins: Someone else got there first/);
   await phone.synced();
-  expect(await ledgerOf(sam)).toEqual(['reward 2.00']);
+  expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
 });
 
 test('a cold start on a network that hangs shows the last data, which can be ticked', async () => {

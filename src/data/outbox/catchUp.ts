@@ -1,5 +1,4 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
-import { keyOfOccurrence } from '../../../domain/chores/occurrence';
 import { paths } from '../../../domain/paths';
 import type { ListenerPool } from '../live/listenerPool';
 import { isDenial, type Source } from '../live/source';
@@ -27,17 +26,14 @@ function effectOnItem(
   };
 }
 
-function effectOf(
-  live: ListenerPool,
-  uid: string,
-  { name, input, householdId }: QueuedCommand,
-): Effect | null {
+function effectOf(live: ListenerPool, uid: string, command: QueuedCommand): Effect | null {
+  const { name, input, householdId } = command;
   switch (name) {
     case 'tickChore':
     case 'takeBackTick': {
       const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
       if (!me) return null;
-      const source = daySource(me, keyOfOccurrence(input.occurrenceId).dueDate);
+      const source = daySource(me, command.shownOn);
       return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
     }
     case 'addListItem':

@@ -3,6 +3,7 @@ import { sortBy } from '../../../domain/collections';
 import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
 import { ServerFault } from '../../../domain/serverFault';
+import { SECOND } from '../../../domain/time/durations';
 import type { ReportError } from '../../services/errors';
 import { readLines, sealLines } from '../storage/seal';
 import { decode, encode, KEY_PREFIX, type Storage } from '../storage/storage';
@@ -15,6 +16,8 @@ import {
 } from './queued';
 import { RetryLoop } from './retryLoop';
 import { Setbacks } from './setbacks';
+
+const TIME_TO_UNDO = 4 * SECOND;
 
 export interface Courier {
   send(command: QueuedCommand): Promise<unknown>;
@@ -52,7 +55,7 @@ export class Outbox {
     const lines = await readLines(storage, key);
     const commands = (lines ?? [])
       .filter((line) => line !== null)
-      .map((line) => decode<QueuedCommand>(line));
+      .map((line) => ({ ...decode<QueuedCommand>(line), isHeld: false }));
 
     const outbox = new Outbox(storage, key, courier, commands);
     if (commands.length !== lines?.length) {
@@ -76,7 +79,23 @@ export class Outbox {
       faults: 0,
     }));
     this.update([...this.commands, ...queued]);
+    if (queued.some(({ isHeld }) => isHeld))
+      setTimeout(() => void this.release(queued), TIME_TO_UNDO);
     void this.flush();
+  }
+
+  /** Does nothing once the command has been let go. */
+  undo(clientId: string): void {
+    this.discard(
+      this.commands.filter((command) => command.isHeld && command.clientId === clientId),
+    );
+  }
+
+  /** Ends the wait for Undo, and sends. */
+  release(which: readonly QueuedCommand[] = this.commands): Promise<void> {
+    for (const command of which.filter(({ isHeld }) => isHeld))
+      this.replace(command, { ...command, isHeld: false });
+    return this.flush();
   }
 
   /** On a start, a return or a reconnection. A small child cannot read "Retry", so all is tried. */
@@ -140,7 +159,9 @@ export class Outbox {
   }
 
   private sendable(): QueuedCommand[] {
-    const leaders = laneLeaders(this.commands).filter((command) => !isSetAside(command));
+    const leaders = laneLeaders(this.commands).filter(
+      (command) => !command.isHeld && !isSetAside(command),
+    );
     return sortBy(leaders, (command) => this.setbacks.timesGivenWay(command));
   }
 

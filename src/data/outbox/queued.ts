@@ -1,18 +1,29 @@
+import type { ChoreReward } from '../../../domain/chores/chore';
 import { groupBy } from '../../../domain/collections';
-import type { CommandInput } from '../../../domain/commands';
+import type { CommandInput, CommandName } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
+import type { Day } from '../../../domain/time/days';
 
-type QueueableName =
-  'tickChore' | 'takeBackTick' | 'addListItem' | 'editListItem' | 'deleteListItems';
+interface Command<Name extends CommandName> {
+  name: Name;
+  input: CommandInput<Name>;
+  /** The chore's title or the item's text, for messages about the command. */
+  subject: string;
+  /** It waits a few seconds, in which it can be undone. */
+  isHeld?: boolean;
+}
 
-export type Queueable = {
-  [Name in QueueableName]: {
-    name: Name;
-    input: CommandInput<Name>;
-    /** The chore's title or the item's text, for messages about the command. */
-    subject: string;
-  };
-}[QueueableName];
+interface TickCommand<Name extends CommandName> extends Command<Name> {
+  shownOn: Day;
+  shownReward?: ChoreReward;
+}
+
+export type Queueable =
+  | TickCommand<'tickChore'>
+  | TickCommand<'takeBackTick'>
+  | Command<'addListItem'>
+  | Command<'editListItem'>
+  | Command<'deleteListItems'>;
 
 export type QueuedCommand = Queueable & {
   clientId: string;

@@ -1,5 +1,7 @@
 import { takenBack, ticked } from '../../../domain/chores/lifecycle';
 import type { Occurrence } from '../../../domain/chores/occurrence';
+import type { CommandInput } from '../../../domain/commands';
+import type { Member } from '../../../domain/family/member';
 import { editedItem, newItem } from '../../../domain/lists/edits';
 import type { ListItem } from '../../../domain/lists/list';
 import { inListOrder } from '../../../domain/lists/position';
@@ -10,20 +12,29 @@ import type { QueuedCommand } from './queued';
 
 export interface ShownOccurrence extends Occurrence {
   isUnsent?: boolean;
+  /** The `clientId` of its tick, while that can still be undone. */
+  heldTickId?: string;
 }
 
-function withCommand(occurrence: ShownOccurrence, command: QueuedCommand): ShownOccurrence {
-  const { name, input, queuedAt, isAnswered } = command;
-  const shownAfter = (occurrenceId: string, change: typeof ticked): ShownOccurrence =>
-    occurrenceId === occurrence.id
-      ? { ...change(occurrence, queuedAt), isUnsent: !isAnswered }
-      : occurrence;
+function withCommand(
+  occurrence: ShownOccurrence,
+  command: QueuedCommand,
+  members: readonly Member[],
+): ShownOccurrence {
+  const { name, input, queuedAt, isAnswered, isHeld, clientId } = command;
+  const delivery = { isUnsent: !isAnswered, heldTickId: isHeld ? clientId : undefined };
+  const doerOf = ({ occurrenceId, doneBy }: CommandInput<'tickChore'>): Member | undefined =>
+    members.find(({ id }) => occurrenceId === occurrence.id && id === doneBy);
 
   switch (name) {
-    case 'tickChore':
-      return shownAfter(input.occurrenceId, ticked);
+    case 'tickChore': {
+      const doer = doerOf(input);
+      return doer ? { ...ticked(occurrence, doer, queuedAt), ...delivery } : occurrence;
+    }
     case 'takeBackTick':
-      return shownAfter(input.occurrenceId, takenBack);
+      return doerOf(input)?.id === occurrence.assigneeId
+        ? { ...takenBack(occurrence, queuedAt), ...delivery }
+        : occurrence;
     case 'addListItem':
     case 'editListItem':
     case 'deleteListItems':
@@ -34,8 +45,12 @@ function withCommand(occurrence: ShownOccurrence, command: QueuedCommand): Shown
 export function withQueuedTicks(
   occurrence: Occurrence,
   commands: readonly QueuedCommand[],
+  members: readonly Member[],
 ): ShownOccurrence {
-  return commands.reduce(withCommand, occurrence);
+  return commands.reduce<ShownOccurrence>(
+    (shown, command) => withCommand(shown, command, members),
+    occurrence,
+  );
 }
 
 export function withQueuedEdits(

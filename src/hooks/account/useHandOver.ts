@@ -11,7 +11,7 @@ export function useHandOver(): AccountActions['switchProfile'] {
 
   return async (input) => {
     // What waits could not be sent as the next member. What is stuck stays for this one's return.
-    await outbox.flush();
+    await outbox.release();
     const isWaiting = isOffline
       ? outbox.commands.some(({ isAnswered }) => !isAnswered)
       : outbox.hasMoreToSend();

@@ -56,8 +56,9 @@ export class HeadlessPhone extends Device {
   }
 
   private async open() {
-    this.data = await openMemberData(this.services, this.person.id, ({ details }) =>
-      this.refusals.push(details.reason),
-    );
+    this.data = await openMemberData(this.services, this.person.id, {
+      tell: () => undefined,
+      complain: ({ details }) => this.refusals.push(details.reason),
+    });
   }
 }

@@ -58,8 +58,11 @@ export class Phone extends Device {
   /** Brings the app back to the front at a later time. */
   wakeAt(time: string) {
     this.time = new Date(time);
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener('active');
+    this.setAppState('active');
+  }
+
+  setAppState(state: 'active' | 'background') {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
   }
 
   clipboard() {

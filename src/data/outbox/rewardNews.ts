@@ -1,0 +1,23 @@
+import isEqual from 'fast-deep-equal';
+import { rewardOf, type ChoreReward } from '../../../domain/chores/chore';
+import { formatAmount } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+import type { QueuedCommand } from './queued';
+
+/** What to tell a member whose tick met another reward than the one that they saw. */
+export function rewardNews(
+  command: QueuedCommand,
+  answer: ChoreReward | void,
+  currency: string | undefined,
+): string | null {
+  if (command.name !== 'tickChore' || !command.shownReward || !answer || !currency) return null;
+  if (isEqual(command.shownReward, rewardOf(answer))) return null;
+
+  const textOf = ({ rewardAmount, rewardUnit }: ChoreReward): string =>
+    formatAmount(rewardAmount, rewardUnit, currency);
+  return t('chores.rewardWasChanged', {
+    title: command.subject,
+    before: textOf(command.shownReward),
+    after: textOf(answer),
+  });
+}
