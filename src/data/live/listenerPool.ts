@@ -115,7 +115,7 @@ export class ListenerPool {
     this.listeners.delete(key);
   }
 
-  private store({ key, access }: Source<unknown>, data: unknown): void {
+  private store(key: string, data: unknown, access: Access): void {
     // An answer from the server outranks what the phone says about its network.
     this.isOnline = true;
     this.cache.set(key, data, access);
@@ -131,17 +131,17 @@ export class ListenerPool {
   }
 
   private listenerOf<Data>(source: Source<Data>): SharedListener<Data> {
-    const { key } = source;
+    const { key, cacheKey = key, access } = source;
     if (!this.listeners.has(key)) {
       const state: LiveState<unknown> = {
         status: this.isOnline ? 'loading' : 'offline',
-        data: this.cache.get(key),
+        data: this.cache.get(cacheKey),
       };
       this.listeners.set(
         key,
         new SharedListener<unknown>(this.backend, source, state, {
-          onData: (data) => this.store(source, data),
-          onDenied: () => this.deny(key),
+          onData: (data) => this.store(cacheKey, data, access),
+          onDenied: () => this.deny(cacheKey),
           onStale: this.onStale,
         }),
       );

@@ -16,6 +16,8 @@ export interface Observer<Data> {
 /** Something that a screen can show. Sources with the same key are the same. */
 export interface Source<Data> {
   key: string;
+  /** Sources that share one start from each other's last data, as yesterday's does for today's. */
+  cacheKey?: string;
   access: Access;
   /** False for one that answers once, and has to be asked again for news. */
   isLive: boolean;
@@ -30,6 +32,7 @@ export interface Query<Document> {
   access: Access;
   where?: Filter<Document>[];
   newestFirstBy?: Field<Document>;
+  oldestFirstBy?: Field<Document>;
   limit?: number;
 }
 
@@ -42,13 +45,14 @@ function documentOf<Document>(snapshot: firestore.DocumentSnapshot): Document {
 
 function build<Document>(
   backend: Backend,
-  { path, where = [], newestFirstBy, limit }: Query<Document>,
+  { path, where = [], newestFirstBy, oldestFirstBy, limit }: Query<Document>,
 ): firestore.Query {
   const order = newestFirstBy ? [newestFirstBy, firestore.documentId()] : [];
   return firestore.query(
     firestore.collection(backend.firestore, path),
     ...where.map((filter) => firestore.where(...filter)),
     ...order.map((field) => firestore.orderBy(field, 'desc')),
+    ...(oldestFirstBy ? [firestore.orderBy(oldestFirstBy)] : []),
     ...(limit ? [firestore.limit(limit)] : []),
   );
 }

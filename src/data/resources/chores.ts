@@ -1,8 +1,9 @@
 import type { Chore } from '../../../domain/chores/chore';
-import { undoneStatuses, type Occurrence } from '../../../domain/chores/occurrence';
-import type { Member } from '../../../domain/family/member';
+import { FOR_EVER } from '../../../domain/chores/lookups';
+import { shownStatuses, undoneStatuses, type Occurrence } from '../../../domain/chores/occurrence';
+import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import type { Day } from '../../../domain/time/days';
+import { addDays, type Day } from '../../../domain/time/days';
 import {
   forMemberAndParents,
   forMembers,
@@ -10,14 +11,46 @@ import {
   forViewer,
   ownUnlessParent,
 } from '../live/access';
-import { countSource, documentSource, querySource, type Query, type Source } from '../live/source';
+import {
+  countSource,
+  documentSource,
+  querySource,
+  type Filter,
+  type Query,
+  type Source,
+} from '../live/source';
 
-export function daySource(viewer: Member, day: Day): Source<Occurrence[]> {
-  return querySource({
+export const notWithdrawn: Filter<Occurrence> = ['status', 'in', shownStatuses];
+
+/** Everyone's for a parent, and a child's own. */
+function occurrencesQuery(viewer: Member, ...where: Filter<Occurrence>[]): Query<Occurrence> {
+  return {
     path: paths.occurrences(viewer.householdId),
     access: forViewer(viewer),
-    where: [['dueDate', '==', day], ...ownUnlessParent(viewer, 'assigneeId')],
-  });
+    where: [...where, ...ownUnlessParent(viewer, 'assigneeId')],
+  };
+}
+
+export function daySource(viewer: Member, day: Day): Source<Occurrence[]> {
+  return querySource(occurrencesQuery(viewer, notWithdrawn, ['dueDate', '==', day]));
+}
+
+/** With what will be still to do tomorrow, so that the list is right on a morning offline. */
+export function stillToDoSource(viewer: Member, today: Day): Source<Occurrence[]> {
+  const query = occurrencesQuery(
+    viewer,
+    ['toDoThrough', '>=', today],
+    ['toDoFrom', '<=', addDays(today, 1)],
+  );
+  // In this order, the index scan starts after all of the history.
+  return {
+    ...querySource({ ...query, oldestFirstBy: 'toDoThrough' }),
+    cacheKey: `still to do ${viewer.householdId}`,
+  };
+}
+
+export function occurrenceSource(viewer: Member, occurrenceId: string): Source<Occurrence | null> {
+  return documentSource(paths.occurrences(viewer.householdId), occurrenceId, forViewer(viewer));
 }
 
 export function submittedSource(householdId: string): Source<Occurrence[]> {
@@ -41,27 +74,54 @@ export function activeChoresSource(householdId: string): Source<Chore[]> {
 }
 
 export function historyQuery(viewer: Member, choreId: string, through: Day): Query<Occurrence> {
-  return {
-    path: paths.occurrences(viewer.householdId),
-    access: forViewer(viewer),
-    where: [
-      ['choreId', '==', choreId],
-      ['dueDate', '<=', through],
-      ...ownUnlessParent(viewer, 'assigneeId'),
-    ],
-    newestFirstBy: 'dueDate',
-  };
+  const query = occurrencesQuery(viewer, ['choreId', '==', choreId], notWithdrawn, [
+    'dueDate',
+    '<=',
+    through,
+  ]);
+  return { ...query, newestFirstBy: 'dueDate' };
 }
 
-/** The latest chore before today that the member left undone, if there is one. */
-export function streakBreakSource(member: Member, today: Day): Source<Occurrence[]> {
+/** What a repeat's next dates depend on: the coming slots, and whatever was moved or went before. */
+export function nextDatesSources(
+  viewer: Member,
+  chore: Chore,
+  today: Day,
+  through: Day,
+): Source<Occurrence[]>[] {
+  const ofChore = (...where: Filter<Occurrence>[]): Query<Occurrence> =>
+    occurrencesQuery(viewer, ['choreId', '==', chore.id], ...where);
+  if (chore.repeat === 'afterDone')
+    return [querySource({ ...historyQuery(viewer, chore.id, FOR_EVER), limit: 4 })];
+
+  const lastTurn: Query<Occurrence> = {
+    ...ofChore(['isTurn', '==', true], ['plannedDay', '<', today]),
+    newestFirstBy: 'plannedDay',
+    limit: 1,
+  };
+  return [
+    ofChore(['plannedDay', '>=', today], ['plannedDay', '<=', through]),
+    ofChore(['movedTo', '>=', today]),
+    ...(chore.sharing === 'turns' && isParent(viewer) ? [lastTurn] : []),
+  ].map(querySource);
+}
+
+/** The latest chore before a day that this member, or with null anyone, left undone. */
+export function lastUndoneSource(
+  householdId: string,
+  memberId: string | null,
+  before: Day,
+): Source<Occurrence[]> {
+  const theirs: Filter<Occurrence>[] = memberId === null ? [] : [['assigneeId', '==', memberId]];
   return querySource({
-    path: paths.occurrences(member.householdId),
-    access: forMemberAndParents(member.householdId, member.id),
+    path: paths.occurrences(householdId),
+    access:
+      memberId === null ? forParents(householdId) : forMemberAndParents(householdId, memberId),
     where: [
-      ['assigneeId', '==', member.id],
+      ...theirs,
+      ['isOptional', '==', false],
       ['status', 'in', undoneStatuses],
-      ['dueDate', '<', today],
+      ['dueDate', '<', before],
     ],
     newestFirstBy: 'dueDate',
     limit: 1,

@@ -7,6 +7,7 @@ export function useActiveChores(): Live<Chore[]> {
   return useLive(activeChoresSource(useFamily().household.id));
 }
 
-export function useChore(choreId: string): Live<Chore | null> {
-  return useLive(choreSource(useFamily().household.id, choreId));
+export function useChore(choreId: string | null): Live<Chore | null> {
+  const { household } = useFamily();
+  return useLive(choreId === null ? null : choreSource(household.id, choreId));
 }

@@ -1,38 +1,82 @@
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { useCallback, useMemo } from 'react';
+import { isStillToDo } from '../../../domain/chores/lookups';
+import { hasLapsed, type Occurrence } from '../../../domain/chores/occurrence';
 import { sortBy } from '../../../domain/collections';
 import { isParent } from '../../../domain/family/member';
 import type { Day } from '../../../domain/time/days';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive, type Live } from '../../context/useLive';
 import { withQueuedTicks, type ShownOccurrence } from '../../data/outbox/withQueued';
-import { daySource, submittedSource } from '../../data/resources/chores';
+import {
+  daySource,
+  occurrenceSource,
+  stillToDoSource,
+  submittedSource,
+} from '../../data/resources/chores';
 import { useQueuedCommands } from '../sync/useOutbox';
 
 export type { ShownOccurrence };
 
-function inDueOrder(occurrences: ShownOccurrence[]): ShownOccurrence[] {
+export function inDueOrder(occurrences: readonly ShownOccurrence[]): ShownOccurrence[] {
   return sortBy(
     occurrences,
     ({ dueAt }) => dueAt,
     ({ title }) => title,
+    ({ id }) => id,
   );
 }
 
 /** Gives a function that applies this phone's waiting ticks to an occurrence. */
 export function useQueuedTicks(): (occurrence: Occurrence) => ShownOccurrence {
   const commands = useQueuedCommands();
-  return (occurrence) => withQueuedTicks(occurrence, commands);
+  const { everyone } = useFamily();
+  return useCallback(
+    (occurrence) => withQueuedTicks(occurrence, commands, everyone),
+    [commands, everyone],
+  );
 }
 
 export function useDay(day: Day): Live<ShownOccurrence[]> {
   const live = useLive(daySource(useFamily().me, day));
   const show = useQueuedTicks();
-  return { ...live, data: live.data && inDueOrder(live.data.map(show)) };
+  const data = useMemo(
+    () => live.data && inDueOrder(live.data.map(show)).filter((one) => !hasLapsed(one)),
+    [live.data, show],
+  );
+  return { ...live, data };
+}
+
+/** Undone one-offs, work that was sent back, and a repeat's latest miss. */
+export function useStillToDo(): ShownOccurrence[] {
+  const { me, today, memberOf } = useFamily();
+  const { data } = useLive(stillToDoSource(me, today));
+  const show = useQueuedTicks();
+  return useMemo(() => {
+    const listed = (data ?? []).filter(
+      (one) => isStillToDo(one, today) && memberOf(one.assigneeId)?.active,
+    );
+    return inDueOrder(listed.map(show));
+  }, [data, today, memberOf, show]);
 }
 
 /** Empty for a child. */
 export function useWaitingForApproval(): ShownOccurrence[] {
   const { me, household } = useFamily();
-  const { data = [] } = useLive(isParent(me) ? submittedSource(household.id) : null);
-  return inDueOrder(data.map(useQueuedTicks())).filter(({ status }) => status === 'submitted');
+  const { data } = useLive(isParent(me) ? submittedSource(household.id) : null);
+  const show = useQueuedTicks();
+  return useMemo(
+    () => (data ?? []).map(show).filter(({ status }) => status === 'submitted'),
+    [data, show],
+  );
+}
+
+/** Until the server has answered, it comes from the list in which it was seen on that day. */
+export function useOccurrence(occurrenceId: string, seenOn: Day): ShownOccurrence | undefined {
+  const { data, status } = useLive(occurrenceSource(useFamily().me, occurrenceId));
+  const show = useQueuedTicks();
+  const listed = [...(useDay(seenOn).data ?? []), ...useStillToDo()].find(
+    ({ id }) => id === occurrenceId,
+  );
+  const own = data ? show(data) : undefined;
+  return status === 'fresh' ? own : (listed ?? own);
 }

@@ -2,13 +2,13 @@ import { streakWithToday } from '../../../domain/chores/tally';
 import type { Member } from '../../../domain/family/member';
 import { useFamily } from '../../context/FamilyContext';
 import { useLive } from '../../context/useLive';
-import { streakBreakSource, streakDaysSource } from '../../data/resources/chores';
+import { lastUndoneSource, streakDaysSource } from '../../data/resources/chores';
 import { useDay } from './useOccurrences';
 
 /** Days in a row with everything done. Two reads, however long the streak. */
 export function useStreak(member: Member): number | undefined {
   const { today } = useFamily();
-  const breaks = useLive(streakBreakSource(member, today)).data;
+  const breaks = useLive(lastUndoneSource(member.householdId, member.id, today)).data;
   const daysBefore = useLive(
     breaks ? streakDaysSource(member, breaks[0]?.dueDate, today) : null,
   ).data;

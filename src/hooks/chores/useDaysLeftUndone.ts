@@ -1,0 +1,28 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import type { Day } from '../../../domain/time/days';
+import { useFamily } from '../../context/FamilyContext';
+import { useLiveEach } from '../../context/useLive';
+import { lastUndoneSource } from '../../data/resources/chores';
+
+/**
+ * The days from `firstDay` to yesterday on which work is undone, for one member or with null for
+ * anyone. Each answer says where to look next, so it takes one read more than there are such days.
+ */
+export function useDaysLeftUndone(memberId: string | null, firstDay: Day): Day[] {
+  const { household, today } = useFamily();
+  const [days, setDays] = useState<Day[]>([]);
+  const { states } = useLiveEach(
+    [today, ...days].map((day) => lastUndoneSource(household.id, memberId, day)),
+  );
+
+  const answers = new Map(
+    [today, ...days].map((day, index) => [day, states[index]?.data?.[0]?.dueDate]),
+  );
+  const found: Day[] = [];
+  for (let day = answers.get(today); day && day >= firstDay; day = answers.get(day))
+    found.push(day);
+
+  if (!isEqual(found, days)) setDays(found);
+  return found;
+}
