@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Trip } from '../../domain/chores/absence';
+import type { ChoreReward } from '../../domain/chores/chore';
 import type { Verdict } from '../../domain/chores/commands';
 import type { CommandInput } from '../../domain/commands';
 import type { ListItem, ListType } from '../../domain/lists/list';
@@ -28,9 +29,14 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   AllChores: undefined;
-  ChoreDetail: { choreId: string; occurrenceId?: string };
-  ChoreEditor: { day: Day } | { draft: CommandInput<'saveChore'>; alwaysNeedsApproval: boolean };
-  ReviewChore: { occurrenceId: string; verdict: Verdict };
+  ChoreDetail: { choreId: string; occurrenceId?: string; seenOn?: Day };
+  ChoreEditor:
+    | { day: Day }
+    | { copyOf: CommandInput<'saveChore'> }
+    | { draft: CommandInput<'saveChore'>; alwaysNeedsApproval: boolean };
+  ReviewChore: { occurrenceId: string; verdict: Verdict; shownReward: ChoreReward };
+  MoveChore: { occurrenceId: string; dueDate: Day };
+  GiveChore: { occurrenceId: string; assigneeId: string };
   Starters: ForMember;
   Away: undefined;
   TripEditor: { trip: Trip } | undefined;

@@ -73,7 +73,7 @@ test('a chore picked for a far-off day is under All chores, and can be deleted t
   await phone.fill({ Title: 'Paint the shed' });
   await phone.press('Save', 'All chores');
   await phone.see('1 Jun 2099');
-  await phone.press('Paint the shed', 'Delete chore');
+  await phone.press('Paint the shed', 'Edit chore', 'Delete chore');
   await phone.answer('Delete');
   await phone.see('No chores yet');
 });
@@ -128,6 +128,6 @@ test('every screen still opens after a chore’s only assignee is removed', asyn
   await phone.answer('Remove');
   await phone.press('Wallet');
   await phone.see('Former member');
-  await phone.press('Today', 'Feed the cat');
+  await phone.press('Today', 'Show 1 finished', 'Feed the cat');
   await phone.see('Finished or deleted');
 });

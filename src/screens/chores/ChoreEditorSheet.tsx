@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { sharings } from '../../../domain/chores/chore';
+import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { Choice, memberOptions, MultipleChoice, optionsOf } from '../../components/form/Choice';
 import { DayField, TimeField } from '../../components/form/DateFields';
@@ -13,10 +16,18 @@ import { useFamily } from '../../context/FamilyContext';
 import type { Form } from '../../hooks/forms/useCheckedForm';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useNewId } from '../../hooks/forms/useNewId';
+import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
-import type { ScreenProps } from '../routes';
-import { valuesOfDraft, valuesOfNewChore, type ChoreValues } from './choreValues';
+import type { Routes, ScreenProps } from '../routes';
+import {
+  usuallyNeedsApproval,
+  valuesOfCopy,
+  valuesOfDraft,
+  valuesOfNewChore,
+  type ChoreValues,
+} from './choreValues';
 import { reminderText } from './choreWording';
+import { NextDatesPreview } from './NextDatesPreview';
 import { PictureField } from './PictureField';
 import { RepeatFields } from './RepeatFields';
 
@@ -35,19 +46,56 @@ function SharingField({ form }: { form: Form<ChoreValues> }): ReactNode {
   );
 }
 
-export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor'>): ReactNode {
+function DeleteChoreButton({ choreId, title, repeat }: CommandInput<'saveChore'>): ReactNode {
+  const navigation = useNavigation<ScreenProps<'ChoreEditor'>['navigation']>();
+  const deleteChore = useCommand('deleteChore');
+
+  async function deleteAndLeaveItsPage(): Promise<void> {
+    await deleteChore({ choreId });
+    navigation.pop(2);
+  }
+
+  return (
+    <DeleteButton
+      label={repeat === 'none' ? t('chores.deleteChore') : t('chores.deleteSeries')}
+      question={t('common.deleteNamed', { name: title })}
+      consequence={t('chores.deleteSeriesText')}
+      onDelete={deleteAndLeaveItsPage}
+    />
+  );
+}
+
+function useInitialValues(params: Routes['ChoreEditor']): ChoreValues {
   const family = useFamily();
   const now = useNow();
   const newId = useNewId();
-  const isNew = 'day' in params;
-  const initial = isNew
-    ? valuesOfNewChore(newId, params.day, family, now)
-    : valuesOfDraft(params.draft);
-  const form = useEditForm('saveChore', isNew ? null : params.draft, initial);
-  const [showsMore, setShowsMore] = useState(!isNew);
+  if ('draft' in params) return valuesOfDraft(params.draft);
+  return 'copyOf' in params
+    ? valuesOfCopy(newId, params.copyOf, family)
+    : valuesOfNewChore(newId, params.day, family, now);
+}
 
+export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor'>): ReactNode {
+  const family = useFamily();
+  const isNew = !('draft' in params);
+  const initial = useInitialValues(params);
+  const form = useEditForm('saveChore', isNew ? null : params.draft, initial);
+  const [showsMore, setShowsMore] = useState(!('day' in params));
+  const [approvalFollowsWho, setApprovalFollowsWho] = useState('day' in params);
   const { bind, values } = form;
+  const approval = bind('requiresApproval');
   const alwaysNeedsApproval = isNew ? !isParent(family.me) : params.alwaysNeedsApproval;
+
+  function pickAssignees(assigneeIds: string[]): void {
+    bind('assigneeIds').onChange(assigneeIds);
+    if (approvalFollowsWho) approval.onChange(usuallyNeedsApproval(assigneeIds, family));
+  }
+
+  function chooseApproval(isNeeded: boolean): void {
+    setApprovalFollowsWho(false);
+    approval.onChange(isNeeded);
+  }
+
   const reminderMinutes = [...new Set([...REMINDER_MINUTES, ...initial.reminderOffsetsMin])];
 
   return (
@@ -60,6 +108,7 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
       />
       <MultipleChoice
         {...bind('assigneeIds')}
+        onChange={pickAssignees}
         label={t('chores.who')}
         options={memberOptions(family.members)}
       />
@@ -76,8 +125,9 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
       />
       <TimeField {...bind('dueTime')} label={t('chores.dueTime')} />
       <RepeatFields form={form} showsAll={showsMore} />
+      {values.repeat !== 'none' && <NextDatesPreview values={values} isNew={isNew} />}
       <Toggle
-        {...bind('requiresApproval')}
+        onChange={chooseApproval}
         value={alwaysNeedsApproval || values.requiresApproval}
         isDisabled={alwaysNeedsApproval}
         label={t('chores.needsApproval')}
@@ -85,6 +135,11 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
       />
       {showsMore ? (
         <>
+          <Toggle
+            {...bind('isOptional')}
+            label={t('today.earnExtra')}
+            hint={t('chores.optionalHint')}
+          />
           <MultipleChoice
             {...bind('reminderOffsetsMin')}
             label={t('chores.reminders')}
@@ -101,6 +156,7 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
           onPress={() => setShowsMore(true)}
         />
       )}
+      {!isNew && <DeleteChoreButton {...params.draft} />}
     </Sheet>
   );
 }

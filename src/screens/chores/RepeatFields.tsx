@@ -1,11 +1,47 @@
 import type { ReactNode } from 'react';
-import { repeats, simpleRepeats, type Repeat } from '../../../domain/schedule/schedule';
+import {
+  repeats,
+  simpleRepeats,
+  weeksOfMonth,
+  type Repeat,
+} from '../../../domain/schedule/schedule';
+import { addMonths, laterDay } from '../../../domain/time/days';
 import { Choice, MultipleChoice, optionsOf, weekdayOptions } from '../../components/form/Choice';
+import { DayField } from '../../components/form/DateFields';
 import { TextField } from '../../components/form/TextField';
+import { Toggle } from '../../components/form/Toggle';
 import { useFamily } from '../../context/FamilyContext';
 import type { Form } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { ChoreValues } from './choreValues';
+import { weekOfMonthText } from './scheduleText';
+
+const countLabels: Partial<Record<Repeat, string>> = {
+  everyFewDays: t('chores.howManyDays'),
+  everyFewWeeks: t('chores.howManyWeeks'),
+  everyFewMonths: t('chores.howManyMonths'),
+  afterDone: t('chores.howManyDaysAfter'),
+};
+
+const repeatsOnWeekdays: Repeat[] = ['chosenDays', 'everyFewWeeks', 'monthlyByWeekday'];
+
+function LastDayFields({ form }: { form: Form<ChoreValues> }): ReactNode {
+  const { today } = useFamily();
+  const lastDay = form.bind('lastDay');
+  const suggestion = addMonths(laterDay(today, form.values.dueDate), 1);
+  return (
+    <>
+      <Toggle
+        value={lastDay.value !== null}
+        onChange={(ends) => lastDay.onChange(ends ? suggestion : null)}
+        label={t('chores.hasAnEnd')}
+      />
+      {lastDay.value !== null && (
+        <DayField {...lastDay} value={lastDay.value} label={t('common.lastDay')} />
+      )}
+    </>
+  );
+}
 
 export function RepeatFields({
   form,
@@ -16,12 +52,12 @@ export function RepeatFields({
 }): ReactNode {
   const { household } = useFamily();
   const repeat = form.bind('repeat');
-  const repeatEvery = form.bind('repeatEvery');
+  const countLabel = countLabels[repeat.value];
 
   function pickRepeat(picked: Repeat): void {
     repeat.onChange(picked);
-    // A mistake left in a field that is now hidden would block saving.
-    repeatEvery.onChange('2');
+    if (picked === 'afterDone' && form.values.assigneeIds.length > 1)
+      form.bind('sharing').onChange('turns');
   }
 
   return (
@@ -34,19 +70,24 @@ export function RepeatFields({
           t(`chores.repeats.${one}`),
         )}
       />
-      {repeat.value === 'chosenDays' && (
+      {countLabel && (
+        <TextField {...form.bind('repeatEvery')} kind="wholeNumber" label={countLabel} />
+      )}
+      {repeat.value === 'monthlyByWeekday' && (
+        <MultipleChoice
+          {...form.bind('repeatWeeks')}
+          label={t('chores.whichWeeks')}
+          options={optionsOf(weeksOfMonth, weekOfMonthText)}
+        />
+      )}
+      {repeatsOnWeekdays.includes(repeat.value) && (
         <MultipleChoice
           {...form.bind('repeatDays')}
           label={t('chores.onDays')}
           options={weekdayOptions(household.weekStart)}
         />
       )}
-      {repeat.value === 'everyFewDays' && (
-        <TextField {...repeatEvery} kind="wholeNumber" label={t('chores.howManyDays')} />
-      )}
-      {repeat.value === 'everyFewWeeks' && (
-        <TextField {...repeatEvery} kind="wholeNumber" label={t('chores.howManyWeeks')} />
-      )}
+      {showsAll && repeat.value !== 'none' && <LastDayFields form={form} />}
     </>
   );
 }

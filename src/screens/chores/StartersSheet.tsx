@@ -18,6 +18,7 @@ import { Sheet } from '../../components/Sheet';
 import { Tile } from '../../components/Tile';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
+import { useActiveChores } from '../../hooks/chores/useChores';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
@@ -35,6 +36,11 @@ export function StartersSheet({ route: { params } }: ScreenProps<'Starters'>): R
   const batchId = useNewId();
   const addChores = useCommand('addChores');
   const [age, setAge] = useState<AgeGroup>('6to8');
+
+  const { data: chores = [] } = useActiveChores();
+  const theirTitles = chores
+    .filter(({ assigneeIds }) => assigneeIds.includes(params.memberId))
+    .map(({ title }) => title.toLowerCase());
 
   function choreFor(name: StarterName): ChoreValues {
     const { picture, repeat, dueTime } = starters[name];
@@ -78,13 +84,16 @@ export function StartersSheet({ route: { params } }: ScreenProps<'Starters'>): R
         .filter((name) => starters[name].age === age)
         .map((name) => {
           const { title, picture, repeat, rewardAmount, rewardUnit } = choreFor(name);
+          const hasIt = theirTitles.includes(title.toLowerCase());
+          const terms = `${t(`chores.repeats.${repeat}`)} · ${family.amountText(rewardAmount, rewardUnit)}`;
           return (
             <Toggle
               key={name}
               leading={<Tile icon="task-alt" picture={picture} />}
               label={title}
-              hint={`${t(`chores.repeats.${repeat}`)} · ${family.amountText(rewardAmount, rewardUnit)}`}
-              value={picked.value.includes(name)}
+              hint={hasIt ? t('chores.hasItAlready') : terms}
+              isDisabled={hasIt}
+              value={hasIt || picked.value.includes(name)}
               onChange={() => picked.onChange(toggled(picked.value, name))}
             />
           );

@@ -1,21 +1,59 @@
+import { kindOf, type ChoreTerms } from '../../../domain/chores/chore';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
-import { laterDay, type Day } from '../../../domain/time/days';
+import type { Repeat, WeekOfMonth } from '../../../domain/schedule/schedule';
+import { laterDay, type Day, type Weekday } from '../../../domain/time/days';
 import { timeAt, type Time } from '../../../domain/time/zones';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import type { Family } from '../../context/FamilyContext';
 
-/** The chore editor's fields, with text where text is typed. */
-export type ChoreValues = Omit<CommandInput<'saveChore'>, 'notes' | 'repeatEvery'> & {
+/** The chore editor's fields: those of every kind of repeat, with text where text is typed. */
+export interface ChoreValues extends ChoreTerms {
+  choreId: string;
   notes: string;
+  assigneeIds: string[];
+  dueDate: Day;
+  lastDay: Day | null;
+  repeat: Repeat;
   repeatEvery: string;
-};
+  repeatDays: Weekday[];
+  repeatWeeks: WeekOfMonth[];
+}
 
 const USUAL_TIMES: Time[] = ['18:00', '20:00', '22:00'];
 const USUAL_REMINDER_MINUTES = 30;
 
+const usualRepeatFields = { repeatEvery: '2', repeatDays: [], repeatWeeks: [] };
+
 export function valuesOfDraft(draft: CommandInput<'saveChore'>): ChoreValues {
-  return { ...draft, notes: draft.notes ?? '', repeatEvery: String(draft.repeatEvery) };
+  const values = { ...usualRepeatFields, ...draft };
+  return { ...values, notes: draft.notes ?? '', repeatEvery: String(values.repeatEvery) };
+}
+
+/** A calendar repeat keeps its first date, which its weekday or day of the month comes from. */
+export function valuesOfCopy(
+  choreId: string,
+  draft: CommandInput<'saveChore'>,
+  { today, memberOf }: Family,
+): ChoreValues {
+  const { dueDate, lastDay, assigneeIds } = draft;
+  return {
+    ...valuesOfDraft(draft),
+    choreId,
+    assigneeIds: assigneeIds.filter((id) => memberOf(id)?.active),
+    dueDate: kindOf(draft) === 'calendar' ? dueDate : laterDay(dueDate, today),
+    lastDay: lastDay !== null && lastDay >= today ? lastDay : null,
+  };
+}
+
+/** Parents do not check each other's work, unless they ask to. */
+export function usuallyNeedsApproval(
+  assigneeIds: string[],
+  { household, members }: Family,
+): boolean {
+  const isForParentsAlone =
+    assigneeIds.length > 0 && members.filter(({ id }) => assigneeIds.includes(id)).every(isParent);
+  return household.approvalByDefault && !isForParentsAlone;
 }
 
 /** An only child is picked already, as is someone who is alone or is a child themselves. */
@@ -34,21 +72,23 @@ export function valuesOfNewChore(
   const { household, today } = family;
   // A chore added in the evening should not start out overdue.
   const earliest = day > today ? '00:00' : timeAt(now, household.timeZone);
+  const assigneeIds = obviousAssignees(family);
   return {
+    ...usualRepeatFields,
     choreId,
     title: '',
     notes: '',
     picture: null,
-    assigneeIds: obviousAssignees(family),
+    assigneeIds,
     sharing: 'each',
+    isOptional: false,
     dueDate: laterDay(day, today),
     dueTime: USUAL_TIMES.find((time) => time > earliest) ?? '23:59',
     repeat: 'none',
-    repeatDays: [],
-    repeatEvery: '2',
+    lastDay: null,
     rewardAmount: '',
     rewardUnit: mainUnit(household.rewardMode),
-    requiresApproval: household.approvalByDefault,
+    requiresApproval: usuallyNeedsApproval(assigneeIds, family),
     reminderOffsetsMin: [USUAL_REMINDER_MINUTES],
   };
 }

@@ -1,18 +1,17 @@
-import type { Chore, ChoreTerms } from '../../../domain/chores/chore';
-import { isOverdue, type Occurrence, type Status } from '../../../domain/chores/occurrence';
-import type { Schedule } from '../../../domain/schedule/schedule';
+import type { Chore, ChoreReward } from '../../../domain/chores/chore';
+import {
+  isOverdue,
+  isSentBack,
+  type Occurrence,
+  type Status,
+} from '../../../domain/chores/occurrence';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
 import type { Family } from '../../context/FamilyContext';
 import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
-import {
-  formatDay,
-  formatRelativeDay,
-  formatTime,
-  formatWeekday,
-  weekdaysFrom,
-} from '../../i18n/format';
+import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
+import { scheduleText } from './scheduleText';
 
 const statusLooks: Record<Status | 'overdue' | 'sentBack', Omit<PillProps, 'text'>> = {
   open: { tone: 'soft' },
@@ -22,10 +21,13 @@ const statusLooks: Record<Status | 'overdue' | 'sentBack', Omit<PillProps, 'text
   approved: { tone: 'success', icon: 'check-circle' },
   missed: { tone: 'danger', icon: 'event-busy' },
   taken: { tone: 'soft', icon: 'handshake' },
+  skipped: { tone: 'soft', icon: 'redo' },
+  withdrawn: { tone: 'soft', icon: 'block' },
+  ended: { tone: 'soft', icon: 'block' },
 };
 
 function shownStatus(occurrence: Occurrence, now: Date): keyof typeof statusLooks {
-  if (occurrence.status === 'open' && occurrence.rejections.length > 0) return 'sentBack';
+  if (occurrence.status === 'open' && isSentBack(occurrence)) return 'sentBack';
   return isOverdue(occurrence, now) ? 'overdue' : occurrence.status;
 }
 
@@ -39,17 +41,21 @@ export function statusPills(
     ...statusLooks[status],
     text: t(`chores.statuses.${status}`, { name: nameOf(occurrence.takenBy) }),
   };
-  if (!occurrence.isUnsent) return [pill];
+  if (!occurrence.isUnsent || occurrence.heldTickId) return [pill];
   return [pill, { icon: 'cloud-upload', text: t('chores.unsent') }];
 }
 
-function rewardPills(
-  { rewardAmount, rewardUnit }: ChoreTerms,
+/** Empty for a chore that pays nothing. */
+export function rewardText(
+  { rewardAmount, rewardUnit }: ChoreReward,
   { amountText }: Family,
-): PillProps[] {
-  return isZero(rewardAmount)
-    ? []
-    : [{ tone: 'accent', text: `+${amountText(rewardAmount, rewardUnit)}` }];
+): string {
+  return isZero(rewardAmount) ? '' : `+${amountText(rewardAmount, rewardUnit)}`;
+}
+
+function rewardPills(reward: ChoreReward, family: Family): PillProps[] {
+  const text = rewardText(reward, family);
+  return text ? [{ tone: 'accent', text }] : [];
 }
 
 export function occurrencePills(
@@ -64,27 +70,17 @@ export function occurrencePills(
   ];
 }
 
-function scheduleText(
-  { repeat, repeatDays, repeatEvery, dueDate }: Schedule,
-  { today, household }: Family,
-): string {
-  switch (repeat) {
-    case 'none':
-      return formatRelativeDay(dueDate, today);
-    case 'weekly':
-      return t('chores.everyWeekday', { weekday: formatDay(dueDate, 'weekday') });
-    case 'chosenDays':
-      return weekdaysFrom(household.weekStart)
-        .filter((weekday) => repeatDays.includes(weekday))
-        .map((weekday) => formatWeekday(weekday, 'shortWeekday'))
-        .join(', ');
-    case 'everyFewDays':
-      return t('chores.everyDays', { count: repeatEvery });
-    case 'everyFewWeeks':
-      return t('chores.everyWeeks', { count: repeatEvery });
-    default:
-      return t(`chores.repeats.${repeat}`);
-  }
+/** What was changed by hand. */
+export function changePills(
+  { movedTo, assigneeId, plannedFor }: Occurrence,
+  { nameOf }: Family,
+): PillProps[] {
+  const moved: PillProps = { icon: 'event', text: t('chores.moved') };
+  const given: PillProps = {
+    icon: 'swap-horiz',
+    text: t('chores.inPlaceOf', { name: nameOf(plannedFor) }),
+  };
+  return [...(movedTo === null ? [] : [moved]), ...(assigneeId === plannedFor ? [] : [given])];
 }
 
 /** Who does the chore, when, and for what. */
@@ -95,6 +91,10 @@ export function chorePills(chore: Chore, family: Family): PillProps[] {
     { text: formatTime(chore.dueTime) },
     ...rewardPills(chore, family),
     ...(isShared ? [{ text: t(`chores.sharings.${chore.sharing}`) }] : []),
+    ...(chore.isOptional ? [{ text: t('today.earnExtra') }] : []),
+    ...(chore.repeat !== 'none' && chore.lastDay
+      ? [{ text: t('chores.until', { day: formatRelativeDay(chore.lastDay, family.today) }) }]
+      : []),
   ];
 }
 
