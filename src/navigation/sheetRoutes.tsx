@@ -2,6 +2,8 @@ import { TripEditorSheet } from '../screens/away/TripEditorSheet';
 import { TwoHomesEditorSheet } from '../screens/away/TwoHomesEditorSheet';
 import { ChatEditorSheet } from '../screens/chats/ChatEditorSheet';
 import { ChoreEditorSheet } from '../screens/chores/ChoreEditorSheet';
+import { GiveChoreSheet } from '../screens/chores/GiveChoreSheet';
+import { MoveChoreSheet } from '../screens/chores/MoveChoreSheet';
 import { ReviewChoreSheet } from '../screens/chores/ReviewChoreSheet';
 import { StartersSheet } from '../screens/chores/StartersSheet';
 import { AddChildSheet } from '../screens/family/AddChildSheet';
@@ -28,6 +30,8 @@ export const sheetRoutes = (
   >
     <Route name="ChoreEditor" component={ChoreEditorSheet} />
     <Route name="ReviewChore" component={ReviewChoreSheet} />
+    <Route name="MoveChore" component={MoveChoreSheet} />
+    <Route name="GiveChore" component={GiveChoreSheet} />
     <Route name="Starters" component={StartersSheet} />
     <Route name="TripEditor" component={TripEditorSheet} />
     <Route name="TwoHomesEditor" component={TwoHomesEditorSheet} />

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { mayEditChore, type Chore } from '../../../domain/chores/chore';
-import { keyOfOccurrence, type Occurrence } from '../../../domain/chores/occurrence';
 import { choreDraftOf } from '../../../domain/edits/drafts';
+import { may } from '../../../domain/family/member';
+import type { Day } from '../../../domain/time/days';
 import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/Button';
-import { DeleteButton } from '../../components/DeleteButton';
+import { Button, IconButton } from '../../components/Button';
 import { Pending } from '../../components/Pending';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -17,33 +18,47 @@ import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useChoreHistory } from '../../hooks/chores/useChoreHistory';
 import { useChore } from '../../hooks/chores/useChores';
-import { useDay, type ShownOccurrence } from '../../hooks/chores/useOccurrences';
-import { useCommand } from '../../hooks/sync/useCommand';
+import { useOccurrence, type ShownOccurrence } from '../../hooks/chores/useOccurrences';
 import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import type { ScreenProps } from '../routes';
+import type { Routes, ScreenProps } from '../routes';
 import { ChoreSummary } from './ChoreSummary';
 import { statusPills } from './choreWording';
+import { ComingUp } from './ComingUp';
 import { OccurrenceCard } from './OccurrenceCard';
 
-interface Props {
-  chore: Chore;
-  occurrenceId: string | undefined;
-  onPick(occurrenceId: string): void;
+type Params = Routes['ChoreDetail'];
+
+function PickedOccurrence({
+  occurrenceId,
+  seenOn,
+  chore,
+}: {
+  occurrenceId: string;
+  seenOn: Day | undefined;
+  chore: Chore | null;
+}): ReactNode {
+  const { today } = useFamily();
+  const occurrence = useOccurrence(occurrenceId, seenOn ?? today);
+  return occurrence && <OccurrenceCard key={occurrenceId} occurrence={occurrence} chore={chore} />;
 }
 
-function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
+function ChoreWithHistory({
+  chore,
+  params: { occurrenceId, seenOn },
+}: {
+  chore: Chore;
+  params: Params;
+}): ReactNode {
+  const navigation = useNavigation<ScreenProps<'ChoreDetail'>['navigation']>();
   const family = useFamily();
-  const { me, today } = family;
   const now = useNow();
-  const deleteChore = useCommand('deleteChore');
   const list = useRef<FlatList<ShownOccurrence>>(null);
-  const history = useChoreHistory(chore);
+  const history = useChoreHistory(chore, occurrenceId);
 
-  function pick(occurrence: Occurrence): void {
-    history.keepFresh(occurrence);
-    onPick(occurrence.id);
+  function pick(pickedId: string): void {
+    navigation.setParams({ occurrenceId: pickedId });
     list.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -55,14 +70,15 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
         <>
           <ChoreSummary chore={chore} />
           {occurrenceId && (
-            <PickedOccurrence key={occurrenceId} occurrenceId={occurrenceId} chore={chore} />
+            <PickedOccurrence occurrenceId={occurrenceId} seenOn={seenOn} chore={chore} />
           )}
-          {!chore.archived && mayEditChore(me, chore) && (
-            <DeleteButton
-              label={chore.repeat === 'none' ? t('chores.deleteChore') : t('chores.deleteSeries')}
-              question={t('common.deleteNamed', { name: chore.title })}
-              consequence={t('chores.deleteSeriesText')}
-              onDelete={() => deleteChore({ choreId: chore.id })}
+          {!chore.archived && chore.repeat !== 'none' && <ComingUp chore={chore} onPick={pick} />}
+          {may(family.me, 'assignChores') && (
+            <Button
+              look="neutral"
+              icon="content-copy"
+              label={t('chores.duplicate')}
+              onPress={() => navigation.navigate('ChoreEditor', { copyOf: choreDraftOf(chore) })}
             />
           )}
           <SectionLabel text={t('common.history')} />
@@ -78,7 +94,7 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
       footer={<ShowOlder pages={history} />}
       renderItem={(occurrence) => (
         <Row
-          title={`${formatRelativeDay(occurrence.dueDate, today)} · ${family.nameOf(occurrence.assigneeId)}`}
+          title={`${formatRelativeDay(occurrence.dueDate, family.today)} · ${family.nameOf(occurrence.assigneeId)}`}
           detail={
             occurrence.rejections.length > 0
               ? t('chores.sentBackCount', { count: occurrence.rejections.length })
@@ -86,24 +102,11 @@ function ChoreWithHistory({ chore, occurrenceId, onPick }: Props): ReactNode {
           }
           pills={statusPills(occurrence, family, now)}
           leading={<Avatar member={family.memberOf(occurrence.assigneeId)} size={32} />}
-          onPress={() => pick(occurrence)}
+          onPress={() => pick(occurrence.id)}
         />
       )}
     />
   );
-}
-
-/** Read through its day, which Today has usually loaded and cached already. */
-function PickedOccurrence({
-  occurrenceId,
-  chore,
-}: {
-  occurrenceId: string;
-  chore: Chore | null;
-}): ReactNode {
-  const day = useDay(keyOfOccurrence(occurrenceId).dueDate);
-  const occurrence = day.data?.find(({ id }) => id === occurrenceId);
-  return occurrence && <OccurrenceCard occurrence={occurrence} chore={chore} />;
 }
 
 export function ChoreDetailScreen({
@@ -131,15 +134,15 @@ export function ChoreDetailScreen({
   return (
     <Screen title={t('chores.detailTitle')} action={editButton}>
       {chore ? (
-        <ChoreWithHistory
-          chore={chore}
-          occurrenceId={params.occurrenceId}
-          onPick={(occurrenceId) => navigation.setParams({ occurrenceId })}
-        />
+        <ChoreWithHistory chore={chore} params={params} />
       ) : (
         <Scroll>
           {params.occurrenceId && live.status === 'offline' && (
-            <PickedOccurrence occurrenceId={params.occurrenceId} chore={null} />
+            <PickedOccurrence
+              occurrenceId={params.occurrenceId}
+              seenOn={params.seenOn}
+              chore={null}
+            />
           )}
           <Pending live={live} />
         </Scroll>

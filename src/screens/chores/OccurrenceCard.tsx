@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { mayEditChore, type Chore } from '../../../domain/chores/chore';
-import { isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import { mayEditChore, rewardOf, type Chore } from '../../../domain/chores/chore';
+import type { Verdict } from '../../../domain/chores/commands';
+import type { Occurrence } from '../../../domain/chores/occurrence';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { afterConfirming } from '../../components/confirm';
+import { Notice } from '../../components/Notice';
 import { Pills } from '../../components/Pill';
 import { Hint, Text } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useChoreActions } from '../../hooks/chores/useChoreActions';
 import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
-import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import { occurrencePills } from './choreWording';
+import { changePills, occurrencePills } from './choreWording';
+import { OneDayButtons } from './OneDayButtons';
 
 function ReviewHistory({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { nameOf, instantText } = useFamily();
@@ -35,6 +36,13 @@ function ReviewHistory({ occurrence }: { occurrence: Occurrence }): ReactNode {
         </View>
       ))}
       {completedAt && <Hint>{t('chores.tickedAt', { time: instantText(completedAt) })}</Hint>}
+      {status === 'submitted' && occurrence.changedMeanwhile && (
+        <Notice
+          tone="warning"
+          icon="history"
+          text={t(`chores.changedMeanwhile.${occurrence.changedMeanwhile}`)}
+        />
+      )}
       {status === 'approved' && reviewedBy && (
         <Hint>
           {[t('chores.approvedBy', { name: nameOf(reviewedBy) }), note].filter(Boolean).join(': ')}
@@ -42,6 +50,33 @@ function ReviewHistory({ occurrence }: { occurrence: Occurrence }): ReactNode {
       )}
     </>
   );
+}
+
+function useButtons(occurrence: ShownOccurrence): ButtonProps[] {
+  const navigation = useNavigation();
+  const { tick, undo, takeBack, approve, nudge } = useChoreActions(occurrence);
+  const review = (verdict: Verdict) => (): void =>
+    navigation.navigate('ReviewChore', {
+      occurrenceId: occurrence.id,
+      verdict,
+      shownReward: rewardOf(occurrence),
+    });
+
+  const buttons: (ButtonProps | undefined)[] = [
+    tick && { icon: 'check', label: t('chores.markDone'), onPress: tick },
+    undo && { look: 'secondary', icon: 'undo', label: t('common.undo'), onPress: undo },
+    approve && { icon: 'thumb-up', label: t('chores.approve'), onPress: approve },
+    approve && {
+      look: 'secondary',
+      icon: 'replay',
+      label: t('chores.reject'),
+      onPress: review('reject'),
+    },
+    approve && { look: 'plain', label: t('chores.approveWithNote'), onPress: review('approve') },
+    nudge && { look: 'secondary', label: t('chores.nudge'), onPress: nudge },
+    takeBack && { look: 'plain', icon: 'undo', label: t('chores.takeBack'), onPress: takeBack },
+  ];
+  return buttons.filter((button) => button !== undefined);
 }
 
 /** One person's chore on one day, with all that can be done about it. */
@@ -52,17 +87,10 @@ export function OccurrenceCard({
   occurrence: ShownOccurrence;
   chore: Chore | null;
 }): ReactNode {
-  const navigation = useNavigation();
   const family = useFamily();
   const now = useNow();
-  const { tick, takeBack, approve, nudge } = useChoreActions(occurrence);
-  const deleteOccurrence = useCommand('deleteOccurrence');
-  const { id: occurrenceId, assigneeId, dueDate } = occurrence;
-  const deleteQuestion = {
-    title: t('chores.deleteOneTitle'),
-    message: t('chores.deleteOneText'),
-    action: t('common.delete'),
-  };
+  const buttons = useButtons(occurrence);
+  const { assigneeId, dueDate } = occurrence;
 
   return (
     <Card>
@@ -70,71 +98,24 @@ export function OccurrenceCard({
         <Avatar member={family.memberOf(assigneeId)} />
         <View className="flex-1 gap-1">
           <Text variant="strong">{`${family.nameOf(assigneeId)} · ${formatRelativeDay(dueDate, family.today)}`}</Text>
-          <Pills pills={occurrencePills(occurrence, family, now)} />
+          <Pills
+            pills={[
+              ...occurrencePills(occurrence, family, now),
+              ...changePills(occurrence, family),
+            ]}
+          />
         </View>
       </View>
       <ReviewHistory occurrence={occurrence} />
-      {occurrence.status !== 'approved' && (
+      {buttons.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {tick && (
-            <Button icon="check" label={t('chores.markDone')} onPress={tick} className="grow" />
-          )}
-          {approve && (
-            <Button
-              icon="thumb-up"
-              label={t('chores.approve')}
-              onPress={approve}
-              className="grow"
-            />
-          )}
-          {approve && (
-            <Button
-              look="secondary"
-              icon="replay"
-              label={t('chores.reject')}
-              onPress={() =>
-                navigation.navigate('ReviewChore', { occurrenceId, verdict: 'reject' })
-              }
-              className="grow"
-            />
-          )}
-          {approve && (
-            <Button
-              look="plain"
-              label={t('chores.approveWithNote')}
-              onPress={() =>
-                navigation.navigate('ReviewChore', { occurrenceId, verdict: 'approve' })
-              }
-              className="grow"
-            />
-          )}
-          {nudge && (
-            <Button
-              look="secondary"
-              icon="notifications-active"
-              label={t('chores.nudge')}
-              onPress={nudge}
-              className="grow"
-            />
-          )}
-          {takeBack && (
-            <Button
-              look="plain"
-              icon="undo"
-              label={t('chores.takeBack')}
-              onPress={takeBack}
-              className="grow"
-            />
-          )}
-          {isUndone(occurrence) && chore && mayEditChore(family.me, chore) && (
-            <Button
-              look="danger"
-              label={t('chores.deleteOne')}
-              onPress={afterConfirming(deleteQuestion, () => deleteOccurrence({ occurrenceId }))}
-              className="grow"
-            />
-          )}
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} className="grow" />
+          ))}
         </View>
+      )}
+      {chore && !chore.deleted && mayEditChore(family.me, chore) && (
+        <OneDayButtons occurrence={occurrence} />
       )}
     </Card>
   );
