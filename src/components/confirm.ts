@@ -6,16 +6,22 @@ export interface Question {
   message?: string;
   /** The label of the button that says yes. */
   action: string;
+  /** Keeps that button from being red. */
+  isHarmless?: boolean;
 }
 
-export function confirm({ title, message, action }: Question): Promise<boolean> {
+export function confirm({ title, message, action, isHarmless }: Question): Promise<boolean> {
   return new Promise((resolve) => {
     Alert.alert(
       title,
       message,
       [
         { text: t('common.cancel'), style: 'cancel', onPress: () => resolve(false) },
-        { text: action, style: 'destructive', onPress: () => resolve(true) },
+        {
+          text: action,
+          style: isHarmless ? 'default' : 'destructive',
+          onPress: () => resolve(true),
+        },
       ],
       { cancelable: true, onDismiss: () => resolve(false) },
     );
