@@ -13,7 +13,7 @@ export interface PillProps {
 export function Pill({ text, icon, tone = 'soft' }: PillProps): ReactNode {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-xl px-2 py-1 ${toneGrounds[tone]}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-xl px-2 py-0.5 ${toneGrounds[tone]}`}
     >
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="tag" color={tone} className="shrink">
@@ -23,10 +23,16 @@ export function Pill({ text, icon, tone = 'soft' }: PillProps): ReactNode {
   );
 }
 
-export function Pills({ pills }: { pills: PillProps[] }): ReactNode {
+/** `lead` is plain text that goes before them. */
+export function Pills({ pills, lead }: { pills: PillProps[]; lead?: string }): ReactNode {
   if (pills.length === 0) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-1">
+      {lead ? (
+        <Text variant="tag" color="soft" className="pr-0.5">
+          {lead}
+        </Text>
+      ) : null}
       {pills.map((pill) => (
         <Pill key={pill.text} {...pill} />
       ))}

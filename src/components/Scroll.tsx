@@ -44,6 +44,8 @@ interface ListProps<Item> {
   /** Shown while there are no items. */
   empty?: ReactElement;
   footer?: ReactNode;
+  /** Less room between the rows. */
+  isDense?: boolean;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -54,6 +56,7 @@ export function ScrollList<Item extends Identified>({
   header,
   empty,
   footer,
+  isDense,
   ref,
 }: ListProps<Item>): ReactNode {
   return (
@@ -67,7 +70,7 @@ export function ScrollList<Item extends Identified>({
       ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
       initialNumToRender={15}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
+      contentContainerStyle={[useContentStyle(), isDense && { gap: 6 }]}
     />
   );
 }

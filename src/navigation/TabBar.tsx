@@ -1,13 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
+import { may } from '../../domain/family/member';
 import { Icon, type IconName } from '../components/Icon';
 import { TAB_BAR_HEIGHT, useBottomGap } from '../components/Scroll';
 import { Text } from '../components/Text';
 import { Touch } from '../components/Touch';
+import { useFamily } from '../context/FamilyContext';
 import { usePalette } from '../context/ThemeContext';
 import { t } from '../i18n/translate';
 import type { TabRoutes } from '../screens/routes';
+import { ROOM_FOR_ADD_BUTTON } from '../screens/today/AddChoreButton';
 import { useTabBadges } from './useTabBadges';
 
 type TabName = keyof TabRoutes;
@@ -76,11 +79,18 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { shade } = usePalette();
   const badges = useTabBadges();
   const bottom = useBottomGap();
+  const { me } = useFamily();
+  const hasAddButton = state.routeNames[state.index] === 'Today' && may(me, 'assignChores');
   if (useIsKeyboardUp()) return null;
   return (
     <View
       role="tablist"
-      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 8px 24px ${shade}` }}
+      style={{
+        bottom,
+        marginRight: hasAddButton ? ROOM_FOR_ADD_BUTTON : 0,
+        height: TAB_BAR_HEIGHT,
+        boxShadow: `0 8px 24px ${shade}`,
+      }}
       className="absolute inset-x-5 flex-row rounded-full border border-shade bg-card px-2"
     >
       {(state.routeNames as TabName[]).map((name, index) => (

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View, type GestureResponderEvent, type NativeTouchEvent } from 'react-native';
-import { ticked } from '../../../domain/chores/lifecycle';
 import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
 import { isParent } from '../../../domain/family/member';
+import type { Day } from '../../../domain/time/days';
+import { Button } from '../../components/Button';
 import { Pills, pillsText } from '../../components/Pill';
 import { ROW_FRAME } from '../../components/Row';
 import { Swipe } from '../../components/Swipe';
@@ -15,29 +16,48 @@ import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useChoreActions } from '../../hooks/chores/useChoreActions';
 import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
+import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import { occurrencePills } from './choreWording';
+import { rewardText, statusPills } from './choreWording';
 
-/** Given the occurrence as the tick leaves it, and where the finger was. */
-export type OnTicked = (occurrence: Occurrence, touch: NativeTouchEvent) => void;
+/** Given the occurrence, whether its tick pays at once, and where the finger was. */
+export type OnTicked = (occurrence: Occurrence, isPaid: boolean, touch: NativeTouchEvent) => void;
 
 interface Props {
   occurrence: ShownOccurrence;
+  /** The day whose list this is. A row from another day says which. */
+  day: Day;
+  /** For a row that stands under no one's name. */
+  showsName: boolean;
   onTicked: OnTicked;
 }
 
-export const ChoreRow = memo(function ChoreRow({ occurrence, onTicked }: Props): ReactNode {
+export const ChoreRow = memo(function ChoreRow({
+  occurrence,
+  day,
+  showsName,
+  onTicked,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const family = useFamily();
   const now = useNow();
-  const { tick, takeBack, nudge } = useChoreActions(occurrence);
-  const { id, choreId, title, picture, note, assigneeId } = occurrence;
+  const { tick, paysAtOnce, undo, takeBack, nudge } = useChoreActions(occurrence);
+  const { id, choreId, title, picture, note, assigneeId, dueDate, dueTime } = occurrence;
   const isForChild = !isParent(family.me);
-  const pills = occurrencePills(occurrence, family, now);
+  const name = family.nameOf(assigneeId);
+
+  const pills = statusPills(occurrence, family, now);
+  const when =
+    dueDate === day
+      ? isUndone(occurrence) && formatTime(dueTime)
+      : formatRelativeDay(dueDate, family.today);
+  const detail = [showsName && !isForChild && name, when, rewardText(occurrence, family)]
+    .filter(Boolean)
+    .join(' · ');
 
   function tickAndCelebrate({ nativeEvent }: GestureResponderEvent): void {
     tick?.();
-    onTicked(ticked(occurrence, now), nativeEvent);
+    onTicked(occurrence, paysAtOnce, nativeEvent);
   }
 
   // The circle does not take a tick back, as a small child taps twice.
@@ -47,31 +67,44 @@ export const ChoreRow = memo(function ChoreRow({ occurrence, onTicked }: Props):
 
   return (
     <Swipe action={shortcut ?? null}>
-      <View className={`${ROW_FRAME} flex-row`}>
+      <View className={`${ROW_FRAME} flex-row items-center pr-2.5`}>
         <TickCircle
-          label={t('chores.tickFor', { title, name: family.nameOf(assigneeId) })}
+          label={t('chores.tickFor', { title, name })}
           isTicked={isDone(occurrence)}
           icon={tick ? undefined : 'lock-outline'}
           onPress={tick && tickAndCelebrate}
         />
         <Touch
           label={title}
-          aria-valuetext={[pillsText(pills), note].join(' ')}
-          onPress={() => navigation.navigate('ChoreDetail', { choreId, occurrenceId: id })}
-          className="flex-1 flex-row items-center gap-2 py-3.5 pr-3.5"
+          aria-valuetext={[detail, pillsText(pills), note].filter(Boolean).join(', ')}
+          onPress={() =>
+            navigation.navigate('ChoreDetail', { choreId, occurrenceId: id, seenOn: day })
+          }
+          className="flex-1 flex-row items-center gap-1 py-2"
         >
-          <View className="flex-1 gap-1.5">
+          <View className="flex-1">
             <Text
               variant={isForChild ? 'heading' : 'strong'}
               color={isUndone(occurrence) ? 'ink' : 'soft'}
+              numberOfLines={2}
             >
               {title}
             </Text>
-            <Pills pills={pills} />
+            <Pills pills={pills} lead={detail} />
             {note && <Hint>“{note}”</Hint>}
           </View>
-          {picture && <Tile icon="task-alt" picture={picture} size={isForChild ? 68 : 40} />}
+          {picture && !undo && (
+            <Tile icon="task-alt" picture={picture} size={isForChild ? 56 : 38} />
+          )}
         </Touch>
+        {undo && (
+          <Button
+            look="secondary"
+            label={t('common.undo')}
+            spokenLabel={t('chores.undoTick', { title })}
+            onPress={undo}
+          />
+        )}
       </View>
     </Swipe>
   );

@@ -6,9 +6,14 @@ import { Touch } from '../../components/Touch';
 import { usePalette } from '../../context/ThemeContext';
 import { t } from '../../i18n/translate';
 
+const SIZE = 56;
+
+/** What the tab bar leaves free at its end, so that the button floats beside it and over no row. */
+export const ROOM_FOR_ADD_BUTTON = SIZE + 6;
+
 export function AddChoreButton({ onPress }: { onPress(): void }): ReactNode {
   const { shade } = usePalette();
-  const bottom = useBottomGap() + TAB_BAR_HEIGHT + 12;
+  const bottom = useBottomGap() + (TAB_BAR_HEIGHT - SIZE) / 2;
   return (
     <View
       style={{ bottom, boxShadow: `0 6px 16px ${shade}` }}
@@ -17,7 +22,8 @@ export function AddChoreButton({ onPress }: { onPress(): void }): ReactNode {
       <Touch
         label={t('chores.add')}
         onPress={onPress}
-        className="h-14 w-14 items-center justify-center rounded-full bg-fill"
+        style={{ width: SIZE, height: SIZE }}
+        className="items-center justify-center rounded-full bg-fill"
       >
         <Icon name="add" size={30} color="white" />
       </Touch>

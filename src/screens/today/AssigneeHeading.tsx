@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import { progressOf } from '../../../domain/chores/tally';
 import { isParent, type Member } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Pill } from '../../components/Pill';
@@ -24,11 +25,10 @@ export function AssigneeHeading({
   member: Member;
   occurrences: Occurrence[];
 }): ReactNode {
-  const done = occurrences.filter(isDone).length;
-  const total = done + occurrences.filter(isUndone).length;
+  const { done, total } = progressOf(occurrences);
   return (
-    <View className="flex-row flex-wrap items-center gap-2 px-1">
-      <Avatar member={member} size={28} />
+    <View className="flex-row flex-wrap items-center gap-2 px-1 pt-1">
+      <Avatar member={member} size={24} />
       <Text role="heading" variant="strong" className="min-w-16 flex-1">
         {member.displayName}
       </Text>

@@ -1,10 +1,11 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { range } from '../../../domain/collections';
 import { addDays, type Day } from '../../../domain/time/days';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import { useFamily } from '../../context/FamilyContext';
+import { useDaysLeftUndone } from '../../hooks/chores/useDaysLeftUndone';
 import { formatDay, formatDayOfMonth, formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
@@ -12,10 +13,18 @@ const DAYS_EACH_WAY = 7;
 const GAP = 6;
 const MARGIN = 20;
 
-export function DayStrip({ day, onPick }: { day: Day; onPick(day: Day): void }): ReactNode {
+interface Props {
+  day: Day;
+  /** Whose undone work marks a day. Null for anyone's. */
+  memberId: string | null;
+  onPick(day: Day): void;
+}
+
+export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const { today } = useFamily();
   const { width } = useWindowDimensions();
   const strip = useRef<ScrollView>(null);
+  const markedDays = useDaysLeftUndone(memberId, addDays(today, -DAYS_EACH_WAY));
   const days = range(2 * DAYS_EACH_WAY + 1).map((index) => addDays(today, index - DAYS_EACH_WAY));
 
   return (
@@ -32,12 +41,14 @@ export function DayStrip({ day, onPick }: { day: Day; onPick(day: Day): void }):
     >
       {days.map((one) => {
         const isChosen = one === day;
+        const isMarked = markedDays.includes(one);
         return (
           <Touch
             key={one}
             role="radio"
             label={formatRelativeDay(one, today)}
             aria-checked={isChosen}
+            aria-valuetext={isMarked ? t('today.undoneDay') : undefined}
             onPress={() => onPick(one)}
             className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${one === today ? 'border-fill' : 'border-edge'}`}
           >
@@ -51,6 +62,11 @@ export function DayStrip({ day, onPick }: { day: Day; onPick(day: Day): void }):
             <Text variant="strong" color={isChosen ? 'white' : 'ink'}>
               {formatDayOfMonth(one)}
             </Text>
+            {isMarked && (
+              <View
+                className={`absolute bottom-0.5 h-1.5 w-1.5 rounded-full ${isChosen ? 'bg-white' : 'bg-warning'}`}
+              />
+            )}
           </Touch>
         );
       })}
