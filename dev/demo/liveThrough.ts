@@ -53,6 +53,11 @@ export async function liveThrough(family: DemoFamily, firstDay: Day, today: Day)
     await eventsByDaysAgo[daysBetween(day, today)]?.();
     await doChores(family, day, firstDay);
   }
+  await jo.saveChore([family.alex], {
+    title: 'Return the library books',
+    picture: '📚',
+    rewardAmount: '0',
+  });
 
   stage.setTime(null);
   for (const job of ['markMissed', 'extendSeries', 'sendReminders', 'payAllowances'] as const)

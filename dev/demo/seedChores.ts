@@ -82,6 +82,22 @@ export async function seedChores(
     rewardAmount: '4',
     ...checked,
   });
+  await jo.saveChore([mia], {
+    title: 'Sweep the leaves',
+    picture: '🍂',
+    dueDate: today,
+    isOptional: true,
+    ...checked,
+  });
+  await jo.saveChore([alex, jo], {
+    title: 'Change the sheets',
+    picture: '🛏️',
+    repeat: 'afterDone',
+    repeatEvery: 10,
+    dueDate: addDays(today, 2),
+    sharing: 'turns',
+    rewardAmount: '0',
+  });
   await jo.send('saveAllowance', {
     memberId: mia.id,
     amount: '2',

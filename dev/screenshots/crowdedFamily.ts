@@ -36,7 +36,7 @@ export async function seedCrowdedFamily(stage: Stage, email: string): Promise<vo
       rewardAmount: '1000000',
       requiresApproval: true,
     });
-    if (index === 0) await busy[0]?.tick(choreId);
+    if (index < 2) await busy[0]?.tick(choreId);
   }
   for (const person of [owner, ...busy]) {
     await owner.credit(person, '999999.99');

@@ -42,7 +42,7 @@ async function follow(page: Page, steps: Step[]): Promise<void> {
 async function takeTour(
   browser: Browser,
   tourName: string,
-  { entry, stops }: Tour,
+  { entry, stops, viewport = { width: 360, height: 640 } }: Tour,
   colorScheme: 'light' | 'dark',
 ): Promise<void> {
   const pictures = Object.entries(stops)
@@ -51,7 +51,7 @@ async function takeTour(
   if (pictures.length === 0) return;
 
   const page = await browser.newPage({
-    viewport: { width: 360, height: 640 },
+    viewport,
     deviceScaleFactor: 2,
     locale: 'en-GB',
     colorScheme,

@@ -8,6 +8,7 @@ export type Step = string | [label: string, text: string];
 export interface Tour {
   /** Taken once, from the Welcome screen. */
   entry: Step[];
+  viewport?: { width: number; height: number };
   /** Each picture's name, and the steps to it from the first screen. */
   stops: Record<string, Step[]>;
 }
@@ -63,6 +64,20 @@ export const tours: Record<string, Tour> = {
       review: ['Review Tidy'],
       reject: ['Review Tidy', 'Reject'],
       praise: ['Review Tidy', 'Approve with'],
+      chore: ['Tidy the toys'],
+      turns: ['All chores', 'Set the table'],
+      move: ['Tidy the toys', 'Move to'],
+      give: ['Tidy the toys', 'Give to'],
+      'only-sam': ['Show only Sam'],
+      'next-dates': [
+        'Add chore',
+        'Sam',
+        'More',
+        'Weekday of the month',
+        'Last',
+        'Saturday',
+        'Needs approval',
+      ],
       history: ['All chores', 'Feed the cat'],
       households: ['Switch household'],
       handover: ['Hand the phone over'],
@@ -106,6 +121,11 @@ export const tours: Record<string, Tour> = {
       'delete-account': [...settings, 'Delete account'],
     },
   },
+  largephone: {
+    entry: [...signIn(demoEmails.owner), 'Not now'],
+    viewport: { width: 390, height: 844 },
+    stops: { today: [], tomorrow: ['Tomorrow'] },
+  },
   coparent: {
     entry: signIn(demoEmails.coParent),
     stops: { today: [], member: ['Family', 'Alex'], owner: ['Family', 'Jo'] },
@@ -115,6 +135,7 @@ export const tours: Record<string, Tour> = {
     stops: {
       ...tabs,
       chore: ['Tidy the toys'],
+      undo: ['Tidy the toys, for'],
       wishes: ['Lists', 'Sam'],
       rewards: ['Wallet', 'Rewards'],
       charts: ['Charts'],
