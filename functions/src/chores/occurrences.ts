@@ -4,7 +4,7 @@ import type { Occurrence } from '../../../domain/chores/occurrence';
 import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
-import type { CommandScope, HouseholdScope } from '../core/scope';
+import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { matching, type Narrowing } from '../database/documents';
 
 export async function requireOccurrence(
@@ -38,6 +38,13 @@ export function occurrencesOfChore(
 ): Promise<Occurrence[]> {
   return transaction.list(paths.occurrences(household.id), (query) =>
     narrow(query.where('choreId', '==', choreId)),
+  );
+}
+
+/** Those that Still to do lists today, or will list if they are left undone. */
+export function carriedOccurrences(scope: HouseholdScope, choreId: string): Promise<Occurrence[]> {
+  return occurrencesOfChore(scope, choreId, (query) =>
+    query.where('toDoThrough', '>=', todayIn(scope)),
   );
 }
 

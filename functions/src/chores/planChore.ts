@@ -1,17 +1,22 @@
 import isEqual from 'fast-deep-equal';
 import { kindOf, type Chore } from '../../../domain/chores/chore';
-import { isFinished, type Occurrence } from '../../../domain/chores/occurrence';
+import { isChangedByHand, isFinished, type Occurrence } from '../../../domain/chores/occurrence';
 import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { followEdit } from '../../../domain/chores/planning/followEdit';
 import { DAYS_AHEAD, planOccurrences } from '../../../domain/chores/planning/plan';
 import type { Planning } from '../../../domain/chores/planning/planning';
 import { latestById, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
-import { nextScheduledDay } from '../../../domain/schedule/calendar';
+import { nextScheduledDay, scheduledDays } from '../../../domain/schedule/calendar';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
 import { todayIn, type HouseholdScope } from '../core/scope';
-import { occurrencesOfChore, trackedOccurrences, writeOccurrence } from './occurrences';
+import {
+  carriedOccurrences,
+  occurrencesOfChore,
+  trackedOccurrences,
+  writeOccurrence,
+} from './occurrences';
 
 /** Enough to know whose turn is next, and to undo a skip. */
 const ROUNDS_TRACKED = 3;
@@ -46,12 +51,19 @@ export async function planningFrom(
   };
 }
 
-function toTrack({ chore, through }: Planning, occurrences: Occurrence[]): Occurrence[] {
+function toTrack(
+  { chore, through }: Planning,
+  occurrences: Occurrence[],
+  today: Day,
+): Occurrence[] {
   switch (kindOf(chore)) {
     case 'oneOff':
       return occurrences.filter(({ kind }) => kind === 'oneOff');
     case 'calendar':
-      return occurrences.filter(({ plannedDay }) => plannedDay > through);
+      // A day that was moved or given away can outlast its series, or its assignees.
+      return occurrences.filter(
+        (one) => one.plannedDay > through || (isChangedByHand(one) && one.dueDate >= today),
+      );
     case 'afterDone': {
       const ended = sortBy(occurrences.filter(endsARound), ({ plannedDay }) => plannedDay);
       return [...ended.slice(-ROUNDS_TRACKED), ...occurrences.filter((one) => !isFinished(one))];
@@ -60,11 +72,21 @@ function toTrack({ chore, through }: Planning, occurrences: Occurrence[]): Occur
 }
 
 /** When a calendar repeat's next day comes within reach, or else its last is over. Null if it is. */
-function nextLookOn({ chore, through }: Planning, today: Day): Day | null {
+function nextLookOn(
+  { chore, through }: Planning,
+  unfinished: Occurrence[],
+  today: Day,
+): Day | null {
   if (chore.repeat === 'afterDone' || chore.repeat === 'none') return null;
-  if (chore.assigneeIds.length === 0 || nextScheduledDay(chore, today) === null) return null;
-  const unplanned = nextScheduledDay(chore, addDays(through, 1));
-  return unplanned ? addDays(unplanned, -DAYS_AHEAD) : addDays(chore.lastDay ?? through, 1);
+  const isAssigned = chore.assigneeIds.length > 0;
+  const unplanned = isAssigned && nextScheduledDay(chore, addDays(through, 1));
+  if (unplanned) return addDays(unplanned, -DAYS_AHEAD);
+
+  const daysLeft = [
+    ...(isAssigned ? scheduledDays(chore, today, through) : []),
+    ...unfinished.map(({ dueDate }) => dueDate),
+  ];
+  return daysLeft.length > 0 ? addDays(daysLeft.reduce(laterDay), 1) : null;
 }
 
 /** Stores the chore, and those of its planned occurrences that differ from the stored ones. */
@@ -84,11 +106,14 @@ export function storePlan(
     if (!isEqual(occurrence, storedById.get(occurrence.id))) writeOccurrence(scope, occurrence);
   }
 
-  const tracked = toTrack(planning, planned);
-  const lookOn = nextLookOn(planning, todayIn(scope));
+  const today = todayIn(scope);
+  const tracked = toTrack(planning, planned, today);
+  const unfinished = tracked.filter((one) => !isFinished(one));
+  const lookOn = nextLookOn(planning, unfinished, today);
   scope.transaction.set(paths.chores(chore.householdId), {
     ...chore,
-    archived: lookOn === null && tracked.every(isFinished),
+    // Planning brings no chore back, as that has to pass the household's limit.
+    archived: chore.archived || (lookOn === null && unfinished.length === 0),
     dueAt: instantOf(chore.dueDate, chore.dueTime, timeZone),
     trackedIds: tracked.map(({ id }) => id).sort(),
     plannedThrough: through,
@@ -118,6 +143,8 @@ export async function planChore(
     occurrencesOfChore(scope, chore.id, (query) =>
       query.where('status', '==', 'open').where('plannedDay', '<', from),
     ),
+    // A new schedule changes how long the latest miss stays to do.
+    before ? carriedOccurrences(scope, chore.id) : [],
   ]);
   // Whoever has left is taken off, so that an active chore holds no trace of someone erased.
   const involvedIds = involved.filter(({ active }) => active).map(({ id }) => id);
