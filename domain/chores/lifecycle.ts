@@ -1,7 +1,8 @@
+import { union } from '../collections';
 import { isParent, type Member } from '../family/member';
 import { nextReminderAt } from '../reminders/timing';
 import { after } from '../time/durations';
-import { isDone, isUndone, MISSED_AFTER, type Occurrence } from './occurrence';
+import { isDoneByAnyone, isUndone, MISSED_AFTER, type Occurrence } from './occurrence';
 
 const REJECTIONS_KEPT = 20;
 
@@ -28,8 +29,7 @@ export function ticked(
   doer: Pick<Member, 'id' | 'role'>,
   now: Date,
 ): Occurrence {
-  if (isDone(occurrence) || occurrence.status === 'taken' || occurrence.status === 'ended')
-    return occurrence;
+  if (isDoneByAnyone(occurrence) || occurrence.status === 'ended') return occurrence;
   const changedMeanwhile = changeSince(occurrence, doer.id);
   const isLate = occurrence.wasMissed || changedMeanwhile !== null;
   const needsReview = occurrence.requiresApproval || (isLate && !isParent(doer));
@@ -54,6 +54,15 @@ export function reopened(occurrence: Occurrence, now: Date): Occurrence {
   };
 }
 
+/** For work that changes hands, as a review's note was meant for whoever had it. */
+function unreviewed(occurrence: Occurrence): Occurrence {
+  return { ...occurrence, reviewedBy: null, note: null };
+}
+
+export function givenAway(occurrence: Occurrence, to: string): Occurrence {
+  return { ...unreviewed(occurrence), givenTo: to, holderIds: union(occurrence.holderIds, [to]) };
+}
+
 /** Back to what it was before its tick. */
 export function takenBack(occurrence: Occurrence, now: Date): Occurrence {
   const { status, changedMeanwhile, givenTo, plannedFor } = occurrence;
@@ -64,10 +73,7 @@ export function takenBack(occurrence: Occurrence, now: Date): Occurrence {
     case null:
       return reopened(unticked, now);
     case 'givenAway':
-      return reopened(
-        { ...unticked, assigneeId: givenTo ?? plannedFor, reviewedBy: null, note: null },
-        now,
-      );
+      return reopened({ ...unreviewed(unticked), assigneeId: givenTo ?? plannedFor }, now);
     case 'withdrawn':
     case 'skipped':
       return { ...unticked, status: changedMeanwhile };
@@ -104,4 +110,10 @@ export function skipped(occurrence: Occurrence, now: Date): Occurrence {
 export function withdrawn(occurrence: Occurrence): Occurrence {
   if (!isUndone(occurrence)) return occurrence;
   return { ...occurrence, status: 'withdrawn', movedTo: null, givenTo: null, remindAt: null };
+}
+
+/** For work whose chore or person is gone. A miss stays in the history, and is no longer to do. */
+export function givenUp(occurrence: Occurrence): Occurrence {
+  if (occurrence.status !== 'missed') return withdrawn(occurrence);
+  return occurrence.toDoThrough === null ? occurrence : { ...occurrence, carriedThrough: null };
 }

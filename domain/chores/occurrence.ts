@@ -105,6 +105,10 @@ export function isDone({ status }: Occurrence): boolean {
   return status === 'submitted' || status === 'approved';
 }
 
+export function isDoneByAnyone(occurrence: Occurrence): boolean {
+  return isDone(occurrence) || occurrence.status === 'taken';
+}
+
 export function isWithdrawn({ status }: Occurrence): boolean {
   return status === 'withdrawn' || status === 'ended';
 }

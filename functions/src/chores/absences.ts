@@ -1,5 +1,6 @@
 import { isAway, type Absence } from '../../../domain/chores/absence';
 import { maySetAbsences } from '../../../domain/chores/chore';
+import { withdrawn } from '../../../domain/chores/lifecycle';
 import { undoneStatuses } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
@@ -9,7 +10,7 @@ import { addDays, type Day } from '../../../domain/time/days';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { requireMember } from '../core/members';
 import { todayIn, type CommandScope } from '../core/scope';
-import { startReplanning, withdrawAll } from './replanning';
+import { changeAll, startReplanning } from './replanning';
 
 const PAST_TRIPS_KEPT_DAYS = 30;
 
@@ -21,7 +22,7 @@ export const pastAbsenceClearance: FollowUp<{
 }> = {
   name: 'pastAbsenceClearance',
   finish: (run, { householdId, absence, through }) =>
-    withdrawAll(
+    changeAll(
       run,
       householdId,
       (query) =>
@@ -29,8 +30,10 @@ export const pastAbsenceClearance: FollowUp<{
           .where('status', 'in', undoneStatuses)
           .where('dueDate', '>=', absence.from)
           .where('dueDate', '<=', through),
-      ({ kind, assigneeId, dueDate }) =>
-        kind === 'calendar' && isAway([absence], assigneeId, dueDate),
+      (one) =>
+        one.kind === 'calendar' && isAway([absence], one.assigneeId, one.dueDate)
+          ? withdrawn(one)
+          : one,
     ),
 };
 

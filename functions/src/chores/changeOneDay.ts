@@ -1,7 +1,7 @@
-import { kindOf, type Chore } from '../../../domain/chores/chore';
-import { reopened, skipped } from '../../../domain/chores/lifecycle';
+import type { Chore } from '../../../domain/chores/chore';
+import { givenAway, reopened, skipped } from '../../../domain/chores/lifecycle';
 import {
-  isDone,
+  isDoneByAnyone,
   isSettled,
   isUndone,
   isWithdrawn,
@@ -16,6 +16,7 @@ import { todayIn, type CommandScope } from '../core/scope';
 import { changeStatus } from './changeStatus';
 import { requireRoomForChores, requireUsableDay } from './checks';
 import {
+  requireChore,
   requireEditableChore,
   requireOccurrence,
   rivalsOf,
@@ -33,14 +34,11 @@ interface OneDay {
 async function openDay(scope: CommandScope, occurrenceId: string): Promise<OneDay> {
   const occurrence = await requireOccurrence(scope, occurrenceId);
   const chore = await requireEditableChore(scope, occurrence.choreId);
-  if (isDone(occurrence) || occurrence.status === 'taken') throw new Refusal('alreadyDone');
+  const runners = occurrence.sharing === 'firstCome' ? await rivalsOf(scope, occurrence) : [];
+  if ([occurrence, ...runners].some(isDoneByAnyone)) throw new Refusal('alreadyDone');
   if (chore.deleted) throw new Refusal('choreGone');
   if (isWithdrawn(occurrence)) throw new Refusal('dayChanged');
-  return {
-    chore,
-    occurrence,
-    runners: occurrence.sharing === 'firstCome' ? await rivalsOf(scope, occurrence) : [],
-  };
+  return { chore, occurrence, runners };
 }
 
 async function openUndoneDay(scope: CommandScope, occurrenceId: string): Promise<OneDay> {
@@ -51,8 +49,9 @@ async function openUndoneDay(scope: CommandScope, occurrenceId: string): Promise
 
 /** Has the planner place work that was marked by hand. That can make a finished chore active. */
 async function place(scope: CommandScope, chore: Chore, changed: Occurrence[]): Promise<void> {
-  if (chore.archived && kindOf(chore) !== 'calendar') await requireRoomForChores(scope, 1);
-  await planChore(scope, chore, { changed });
+  await planChore(scope, { ...chore, archived: false }, { changed });
+  const planned = await requireChore(scope, chore.id);
+  if (chore.archived && !planned.archived) await requireRoomForChores(scope, 1);
 }
 
 export async function deleteOccurrence(
@@ -117,10 +116,8 @@ export async function reassignOccurrence(
   requireUsableDay(scope, dueDate, [assigneeId], 'assigneeId');
   const ownDay = occurrence.kind === 'oneOff' ? chore.dueDate : occurrence.plannedDay;
   const given = {
-    ...occurrence,
-    givenTo: assigneeId,
+    ...givenAway(occurrence, assigneeId),
     movedTo: dueDate === ownDay ? null : dueDate,
-    holderIds: union(occurrence.holderIds, [assigneeId]),
   };
   await place(scope, { ...chore, involvedIds: union(chore.involvedIds, [assigneeId]) }, [given]);
 }

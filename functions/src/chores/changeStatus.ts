@@ -1,7 +1,5 @@
-import { isAway } from '../../../domain/chores/absence';
 import { reopened, taken, withdrawn } from '../../../domain/chores/lifecycle';
 import { isDone, isFinished, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
-import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
@@ -11,32 +9,17 @@ import { appendLedgerEntry } from '../wallet/ledger';
 import { requireChore, rivalsOf, trackedOccurrences, writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
 
-async function isStillWanted(scope: HouseholdScope, occurrence: Occurrence): Promise<boolean> {
-  const { transaction, household } = scope;
-  const { kind, assigneeId, dueDate, givenTo } = occurrence;
-  const assignee = await transaction.get(paths.members(household.id), assigneeId);
-  const chore = await requireChore(scope, occurrence.choreId);
-  if (chore.deleted || !assignee?.active) return false;
-  if (kind === 'calendar') return !isAway(household.absences, assigneeId, dueDate);
-  return givenTo !== null || chore.assigneeIds.includes(assigneeId);
-}
-
-/** For work that opens again: planning passed it by while it was done, and it may be unwanted now. */
-export async function unlessUnwanted(
-  scope: HouseholdScope,
-  occurrence: Occurrence,
-): Promise<Occurrence> {
-  return (await isStillWanted(scope, occurrence)) ? occurrence : withdrawn(occurrence);
-}
-
 /** One tick closes the work to its rivals, and undoing that tick opens it again. */
-async function settleRace(scope: HouseholdScope, occurrence: Occurrence): Promise<void> {
-  for (const rival of await rivalsOf(scope, occurrence)) {
-    if (isDone(occurrence) && isUndone(rival))
-      writeOccurrence(scope, taken(rival, occurrence.assigneeId));
-    if (!isDone(occurrence) && rival.status === 'taken')
-      writeOccurrence(scope, await unlessUnwanted(scope, reopened(rival, scope.now)));
-  }
+async function rivalsAfter(scope: HouseholdScope, occurrence: Occurrence): Promise<Occurrence[]> {
+  const rivals = await rivalsOf(scope, occurrence);
+  return isDone(occurrence)
+    ? rivals.filter(isUndone).map((rival) => taken(rival, occurrence.assigneeId))
+    : rivals.filter(({ status }) => status === 'taken').map((rival) => reopened(rival, scope.now));
+}
+
+function countAsDone(scope: HouseholdScope, occurrence: Occurrence, done: 1 | -1): void {
+  if (!occurrence.isOptional)
+    addToTally(scope, occurrence.assigneeId, occurrence.dueDate, { done });
 }
 
 async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<void> {
@@ -52,32 +35,31 @@ async function payReward(scope: CommandScope, occurrence: Occurrence): Promise<v
   });
 }
 
-/** A turn that had been dealt to someone else by the time that its tick arrived. */
-function isLateTurn({ sharing, changedMeanwhile }: Occurrence): boolean {
-  return sharing === 'turns' && changedMeanwhile === 'withdrawn';
+/** Lets the planner say what becomes of this work, and of the days after it. */
+async function replanWith(
+  scope: HouseholdScope,
+  choreId: string,
+  changed: Occurrence[],
+): Promise<void> {
+  const chore = await requireChore(scope, choreId);
+  if (!chore.deleted) return planChore(scope, chore, { changed });
+  for (const occurrence of changed.filter(isUndone)) writeOccurrence(scope, withdrawn(occurrence));
 }
 
-/** What a new status means for the chore: a next round, a new rota, a new day, or its end. */
-export async function followStatus(
+/** Finished work starts its chore's next round, or may be the end of its one-off. */
+export async function followFinishedWork(
   scope: HouseholdScope,
-  before: Occurrence,
-  after: Occurrence,
+  occurrence: Occurrence,
 ): Promise<void> {
   // The commonest tick reads nothing more.
-  if (after.kind === 'calendar' && ![before, after].some(isLateTurn)) return;
-  const chore = await requireChore(scope, after.choreId);
-  if (chore.deleted) return;
+  if (occurrence.kind === 'calendar' || !isFinished(occurrence)) return;
+  const chore = await requireChore(scope, occurrence.choreId);
+  if (chore.archived) return;
 
-  if (chore.repeat === 'none' && (isDone(after) || !isDone(before))) {
-    // Nothing has opened again, so there is nothing to place.
-    const archived = (await trackedOccurrences(scope, chore)).every(isFinished);
-    if (archived) scope.transaction.update(paths.chores(chore.householdId), chore.id, { archived });
-    return;
-  }
-  const startsNextRound = chore.repeat === 'afterDone' && endsARound(after);
-  await planChore(scope, startsNextRound ? { ...chore, plannedFrom: todayIn(scope) } : chore, {
-    changed: [after],
-  });
+  if (chore.repeat === 'afterDone')
+    await planChore(scope, { ...chore, plannedFrom: todayIn(scope) }, { changed: [occurrence] });
+  if (chore.repeat === 'none' && (await trackedOccurrences(scope, chore)).every(isFinished))
+    scope.transaction.update(paths.chores(chore.householdId), chore.id, { archived: true });
 }
 
 /** Stores a member's change of an occurrence's status, with all that follows from it. */
@@ -86,17 +68,22 @@ export async function changeStatus(
   before: Occurrence,
   after: Occurrence,
 ): Promise<void> {
-  writeOccurrence(scope, after);
+  const isTicked = isDone(after) && !isDone(before);
+  const isUnticked = isDone(before) && !isDone(after);
+  // Planning passes done work by, and never expected a tick on work that had changed.
+  const upsetsPlan = isUnticked || (isTicked && after.changedMeanwhile !== null);
+  const concernsRivals = upsetsPlan || (isTicked && after.sharing === 'firstCome');
 
-  if (isDone(after) !== isDone(before)) {
-    const work = isDone(after) ? after : before;
-    if (!work.isOptional)
-      addToTally(scope, work.assigneeId, work.dueDate, { done: isDone(after) ? 1 : -1 });
-    if (work.sharing === 'firstCome' || isLateTurn(work)) await settleRace(scope, after);
-  }
+  const changed = [after, ...(concernsRivals ? await rivalsAfter(scope, after) : [])];
+  for (const occurrence of changed) writeOccurrence(scope, occurrence);
+
+  if (isTicked) countAsDone(scope, after, 1);
+  if (isUnticked) countAsDone(scope, before, -1);
   if (after.status === 'approved') {
     await payReward(scope, after);
     await advanceChallenges(scope, after);
   }
-  await followStatus(scope, before, after);
+
+  if (upsetsPlan) await replanWith(scope, after.choreId, changed);
+  else await followFinishedWork(scope, after);
 }

@@ -1,9 +1,15 @@
-import { withdrawn } from '../../../domain/chores/lifecycle';
+import { givenUp } from '../../../domain/chores/lifecycle';
+import { latestById } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
-import { todayIn, type CommandScope } from '../core/scope';
+import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { occurrencesOfChore, requireEditableChore, writeOccurrence } from './occurrences';
+import {
+  carriedOccurrences,
+  occurrencesOfChore,
+  requireEditableChore,
+  writeOccurrence,
+} from './occurrences';
 
 /** History and ledger stay, and submitted work still waits for its review. */
 export async function deleteChore(
@@ -18,13 +24,9 @@ export async function deleteChore(
     extendAt: null,
   });
 
-  const [open, stillToDo] = await Promise.all([
+  const undone = await Promise.all([
     occurrencesOfChore(scope, choreId, matching({ status: 'open' })),
-    occurrencesOfChore(scope, choreId, (query) => query.where('toDoThrough', '>=', todayIn(scope))),
+    carriedOccurrences(scope, choreId),
   ]);
-  for (const occurrence of open) writeOccurrence(scope, withdrawn(occurrence));
-  for (const occurrence of stillToDo) {
-    if (occurrence.status === 'missed')
-      writeOccurrence(scope, { ...occurrence, carriedThrough: null });
-  }
+  for (const occurrence of latestById(...undone)) writeOccurrence(scope, givenUp(occurrence));
 }

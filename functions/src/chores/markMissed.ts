@@ -5,7 +5,7 @@ import { paths } from '../../../domain/paths';
 import { before } from '../../../domain/time/durations';
 import { forEachDueGroup } from '../core/forEachDue';
 import { transactIn, type Run } from '../core/scope';
-import { followStatus } from './changeStatus';
+import { followFinishedWork } from './changeStatus';
 import { writeOccurrence } from './occurrences';
 
 export function markMissed(run: Run): Promise<void> {
@@ -29,7 +29,7 @@ export function markMissed(run: Run): Promise<void> {
         for (const occurrence of current) {
           if (occurrence.status !== 'open' || occurrence.dueAt > cutOff) continue;
           writeOccurrence(scope, missed(occurrence));
-          if (occurrence.isOptional) await followStatus(scope, occurrence, missed(occurrence));
+          await followFinishedWork(scope, missed(occurrence));
         }
       }),
   );

@@ -1,5 +1,5 @@
 import { mayNudge } from '../../../domain/chores/lifecycle';
-import { isUndone } from '../../../domain/chores/occurrence';
+import { isDoneByAnyone, isUndone } from '../../../domain/chores/occurrence';
 import type { CommandInput } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
@@ -17,7 +17,8 @@ export async function nudge(
   const { transaction, household, caller, now } = scope;
   const occurrence = await requireOccurrence(scope, occurrenceId);
   permit(mayNudge(caller, occurrence));
-  if (!isUndone(occurrence)) throw new Refusal('alreadyDone');
+  if (isDoneByAnyone(occurrence)) throw new Refusal('alreadyDone');
+  if (!isUndone(occurrence)) throw new Refusal('dayChanged');
   if (quietUntil(household, now)) throw new Refusal('quietNow');
 
   const chore = await requireChore(scope, occurrence.choreId);

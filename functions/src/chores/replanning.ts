@@ -1,11 +1,11 @@
-import { withdrawn } from '../../../domain/chores/lifecycle';
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { givenUp } from '../../../domain/chores/lifecycle';
+import { undoneStatuses, type Occurrence } from '../../../domain/chores/occurrence';
 import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
-import { matching, type Narrowing } from '../database/documents';
+import type { Narrowing } from '../database/documents';
 import { pagesOf } from '../database/pages';
 import { writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
@@ -45,12 +45,12 @@ export function startReplanning(scope: HouseholdScope, memberId: string | null):
   startFollowUp(scope, replanning, { householdId: scope.household.id, memberId });
 }
 
-/** Withdraws work that planning no longer reaches, page by page. */
-export async function withdrawAll(
+/** Changes work that planning no longer reaches, page by page. */
+export async function changeAll(
   run: Run,
   householdId: string,
   narrow: Narrowing<Occurrence>,
-  isUnwanted: (occurrence: Occurrence) => boolean,
+  change: (occurrence: Occurrence) => Occurrence,
 ): Promise<void> {
   const path = paths.occurrences(householdId);
   for await (const page of pagesOf(narrow(run.database.collection(path)))) {
@@ -59,8 +59,10 @@ export async function withdrawAll(
         path,
         page.map(({ id }) => id),
       );
-      for (const occurrence of current.filter(isUnwanted))
-        writeOccurrence(scope, withdrawn(occurrence));
+      for (const occurrence of current) {
+        const changed = change(occurrence);
+        if (changed !== occurrence) writeOccurrence(scope, changed);
+      }
     });
   }
 }
@@ -71,8 +73,12 @@ export const departureClearance: FollowUp<{ householdId: string; memberId: strin
     await replanning.finish(run, { householdId, memberId });
     const hasReturned = (await run.database.get(paths.members(householdId), memberId))?.active;
     if (hasReturned) return;
-    const open = matching<Occurrence>({ assigneeId: memberId, status: 'open' });
-    await withdrawAll(run, householdId, open, ({ assigneeId }) => assigneeId === memberId);
+    await changeAll(
+      run,
+      householdId,
+      (query) => query.where('assigneeId', '==', memberId).where('status', 'in', undoneStatuses),
+      (occurrence) => (occurrence.assigneeId === memberId ? givenUp(occurrence) : occurrence),
+    );
   },
 };
 

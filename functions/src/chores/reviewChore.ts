@@ -11,9 +11,9 @@ import type { CommandScope } from '../core/scope';
 import type { DocumentKey } from '../database/transaction';
 import type { Notice } from '../push/notice';
 import { notifyAfterCommit } from '../push/notify';
-import { changeStatus, unlessUnwanted } from './changeStatus';
+import { changeStatus } from './changeStatus';
 import { approvalNotice, rejectionNotice } from './notices';
-import { requireOccurrence } from './occurrences';
+import { requireOccurrence, writeOccurrence } from './occurrences';
 
 async function approve(
   scope: CommandScope,
@@ -33,13 +33,11 @@ async function reject(
   occurrence: Occurrence,
   note: string | null,
 ): Promise<Occurrence> {
-  const sentBack = await unlessUnwanted(
-    scope,
-    rejected(occurrence, scope.caller.id, note, scope.now),
-  );
-  const reviewed: Occurrence = isWithdrawn(sentBack) ? { ...sentBack, status: 'ended' } : sentBack;
-  await changeStatus(scope, occurrence, reviewed);
-  return reviewed;
+  await changeStatus(scope, occurrence, rejected(occurrence, scope.caller.id, note, scope.now));
+  const planned = await requireOccurrence(scope, occurrence.id);
+  // Work that is no longer wanted stays on show, for its note.
+  if (isWithdrawn(planned)) writeOccurrence(scope, { ...planned, status: 'ended' });
+  return planned;
 }
 
 function tellDoer(scope: CommandScope, doerId: string, notice: Notice): void {

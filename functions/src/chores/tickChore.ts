@@ -3,6 +3,7 @@ import { mayTickFor, takenBack, ticked } from '../../../domain/chores/lifecycle'
 import {
   hasOpened,
   isDone,
+  isDoneByAnyone,
   isUndone,
   keyOfOccurrence,
   type Occurrence,
@@ -15,7 +16,7 @@ import { laterDay } from '../../../domain/time/days';
 import { requireMember } from '../core/members';
 import { todayIn, type CommandScope } from '../core/scope';
 import { notify } from '../push/notify';
-import { changeStatus, unlessUnwanted } from './changeStatus';
+import { changeStatus } from './changeStatus';
 import { submissionNotice } from './notices';
 import { requireChore, rivalsOf, trackedOccurrences } from './occurrences';
 
@@ -45,16 +46,16 @@ async function openTick(
   return { occurrence, doerId };
 }
 
+async function isDoneByOther(scope: CommandScope, occurrence: Occurrence): Promise<boolean> {
+  if (isUndone(occurrence)) return false;
+  if (isDoneByAnyone(occurrence)) return true;
+  // A winner's tick leaves no mark on work that is withdrawn or skipped.
+  return (await rivalsOf(scope, occurrence)).some(isDone);
+}
+
 async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
   if (occurrence.status === 'ended') throw new Refusal('dayChanged');
-  if (
-    !isUndone(occurrence) &&
-    [occurrence, ...(await rivalsOf(scope, occurrence))].some(
-      (one) => isDone(one) || one.status === 'taken',
-    )
-  ) {
-    throw new Refusal('takenByOther');
-  }
+  if (await isDoneByOther(scope, occurrence)) throw new Refusal('takenByOther');
   const today = todayIn(scope);
   if (!hasOpened(occurrence, laterDay(today, scope.household.dayBeforeZoneChange ?? today)))
     throw new Refusal('tooEarlyToTick');
@@ -101,9 +102,5 @@ export async function takeBackTick(
   const { occurrence, doerId } = await openTick(scope, input);
   if (!isDone(occurrence) || occurrence.assigneeId !== doerId) return;
   if (occurrence.status === 'approved') throw new Refusal('alreadyReviewed');
-  await changeStatus(
-    scope,
-    occurrence,
-    await unlessUnwanted(scope, takenBack(occurrence, scope.now)),
-  );
+  await changeStatus(scope, occurrence, takenBack(occurrence, scope.now));
 }
