@@ -7,7 +7,7 @@ import { createFcmSender } from '../../functions/src/gateways/fcm';
 import { jsonServer, listenOnLoopback } from '../support/loopbackServer';
 
 const destination = { screen: 'today', householdId: 'home' } as const;
-const notification = { title: 'Feed the cat', body: 'Due today', destination };
+const notification = { title: 'Feed the cat', body: 'Due today', destination, tag: 'about-sam' };
 
 describe('FCM', () => {
   async function sendThrough(status: number, errorCode?: string) {
@@ -28,13 +28,17 @@ describe('FCM', () => {
     expect(requests[0].authorization).toBe('Bearer access');
   });
 
-  test('is sent the text, the destination and the channel', async () => {
+  test('is sent the text, the destination, the channel and the tag of the push to replace', async () => {
     const { requests } = await sendThrough(200);
     expect(JSON.parse(requests[0].body).message).toEqual({
       token: 'device',
       notification: { title: 'Feed the cat', body: 'Due today' },
       data: destination,
-      android: { priority: 'HIGH', ttl: '600s', notification: { channel_id: 'family' } },
+      android: {
+        priority: 'HIGH',
+        ttl: '600s',
+        notification: { channel_id: 'family', tag: 'about-sam' },
+      },
     });
   });
 
@@ -95,6 +99,11 @@ describe('APNs', () => {
         body: { aps: { alert: { title: 'Feed the cat', body: 'Due today' } }, body: destination },
       },
     ]);
+  });
+
+  test('is sent the tag of the push to replace', async () => {
+    const { requests } = await sendThrough(200);
+    expect(requests[0].headers).toMatchObject({ 'apns-collapse-id': 'about-sam' });
   });
 
   test('reports a push that it took as sent', async () => {

@@ -5,6 +5,7 @@ import { createStandIns } from '../../dev/server/standIns';
 import { HOME_ZONE, Person } from '../../dev/stage/person';
 import { Stage, type HomeOptions } from '../../dev/stage/stage';
 import { range } from '../../domain/collections';
+import type { TypedInput } from '../../domain/commands';
 import type { Permission } from '../../domain/family/member';
 import { paths } from '../../domain/paths';
 import { deviceTokenId } from '../../domain/reminders/notification';
@@ -12,6 +13,8 @@ import { addDays } from '../../domain/time/days';
 import { MINUTE, SECOND } from '../../domain/time/durations';
 import { endOfDay } from '../../domain/time/zones';
 import { requireDeclaredIndexes } from './indexes';
+
+export type ChoreFields = Partial<TypedInput<'saveChore'>>;
 
 /** A Monday morning in London, where the test households live. */
 const MONDAY_MORNING = '2027-02-01T09:00:00Z';
@@ -58,9 +61,14 @@ export async function parentAndChild(stage: Stage, options?: HomeOptions) {
   return { jo, sam: await jo.addChild('Sam') };
 }
 
+export async function parentAndTwoChildren(stage: Stage, options?: HomeOptions) {
+  const family = await parentAndChild(stage, options);
+  return { ...family, mia: await family.jo.addChild('Mia') };
+}
+
 export async function familyOfFour(stage: Stage, options?: HomeOptions) {
-  const { jo, sam } = await parentAndChild(stage, options);
-  return { jo, sam, mia: await jo.addChild('Mia'), alex: await jo.invite('parent', 'Alex') };
+  const family = await parentAndTwoChildren(stage, options);
+  return { ...family, alex: await family.jo.invite('parent', 'Alex') };
 }
 
 export async function linkedFamilies(stage: Stage) {
