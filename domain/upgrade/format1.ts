@@ -138,3 +138,8 @@ export function upgradedOccurrence(old: Format1Occurrence): Occurrence {
   // The zone only dates a rejection, and the server does that again in the household's.
   return withLookups(occurrence, 'UTC', old.dueAt);
 }
+
+/** For whatever reads a household that may not be upgraded yet. */
+export function inPresentFormat(occurrence: Occurrence | Format1Occurrence): Occurrence {
+  return isFormat1Occurrence(occurrence) ? upgradedOccurrence(occurrence) : occurrence;
+}

@@ -1,10 +1,33 @@
-import { FORMAT } from '../../../domain/format';
+import { FORMAT, isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
+import { isFormat1Chore } from '../../../domain/upgrade/format1';
+import { forEachDueGroup } from '../core/forEachDue';
+import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
+import { storedChoresPath, upgradeChore } from './upgradeChore';
 
-/** Converts one household from format 1. It is marked last, so one that is cut off starts again. */
+/** Converts one household from format 1. It is marked last, so one that is cut off is taken up again. */
 export async function upgradeHousehold(run: Run, householdId: string): Promise<void> {
-  await transactIn(run, householdId, async ({ transaction }) => {
-    transaction.update(paths.households, householdId, { format: FORMAT });
+  const { database, now } = run;
+  const household = await database.get(paths.households, householdId);
+  if (!household || isUpgraded(household)) return;
+  const activeIds = (await activeMembers(database, householdId)).map(({ id }) => id);
+
+  // Chores share no documents, so they go side by side. A command may be waiting.
+  await forEachDueGroup(
+    database.collection(storedChoresPath(householdId)),
+    ({ id }) => id,
+    async (_id, chores) => {
+      for (const chore of chores.filter(isFormat1Chore))
+        await upgradeChore(database, { household, activeIds, now }, chore);
+    },
+  );
+
+  await transactIn(run, householdId, async (scope) => {
+    if (isUpgraded(scope.household)) return;
+    scope.transaction.update(paths.households, householdId, {
+      format: FORMAT,
+      dayBeforeZoneChange: null,
+    });
   });
 }

@@ -1,0 +1,52 @@
+import type { Chore } from '../../../domain/chores/chore';
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import { inHousehold } from '../../../domain/paths';
+import {
+  isFormat1Chore,
+  isFormat1Occurrence,
+  type Format1Chore,
+  type Format1Occurrence,
+} from '../../../domain/upgrade/format1';
+import type { Surroundings } from '../../../domain/upgrade/upgrading';
+import { upgradeOfChore } from '../../../domain/upgrade/wholeChore';
+import type { Database } from '../database/database';
+import { pagesOf } from '../database/pages';
+
+type StoredOccurrence = Occurrence | Format1Occurrence;
+
+export const storedChoresPath = inHousehold<Chore | Format1Chore>('chores');
+const storedOccurrencesPath = inHousehold<StoredOccurrence>('occurrences');
+
+/** The chore goes last, so one that is converted has no occurrence left that is not. */
+export async function upgradeChore(
+  database: Database,
+  surroundings: Surroundings,
+  old: Format1Chore,
+): Promise<void> {
+  const chores = storedChoresPath(old.householdId);
+  const occurrences = storedOccurrencesPath(old.householdId);
+
+  // This needs no lock, as nothing plans or ticks until the household is marked.
+  const pages: StoredOccurrence[][] = [];
+  for await (const page of pagesOf(database.where(occurrences, { choreId: old.id })))
+    pages.push(page.map((snapshot) => snapshot.data()));
+  const { chore, skips, convert } = upgradeOfChore(surroundings, old, pages.flat());
+
+  for (const page of pages) {
+    const ids = page.filter(isFormat1Occurrence).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    await database.transact(async (transaction) => {
+      // Read again, as a reminder, an erasure or another upgrade may have come between.
+      const current = await transaction.getAll(occurrences, ids);
+      for (const one of current.filter(isFormat1Occurrence))
+        transaction.set(occurrences, convert(one));
+    });
+  }
+
+  await database.transact(async (transaction) => {
+    const current = await transaction.get(chores, old.id);
+    if (!current || !isFormat1Chore(current)) return;
+    for (const skip of skips) transaction.set(occurrences, skip);
+    transaction.set(chores, chore);
+  });
+}

@@ -1,0 +1,32 @@
+import type { Person } from '../../dev/stage/person';
+import type { Stage } from '../../dev/stage/stage';
+import { paths } from '../../domain/paths';
+import { restoreFamily } from './format1';
+
+type Family = Awaited<ReturnType<typeof restoreFamily>>;
+
+/** The fixture's family, at the time of its capture. */
+export async function format1Family(stage: Stage) {
+  const family = await restoreFamily(stage);
+  stage.setTime(family.capturedAt);
+  return family;
+}
+
+/** `prepare` runs on format 1, for a case that the fixture does not hold. */
+export async function upgradedFamily(stage: Stage, prepare?: (family: Family) => unknown) {
+  const family = await format1Family(stage);
+  await prepare?.(family);
+  await stage.runJob('upgradeData');
+  return family;
+}
+
+export function changeChore({ stage, householdId }: Person, choreId: string, fields: object) {
+  return stage.database.firestore.doc(`${paths.chores(householdId)}/${choreId}`).update(fields);
+}
+
+export function changeOccurrence(person: Person, choreId: string, day: string, fields: object) {
+  const { occurrenceId } = person.occurrence(choreId, day);
+  return person.stage.database.firestore
+    .doc(`${paths.occurrences(person.householdId)}/${occurrenceId}`)
+    .update(fields);
+}
