@@ -4,14 +4,18 @@ import {
   type CommandInput,
   type CommandName,
 } from '../../../domain/commands';
+import { isUpgraded } from '../../../domain/format';
 import { parseInput } from '../../../domain/input';
 import { Refusal } from '../../../domain/refusal';
 import { callerDocuments, loadCaller } from '../core/caller';
 import { receiptsPath, writeReceipt } from '../core/receipts';
 import { transact, type CommandScope, type Run, type SignIn } from '../core/scope';
+import { upgradeHousehold } from '../upgrade/upgradeHousehold';
 import { handlers } from './handlers';
 import { likelyReads } from './likelyReads';
 import { wholeInput } from './wholeInput';
+
+const NOT_UPGRADED = Symbol('notUpgraded');
 
 function handle<Name extends CommandName>(
   name: Name,
@@ -26,7 +30,7 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
   const { name, clientId, householdId, input: sent, isEdited } = parseInput(envelopeSchema, data);
   const receiptId = `${signIn.uid}_${clientId}`;
 
-  return transact(run, async (base) => {
+  const outcome = await transact(run, async (base) => {
     const { transaction } = base;
     await transaction.preload(
       [receiptsPath(householdId), receiptId],
@@ -34,6 +38,7 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
       ...likelyReads(householdId, name, sent),
     );
     const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
+    if (!isUpgraded(scope.household)) return NOT_UPGRADED;
 
     const receipt = await transaction.get(receiptsPath(householdId), receiptId);
     // Returning the first result would let the caller believe that their edit was saved.
@@ -45,4 +50,9 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
     writeReceipt(scope, { id: receiptId, callerId: signIn.uid, result });
     return result;
   });
+  if (outcome !== NOT_UPGRADED) return outcome;
+
+  // Handlers know only the present format, and the job has not come to this household yet.
+  await upgradeHousehold(run, householdId);
+  return runCommand(run, data, signIn);
 }
