@@ -1,9 +1,17 @@
 import * as v from 'valibot';
+import { keyOfOccurrence } from '../../../domain/chores/occurrence';
 import { parseCommand } from '../../../domain/commands';
 import { idSchema } from '../../../domain/input';
 import { itemTextSchema } from '../../../domain/lists/commands';
+import {
+  upgradedChore,
+  upgradedOccurrence,
+  type Format1Chore,
+  type Format1Occurrence,
+} from '../../../domain/upgrade/format1';
 import { appearances } from '../../theme/appearances';
 import { forParents, noHousehold } from '../live/access';
+import { notWithdrawn } from '../resources/chores';
 import { sealCacheRow } from '../storage/cache';
 import type { PhoneState } from '../storage/phoneState';
 import { joinLines, seal } from '../storage/seal';
@@ -65,7 +73,12 @@ function upgradedCommand(stored: unknown, subjects: Map<string, string>): string
     const input = parseCommand(command.name, command.input);
     const { text, occurrenceId, itemId, itemIds } = command.input;
     const subject = text ?? subjects.get(occurrenceId ?? itemId ?? itemIds?.[0] ?? '') ?? '';
-    return seal(encode({ ...command, input, subject, faults: 0 }));
+    const slot = occurrenceId === undefined ? null : keyOfOccurrence(occurrenceId);
+    const asTick = slot && {
+      input: { ...input, doneBy: slot.plannedFor },
+      shownOn: slot.plannedDay,
+    };
+    return seal(encode({ ...command, input, subject, faults: 0, ...asTick }));
   } catch {
     return DAMAGED;
   }
@@ -92,12 +105,43 @@ export function subjectsIn(cacheRow: string): [id: string, subject: string][] {
   ]);
 }
 
+const querySchema = v.object({
+  path: v.string(),
+  where: v.array(v.tuple([v.string(), v.string(), v.unknown()])),
+});
+
+/** A day's query now leaves out what was withdrawn. */
+function upgradedKey(key: string): string {
+  const query = parsed(querySchema, key);
+  const isOfADay = query?.where.some(([field, test]) => field === 'dueDate' && test === '==');
+  return query && isOfADay
+    ? JSON.stringify({ ...query, where: [notWithdrawn, ...query.where] })
+    : key;
+}
+
+function upgradedData(key: string, data: unknown): unknown {
+  if (Array.isArray(data)) return data.map((document) => upgradedData(key, document));
+  if (data && key.includes('/occurrences')) return upgradedOccurrence(data as Format1Occurrence);
+  if (data && key.includes('/chores')) return upgradedChore(data as Format1Chore);
+  return data;
+}
+
+/** Null if the row is damaged. */
 export function upgradedCacheRow(key: string, row: string): { key: string; row: string } | null {
-  const data = parsed(v.unknown(), jsonIn(row));
+  const data = parsed(
+    v.pipe(
+      v.unknown(),
+      v.transform((old) => upgradedData(key, old)),
+    ),
+    jsonIn(row),
+  );
   if (data === undefined) return null;
 
   // The row does not say whom it is for. The narrowest audience erases it soonest.
   const householdId = /(?:households\/|charts |household[AB]Id","==",")([\w-]+)/.exec(key)?.[1];
   const access = householdId ? forParents(householdId) : noHousehold;
-  return { key, row: sealCacheRow({ order: parseInt(row, 10) || 0, access, text: encode(data) }) };
+  return {
+    key: upgradedKey(key),
+    row: sealCacheRow({ order: parseInt(row, 10) || 0, access, text: encode(data) }),
+  };
 }
