@@ -104,7 +104,7 @@ test('Friday night in Los Angeles is Friday on a phone in Tokyo, until midnight 
   const phone = await Phone.of(jo);
   phone.wakeAt('2036-02-09T07:00Z');
   await phone.see('Friday’s');
-  await phone.see('23:30');
+  await phone.see(/^23:30/);
   phone.wakeAt('2036-02-09T08:00Z');
   await phone.see('Saturday’s');
 });

@@ -36,6 +36,7 @@ test('a denied permission shows a banner that leads to the phone’s settings, a
   const { phone } = await askedForPermission('denied');
   await phone.press(/^Reminders are off/, 'Feed the cat, for Jo');
   expect(Linking.openSettings).toHaveBeenCalled();
+  await phone.press('Wallet');
   await phone.see('£1.00');
 });
 
