@@ -72,10 +72,9 @@ test(
 test(
   'a restart sends it at once',
   withTheWaitFrozen(async () => {
-    const { phone } = await justTicked();
+    const { sam, phone } = await justTicked();
     await phone.restart();
-    await phone.synced();
-    await phone.see('£1.00');
+    await eventually(async () => expect(await ledgerOf(sam)).toEqual(['reward 1.00']));
   }),
 );
 
