@@ -4,6 +4,7 @@ import { DAYS_AHEAD } from '../../../domain/chores/planning/plan';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
 import { after, MINUTE } from '../../../domain/time/durations';
+import { inPresentFormat } from '../../../domain/upgrade/format1';
 import { translatorFor, type Translate } from '../../../domain/words/translator';
 import { localeOf } from '../core/locale';
 import { todayIn, type Run } from '../core/scope';
@@ -85,7 +86,7 @@ export async function renderFeed({ database, now }: Run, path: string): Promise<
   const t = translatorFor(localeOf(member));
   return calendarText(
     member.displayName,
-    occurrences.flatMap((occurrence) => eventOf(occurrence, now, t) ?? []),
+    occurrences.flatMap((occurrence) => eventOf(inPresentFormat(occurrence), now, t) ?? []),
     t,
   );
 }

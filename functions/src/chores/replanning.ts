@@ -1,5 +1,6 @@
 import { givenUp } from '../../../domain/chores/lifecycle';
 import { undoneStatuses, type Occurrence } from '../../../domain/chores/occurrence';
+import type { Household } from '../../../domain/family/household';
 import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { startFollowUp, type FollowUp } from '../core/followUps';
@@ -10,6 +11,11 @@ import { pagesOf } from '../database/pages';
 import { writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
 
+/** A follow-up that fails is tried again, by when the household will have been upgraded. */
+function requireUpgraded(household: Household): void {
+  if (!isUpgraded(household)) throw new Error('The household has to be upgraded first');
+}
+
 /**
  * Replans one member's chores, or with null everyone's. A chore that is done carries the new
  * version, so a second try goes on where the first stopped.
@@ -19,7 +25,7 @@ export const replanning: FollowUp<{ householdId: string; memberId: string | null
   async finish(run, { householdId, memberId }) {
     const household = await run.database.get(paths.households, householdId);
     if (!household) return;
-    if (!isUpgraded(household)) throw new Error('The household has to be upgraded first');
+    requireUpgraded(household);
 
     const chores = paths.chores(householdId);
     const behind = run.database
@@ -55,6 +61,7 @@ export async function changeAll(
   const path = paths.occurrences(householdId);
   for await (const page of pagesOf(narrow(run.database.collection(path)))) {
     await transactIn(run, householdId, async (scope) => {
+      requireUpgraded(scope.household);
       const current = await scope.transaction.getAll(
         path,
         page.map(({ id }) => id),
