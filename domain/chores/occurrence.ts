@@ -118,9 +118,9 @@ export function isSettled(occurrence: Occurrence): boolean {
   return !isUndone(occurrence) && !isWithdrawn(occurrence);
 }
 
-/** An extra job that nobody took up in time. */
-export function hasLapsed({ isOptional, status }: Occurrence): boolean {
-  return isOptional && status === 'missed';
+/** An extra job that nobody took up in time. One that was sent back still has its second try. */
+export function hasLapsed(occurrence: Occurrence): boolean {
+  return occurrence.isOptional && occurrence.status === 'missed' && !isSentBack(occurrence);
 }
 
 /** Nobody is expected to do anything more about it. */

@@ -1,3 +1,4 @@
+import { isStillToDo } from '../../domain/chores/lookups';
 import { outcomeOf } from '../support/outcomes';
 import {
   givePhone,
@@ -6,7 +7,7 @@ import {
   waitUntil,
   type ChoreFields,
 } from '../support/scenes';
-import { diaryOf, occurrencesOf, pushesTo, stillToDoIn } from '../support/stored';
+import { diaryOf, occurrenceOf, occurrencesOf, pushesTo, stillToDoIn } from '../support/stored';
 
 const stage = privateStage();
 
@@ -137,4 +138,15 @@ describe('work that is sent back days later', () => {
     await waitUntil(stage, '2027-02-06T09:00Z');
     expect(await stillToDoIn(jo)).toEqual([]);
   });
+});
+
+test('an extra job that is sent back late keeps its second try', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const choreId = await jo.saveChore([sam], { isOptional: true, requiresApproval: true });
+  await sam.tick(choreId);
+  const work = sam.occurrence(choreId);
+  stage.setTime('2027-02-04T09:00Z');
+  await jo.send('reviewChore', { ...work, verdict: 'reject' });
+  await stage.runJob('markMissed');
+  expect(isStillToDo(await occurrenceOf(sam, choreId, '2027-02-01'), stage.today)).toBe(true);
 });
