@@ -37,6 +37,7 @@ export async function requireDeclaredIndexes(projectId: string) {
     `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
   );
   const { reports = [] } = await response.json();
+  const undeclared = [];
   for (const { index } of reports) {
     const collection = index.name.split('/')[5];
     const fields = index.fields.filter(({ fieldPath }: Field) => fieldPath !== '__name__');
@@ -45,6 +46,8 @@ export async function requireDeclaredIndexes(projectId: string) {
       fields.every((field: Field) => canBeMerged(collection, field))
     )
       continue;
-    expect(declaredIndexes).toContain(describeIndex(collection, index.queryScope, fields));
+    const needed = describeIndex(collection, index.queryScope, fields);
+    if (!declaredIndexes.includes(needed)) undeclared.push(needed);
   }
+  expect(undeclared).toEqual([]);
 }
