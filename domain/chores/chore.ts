@@ -1,9 +1,10 @@
+import { union } from '../collections';
 import { isParent, may, type Member } from '../family/member';
 import type { Schedule } from '../schedule/schedule';
-import type { Day, Weekday } from '../time/days';
+import { earlierDay, type Day, type Weekday } from '../time/days';
 import type { Time } from '../time/zones';
 import { isZero, sum, units, type Amount, type Unit } from '../wallet/amount';
-import type { Slot } from './occurrence';
+import type { Occurrence, Slot } from './occurrence';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
 export type Sharing = (typeof sharings)[number];
@@ -25,6 +26,8 @@ export interface ChoreTerms extends ChoreReward {
   reminderOffsetsMin: number[];
 }
 
+type Placement = Pick<Occurrence, 'assigneeId' | 'dueDate'>;
+
 /** What a chore has beyond its form. */
 export interface ChoreRecord {
   id: string;
@@ -45,6 +48,8 @@ export interface ChoreRecord {
   plannedThrough: Day;
   /** The occurrences that planning needs and could not find by their day, such as a one-off's. */
   trackedIds: string[];
+  /** Whose a one-off is now, and when, after days away and changes by hand. For lists of chores. */
+  placements: Placement[];
   /** The household's `planVersion` when it was last planned. */
   planVersion: number;
   /** When the series next needs more occurrences, or ends. Null if neither will happen. */
@@ -81,6 +86,17 @@ export function termsOf(source: ChoreTerms): ChoreTerms {
 export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {
   if (repeat === 'none') return 'oneOff';
   return repeat === 'afterDone' ? repeat : 'calendar';
+}
+
+/** The chore as it stands, where that is not what its form says. */
+export function asPlaced(chore: Chore): Chore {
+  const { placements } = chore;
+  if (placements.length === 0) return chore;
+  return {
+    ...chore,
+    assigneeIds: union(placements.map(({ assigneeId }) => assigneeId)),
+    dueDate: placements.map(({ dueDate }) => dueDate).reduce(earlierDay),
+  };
 }
 
 export function mayEditChore(member: Member, chore: Pick<Chore, 'createdBy'>): boolean {

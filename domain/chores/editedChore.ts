@@ -29,6 +29,7 @@ function newRecord(id: string, { household, editor, now }: Editing): ChoreRecord
     plannedFrom: today,
     plannedThrough: today,
     trackedIds: [],
+    placements: [],
     planVersion: household.planVersion,
     extendAt: null,
   };

@@ -99,6 +99,7 @@ export function upgradedChore(old: Format1Chore): Chore {
     involvedIds: union([old.createdBy], old.assigneeIds),
     // No schedule of format 1 depends on it. The server puts in the household's.
     weekStart: MONDAY,
+    placements: [],
     trackedIds: [...old.oneOffOccurrenceIds].sort(),
   };
 }

@@ -57,3 +57,15 @@ test('a day that is skipped can be brought back', async () => {
   await phone.press('Undo skip');
   await phone.see('To do');
 });
+
+test('a one-off that was given away and moved is in its new holder’s All chores', async () => {
+  const { jo, sam, mia } = await familyOfFour(stage);
+  const work = sam.occurrence(await jo.saveChore([sam]));
+  await jo.send('reassignOccurrence', { ...work, assigneeId: mia.id });
+  await jo.send('rescheduleOccurrence', { ...work, dueDate: addDays(stage.today, 10) });
+  const phone = await Phone.of(mia);
+  await phone.press('All chores');
+  expect((await phone.control('Feed the cat')).props.accessibilityValue.text).toContain(
+    `Mia ${inDays(10)}`,
+  );
+});

@@ -116,6 +116,9 @@ export function storePlan(
     archived: chore.archived || (lookOn === null && unfinished.length === 0),
     dueAt: instantOf(chore.dueDate, chore.dueTime, timeZone),
     trackedIds: tracked.map(({ id }) => id).sort(),
+    placements: unfinished
+      .filter(({ kind }) => kind === 'oneOff')
+      .map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate })),
     plannedThrough: through,
     extendAt: lookOn === null ? null : startOfDay(lookOn, timeZone),
   });

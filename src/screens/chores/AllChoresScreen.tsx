@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { asPlaced } from '../../../domain/chores/chore';
 import { sortBy } from '../../../domain/collections';
 import { isParent, may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
@@ -20,9 +21,11 @@ export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): React
   const family = useFamily();
   const { me, today, hasPremium, nameOf } = family;
   const chores = useActiveChores();
-  const mine = chores.data?.filter(
-    ({ assigneeIds, createdBy }) => isParent(me) || [...assigneeIds, createdBy].includes(me.id),
-  );
+  const mine = chores.data
+    ?.map(asPlaced)
+    .filter(
+      ({ assigneeIds, createdBy }) => isParent(me) || [...assigneeIds, createdBy].includes(me.id),
+    );
   const showsLimit = chores.data && isParent(me) && !hasPremium;
 
   return (

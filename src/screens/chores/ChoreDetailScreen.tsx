@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
-import { mayEditChore, type Chore } from '../../../domain/chores/chore';
+import { asPlaced, mayEditChore, type Chore } from '../../../domain/chores/chore';
 import { choreDraftOf } from '../../../domain/edits/drafts';
 import { may } from '../../../domain/family/member';
 import type { Day } from '../../../domain/time/days';
@@ -68,7 +68,7 @@ function ChoreWithHistory({
       items={history.data}
       header={
         <>
-          <ChoreSummary chore={chore} />
+          <ChoreSummary chore={asPlaced(chore)} />
           {occurrenceId && (
             <PickedOccurrence occurrenceId={occurrenceId} seenOn={seenOn} chore={chore} />
           )}
