@@ -91,7 +91,15 @@ export function rejected(
   now: Date,
 ): Occurrence {
   const rejections = [...occurrence.rejections, { at: now, by, note }].slice(-REJECTIONS_KEPT);
-  return takenBack({ ...occurrence, reviewedBy: by, note, rejections }, now);
+  const reviewed = { ...occurrence, reviewedBy: by, note, rejections };
+  // The note is for whoever did the work, so it stays theirs even if it had been given away.
+  const isClaimedBack = occurrence.changedMeanwhile === 'givenAway';
+  return takenBack(
+    isClaimedBack
+      ? { ...reviewed, givenTo: occurrence.assigneeId, changedMeanwhile: null }
+      : reviewed,
+    now,
+  );
 }
 
 export function taken(occurrence: Occurrence, by: string): Occurrence {

@@ -135,14 +135,14 @@ describe('a late tick for a day that was given to Mia', () => {
     expect(await outcomeOf(deliver())).toBe('takenByOther');
   });
 
-  test('hands it to Mia again, without Sam’s note, when it is rejected', async () => {
-    const { jo, sam, mia, choreId, monday, deliver } = await givenToMia();
+  test('leaves it with Sam, who gets the note, when it is rejected', async () => {
+    const { jo, sam, choreId, monday, deliver } = await givenToMia();
     await deliver();
-    await jo.send('reviewChore', { ...monday, verdict: 'reject', note: 'You did not' });
+    await jo.send('reviewChore', { ...monday, verdict: 'reject', note: 'Water too' });
     expect(await occurrenceOf(sam, choreId)).toMatchObject({
-      assigneeId: mia.id,
+      assigneeId: sam.id,
       status: 'open',
-      note: null,
+      note: 'Water too',
     });
   });
 

@@ -50,13 +50,9 @@ export function approvalNotice(occurrences: Occurrence[], household: Household):
   };
 }
 
-export function rejectionNotice(
-  occurrence: Occurrence,
-  doerId: string,
-  note: string | null,
-): Notice {
-  const { title, assigneeId } = occurrence;
-  const mayTryAgain = isUndone(occurrence) && assigneeId === doerId;
+export function rejectionNotice(occurrence: Occurrence, note: string | null): Notice {
+  const { title } = occurrence;
+  const mayTryAgain = isUndone(occurrence);
   return {
     title: phrase(mayTryAgain ? 'notices.tryAgain' : 'notices.ended', { title }),
     body: note ?? phrase(mayTryAgain ? 'notices.oneMoreGo' : 'notices.notApproved'),

@@ -60,7 +60,7 @@ export async function reviewChore(
   const notice =
     verdict === 'approve'
       ? approvalNotice([await approve(scope, occurrence, shownReward, note)], scope.household)
-      : rejectionNotice(await reject(scope, occurrence, note), doerId, note);
+      : rejectionNotice(await reject(scope, occurrence, note), note);
   tellDoer(scope, doerId, notice);
 }
 
