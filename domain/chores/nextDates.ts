@@ -37,7 +37,7 @@ function roundsAhead(planning: Planning, planned: Occurrence[], count: number): 
   const completedAt =
     current.completedAt ?? (current.dueAt > planning.now ? current.dueAt : planning.now);
   const next = planOccurrences(
-    planning,
+    { ...planning, chore: { ...planning.chore, plannedFrom: planning.from } },
     latestById(planned, [{ ...current, status: 'approved', completedAt }]),
   );
   return [current, ...roundsAhead(planning, next, count - 1)];

@@ -112,3 +112,11 @@ test('a starter that the child already has is marked', async () => {
   await phone.see('Has it already');
   expect((await phone.control('Make the bed')).props.accessibilityHint).toBe('Has it already');
 });
+
+test('a rota that becomes after-done counts from today’s turn', async () => {
+  const { jo, sam, mia } = await familyOfFour(stage);
+  await sam.tick(await jo.saveChore([sam, mia], { repeat: 'weekly', sharing: 'turns' }));
+  const phone = await Phone.of(jo);
+  await phone.press('All chores', 'Feed the cat', 'Edit chore', 'After it was done');
+  await eventually(() => expect(datesShown(phone)[0]).toBe(`${inDays(2)} · Mia`));
+});

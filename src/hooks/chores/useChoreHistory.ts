@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Chore } from '../../../domain/chores/chore';
+import { kindOf, type Chore } from '../../../domain/chores/chore';
 import { FOR_EVER } from '../../../domain/chores/lookups';
 import { useFamily } from '../../context/FamilyContext';
 import { useLiveEach } from '../../context/useLive';
@@ -12,7 +12,9 @@ import { useQueuedTicks } from './useOccurrences';
 export function useChoreHistory(chore: Chore, openId: string | undefined): Pages<ShownOccurrence> {
   const { me, today } = useFamily();
   const show = useQueuedTicks();
-  const pages = usePages(historyQuery(me, chore.id, chore.repeat === 'none' ? FOR_EVER : today));
+  const pages = usePages(
+    historyQuery(me, chore.id, kindOf(chore) === 'calendar' ? today : FOR_EVER),
+  );
 
   const [openedIds, setOpenedIds] = useState<string[]>([]);
   if (openId && !openedIds.includes(openId)) setOpenedIds([...openedIds, openId]);

@@ -24,7 +24,7 @@ export function useNextDates(chore: Chore, stored: Chore | null): NextDates {
     () => horizonOf(chore, household.absences, today),
     [chore, household, today],
   );
-  const live = useLiveUnion(stored ? nextDatesSources(me, chore, today, through) : []);
+  const live = useLiveUnion(stored ? nextDatesSources(me, stored, today, through) : []);
 
   return useMemo(() => {
     const existing = latestById(live.data ?? []);
