@@ -91,7 +91,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         height: TAB_BAR_HEIGHT,
         boxShadow: `0 8px 24px ${shade}`,
       }}
-      className="absolute inset-x-5 flex-row rounded-full border border-shade bg-card px-2"
+      className="absolute inset-x-5 flex-row rounded-full border border-shade bg-card px-1"
     >
       {(state.routeNames as TabName[]).map((name, index) => (
         <TabButton

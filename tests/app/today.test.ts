@@ -116,3 +116,11 @@ describe('a finished row', () => {
     expect(phone.shows('Feed the cat')).toBe(false);
   });
 });
+
+test('Today shows everyone again when the app is next opened', async () => {
+  const phone = await Phone.of((await leftUndone(0)).jo);
+  await phone.press('Show only Mia');
+  await phone.seeNo('Feed the cat');
+  phone.setAppState('active');
+  await phone.see('Feed the cat');
+});

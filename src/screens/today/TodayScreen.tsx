@@ -9,6 +9,7 @@ import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { useFamily } from '../../context/FamilyContext';
+import { useOnForeground } from '../../context/useOnAppState';
 import {
   useDay,
   useStillToDo,
@@ -44,6 +45,7 @@ export function TodayScreen(): ReactNode {
   const { me, members, everyone, today } = useFamily();
   const [day, chooseDay] = useChosenDay();
   const [pickedId, setPickedId] = useState<string | null>(null);
+  useOnForeground(() => setPickedId(null));
   const [flight, celebrate] = useCelebration();
 
   const onlyId = members.find(({ id }) => id === pickedId)?.id ?? null;
@@ -61,7 +63,7 @@ export function TodayScreen(): ReactNode {
   const justDone = useJustLeft(stillToDo).filter(isDone);
 
   const lines = [
-    ...approvalLines(everyone, narrowed(waiting), narrowed(justReviewed)),
+    ...approvalLines(everyone, waiting, justReviewed),
     ...stillToDoLines(day === today ? narrowed([...stillToDo, ...justDone]) : []),
     ...dayLines(everyone, chores, folded),
   ];
