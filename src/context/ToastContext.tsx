@@ -18,8 +18,15 @@ export interface ToastMessage {
 
 interface Toaster {
   tell(text: string, action?: ToastMessage['action']): void;
+  /** For news that no other toast may replace. It waits its turn. */
+  announce(text: string): void;
   complain(error: unknown): void;
   dismiss(): void;
+}
+
+interface Toasts {
+  passing: ToastMessage | null;
+  announcements: ToastMessage[];
 }
 
 // Two contexts, so that a toast does not redraw all that could show one.
@@ -27,23 +34,36 @@ const ToasterContext = createContext<Toaster | null>(null);
 const MessageContext = createContext<ToastMessage | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const [message, setMessage] = useState<ToastMessage | null>(null);
-  const toaster = useMemo(
-    (): Toaster => ({
-      tell: (text, action) => setMessage({ kind: 'news', text, action }),
+  const [{ passing, announcements }, setToasts] = useState<Toasts>({
+    passing: null,
+    announcements: [],
+  });
+  const toaster = useMemo((): Toaster => {
+    const show = (message: ToastMessage): void =>
+      setToasts((toasts) => ({ ...toasts, passing: message }));
+    return {
+      tell: (text, action) => show({ kind: 'news', text, action }),
+      announce: (text) =>
+        setToasts((toasts) => ({
+          ...toasts,
+          announcements: [...toasts.announcements, { kind: 'news', text }],
+        })),
       // A child who lost a race has done nothing wrong.
       complain: (error) =>
-        setMessage({
+        show({
           kind: isRefusal(error, 'takenByOther') ? 'news' : 'problem',
           text: problemText(error),
         }),
-      dismiss: () => setMessage(null),
-    }),
-    [],
-  );
+      dismiss: () =>
+        setToasts((toasts) => ({
+          passing: null,
+          announcements: toasts.announcements.slice(toasts.passing ? 0 : 1),
+        })),
+    };
+  }, []);
   return (
     <ToasterContext value={toaster}>
-      <MessageContext value={message}>{children}</MessageContext>
+      <MessageContext value={passing ?? announcements[0] ?? null}>{children}</MessageContext>
     </ToasterContext>
   );
 }

@@ -29,14 +29,14 @@ interface Surroundings {
 }
 
 interface Messenger {
-  tell(news: string): void;
+  announce(news: string): void;
   complain(refusal: Refusal): void;
 }
 
 export async function openMemberData(
   { backend, storage, network, reportError }: Surroundings,
   uid: string,
-  { tell, complain: report }: Messenger,
+  { announce, complain: report }: Messenger,
 ): Promise<MemberData> {
   const cache = await Cache.open(storage, uid);
   const live = new ListenerPool(backend, cache, () => report(new Refusal('notUpToDate')));
@@ -54,7 +54,7 @@ export async function openMemberData(
         answer,
         live.read(householdSource(householdId)).data?.currency,
       );
-      if (news) tell(news);
+      if (news) announce(news);
     },
     async catchUp(commands) {
       await catchUp(backend, live, uid, commands);

@@ -2,7 +2,7 @@ import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
-import { ledgerOf } from '../support/stored';
+import { balanceOf, ledgerOf } from '../support/stored';
 
 const stage = sharedStage();
 
@@ -140,4 +140,19 @@ test('the last charts stay readable offline, with their spoken summary', async (
   expect(
     phone.offers(/^Completion rate, by week, oldest first. Sam: (nothing due, ){7}100%$/),
   ).toBe(true);
+});
+
+test('two rewards that were cut meanwhile are both told of', async () => {
+  const { jo, sam, choreId, phone } = await childWithChore();
+  const homeworkId = await jo.saveChore([sam], { title: 'Homework' });
+  await phone.see('Homework');
+  phone.goOffline();
+  await phone.press('Feed the cat, for Sam', 'Homework, for Sam');
+  for (const id of [choreId, homeworkId])
+    await jo.send('saveChore', { choreId: id, rewardAmount: '0.25' });
+  phone.goOnline();
+  await phone.see(/^Feed the cat: the reward/);
+  await eventually(async () => expect(await balanceOf(sam)).toBe('0.50'));
+  await phone.press('Dismiss');
+  await phone.see(/^Homework: the reward/);
 });

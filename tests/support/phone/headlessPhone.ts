@@ -57,7 +57,7 @@ export class HeadlessPhone extends Device {
 
   private async open() {
     this.data = await openMemberData(this.services, this.person.id, {
-      tell: () => undefined,
+      announce: () => undefined,
       complain: ({ details }) => this.refusals.push(details.reason),
     });
   }
