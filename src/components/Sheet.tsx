@@ -1,9 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useEffect,
   useEffectEvent,
+  useMemo,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -18,8 +20,13 @@ import { t } from '../i18n/translate';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 
-/** Tells a text field to use the input that lifts the sheet above the keyboard. */
-export const InSheetContext = createContext(false);
+interface SheetControls {
+  /** Closes this many screens, the sheet included, without asking about what was typed. */
+  leave(screens: number): void;
+}
+
+/** Null outside a sheet. */
+export const SheetContext = createContext<SheetControls | null>(null);
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -69,10 +76,15 @@ export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
   const { card, outline } = usePalette();
   const scroller = useFocusedFieldInView();
   const { isDirty = false, isSaved = false } = header.form ?? {};
-  const shouldClose = useIsFocused() && isSaved;
+  const [screensToLeave, setScreensToLeave] = useState<number | null>(null);
+  const controls = useMemo(() => ({ leave: setScreensToLeave }), []);
+  const isFinished = isSaved || screensToLeave !== null;
+  const shouldClose = useIsFocused() && isFinished;
+  useDiscardGuard(isDirty && !isFinished);
 
-  useDiscardGuard(isDirty && !isSaved);
-  const close = useEffectEvent(onSaved ?? navigation.goBack);
+  const close = useEffectEvent(
+    onSaved ?? (() => navigation.dispatch(StackActions.pop(screensToLeave ?? 1))),
+  );
   useEffect(() => {
     if (shouldClose) close();
   }, [shouldClose]);
@@ -101,7 +113,7 @@ export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
         >
           <SheetHeader {...header} />
           <View style={{ paddingBottom: bottom + 24 }} className="gap-4 px-5 pt-1">
-            <InSheetContext value>{children}</InSheetContext>
+            <SheetContext value={controls}>{children}</SheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

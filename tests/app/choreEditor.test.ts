@@ -120,3 +120,14 @@ test('a rota that becomes after-done counts from today’s turn', async () => {
   await phone.press('All chores', 'Feed the cat', 'Edit chore', 'After it was done');
   await eventually(() => expect(datesShown(phone)[0]).toBe(`${inDays(2)} · Mia`));
 });
+
+test('deleting a chore asks nothing more about what was typed', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await jo.saveChore([sam]);
+  const phone = await Phone.of(jo);
+  await phone.press('Feed the cat', 'Edit chore');
+  await phone.fill({ Title: 'Feed the' });
+  await phone.press('Delete chore');
+  await phone.answer('Delete');
+  await phone.seeNo('History');
+});

@@ -6,7 +6,7 @@ import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import { bodyFont } from '../../theme/fonts';
 import { IconButton } from '../Button';
-import { InSheetContext } from '../Sheet';
+import { SheetContext } from '../Sheet';
 import { Field, fieldFrame, type FieldProps } from './Field';
 
 const exact = { autoCapitalize: 'none', autoCorrect: false } satisfies TextInputProps;
@@ -45,7 +45,8 @@ export function TextField({
   kind = 'sentence',
   ...props
 }: Props): ReactNode {
-  const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  // The sheet's own input lifts it above the keyboard.
+  const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
   const { ink, soft } = usePalette();
   const [isRevealed, setIsRevealed] = useState(false);
   const traits: TextInputProps = kinds[kind];

@@ -13,10 +13,7 @@ import { t } from '../../i18n/translate';
 import { LinkField } from '../links/LinkField';
 import type { ScreenProps } from '../routes';
 
-export function ChatEditorSheet({
-  navigation,
-  route: { params },
-}: ScreenProps<'ChatEditor'>): ReactNode {
+export function ChatEditorSheet({ route: { params } }: ScreenProps<'ChatEditor'>): ReactNode {
   const { me, members } = useFamily();
   const deleteChatGroup = useCommand('deleteChatGroup');
   const newDraft: CommandInput<'saveChatGroup'> = {
@@ -34,11 +31,6 @@ export function ChatEditorSheet({
       member.id !== me.id && (linkId === null || isParent(member) || memberIds.includes(member.id)),
   );
 
-  async function remove(): Promise<void> {
-    await deleteChatGroup({ groupId: draft.groupId });
-    navigation.popToTop();
-  }
-
   return (
     <Sheet title={params ? t('chats.edit') : t('chats.new')} form={form}>
       <TextField {...form.bind('name')} autoFocus={!params} label={t('common.name')} />
@@ -55,7 +47,8 @@ export function ChatEditorSheet({
           label={t('chats.delete')}
           question={t('common.deleteNamed', { name: draft.name })}
           consequence={t('chats.deleteText')}
-          onDelete={remove}
+          onDelete={() => deleteChatGroup({ groupId: draft.groupId })}
+          closesItsPage
         />
       )}
     </Sheet>

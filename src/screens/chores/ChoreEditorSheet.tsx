@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { sharings } from '../../../domain/chores/chore';
 import type { CommandInput } from '../../../domain/commands';
@@ -47,20 +46,15 @@ function SharingField({ form }: { form: Form<ChoreValues> }): ReactNode {
 }
 
 function DeleteChoreButton({ choreId, title, repeat }: CommandInput<'saveChore'>): ReactNode {
-  const navigation = useNavigation<ScreenProps<'ChoreEditor'>['navigation']>();
   const deleteChore = useCommand('deleteChore');
-
-  async function deleteAndLeaveItsPage(): Promise<void> {
-    await deleteChore({ choreId });
-    navigation.pop(2);
-  }
 
   return (
     <DeleteButton
       label={repeat === 'none' ? t('chores.deleteChore') : t('chores.deleteSeries')}
       question={t('common.deleteNamed', { name: title })}
       consequence={t('chores.deleteSeriesText')}
-      onDelete={deleteAndLeaveItsPage}
+      onDelete={() => deleteChore({ choreId })}
+      closesItsPage
     />
   );
 }

@@ -13,10 +13,7 @@ import { t } from '../../i18n/translate';
 import { LinkField } from '../links/LinkField';
 import type { ScreenProps } from '../routes';
 
-export function ListEditorSheet({
-  navigation,
-  route: { params },
-}: ScreenProps<'ListEditor'>): ReactNode {
+export function ListEditorSheet({ route: { params } }: ScreenProps<'ListEditor'>): ReactNode {
   const { me, members } = useFamily();
   const deleteList = useCommand('deleteList');
   const newId = useNewId();
@@ -28,11 +25,6 @@ export function ListEditorSheet({
   const owners = members.filter(({ id }) =>
     mayEditList(me, { householdId: me.householdId, type: 'wish', ownerMemberId: id }),
   );
-
-  async function remove(): Promise<void> {
-    await deleteList({ listId: draft.listId });
-    navigation.popToTop();
-  }
 
   return (
     <Sheet title={isNew ? t('lists.new') : t('lists.edit')} form={form}>
@@ -55,7 +47,8 @@ export function ListEditorSheet({
           label={t('lists.delete')}
           question={t('common.deleteNamed', { name: draft.name })}
           consequence={t('lists.deleteText')}
-          onDelete={remove}
+          onDelete={() => deleteList({ listId: draft.listId })}
+          closesItsPage
         />
       )}
     </Sheet>
