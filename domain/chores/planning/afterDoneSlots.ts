@@ -1,46 +1,62 @@
 import { sortBy } from '../../collections';
-import { addDays, laterDay } from '../../time/days';
+import { addDays, laterDay, type Day } from '../../time/days';
 import { dayAt } from '../../time/zones';
 import { firstDayHome } from '../absence';
 import type { Chore } from '../chore';
-import { FOR_EVER } from '../lookups';
-import { hasLapsed, isFinished, type Occurrence, type Slot } from '../occurrence';
-import { afterTurn, atHomeOn, isPast, nextInTurn, slotOf, type Planning } from './planning';
+import { hasLapsed, isFinished, isSentBack, isSettled, type Occurrence } from '../occurrence';
+import {
+  afterTurn,
+  atHomeOn,
+  isPast,
+  nextInTurn,
+  slotOf,
+  type Planning,
+  type WantedSlot,
+} from './planning';
 
 type AfterDone = Extract<Chore, { repeat: 'afterDone' }>;
 
-/** Whether the next one counts from this one. */
+/** Whether the next one counts from this one. A day that an earlier schedule skipped is no round. */
 export function endsARound(occurrence: Occurrence): boolean {
-  return (
-    occurrence.status === 'approved' || occurrence.status === 'skipped' || hasLapsed(occurrence)
-  );
+  const { kind, status } = occurrence;
+  if (status === 'approved') return true;
+  return kind === 'afterDone' && (status === 'skipped' || hasLapsed(occurrence));
 }
 
 function endedAt({ completedAt, skippedAt, dueAt }: Occurrence): Date {
   return completedAt ?? skippedAt ?? dueAt;
 }
 
-/** Whether an undone one stays as it is: it was changed by hand, or is due. */
+/** Whether an undone one stays as it is: it was changed by hand or sent back, or is due. */
 function isUnderWay(planning: Planning, occurrence: Occurrence): boolean {
   const { assigneeIds, dueDate } = planning.chore;
   const { plannedFor, plannedDay, dueTime, givenTo, movedTo } = occurrence;
   if (isFinished(occurrence)) return false;
   if (givenTo !== null) return true;
-  const isDue = plannedDay >= dueDate && isPast(planning, plannedDay, dueTime);
-  return assigneeIds.includes(plannedFor) && (movedTo !== null || isDue);
+  const hasBegun = isSentBack(occurrence) || isPast(planning, plannedDay, dueTime);
+  return (
+    assigneeIds.includes(plannedFor) && (movedTo !== null || (plannedDay >= dueDate && hasBegun))
+  );
 }
 
-/** `plannedFrom` is the day on which the last round ended, so planning again gives the same day. */
-function nextRound(planning: Planning, chore: AfterDone, ended: Occurrence[]): Slot[] {
+/** A day that an earlier schedule left settled has used up its id. */
+function firstFreeDay(day: Day, occurrences: readonly Occurrence[]): Day {
+  const isUsed = occurrences.some((one) => one.plannedDay === day && isSettled(one));
+  return isUsed ? firstFreeDay(addDays(day, 1), occurrences) : day;
+}
+
+function nextRound(planning: Planning, chore: AfterDone, rounds: Occurrence[]): WantedSlot[] {
   const { timeZone, absences } = planning.household;
+  const ended = rounds.filter(endsARound);
   const last = ended.at(-1);
   const endedOn = last ? dayAt(endedAt(last), timeZone) : null;
-  const plannedDay = [
+  const earliest = [
     chore.dueDate,
-    chore.plannedFrom,
+    planning.from,
     ...(endedOn ? [addDays(endedOn, chore.repeatEvery)] : []),
     ...ended.map((one) => addDays(one.plannedDay, 1)),
   ].reduce(laterDay);
+  const plannedDay = firstFreeDay(earliest, rounds);
   if (chore.lastDay !== null && plannedDay > chore.lastDay) return [];
 
   const queue = ended.reduce<string[]>(
@@ -52,8 +68,9 @@ function nextRound(planning: Planning, chore: AfterDone, ended: Occurrence[]): S
     kind: 'afterDone',
     plannedFor,
     plannedDay,
+    sharing: chore.sharing,
+    movedTo: null,
     opensOn: endedOn && addDays(endedOn, 1),
-    carriedThrough: FOR_EVER,
     queueAfter: afterTurn(queue, plannedFor),
   }));
 }
@@ -63,14 +80,14 @@ export function afterDoneSlots(
   planning: Planning,
   chore: AfterDone,
   occurrences: readonly Occurrence[],
-): Slot[] {
-  const ended = sortBy(occurrences.filter(endsARound), endedAt, ({ plannedDay }) => plannedDay);
+): WantedSlot[] {
+  const rounds = sortBy(occurrences, ({ plannedDay }) => plannedDay);
   const current =
-    occurrences.find(({ status }) => status === 'submitted') ??
-    sortBy(occurrences, ({ plannedDay }) => plannedDay).find((one) => isUnderWay(planning, one));
+    rounds.find(({ status }) => status === 'submitted') ??
+    rounds.find((one) => isUnderWay(planning, one));
 
-  const next: Slot[] = current
-    ? [{ ...slotOf(current), kind: 'afterDone', carriedThrough: FOR_EVER }]
-    : nextRound(planning, chore, ended);
-  return [...ended.map(slotOf), ...next];
+  const next: WantedSlot[] = current
+    ? [{ ...slotOf(current), kind: 'afterDone' }]
+    : nextRound(planning, chore, rounds);
+  return [...rounds.filter(endsARound).map(slotOf), ...next];
 }

@@ -1,39 +1,37 @@
 import { groupBy, union } from '../../collections';
-import {
-  nextScheduledDay,
-  scheduledDayBefore,
-  scheduledDays,
-  type Calendar,
-} from '../../schedule/calendar';
+import { scheduledDayBefore, scheduledDays, type Calendar } from '../../schedule/calendar';
 import { addDays, type Day } from '../../time/days';
-import { DAYS_OF_GRACE } from '../lookups';
-import {
-  isChangedByHand,
-  isDone,
-  isSettled,
-  isUndone,
-  type Occurrence,
-  type Slot,
-} from '../occurrence';
+import { isChangedByHand, isDone, isSettled, isWithdrawn, type Occurrence } from '../occurrence';
 import {
   afterTurn,
   atHomeOn,
+  hasSlot,
   isPast,
   isRaceOver,
   nextInTurn,
+  raceMovedTo,
   slotOf,
   type Planning,
+  type WantedSlot,
 } from './planning';
 
-/** Whether it keeps its day whatever the schedule says: it is done, changed by hand, or due. */
-export function holdsItsDay(planning: Planning, occurrence: Occurrence): boolean {
-  const { kind, plannedDay, plannedFor, givenTo, dueTime, isTurn } = occurrence;
+/** Whether it stays whatever the schedule says: it is done, changed by hand, sent back, or due. */
+function holdsItsDay(planning: Planning, occurrence: Occurrence): boolean {
+  const { kind, plannedDay, plannedFor, givenTo, reviewedBy, dueTime } = occurrence;
   if (isSettled(occurrence)) return true;
-  if (kind !== 'calendar') return false;
-  if (isChangedByHand(occurrence)) return planning.activeIds.includes(givenTo ?? plannedFor);
-  // A turn that was withdrawn after it fell due is still that person's, so nobody inherits it.
-  if (!isUndone(occurrence) && !isTurn) return false;
-  return plannedDay < planning.from || isPast(planning, plannedDay, dueTime);
+  if (kind !== 'calendar' || !hasSlot(occurrence)) return false;
+  if (plannedDay < planning.from || isPast(planning, plannedDay, dueTime)) return true;
+  const isDecided = isChangedByHand(occurrence) || reviewedBy !== null;
+  return isDecided && planning.activeIds.includes(givenTo ?? plannedFor);
+}
+
+/** Whoever was away does not come back to a race that is over. */
+export function holdersOf(planning: Planning, occurrences: readonly Occurrence[]): Occurrence[] {
+  const isOut = (one: Occurrence): boolean =>
+    isWithdrawn(one) &&
+    one.sharing !== 'each' &&
+    isRaceOver(occurrences.filter(({ plannedDay }) => plannedDay === one.plannedDay));
+  return occurrences.filter((one) => holdsItsDay(planning, one) && !isOut(one));
 }
 
 /** Who gets a scheduled day, beside those who hold it already. */
@@ -47,30 +45,24 @@ function dealDay(
   const { sharing, assigneeIds } = planning.chore;
   const atHome = atHomeOn(planning, day);
   if (sharing === 'turns') return held.length > 0 ? [] : nextInTurn(atHome, queue);
-  if (sharing === 'firstCome' && isRaceOver(existing)) return [];
+  const isOpenRace = held.every((one) => one.sharing === 'firstCome' && !isSettled(one));
+  if (sharing === 'firstCome' && !isOpenRace) return [];
 
   // A series that changes hands starts for the newcomer on the first day that nobody else has had.
   const hasChangedHands = held.some(({ plannedFor }) => !assigneeIds.includes(plannedFor));
-  const hasIt = (id: string): boolean =>
-    existing.some((one) => one.plannedFor === id && isUndone(one));
-  return hasChangedHands ? atHome.filter(hasIt) : atHome;
-}
-
-function spanOf(calendar: Calendar, day: Day): Pick<Slot, 'opensOn' | 'carriedThrough'> {
-  const previous = scheduledDayBefore(calendar, day);
-  const next = nextScheduledDay(calendar, addDays(day, 1));
-  return {
-    opensOn: previous && addDays(previous, 1),
-    carriedThrough: next ? addDays(next, -1) : addDays(day, DAYS_OF_GRACE),
-  };
+  const hadIt = assigneeIds.filter((id) =>
+    existing.some((one) => one.plannedFor === id && hasSlot(one)),
+  );
+  return hasChangedHands ? hadIt : union(hadIt, atHome);
 }
 
 export function calendarSlots(
   planning: Planning,
   calendar: Calendar,
   occurrences: readonly Occurrence[],
-): Slot[] {
-  const scheduled = scheduledDays(calendar, planning.from, planning.through);
+): WantedSlot[] {
+  const { chore, from, through } = planning;
+  const scheduled = scheduledDays(calendar, from, through);
   const byDay = groupBy(occurrences, ({ plannedDay }) => plannedDay);
   let queue = [...planning.queue];
 
@@ -78,27 +70,30 @@ export function calendarSlots(
     .sort()
     .flatMap((plannedDay) => {
       const existing = byDay.get(plannedDay) ?? [];
-      const held = existing.filter((occurrence) => holdsItsDay(planning, occurrence));
-      if (plannedDay < planning.from) return held.map(slotOf);
+      const held = holdersOf(planning, existing);
+      if (plannedDay < from) return held.map(slotOf);
 
-      const dealt = scheduled.includes(plannedDay)
-        ? dealDay(planning, plannedDay, existing, held, queue)
-        : [];
       const people = union(
         held.map(({ plannedFor }) => plannedFor),
-        dealt,
+        scheduled.includes(plannedDay) ? dealDay(planning, plannedDay, existing, held, queue) : [],
       );
-      const whoseTurn =
-        planning.chore.sharing === 'turns' && (held.find(isDone)?.plannedFor ?? people[0]);
+      const whoseTurn = chore.sharing === 'turns' && (held.find(isDone)?.plannedFor ?? people[0]);
       if (whoseTurn) queue = afterTurn(queue, whoseTurn);
 
-      const span = spanOf(calendar, plannedDay);
-      return people.map((plannedFor): Slot => ({
-        kind: 'calendar',
-        plannedFor,
-        plannedDay,
-        ...span,
-        queueAfter: plannedFor === whoseTurn ? queue : null,
-      }));
+      const previous = scheduledDayBefore(calendar, plannedDay);
+      return people.map((plannedFor): WantedSlot => {
+        const own = existing.find((one) => one.plannedFor === plannedFor);
+        // A day that is not dealt again stays shared as it was.
+        const { sharing } = own && held.includes(own) ? own : chore;
+        return {
+          kind: 'calendar',
+          plannedFor,
+          plannedDay,
+          sharing,
+          movedTo: sharing === 'firstCome' ? raceMovedTo(existing) : (own?.movedTo ?? null),
+          opensOn: previous && addDays(previous, 1),
+          queueAfter: plannedFor === whoseTurn ? queue : null,
+        };
+      });
     });
 }

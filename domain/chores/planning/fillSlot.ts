@@ -1,11 +1,14 @@
 import isEqual from 'fast-deep-equal';
+import type { Household } from '../../family/household';
 import { nextReminderAt } from '../../reminders/timing';
-import { earlierDay, type Day } from '../../time/days';
+import { nextScheduledDay } from '../../schedule/calendar';
+import { addDays, earlierDay, laterDay, type Day } from '../../time/days';
 import { after } from '../../time/durations';
 import { dayAt, instantOf } from '../../time/zones';
 import { firstDayHome, isAway } from '../absence';
-import { termsOf } from '../chore';
+import { rewardOf, termsOf, type Chore, type ChoreTerms } from '../chore';
 import { withdrawn } from '../lifecycle';
+import { DAYS_OF_GRACE, FOR_EVER } from '../lookups';
 import {
   hasOpened,
   isChangedByHand,
@@ -16,11 +19,11 @@ import {
   type Occurrence,
   type Slot,
 } from '../occurrence';
-import { isPast, type Planning } from './planning';
+import { hasSlot, isPast, type Planning, type WantedSlot } from './planning';
 
 /** A slot's occurrence before anyone has had it. */
 export function vacant(
-  { chore, household }: Pick<Planning, 'chore' | 'household'>,
+  { chore, household }: { chore: Chore; household: Pick<Household, 'timeZone'> },
   slot: Slot,
 ): Occurrence {
   return {
@@ -53,51 +56,83 @@ export function vacant(
 }
 
 /** A calendar repeat passes over a day away, which gives null. Other work waits for the return. */
-function dayAtHome(planning: Planning, occurrence: Occurrence, assigneeId: string): Day | null {
-  const {
-    chore,
-    household: { absences },
-  } = planning;
+function dayAtHome(
+  { chore, household }: Planning,
+  occurrence: Occurrence,
+  assigneeId: string,
+): Day | null {
   const { kind, movedTo, plannedDay } = occurrence;
   const day = movedTo ?? (kind === 'oneOff' ? chore.dueDate : plannedDay);
-  if (kind === 'calendar' && !isChangedByHand(occurrence))
-    return isAway(absences, assigneeId, day) ? null : day;
+  if (kind !== 'calendar' || isChangedByHand(occurrence))
+    return firstDayHome(household.absences, [assigneeId], day);
+  return isAway(household.absences, assigneeId, day) ? null : day;
+}
 
-  const ownDay = firstDayHome(absences, [assigneeId], day);
-  const isRace = chore.sharing === 'firstCome';
-  return isRace && firstDayHome(absences, chore.assigneeIds, day) < ownDay ? null : ownDay;
+/** A repeat is worth doing until its next is due. */
+function carriedThrough(chore: Chore, occurrence: Occurrence, dueDate: Day): Day | null {
+  if (occurrence.kind !== 'calendar' || chore.repeat === 'afterDone') return FOR_EVER;
+  const next = nextScheduledDay(chore, laterDay(addDays(dueDate, 1), chore.plannedFrom));
+  const lastDay = next ? addDays(next, -1) : addDays(dueDate, DAYS_OF_GRACE);
+  if (dueDate >= chore.plannedFrom) return lastDay;
+  // A new schedule brings back no miss that the old one had replaced.
+  return occurrence.carriedThrough && earlierDay(occurrence.carriedThrough, lastDay);
+}
+
+/** What has opened stays open, as its tick may be waiting on a phone. */
+function opensOn(
+  { household, now }: Planning,
+  slot: WantedSlot,
+  earlier: Occurrence,
+  dueDate: Day,
+): Day | null {
+  const today = dayAt(now, household.timeZone);
+  if (hasOpened(earlier, laterDay(today, household.dayBeforeZoneChange ?? today)))
+    return earlier.opensOn;
+  return slot.opensOn && earlierDay(slot.opensOn, dueDate);
+}
+
+/** An edit of a series reaches only what is still ahead. */
+function termsOn(planning: Planning, slot: WantedSlot, earlier: Occurrence, day: Day): ChoreTerms {
+  const isOfSeries = slot.kind === 'calendar' && earlier.kind === 'calendar' && hasSlot(earlier);
+  const keepsTerms = isOfSeries && isPast(planning, day, earlier.dueTime);
+  return { ...termsOf(keepsTerms ? earlier : planning.chore), sharing: slot.sharing };
+}
+
+/** It takes its place in the rota, and a skipped day also a new title or reward. */
+function keepSettled(planning: Planning, slot: WantedSlot, earlier: Occurrence): Occurrence {
+  const occurrence = { ...earlier, kind: slot.kind, queueAfter: slot.queueAfter };
+  if (earlier.status !== 'skipped') return occurrence;
+  const terms = termsOn(planning, slot, earlier, earlier.dueDate);
+  return { ...occurrence, title: terms.title, picture: terms.picture, ...rewardOf(terms) };
 }
 
 /** Works out whose a wanted occurrence is, on which day, and on what terms. */
-export function fillSlot(planning: Planning, slot: Slot, earlier: Occurrence): Occurrence {
+export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurrence): Occurrence {
+  if (isSettled(earlier)) return keepSettled(planning, slot, earlier);
+
   const { chore, household, activeIds, now } = planning;
   const occurrence = { ...earlier, ...slot, opensOn: earlier.opensOn };
-  if (isSettled(occurrence)) return occurrence;
-
   const assigneeId = occurrence.givenTo ?? slot.plannedFor;
   const dueDate = dayAtHome(planning, occurrence, assigneeId);
   if (dueDate === null || !activeIds.includes(assigneeId)) return withdrawn(occurrence);
 
-  // An edit of a series reaches only what is still ahead.
-  const keepsTerms =
-    slot.kind === 'calendar' && isUndone(earlier) && isPast(planning, dueDate, earlier.dueTime);
-  const terms = termsOf(keepsTerms ? earlier : chore);
+  const terms = termsOn(planning, slot, earlier, dueDate);
   const dueAt = instantOf(dueDate, terms.dueTime, household.timeZone);
-
   const keepsTime = isUndone(earlier) && isEqual(dueAt, earlier.dueAt);
   const keepsReminder = keepsTime && isEqual(terms.reminderOffsetsMin, earlier.reminderOffsetsMin);
   const isStillLate =
     keepsTime || (dueDate === earlier.dueDate && after(dueAt, MISSED_AFTER) <= now);
-  // What has opened stays open, as its tick may be waiting on a phone.
-  const isOpenAlready = hasOpened(earlier, dayAt(now, household.timeZone));
 
   return {
     ...occurrence,
     ...terms,
+    // Work that had ended starts afresh, and not as sent back.
+    ...(earlier.status === 'ended' && !hasSlot(earlier) && { reviewedBy: null, note: null }),
     assigneeId,
     dueDate,
     dueAt,
-    opensOn: isOpenAlready ? earlier.opensOn : slot.opensOn && earlierDay(slot.opensOn, dueDate),
+    opensOn: opensOn(planning, slot, earlier, dueDate),
+    carriedThrough: carriedThrough(chore, occurrence, dueDate),
     status: earlier.status === 'missed' && isStillLate ? 'missed' : 'open',
     wasMissed: earlier.wasMissed && isStillLate,
     remindAt: keepsReminder ? earlier.remindAt : nextReminderAt({ ...terms, dueAt }, now),

@@ -34,7 +34,9 @@ function skipsForWorkDoneAhead(
       one.plannedDay > from &&
       nextScheduledDay(calendar, one.plannedDay) !== one.plannedDay,
   );
-  return stranded.map((one) => skipped(vacant(planning, { ...slotOf(one), plannedDay }), now));
+  return stranded.map((one) =>
+    skipped(vacant(planning, { ...slotOf(one), plannedDay, carriedThrough: null }), now),
+  );
 }
 
 /** The few cases in which a new schedule changes what people decided. Planning then does the rest. */

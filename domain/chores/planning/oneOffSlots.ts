@@ -1,30 +1,48 @@
-import { union } from '../../collections';
+import { sortBy, union } from '../../collections';
+import type { Day } from '../../time/days';
+import { firstDayHome } from '../absence';
 import type { Chore } from '../chore';
-import { FOR_EVER } from '../lookups';
-import { isSettled, type Occurrence, type Slot } from '../occurrence';
-import { holdsItsDay } from './calendarSlots';
-import { isRaceOver, slotOf, type Planning } from './planning';
+import { isDone, isSettled, isUndone, isWithdrawn, type Occurrence } from '../occurrence';
+import { holdersOf } from './calendarSlots';
+import { isRaceOver, raceMovedTo, slotOf, type Planning, type WantedSlot } from './planning';
 
 /** Each person's one occurrence. A series that becomes a one-off brings those of that day along. */
-function ownOccurrences(
-  { dueDate }: Chore,
-  occurrences: readonly Occurrence[],
-): Map<string, Occurrence> {
-  const ofThatDay = occurrences.filter(({ plannedDay }) => plannedDay === dueDate);
-  const oneOffs = occurrences.filter(({ kind }) => kind === 'oneOff');
-  return new Map([...ofThatDay, ...oneOffs].map((one) => [one.plannedFor, one]));
+function ownOccurrences({ dueDate }: Chore, occurrences: readonly Occurrence[]): Occurrence[] {
+  const bestLast = sortBy(
+    occurrences.filter(({ kind, plannedDay }) => kind === 'oneOff' || plannedDay === dueDate),
+    (one) => Number(!isWithdrawn(one)),
+    ({ kind }) => Number(kind === 'oneOff'),
+  );
+  return [...new Map(bestLast.map((one) => [one.plannedFor, one])).values()];
 }
 
-function whoDoesIt({ sharing, assigneeIds }: Chore, own: Occurrence[]): string[] {
+/** Nobody takes over a missed mark, so work whose day is over starts today for a newcomer. */
+function movedTo({ chore, from }: Planning, work: Occurrence[]): Day | null {
+  if (work.some(isUndone)) return raceMovedTo(work);
+  return chore.dueDate < from ? from : null;
+}
+
+function whoDoesIt(planning: Planning, own: Occurrence[]): string[] {
+  const { sharing, assigneeIds, dueDate } = planning.chore;
   if (sharing === 'each') return assigneeIds;
-  if (isRaceOver(own)) return [];
-  return sharing === 'turns' ? assigneeIds.slice(0, 1) : assigneeIds;
+  if (own.some(isDone) || isRaceOver(own)) return [];
+
+  const skippedIds = own.filter(isSettled).map(({ plannedFor }) => plannedFor);
+  const runners = assigneeIds.filter((id) => !skippedIds.includes(id));
+  if (sharing === 'turns') return runners.slice(0, 1);
+
+  // A race is run by whoever is home first. Work that was given away waits for its holder.
+  const { absences } = planning.household;
+  const day = firstDayHome(absences, runners, movedTo(planning, own) ?? dueDate);
+  const giverIds = own
+    .filter(({ givenTo }) => givenTo !== null)
+    .map(({ plannedFor }) => plannedFor);
+  return runners.filter((id) => firstDayHome(absences, [id], day) === day || giverIds.includes(id));
 }
 
-export function oneOffSlots(planning: Planning, occurrences: readonly Occurrence[]): Slot[] {
+export function oneOffSlots(planning: Planning, occurrences: readonly Occurrence[]): WantedSlot[] {
   const { chore, activeIds } = planning;
-  const byPerson = ownOccurrences(chore, occurrences);
-  const own = [...byPerson.values()];
+  const own = ownOccurrences(chore, occurrences);
   // Work that was given away stays with its holder when the giver leaves the household.
   const held = own.filter(
     (one) => isSettled(one) || (one.givenTo !== null && !activeIds.includes(one.plannedFor)),
@@ -32,18 +50,20 @@ export function oneOffSlots(planning: Planning, occurrences: readonly Occurrence
 
   const people = union(
     held.map(({ plannedFor }) => plannedFor),
-    whoDoesIt(chore, own),
+    whoDoesIt(planning, own),
   );
-  const slots = people.map((plannedFor): Slot => ({
-    kind: 'oneOff',
-    plannedFor,
-    plannedDay: byPerson.get(plannedFor)?.plannedDay ?? chore.dueDate,
-    opensOn: null,
-    carriedThrough: FOR_EVER,
-    queueAfter: null,
-  }));
-  const fromItsSeries = occurrences.filter(
-    (one) => !own.includes(one) && holdsItsDay(planning, one),
-  );
+  const slots = people.map((plannedFor): WantedSlot => {
+    const theirs = own.filter((one) => one.plannedFor === plannedFor);
+    return {
+      kind: 'oneOff',
+      plannedFor,
+      plannedDay: theirs[0]?.plannedDay ?? chore.dueDate,
+      sharing: chore.sharing,
+      movedTo: movedTo(planning, chore.sharing === 'firstCome' ? own : theirs),
+      opensOn: null,
+      queueAfter: null,
+    };
+  });
+  const fromItsSeries = holdersOf(planning, occurrences).filter((one) => !own.includes(one));
   return [...slots, ...fromItsSeries.map(slotOf)];
 }

@@ -4,12 +4,12 @@ import type { Day } from '../../time/days';
 import { instantOf, type Time } from '../../time/zones';
 import { isAway } from '../absence';
 import type { Chore } from '../chore';
-import { isDone, isSettled, isUndone, type Occurrence, type Slot } from '../occurrence';
+import { isSettled, isUndone, isWithdrawn, type Occurrence, type Slot } from '../occurrence';
 
 export interface Planning {
   /** Its `assigneeIds` are all active members. */
   chore: Chore;
-  household: Pick<Household, 'timeZone' | 'absences'>;
+  household: Pick<Household, 'timeZone' | 'dayBeforeZoneChange' | 'absences'>;
   /** Those involved in the chore who are still members. */
   activeIds: readonly string[];
   /** The days in which a calendar repeat gets occurrences. */
@@ -20,9 +20,17 @@ export interface Planning {
   now: Date;
 }
 
-export function slotOf(occurrence: Occurrence): Slot {
-  const { kind, plannedFor, plannedDay, opensOn, carriedThrough, queueAfter } = occurrence;
-  return { kind, plannedFor, plannedDay, opensOn, carriedThrough, queueAfter };
+/** A slot that the schedule wants filled. Everyone in a race has the same sharing and move. */
+export type WantedSlot = Omit<Slot, 'carriedThrough'> & Pick<Occurrence, 'sharing' | 'movedTo'>;
+
+export function slotOf(occurrence: Occurrence): WantedSlot {
+  const { kind, plannedFor, plannedDay, opensOn, queueAfter, sharing, movedTo } = occurrence;
+  return { kind, plannedFor, plannedDay, opensOn, queueAfter, sharing, movedTo };
+}
+
+/** Work that is withdrawn for a day away keeps its slot. Work that is unwanted is given up. */
+export function hasSlot(occurrence: Occurrence): boolean {
+  return !isWithdrawn(occurrence) || occurrence.carriedThrough !== null;
 }
 
 /** By the wall clock, as a stored instant is out of date when the time zone has just changed. */
@@ -43,7 +51,12 @@ export function afterTurn(queue: readonly string[], memberId: string): string[] 
   return [...without(queue, memberId), memberId];
 }
 
-/** A first-come race takes no more runners once it has been won, or skipped for all. */
+/** Work that only one person is to do takes no more runners once it is won or skipped. */
 export function isRaceOver(race: readonly Occurrence[]): boolean {
-  return race.some(isDone) || (race.some(isSettled) && !race.some(isUndone));
+  return race.some((one) => isSettled(one) && one.sharing !== 'each');
+}
+
+/** Whoever joins a first-come race joins it on the day that it was moved to. */
+export function raceMovedTo(race: readonly Occurrence[]): Day | null {
+  return race.find((one) => isUndone(one) && one.movedTo !== null)?.movedTo ?? null;
 }
