@@ -4,7 +4,7 @@ import type { Schedule } from '../schedule/schedule';
 import { earlierDay, type Day, type Weekday } from '../time/days';
 import type { Time } from '../time/zones';
 import { isZero, sum, units, type Amount, type Unit } from '../wallet/amount';
-import type { Occurrence, Slot } from './occurrence';
+import { isFinished, type Occurrence, type Slot } from './occurrence';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
 export type Sharing = (typeof sharings)[number];
@@ -86,6 +86,12 @@ export function termsOf(source: ChoreTerms): ChoreTerms {
 export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {
   if (repeat === 'none') return 'oneOff';
   return repeat === 'afterDone' ? repeat : 'calendar';
+}
+
+export function placementsOf(occurrences: readonly Occurrence[]): Placement[] {
+  return occurrences
+    .filter((one) => one.kind === 'oneOff' && !isFinished(one))
+    .map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate }));
 }
 
 /** The chore as it stands, where that is not what its form says. */

@@ -1,4 +1,4 @@
-import type { Chore } from '../chores/chore';
+import { placementsOf, type Chore } from '../chores/chore';
 import { withLookups } from '../chores/lookups';
 import { isUndone, keyOfOccurrence, type Occurrence } from '../chores/occurrence';
 import { union } from '../collections';
@@ -66,6 +66,7 @@ export function upgradeOfChore(
       assigneeIds,
       involvedIds: everyoneInvolved(upgrading, old),
       trackedIds: tracked.map(({ id }) => id).sort(),
+      placements: placementsOf(tracked),
       archived: chore.archived && !hasWorkLeft,
     },
     skips: skips.map(refined),

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { kindOf, type Chore } from '../../../domain/chores/chore';
+import { kindOf, placementsOf, type Chore } from '../../../domain/chores/chore';
 import { isChangedByHand, isFinished, type Occurrence } from '../../../domain/chores/occurrence';
 import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { followEdit } from '../../../domain/chores/planning/followEdit';
@@ -116,9 +116,7 @@ export function storePlan(
     archived: chore.archived || (lookOn === null && unfinished.length === 0),
     dueAt: instantOf(chore.dueDate, chore.dueTime, timeZone),
     trackedIds: tracked.map(({ id }) => id).sort(),
-    placements: unfinished
-      .filter(({ kind }) => kind === 'oneOff')
-      .map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate })),
+    placements: placementsOf(tracked),
     plannedThrough: through,
     extendAt: lookOn === null ? null : startOfDay(lookOn, timeZone),
   });
