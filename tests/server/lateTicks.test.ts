@@ -1,5 +1,6 @@
 import { outcomeOf } from '../support/outcomes';
 import {
+  familyOfFour,
   givePhone,
   parentAndTwoChildren,
   privateStage,
@@ -165,4 +166,13 @@ test('Mia cannot claim work that was never hers', async () => {
 test('Mia cannot tick in Sam’s name', async () => {
   const { mia, tick } = await tickedOffline();
   expect(await outcomeOf(mia.send('tickChore', tick))).toBe('notPermitted');
+});
+
+test('a late tick for a one-off that a sibling did is refused, also after it became a series', async () => {
+  const { jo, sam, mia } = await familyOfFour(stage);
+  const choreId = await jo.saveChore([sam], { sharing: 'turns', requiresApproval: true });
+  await jo.send('saveChore', { choreId, assigneeIds: [mia.id] });
+  await mia.tick(choreId);
+  await jo.send('saveChore', { choreId, repeat: 'weekly' });
+  expect(await outcomeOf(sam.tick(choreId))).toBe('takenByOther');
 });

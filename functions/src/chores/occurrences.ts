@@ -2,6 +2,7 @@ import { mayEditChore, type Chore } from '../../../domain/chores/chore';
 import { withLookups } from '../../../domain/chores/lookups';
 import type { Occurrence } from '../../../domain/chores/occurrence';
 import { sharesSlot } from '../../../domain/chores/planning/plan';
+import { latestById } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
@@ -62,11 +63,11 @@ export async function rivalsOf(
 ): Promise<Occurrence[]> {
   const { id, choreId, kind, plannedDay, sharing } = occurrence;
   if (sharing === 'each') return [];
-  const candidates =
-    kind === 'oneOff'
-      ? await trackedOccurrences(scope, await requireChore(scope, choreId))
-      : await occurrencesOfChore(scope, choreId, matching({ plannedDay }));
-  return candidates.filter(
+  const sameDay = await occurrencesOfChore(scope, choreId, matching({ plannedDay }));
+  // A one-off that was moved in format 1 can have a different planned day for each person.
+  const tracked =
+    kind === 'oneOff' ? await trackedOccurrences(scope, await requireChore(scope, choreId)) : [];
+  return latestById(sameDay, tracked).filter(
     (other) => other.id !== id && other.sharing !== 'each' && sharesSlot(occurrence, other),
   );
 }
