@@ -54,7 +54,7 @@ export function isOwner(member: Pick<Member, 'role'>): boolean {
 }
 
 export function isParent(member: Pick<Member, 'role'>): boolean {
-  return member.role !== 'child';
+  return member.role === 'owner' || member.role === 'parent';
 }
 
 export function isChildProfile(member: Member): boolean {
@@ -78,6 +78,25 @@ export function canHold(role: Role, permission: Permission): boolean {
 
 export function may(member: Member, permission: Permission): boolean {
   return isOwner(member) || (canHold(member.role, permission) && member.permissions[permission]);
+}
+
+/** Nobody gives a permission that they lack. */
+export function mayGrant(actor: Member, other: Member, permission: Permission): boolean {
+  return mayManage(actor, other) && canHold(other.role, permission) && may(actor, permission);
+}
+
+/** What someone gets with a role from this giver. They keep what they hold already. */
+export function permissionsFrom(giver: Member, role: Role, held?: Permissions): Permissions {
+  const permissions = defaultPermissions(role);
+  for (const name of permissionNames)
+    permissions[name] &&= may(giver, name) || Boolean(held?.[name]);
+  return permissions;
+}
+
+/** Erasing takes a wallet, chores, lists and messages, so it needs every permission. */
+export function mayErase(actor: Member, other: Member): boolean {
+  // Someone with an account of their own decides for themselves what is erased.
+  return isChildProfile(other) && permissionNames.every((permission) => may(actor, permission));
 }
 
 /** Whether the actor may change the other's role and permissions, or remove them. */

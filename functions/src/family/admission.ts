@@ -4,8 +4,8 @@ import { sortBy } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import {
   avatarColors,
-  defaultPermissions,
   isParent,
+  permissionsFrom,
   type AvatarColor,
   type Member,
 } from '../../../domain/family/member';
@@ -16,7 +16,7 @@ import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { addToFamilyChat } from '../chats/membership';
 import { requireConfirmedEmail } from '../core/authUsers';
 import { checkCode, findCode, issueCode, markCodeUsed } from '../core/codes';
-import { activeMembers } from '../core/members';
+import { activeMembers, requireMember } from '../core/members';
 import {
   transact,
   type CommandScope,
@@ -26,7 +26,7 @@ import {
 } from '../core/scope';
 import { storePin } from './pins';
 
-interface Newcomer extends Pick<Member, 'id' | 'displayName' | 'role'> {
+interface Newcomer extends Pick<Member, 'id' | 'displayName' | 'role' | 'permissions'> {
   /** Null for a child profile. */
   email: string | null;
 }
@@ -51,7 +51,7 @@ async function addHouseholdToUser(
 
 export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Promise<void> {
   const { transaction, household, now } = scope;
-  const { id, displayName, role, email } = newcomer;
+  const { id, displayName, role, permissions, email } = newcomer;
   const members = await activeMembers(transaction, household.id);
   if (members.some((member) => member.id === id))
     throw new Refusal('alreadyMember', { field: 'code' });
@@ -66,7 +66,7 @@ export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Pr
     displayName,
     role,
     avatarColor: leastUsedColor(members),
-    permissions: defaultPermissions(role),
+    permissions,
     active: true,
     hasPin: false,
     mutedNotifications: [],
@@ -81,7 +81,13 @@ export async function addChild(
 ): Promise<{ memberId: string }> {
   permit(isParent(scope.caller));
   const memberId = randomUUID();
-  await admitMember(scope, { id: memberId, displayName, role: 'child', email: null });
+  await admitMember(scope, {
+    id: memberId,
+    displayName,
+    role: 'child',
+    permissions: permissionsFrom(scope.caller, 'child'),
+    email: null,
+  });
   await storePin(scope, memberId, pin);
   return { memberId };
 }
@@ -110,9 +116,11 @@ export async function joinHousehold(
     if (joined && joined.active) return { householdId: joined.householdId };
 
     const { code, household } = await checkCode(scope, 'invite', input.code, uid);
+    const inviter = await requireMember({ ...scope, household }, code.createdBy);
+    const permissions = permissionsFrom(inviter, code.role);
     await admitMember(
       { ...scope, household },
-      { id: uid, email, displayName: input.displayName, role: code.role },
+      { id: uid, email, displayName: input.displayName, role: code.role, permissions },
     );
     markCodeUsed(scope, code, uid);
     return { householdId: household.id };

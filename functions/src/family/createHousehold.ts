@@ -1,5 +1,6 @@
 import { accountCalls } from '../../../domain/accounts/calls';
 import type { Household } from '../../../domain/family/household';
+import { defaultPermissions } from '../../../domain/family/member';
 import { FORMAT } from '../../../domain/format';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
@@ -34,6 +35,9 @@ export async function createHousehold(run: Run, data: unknown, { uid }: SignIn):
       lastAutoPayoutOn: null,
     };
     scope.transaction.set(paths.households, household);
-    await admitMember({ ...scope, household }, { id: uid, email, displayName, role: 'owner' });
+    await admitMember(
+      { ...scope, household },
+      { id: uid, email, displayName, role: 'owner', permissions: defaultPermissions('owner') },
+    );
   });
 }

@@ -3,6 +3,7 @@ import {
   isChildProfile,
   isOwner,
   isParent,
+  mayErase,
   mayManage,
   type Member,
 } from '../../../domain/family/member';
@@ -48,8 +49,7 @@ export async function removeMember(
   // A child who was removed earlier can still be erased.
   if (!member || (!member.active && !eraseHistory)) throw new Refusal('memberGone');
   permit(mayManage(scope.caller, member));
-  // Someone with an account of their own decides for themselves what is erased.
-  permit(isChildProfile(member) || !eraseHistory);
+  permit(!eraseHistory || mayErase(scope.caller, member));
   if (member.active) await dismissMember(scope, member);
   if (isChildProfile(member))
     startFollowUp(scope, eraseHistory ? personErasure : signInRemoval, { uid: memberId });

@@ -1,10 +1,11 @@
 import type { CommandInput } from '../../../domain/commands';
 import {
-  canHold,
   defaultPermissions,
-  isParent,
   isChildProfile,
+  isParent,
+  mayGrant,
   mayManage,
+  permissionsFrom,
   type Member,
 } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
@@ -40,7 +41,10 @@ export async function setRole(
   const member = await requireManaged(scope, memberId);
   if (member.role === role) return;
   if (isChildProfile(member)) throw new Refusal('needsOwnAccount');
-  updateMember(scope, memberId, { role, permissions: defaultPermissions(role) });
+  updateMember(scope, memberId, {
+    role,
+    permissions: permissionsFrom(scope.caller, role, member.permissions),
+  });
   if (role === 'child') await revokeParentAccess(scope, memberId);
   else scope.transaction.delete(paths.allowances(member.householdId), memberId);
 }
@@ -50,7 +54,7 @@ export async function setPermission(
   { memberId, permission, granted }: CommandInput<'setPermission'>,
 ): Promise<void> {
   const member = await requireManaged(scope, memberId);
-  permit(canHold(member.role, permission));
+  permit(!granted || mayGrant(scope.caller, member, permission));
   updateMember(scope, memberId, { permissions: { ...member.permissions, [permission]: granted } });
 }
 

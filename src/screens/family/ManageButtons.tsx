@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { isChildProfile, isOwner, isParent, type Member } from '../../../domain/family/member';
+import {
+  isChildProfile,
+  isOwner,
+  isParent,
+  mayErase,
+  type Member,
+} from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { afterConfirming } from '../../components/confirm';
 import { useFamily } from '../../context/FamilyContext';
@@ -51,7 +57,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
         label={t('family.remove')}
         onPress={afterConfirming(removeQuestion, () => removeMember({ memberId }))}
       />
-      {isChildProfile(member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
+      {mayErase(me, member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import {
   canHold,
   isOwner,
   may,
+  mayGrant,
   mayManage,
   permissionNames,
   type Member,
@@ -24,11 +25,14 @@ function PermissionToggle({
 }): ReactNode {
   const { me } = useFamily();
   const setPermission = useCommand('setPermission');
+  const isBeyondMe =
+    mayManage(me, member) && !may(member, permission) && !mayGrant(me, member, permission);
   return (
     <Toggle
       label={t(`family.permissions.${permission}`)}
       value={may(member, permission)}
-      isDisabled={!mayManage(me, member)}
+      isDisabled={!mayManage(me, member) || isBeyondMe}
+      hint={isBeyondMe ? t('family.cannotGrant') : undefined}
       onChange={(granted) => setPermission({ memberId: member.id, permission, granted })}
     />
   );

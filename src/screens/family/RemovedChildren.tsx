@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isChildProfile, type Member } from '../../../domain/family/member';
+import { mayErase, type Member } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -21,7 +21,8 @@ function RemovedChildRow({ member }: { member: Member }): ReactNode {
 
 /** Child profiles that were removed with their history kept. */
 export function RemovedChildren(): ReactNode {
-  const removed = useFamily().everyone.filter((member) => !member.active && isChildProfile(member));
+  const { me, everyone } = useFamily();
+  const removed = everyone.filter((member) => !member.active && mayErase(me, member));
   if (removed.length === 0) return null;
   return (
     <>
