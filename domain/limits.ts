@@ -2,6 +2,8 @@
 export const limits = {
   members: 20,
   householdsPerAccount: 10,
+  devicesPerMember: 10,
+  pushTokensPerMember: 10,
   freeChores: 15,
   premiumChores: 1000,
   freeListsPerType: 3,

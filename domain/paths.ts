@@ -2,6 +2,7 @@ import type { ChatGroup, Message, ReadMarker } from './chats/chat';
 import type { Chore } from './chores/chore';
 import type { Occurrence } from './chores/occurrence';
 import type { Tally } from './chores/tally';
+import type { Device } from './devices/device';
 import type { Household, User } from './family/household';
 import type { Member } from './family/member';
 import type { FamilyLink } from './links/link';
@@ -40,6 +41,7 @@ export const paths = {
   challenges: inHousehold<Challenge>('challenges'),
   lists: inHousehold<List>('lists'),
   chatGroups: inHousehold<ChatGroup>('chatGroups'),
+  devices: inHousehold<Device>('devices'),
   deviceTokens: inHousehold<DeviceToken>('deviceTokens'),
   items: (householdId: string, listId: string): Path<ListItem> =>
     `households/${householdId}/lists/${listId}/items`,

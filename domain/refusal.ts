@@ -35,6 +35,7 @@ export type InputReason =
   | 'pointsNotWhole';
 
 type AccessReason =
+  | 'signInEnded'
   | 'notMember'
   | 'notPermitted'
   | 'ownerOnly'

@@ -17,6 +17,7 @@ export const {
   createHousehold,
   joinHousehold,
   switchProfile,
+  signOutElsewhere,
   forgetPhone,
   deleteAccount,
   verifyPurchase,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FAMILY_CHAT_ID } from '../../domain/chats/chat';
 import { occurrenceIdOf } from '../../domain/chores/occurrence';
 import type { CommandDraft, CommandName, CommandResult, TypedInput } from '../../domain/commands';
+import type { Device } from '../../domain/devices/device';
 import type { GrantableRole } from '../../domain/family/commands';
 import { paths } from '../../domain/paths';
 import type { PlanId } from '../../domain/premium/purchase';
@@ -26,10 +27,12 @@ export class Person {
     readonly id: string,
     readonly email: string | null,
     readonly householdId: string,
+    /** A child profile's own phone. */
+    readonly deviceId: string | null = null,
   ) {}
 
   get signIn(): SignIn {
-    return { uid: this.id, signInVersion: 0, handedOverBy: null };
+    return { uid: this.id, signedInAt: 0, deviceId: this.deviceId, handedOverBy: null };
   }
 
   call<Result>(
@@ -63,7 +66,22 @@ export class Person {
 
   async addChild(displayName: string): Promise<Person> {
     const { memberId } = await this.send('addChild', { displayName, pin: CHILD_PIN });
-    return new Person(this.stage, memberId, null, this.householdId);
+    return this.setUpPhoneFor(memberId);
+  }
+
+  /** Stores the record that pairing would, which spares a scene the slow check of the PIN. */
+  async setUpPhoneFor(childId: string): Promise<Person> {
+    const { stage, householdId } = this;
+    const device: Device = {
+      id: randomUUID(),
+      householdId,
+      kind: 'paired',
+      setUpBy: this.id,
+      setUpAt: stage.now,
+      memberIds: [childId],
+    };
+    await stage.database.collection(paths.devices(householdId)).doc(device.id).set(device);
+    return new Person(stage, childId, null, householdId, device.id);
   }
 
   async invite(role: GrantableRole, displayName: string, account?: Person): Promise<Person> {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { codeSchema, pinSchema, signInCodeSchema } from '../family/codes';
 import { displayNameSchema, householdSettingsSchema } from '../family/commands';
-import { because, idSchema, setOf } from '../input';
+import { because, idSchema, noInput, setOf } from '../input';
 import { limits } from '../limits';
 import { withoutInvisibles } from '../typedText';
 
@@ -23,6 +23,9 @@ export const newPasswordSchema = v.pipe(
   v.maxLength(200, because('tooLong')),
 );
 
+/** The app's installation. */
+const endpointId = v.nullish(idSchema, null);
+
 /** Callables for someone who is not, or not only, acting as a member of one household. */
 export const accountCalls = {
   requestSignInCode: v.object({ email: emailSchema }),
@@ -38,8 +41,14 @@ export const accountCalls = {
     displayName: displayNameSchema,
   }),
   joinHousehold: v.object({ code: codeSchema, displayName: displayNameSchema }),
-  switchProfile: v.object({ householdId: idSchema, memberId: idSchema, pin: pinSchema }),
-  pairPhone: v.object({ code: codeSchema, pin: pinSchema }),
+  switchProfile: v.object({
+    householdId: idSchema,
+    memberId: idSchema,
+    pin: pinSchema,
+    endpointId,
+  }),
+  pairPhone: v.object({ code: codeSchema, pin: pinSchema, endpointId }),
+  signOutElsewhere: noInput,
   forgetPhone: v.object({ endpointId: idSchema }),
   deleteAccount: v.object({ householdIdsToDelete: setOf(idSchema, limits.householdsPerAccount) }),
 };
@@ -51,6 +60,7 @@ export interface AccountCallResults {
   joinHousehold: { householdId: string };
   switchProfile: { token: string };
   pairPhone: { token: string };
+  signOutElsewhere: { token: string };
   forgetPhone: void;
   deleteAccount: void;
 }

@@ -28,6 +28,7 @@ export const familyCommands = {
   setPin: v.object({ memberId: idSchema, pin: pinSchema }),
   createInvite: v.object({ role: v.picklist(grantableRoles) }),
   createPairingCode: oneMemberSchema,
+  signOutDevice: v.object({ deviceId: idSchema }),
   signOutPhones: oneMemberSchema,
   updateProfile: v.object({
     memberId: idSchema,

@@ -35,11 +35,15 @@ export interface User {
   /** Null for a child profile. */
   email: string | null;
   householdIds: string[];
-  /** Mirrors the member's, so that a phone that was signed out hears of it at once. */
-  signInVersion: number;
+  /** As on each of the account's member documents. */
+  signInsValidFrom?: number;
   createdAt: Date;
 }
 
 export function isPremium(household: Pick<Household, 'premiumUntil'>, now: Date): boolean {
   return household.premiumUntil !== null && household.premiumUntil > now;
+}
+
+export function newUser(id: string, email: string | null, now: Date): User {
+  return { id, email, householdIds: [], createdAt: now };
 }

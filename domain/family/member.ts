@@ -37,16 +37,9 @@ export interface Member {
   active: boolean;
   hasPin: boolean;
   mutedNotifications: NotificationKind[];
-  /** A sign-in that carries a lower number no longer counts. */
-  signInVersion: number;
+  /** In whole seconds. Absent until the account is first signed out everywhere else. */
+  signInsValidFrom?: number;
   joinedAt: Date;
-}
-
-/** The claims in a child profile's custom token. */
-export interface ProfileClaims {
-  signInVersion: number;
-  /** The parent whose phone this is. Null on the child's own phone. */
-  handedOverBy: string | null;
 }
 
 export function isOwner(member: Pick<Member, 'role'>): boolean {
@@ -119,16 +112,4 @@ export function maySwitchTo(actor: Member, handedOverBy: string | null, other: M
   if (actor.id === other.id) return false;
   if (isParent(actor)) return isChildProfile(other);
   return handedOverBy !== null && (isChildProfile(other) || other.id === handedOverBy);
-}
-
-/** Tokens outlive a removal by up to an hour, so the member documents decide. */
-export function isSignInValid(
-  member: Member,
-  claims: ProfileClaims,
-  handingParent: Member | null,
-): boolean {
-  const handoverHolds =
-    claims.handedOverBy === null ||
-    (handingParent !== null && handingParent.active && isParent(handingParent));
-  return member.active && claims.signInVersion >= member.signInVersion && handoverHolds;
 }

@@ -21,6 +21,8 @@ export interface DeviceToken {
   token: string;
   /** The id of the app's installation. */
   endpointId: string;
+  /** The device that it ends with, if it is a child profile's. */
+  deviceId?: string | null;
 }
 
 export function deviceTokenId(memberId: string, endpointId: string): string {

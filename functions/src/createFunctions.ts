@@ -9,6 +9,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 import { deleteAccount } from './accounts/deleteAccount';
 import { reportError } from './accounts/reportError';
 import { confirmSignInCode, requestSignInCode } from './accounts/signInCodes';
+import { forgetPhone, signOutElsewhere } from './accounts/signingOut';
 import { renderFeed } from './calendar/renderFeed';
 import { announceMessage } from './chats/announceMessage';
 import type { Run, Server, SignIn } from './core/scope';
@@ -18,10 +19,11 @@ import { runCommand } from './dispatch/runCommand';
 import { exportHistory } from './export/exportHistory';
 import { joinHousehold } from './family/admission';
 import { createHousehold } from './family/createHousehold';
-import { pairPhone, switchProfile } from './family/phones';
+import { pairPhone } from './family/pairing';
+import { switchProfile } from './family/switchProfile';
 import { getCharts } from './premium/getCharts';
 import { verifyPurchase } from './premium/verifyPurchase';
-import { claimDeviceToken, forgetPhone } from './push/deviceTokens';
+import { claimDeviceToken } from './push/claimDeviceToken';
 
 /** Every deployed function. The server is asked for late, as secrets can be read only at run time. */
 export function createFunctions(getServer: () => Server) {
@@ -59,6 +61,7 @@ export function createFunctions(getServer: () => Server) {
     createHousehold: forSignedIn(createHousehold),
     joinHousehold: forSignedIn(joinHousehold),
     switchProfile: forSignedIn(switchProfile),
+    signOutElsewhere: forSignedIn(signOutElsewhere),
     forgetPhone: forSignedIn(forgetPhone),
     deleteAccount: forSignedIn(deleteAccount),
     verifyPurchase: forSignedIn(verifyPurchase),

@@ -15,6 +15,7 @@ export const {
   createHousehold,
   joinHousehold,
   switchProfile,
+  signOutElsewhere,
   forgetPhone,
   deleteAccount,
   verifyPurchase,

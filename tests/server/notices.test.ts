@@ -1,6 +1,6 @@
 import { paths } from '../../domain/paths';
 import { deviceTokenId } from '../../domain/reminders/notification';
-import { claimDeviceToken } from '../../functions/src/push/deviceTokens';
+import { claimDeviceToken } from '../../functions/src/push/claimDeviceToken';
 import { outcomeOf } from '../support/outcomes';
 import { allow, familyOfFour, givePhone, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';

@@ -4,8 +4,9 @@ import { Person } from '../../dev/stage/person';
 import { profileClaimsOf } from '../../domain/family/claims';
 import type { SignIn } from '../../functions/src/core/scope';
 import { runCommand } from '../../functions/src/dispatch/runCommand';
-import { pairPhone, switchProfile } from '../../functions/src/family/phones';
+import { pairPhone } from '../../functions/src/family/pairing';
 import { pinsPath } from '../../functions/src/family/pins';
+import { switchProfile } from '../../functions/src/family/switchProfile';
 import { outcomeOf, race } from '../support/outcomes';
 import { familyOfFour, parentAndChild, privateStage } from '../support/scenes';
 

@@ -2,9 +2,9 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { isOwner } from '../../../domain/family/member';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
+import { Refusal } from '../../../domain/refusal';
 import { ignoreUnknownUser } from '../core/authUsers';
-import { loadCaller } from '../core/caller';
+import { loadCaller, loadOwnAccount } from '../core/caller';
 import { startFollowUp } from '../core/followUps';
 import { transact, type Run, type SignIn } from '../core/scope';
 import { dismissMember } from '../family/departure';
@@ -19,9 +19,7 @@ export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Pr
   if (!account) return;
   await transact(run, async (base) => {
     const { transaction } = base;
-    const user = await transaction.get(paths.users, signIn.uid);
-    // A child profile is deleted by a parent.
-    permit(user?.email !== null);
+    const user = await loadOwnAccount(transaction, signIn);
 
     for (const householdId of user?.householdIds ?? []) {
       const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };

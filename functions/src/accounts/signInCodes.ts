@@ -5,7 +5,7 @@ import type { Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { after, MINUTE } from '../../../domain/time/durations';
 import { translatorFor } from '../../../domain/words/translator';
-import { ignoreUnknownUser } from '../core/authUsers';
+import { ignoreUnknownUser, tokenFor } from '../core/authUsers';
 import { checkHourlyLimit } from '../core/hourlyLimit';
 import { localeOf } from '../core/locale';
 import { transact, type Run, type TransactionScope } from '../core/scope';
@@ -17,7 +17,7 @@ import {
   type HashedSecret,
 } from '../core/secrets';
 import { CountedRefusal } from '../database/database';
-import { forgetPhones } from '../push/deviceTokens';
+import { startAfresh } from './signingOut';
 
 const LIFETIME_MINUTES = 10;
 const WRONG_TRIES_ALLOWED = 5;
@@ -98,10 +98,7 @@ export async function confirmSignInCode(
   const { email, code, newPassword } = parseInput(accountCalls.confirmSignInCode, data);
   await transact(run, (scope) => spendCode(scope, email, code));
   const uid = await confirmedAccountId(run, email, callerId);
-  if (newPassword) {
-    await run.auth.updateUser(uid, { password: newPassword });
-    // A new password signs the account's other phones out, so their pushes have to stop too.
-    await forgetPhones(run, uid, {});
-  }
-  return { token: await run.auth.createCustomToken(uid) };
+  if (!newPassword) return tokenFor(run, uid);
+  await run.auth.updateUser(uid, { password: newPassword });
+  return startAfresh(run, uid, email);
 }

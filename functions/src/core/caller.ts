@@ -1,31 +1,39 @@
-import { isSignInValid } from '../../../domain/family/member';
+import { isOutdated, mayActAs } from '../../../domain/devices/signIn';
+import type { User } from '../../../domain/family/household';
 import { paths } from '../../../domain/paths';
-import { Refusal } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import type { DocumentKey, Transaction } from '../database/transaction';
 import type { CommandScope, SignIn } from './scope';
 
+type Reader = Pick<Transaction, 'get'>;
+
 /** What `loadCaller` reads, for a caller that fetches other documents in the same round trip. */
-export function callerDocuments({ uid, handedOverBy }: SignIn, householdId: string): DocumentKey[] {
-  const memberIds = handedOverBy === null ? [uid] : [uid, handedOverBy];
-  return [
-    [paths.households, householdId],
-    ...memberIds.map((id): DocumentKey => [paths.members(householdId), id]),
-  ];
+export function callerDocuments({ uid, deviceId }: SignIn, householdId: string): DocumentKey[] {
+  const device: DocumentKey[] = deviceId === null ? [] : [[paths.devices(householdId), deviceId]];
+  return [[paths.households, householdId], [paths.members(householdId), uid], ...device];
 }
 
-/** Refuses anyone who is not an active member of the household. */
+/** Works out which member a sign-in acts as, and refuses anyone else. */
 export async function loadCaller(
-  reader: Pick<Transaction, 'get'>,
+  reader: Reader,
   signIn: SignIn,
   householdId: string,
 ): Promise<Pick<CommandScope, 'household' | 'caller'>> {
-  const members = paths.members(householdId);
-  const [household, caller, handingParent] = await Promise.all([
+  const [household, caller, device] = await Promise.all([
     reader.get(paths.households, householdId),
-    reader.get(members, signIn.uid),
-    signIn.handedOverBy === null ? null : reader.get(members, signIn.handedOverBy),
+    reader.get(paths.members(householdId), signIn.uid),
+    signIn.deviceId === null ? null : reader.get(paths.devices(householdId), signIn.deviceId),
   ]);
-  if (!household || !caller || !isSignInValid(caller, signIn, handingParent))
-    throw new Refusal('notMember');
+  if (!household || !caller?.active) throw new Refusal('notMember');
+  if (!mayActAs(caller, signIn, device)) throw new Refusal('signInEnded');
   return { household, caller };
+}
+
+/** The same door for calls outside a household. Null for an account that has never joined one. */
+export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<User | null> {
+  const user = await reader.get(paths.users, signIn.uid);
+  // A child profile is no account, even if someone attaches an address to its sign-in.
+  permit(user?.email !== null);
+  if (user && isOutdated(signIn, user)) throw new Refusal('signInEnded');
+  return user;
 }

@@ -57,12 +57,13 @@ export function findCode<Wanted extends Kind>(
   return transaction.get(codesPath as Path<Code & { kind: Wanted }>, digestOf(`${kind} ${text}`));
 }
 
-/** A code that can be used, and its household. Anything else counts as a wrong guess. */
+/** A code that is unused, or was used by `user`, and its household. Anything else counts as a wrong guess. */
 export async function checkCode<Wanted extends Kind>(
   scope: TransactionScope,
   kind: Wanted,
   text: string,
   guesser: string,
+  user: string | null = null,
 ): Promise<{ code: Code & { kind: Wanted }; household: HouseholdScope['household'] }> {
   const wrongGuesses = await checkHourlyLimit(
     scope,
@@ -78,7 +79,7 @@ export async function checkCode<Wanted extends Kind>(
   const code = await findCode(scope, kind, text);
   const household = code && (await scope.transaction.get(paths.households, code.householdId));
   if (!code || !household) refuse('codeWrong');
-  if (code.usedBy !== null) refuse('codeUsed');
+  if (code.usedBy !== null && code.usedBy !== user) refuse('codeUsed');
   if (code.expiresAt <= scope.now) refuse('codeExpired');
   return { code, household };
 }

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
+import type { Claims } from '../../../domain/devices/signIn';
 import type { Household } from '../../../domain/family/household';
-import type { Member, ProfileClaims } from '../../../domain/family/member';
+import type { Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import type { Day } from '../../../domain/time/days';
 import { dayAt } from '../../../domain/time/zones';
@@ -32,7 +33,7 @@ export interface CommandScope extends HouseholdScope {
 }
 
 /** Who the request's token says is calling. */
-export interface SignIn extends ProfileClaims {
+export interface SignIn extends Claims {
   uid: string;
 }
 

@@ -4,7 +4,7 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import { logger } from 'firebase-functions/logger';
-import { profileClaimsOf } from '../../../domain/family/claims';
+import { claimsOf } from '../../../domain/devices/signIn';
 import { Refusal, type Reason } from '../../../domain/refusal';
 import { serverFaultDetails } from '../../../domain/serverFault';
 import type { SignIn } from '../core/scope';
@@ -23,13 +23,15 @@ export function rethrowForApp(error: unknown): never {
     throw new HttpsError('internal', 'The server failed', serverFaultDetails);
   }
   const { reason } = error.details;
+  // Without a reason, so that the phone keeps what waits in its outbox for the next sign-in.
+  if (reason === 'signInEnded') throw new HttpsError('unauthenticated', 'Sign in again');
   throw new HttpsError(errorCodes[reason] ?? 'failed-precondition', reason, error.details);
 }
 
 export function signInOf({ auth }: CallableRequest): SignIn {
   // Not a refusal: a phone whose token expired offline sends unsigned, and has to try again.
   if (!auth) throw new HttpsError('unauthenticated', 'Sign in first');
-  return { uid: auth.uid, ...profileClaimsOf(auth.token) };
+  return { uid: auth.uid, ...claimsOf(auth.token) };
 }
 
 /** Google's front end adds the address that it saw at the end. Earlier ones are the caller's word. */

@@ -17,7 +17,8 @@ import { takeBackTick, tickChore } from '../chores/tickChore';
 import type { CommandScope } from '../core/scope';
 import { addChild, createInvite } from '../family/admission';
 import { leaveHousehold, removeMember } from '../family/departure';
-import { createPairingCode, signOutPhones } from '../family/phones';
+import { signOutDevice, signOutPhones } from '../family/devices';
+import { createPairingCode } from '../family/pairing';
 import { setPin } from '../family/pins';
 import { setNotification, updateProfile } from '../family/profile';
 import { setPermission, setRole, transferOwnership } from '../family/roles';
@@ -42,6 +43,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   setPin,
   createInvite,
   createPairingCode,
+  signOutDevice,
   signOutPhones,
   updateProfile,
   setRole,

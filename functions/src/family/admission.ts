@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { sortBy } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
+import { newUser, type User } from '../../../domain/family/household';
 import {
   avatarColors,
   isParent,
@@ -40,13 +41,12 @@ function leastUsedColor(members: Member[]): AvatarColor {
 async function addHouseholdToUser(
   { transaction, household, now }: HouseholdScope,
   { id, email }: Newcomer,
-): Promise<void> {
+): Promise<User> {
   const existing = await transaction.get(paths.users, id);
-  // A child profile stays in its one household, even if someone attaches an address to its sign-in.
-  permit(existing?.email !== null);
-  const user = existing ?? { id, email, householdIds: [], signInVersion: 0, createdAt: now };
+  const user = existing ?? newUser(id, email, now);
   requireRoom(user.householdIds.length, limits.householdsPerAccount, 'householdLimit');
   transaction.set(paths.users, { ...user, householdIds: [...user.householdIds, household.id] });
+  return user;
 }
 
 export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Promise<void> {
@@ -57,7 +57,7 @@ export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Pr
     throw new Refusal('alreadyMember', { field: 'code' });
   requireRoom(members.length, limits.members, 'memberLimit');
 
-  await addHouseholdToUser(scope, newcomer);
+  const { signInsValidFrom } = await addHouseholdToUser(scope, newcomer);
   await addToFamilyChat(scope, id);
   transaction.set(paths.members(household.id), {
     id,
@@ -70,7 +70,7 @@ export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Pr
     active: true,
     hasPin: false,
     mutedNotifications: [],
-    signInVersion: 0,
+    ...(signInsValidFrom && { signInsValidFrom }),
     joinedAt: now,
   });
 }
@@ -103,10 +103,11 @@ export function createInvite(
 export async function joinHousehold(
   run: Run,
   data: unknown,
-  { uid }: SignIn,
+  signIn: SignIn,
 ): Promise<{ householdId: string }> {
+  const { uid } = signIn;
   const input = parseInput(accountCalls.joinHousehold, data);
-  const email = await requireConfirmedEmail(run, uid);
+  const email = await requireConfirmedEmail(run, signIn);
   return transact(run, async (scope) => {
     // Someone whose reply was lost is in already, and should not hear that the code is used.
     const earlier = await findCode(scope, 'invite', input.code);

@@ -10,9 +10,10 @@ import { requireConfirmedEmail } from '../core/authUsers';
 import { transact, type Run, type SignIn } from '../core/scope';
 import { admitMember } from './admission';
 
-export async function createHousehold(run: Run, data: unknown, { uid }: SignIn): Promise<void> {
+export async function createHousehold(run: Run, data: unknown, signIn: SignIn): Promise<void> {
+  const { uid } = signIn;
   const { householdId, displayName, ...settings } = parseInput(accountCalls.createHousehold, data);
-  const email = await requireConfirmedEmail(run, uid);
+  const email = await requireConfirmedEmail(run, signIn);
 
   await transact(run, async (scope) => {
     const existing = await scope.transaction.get(paths.households, householdId);

@@ -16,6 +16,7 @@ import { codesPath } from '../core/codes';
 import { startFollowUp } from '../core/followUps';
 import { endMembership } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
+import { releaseDevices } from './devices';
 import { personErasure, signInRemoval } from './personErasure';
 import { pinsPath } from './pins';
 import { revokeParentAccess } from './roles';
@@ -32,6 +33,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
   releaseFromChores(scope, memberId);
   await Promise.all([
     revokeFeed(scope, memberId),
+    releaseDevices(scope, memberId),
     removeFromOwnChats(scope, memberId),
     transaction.deleteMatching(codesPath, { householdId, memberId }),
     transaction.deleteMatching(paths.deviceTokens(householdId), { memberId }),

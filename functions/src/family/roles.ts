@@ -15,6 +15,7 @@ import { adoptOrphanedChats, removeFromSharedChats } from '../chats/membership';
 import { codesPath } from '../core/codes';
 import { activeMembers, requireMember, requireOwner, updateMember } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
+import { devicesSetUpBy, endDevice } from './devices';
 
 async function requireManaged(scope: CommandScope, memberId: string): Promise<Member> {
   const member = await requireMember(scope, memberId);
@@ -26,6 +27,8 @@ async function requireManaged(scope: CommandScope, memberId: string): Promise<Me
 export async function revokeParentAccess(scope: HouseholdScope, parentId: string): Promise<void> {
   const { transaction, household } = scope;
   await transaction.deleteMatching(codesPath, { householdId: household.id, createdBy: parentId });
+  for (const device of await devicesSetUpBy(scope, household.id, parentId))
+    await endDevice(scope, device);
   await removeFromSharedChats(scope, parentId);
   const members = (await activeMembers(transaction, household.id)).filter(({ active }) => active);
   await adoptOrphanedChats(scope, members.filter(isParent));

@@ -1,51 +1,37 @@
-import { accountCalls } from '../../../domain/accounts/calls';
-import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
-import type { DeviceToken } from '../../../domain/reminders/notification';
-import type { Run, SignIn } from '../core/scope';
+import { deviceTokenId, type DeviceToken } from '../../../domain/reminders/notification';
+import type { TransactionScope } from '../core/scope';
+import { matching } from '../database/documents';
 
-/** At sign-out. A phone that a parent handed over is registered in that parent's name. */
-export async function forgetPhone(
-  run: Run,
-  data: unknown,
-  { uid, handedOverBy }: SignIn,
-): Promise<void> {
-  const { endpointId } = parseInput(accountCalls.forgetPhone, data);
-  await forgetPhones(run, handedOverBy ?? uid, { endpointId });
-}
-
-export async function forgetPhones(
-  { database }: Run,
+/** Those that match, in all of a person's households. */
+export async function deletePushTokens(
+  { transaction }: TransactionScope,
   memberId: string,
   which: Partial<DeviceToken>,
-): Promise<void> {
-  const user = await database.get(paths.users, memberId);
-  for (const householdId of user?.householdIds ?? []) {
-    await database.deleteAll(
-      database.where(paths.deviceTokens(householdId), { ...which, memberId }),
-    );
+): Promise<DeviceToken[]> {
+  const deleted: DeviceToken[] = [];
+  for (const householdId of (await transaction.get(paths.users, memberId))?.householdIds ?? []) {
+    const path = paths.deviceTokens(householdId);
+    for (const pushToken of await transaction.list(path, matching({ ...which, memberId }))) {
+      transaction.delete(path, pushToken.id);
+      deleted.push(pushToken);
+    }
   }
+  return deleted;
 }
 
-/**
- * Runs when a token is stored. Someone who signed out offline could not remove theirs, and the
- * next person on that phone must not get their messages.
- */
-export async function claimDeviceToken(
-  { database }: Run,
-  { householdId, tokenId }: { householdId: string; tokenId: string },
+/** From this commit on, a phone that changes hands hears what its new holder may, and nothing else. */
+export async function passPushToken(
+  scope: TransactionScope,
+  endpointId: string,
+  fromId: string,
+  to: Pick<DeviceToken, 'memberId' | 'deviceId'>,
 ): Promise<void> {
-  const device = await database.get(paths.deviceTokens(householdId), tokenId);
-  if (!device) return;
-  const { docs: samePhone } = await database
-    .everywhere<DeviceToken>('deviceTokens')
-    .where('token', '==', device.token)
-    .get();
-  // Triggers come in any order, so the newest document decides and not the one that fired.
-  const [newest] = samePhone.toSorted(
-    (first, second) => second.updateTime.toMillis() - first.updateTime.toMillis(),
-  );
-  for (const snapshot of samePhone) {
-    if (snapshot.data().memberId !== newest?.data().memberId) await snapshot.ref.delete();
+  const [pushToken] = await deletePushTokens(scope, fromId, { endpointId });
+  if (!pushToken) return;
+  const passed = { ...pushToken, ...to, id: deviceTokenId(to.memberId, endpointId) };
+  for (const householdId of (await scope.transaction.get(paths.users, to.memberId))?.householdIds ??
+    []) {
+    scope.transaction.set(paths.deviceTokens(householdId), passed);
   }
 }

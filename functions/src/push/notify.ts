@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions/logger';
 import { isParent, type Member } from '../../../domain/family/member';
+import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import type {
   DeviceToken,
@@ -14,31 +15,31 @@ import type { Notice } from './notice';
 import { renderNotice } from './renderNotice';
 
 export interface Recipient extends Member {
-  devices: DeviceToken[];
+  pushTokens: DeviceToken[];
 }
 
 export async function loadAudience(
   reader: Pick<Transaction, 'list'>,
   householdId: string,
 ): Promise<Recipient[]> {
-  const [members, devices] = await Promise.all([
-    activeMembers(reader, householdId),
-    reader.list(paths.deviceTokens(householdId)),
-  ]);
-  return members.map((member) => ({
-    ...member,
-    devices: devices.filter(({ memberId }) => memberId === member.id),
-  }));
+  const members = await activeMembers(reader, householdId);
+  // Member by member, so that nobody's flood of tokens is read or crowds out anyone else's.
+  const pushTokensOf = (memberId: string): Promise<DeviceToken[]> =>
+    reader.list(paths.deviceTokens(householdId), (query) =>
+      query.where('memberId', '==', memberId).limit(limits.pushTokensPerMember),
+    );
+  return Promise.all(
+    members.map(async (member) => ({ ...member, pushTokens: await pushTokensOf(member.id) })),
+  );
 }
 
-export function hears({ devices, mutedNotifications }: Recipient, kind: NotificationKind): boolean {
-  return devices.length > 0 && !mutedNotifications.includes(kind);
+export function hears({ pushTokens, mutedNotifications }: Recipient, kind: NotificationKind): boolean {
+  return pushTokens.length > 0 && !mutedNotifications.includes(kind);
 }
 
 /** Who hears a member's reminders: they do, or the parents for a child who has no phone. */
 export function remindedFor(assignee: Recipient, audience: Recipient[]): Recipient[] {
-  if (assignee.mutedNotifications.includes('reminders')) return [];
-  const goesToParents = !isParent(assignee) && assignee.devices.length === 0;
+  const goesToParents = !isParent(assignee) && assignee.pushTokens.length === 0;
   return (goesToParents ? audience.filter(isParent) : [assignee]).filter((recipient) =>
     hears(recipient, 'reminders'),
   );
@@ -67,7 +68,7 @@ async function pushToDevice(
 export function pushTo(server: Server, recipient: Recipient, notice: Notice): Promise<Delivery[]> {
   const notification = renderNotice(notice, localeOf(recipient));
   return Promise.all(
-    recipient.devices.map((device) =>
+    recipient.pushTokens.map((device) =>
       pushToDevice(server, recipient.householdId, device, notification),
     ),
   );

@@ -34,9 +34,9 @@ export class Device {
     this.boot();
   }
 
-  async signInAs({ id, stage }: Person) {
+  async signInAs({ id, stage, deviceId }: Person) {
     await signInWithToken(this.services.backend, {
-      token: await stage.server.auth.createCustomToken(id),
+      token: await stage.server.auth.createCustomToken(id, { deviceId }),
     });
   }
 

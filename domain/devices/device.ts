@@ -1,0 +1,11 @@
+/** A sign-in that is no account's own. Deleting this record ends it. */
+export interface Device {
+  id: string;
+  householdId: string;
+  /** A child's own phone, or a parent's in a child's hands. */
+  kind: 'paired' | 'handedOver';
+  setUpBy: string;
+  setUpAt: Date;
+  /** The child profiles for whom it may act. */
+  memberIds: string[];
+}

@@ -1,0 +1,58 @@
+import { accountCalls } from '../../../domain/accounts/calls';
+import type { CommandInput } from '../../../domain/commands';
+import { parseInput } from '../../../domain/input';
+import { paths } from '../../../domain/paths';
+import { Refusal } from '../../../domain/refusal';
+import { tokenFor } from '../core/authUsers';
+import { checkCode, issueCode, markCodeUsed } from '../core/codes';
+import { requireMember } from '../core/members';
+import { transact, type CommandScope, type Run } from '../core/scope';
+import { digestOf } from '../core/secrets';
+import { admitDevice, newDevice, requireChildProfile } from './devices';
+import { checkPin } from './pins';
+
+export async function createPairingCode(
+  scope: CommandScope,
+  { memberId }: CommandInput<'createPairingCode'>,
+): Promise<{ code: string }> {
+  await requireChildProfile(scope, memberId);
+  return issueCode(scope, { kind: 'pairing', memberId });
+}
+
+/** Signs a child's own phone in. Nobody is signed in yet, so wrong codes count by network address. */
+export async function pairPhone(
+  run: Run,
+  data: unknown,
+  networkAddress: string,
+): Promise<{ token: string }> {
+  const input = parseInput(accountCalls.pairPhone, data);
+  // The same phone with the same code gets the same id, so it can try again if the reply is lost.
+  const deviceId = digestOf(`${input.code} ${input.endpointId ?? networkAddress}`);
+
+  const childId = await transact(run, async (base) => {
+    const { code, household } = await checkCode(
+      base,
+      'pairing',
+      input.code,
+      networkAddress,
+      deviceId,
+    );
+    const scope = { ...base, household };
+    const child = await requireMember(scope, code.memberId);
+    await checkPin(scope, child.id, input.pin);
+
+    if (code.usedBy === null) {
+      markCodeUsed(scope, code, deviceId);
+      await admitDevice(
+        scope,
+        { ...newDevice(scope, 'paired', code.createdBy), id: deviceId },
+        child.id,
+      );
+    }
+    // A parent may have signed it out between the two tries.
+    if (!(await scope.transaction.get(paths.devices(household.id), deviceId)))
+      throw new Refusal('codeUsed', { field: 'code' });
+    return child.id;
+  });
+  return tokenFor(run, childId, { deviceId });
+}

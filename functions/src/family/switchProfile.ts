@@ -1,0 +1,45 @@
+import { accountCalls } from '../../../domain/accounts/calls';
+import type { Claims } from '../../../domain/devices/signIn';
+import { isParent, maySwitchTo } from '../../../domain/family/member';
+import { parseInput } from '../../../domain/input';
+import { paths } from '../../../domain/paths';
+import { permit, Refusal } from '../../../domain/refusal';
+import { tokenFor } from '../core/authUsers';
+import { loadCaller } from '../core/caller';
+import { requireMember } from '../core/members';
+import { transact, type Run, type SignIn } from '../core/scope';
+import { passPushToken } from '../push/deviceTokens';
+import { admitDevice, endDevice, newDevice } from './devices';
+import { checkPin } from './pins';
+
+/** Hands a parent's phone to a child, on to a sibling, or back. */
+export async function switchProfile(
+  run: Run,
+  data: unknown,
+  signIn: SignIn,
+): Promise<{ token: string }> {
+  const { householdId, memberId, pin, endpointId } = parseInput(accountCalls.switchProfile, data);
+
+  const claims = await transact(run, async (base): Promise<Partial<Claims>> => {
+    const scope = { ...base, ...(await loadCaller(base.transaction, signIn, householdId)) };
+    const { transaction, caller } = scope;
+    const wanted = await requireMember(scope, memberId);
+    permit(maySwitchTo(caller, signIn.handedOverBy, wanted));
+    if (!caller.hasPin) throw new Refusal('parentPinNeeded');
+    await checkPin(scope, memberId, pin);
+
+    const recorded =
+      signIn.deviceId && (await transaction.get(paths.devices(householdId), signIn.deviceId));
+    const device = recorded || newDevice(scope, 'handedOver', caller.id);
+    const deviceId = isParent(wanted) ? null : device.id;
+    if (endpointId) await passPushToken(scope, endpointId, caller.id, { memberId, deviceId });
+
+    if (deviceId === null) {
+      await endDevice(scope, device);
+      return {};
+    }
+    await admitDevice(scope, device, memberId);
+    return { deviceId, handedOverBy: device.setUpBy };
+  });
+  return tokenFor(run, memberId, claims);
+}
