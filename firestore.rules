@@ -8,25 +8,33 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    function member(householdId, uid) {
-      return get(/databases/$(database)/documents/households/$(householdId)/members/$(uid)).data;
+    function me(householdId) {
+      return get(/databases/$(database)/documents/households/$(householdId)/members/$(request.auth.uid)).data;
     }
 
-    function isActiveParent(person) {
-      return person.active && person.role != 'child';
+    function isOnRecordedDevice(householdId) {
+      return request.auth.uid in get(/databases/$(database)/documents/households/$(householdId)/devices/$(request.auth.token.deviceId)).data.memberIds;
     }
 
-    // A token outlives a removal or a forced sign-out, so the member documents decide.
+    function isLaterThanSignOut(person) {
+      let signedInAt = request.auth.token.get('signedInAt', request.auth.token.get('auth_time', 0));
+      return signedInAt >= person.get('signInsValidFrom', 0);
+    }
+
+    // A token outlives a removal or a sign-out, so the stored documents decide who acts.
+    function actsAs(householdId, roles) {
+      let member = me(householdId);
+      return member.active
+        && member.role in roles
+        && (member.userId == null ? isOnRecordedDevice(householdId) : isLaterThanSignOut(member));
+    }
+
     function isMember(householdId) {
-      let me = member(householdId, request.auth.uid);
-      let handedOverBy = request.auth.token.get('handedOverBy', null);
-      return me.active
-        && request.auth.token.get('signInVersion', 0) >= me.signInVersion
-        && (handedOverBy == null || isActiveParent(member(householdId, handedOverBy)));
+      return actsAs(householdId, ['owner', 'parent', 'child']);
     }
 
     function isParent(householdId) {
-      return isActiveParent(member(householdId, request.auth.uid));
+      return actsAs(householdId, ['owner', 'parent']);
     }
 
     function isLinkedParent(householdId, linkId) {
@@ -49,7 +57,13 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
-      allow get: if isUser(uid);
+      function isSignedInAs(user) {
+        return user.email == null
+          ? user.householdIds == [] || isOnRecordedDevice(user.householdIds[0])
+          : isLaterThanSignOut(user);
+      }
+
+      allow get: if isUser(uid) && (resource == null || isSignedInAs(resource.data));
     }
 
     match /familyLinks/{linkId} {
@@ -69,12 +83,27 @@ service cloud.firestore {
       allow get: if isMember(householdId);
 
       match /{collection}/{documentId} {
-        allow read: if collection in ['members', 'chores', 'occurrences', 'rewards', 'lists']
-          && isMember(householdId);
+        allow read: if collection in ['members', 'rewards', 'lists'] && isMember(householdId);
         allow read: if collection in ['wallets', 'allowances'] && isParent(householdId);
         allow get: if collection in ['wallets', 'allowances'] && isSelfOrParent(documentId);
         allow read: if collection in ['ledger', 'tallies', 'challenges', 'spendRequests']
           && isOwnOrParent();
+      }
+
+      match /chores/{choreId} {
+        allow read: if isParent(householdId);
+        allow read: if isMember(householdId) && request.auth.uid in resource.data.involvedIds;
+      }
+
+      match /occurrences/{occurrenceId} {
+        allow read: if isParent(householdId);
+        allow read: if isMember(householdId) && isUser(resource.data.assigneeId);
+        allow get: if isMember(householdId) && request.auth.uid in resource.data.holderIds;
+      }
+
+      match /devices/{deviceId} {
+        allow read: if isParent(householdId);
+        allow get: if isMember(householdId) && request.auth.token.deviceId == deviceId;
       }
 
       match /lists/{listId} {
@@ -101,7 +130,7 @@ service cloud.firestore {
         }
 
         function mayChatIn(homeId) {
-          return isMember(homeId) && member(homeId, request.auth.uid).permissions.chat;
+          return isMember(homeId) && me(homeId).permissions.chat;
         }
 
         // A parent of the linked family has the permission, or lacks it, in their own household.
@@ -141,7 +170,9 @@ service cloud.firestore {
         }
 
         function isWellFormed(device) {
-          return hasExactly(['memberId', 'platform', 'token', 'endpointId'])
+          let fields = ['memberId', 'platform', 'token', 'endpointId'];
+          let ownDeviceId = request.auth.token.get('deviceId', null);
+          return (hasExactly(fields) || (hasExactly(fields.concat(['deviceId'])) && device.deviceId == ownDeviceId))
             && device.platform in ['ios', 'android']
             && isText(device.token, 4096)
             && isId(device.endpointId);

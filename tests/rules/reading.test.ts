@@ -1,10 +1,36 @@
 import { HOME, household, linkedParents, parents, theChild, whoCan, whoCanRead } from './world';
 
-test('only that user reads a user’s document', async () => {
-  expect(await whoCanRead('users/owner')).toEqual(['owner']);
+test.each([
+  ['owner', ['owner']],
+  ['coParent', ['coParent']],
+  ['child', theChild],
+])('users/%s is read by its own present sign-ins', async (uid, readers) => {
+  expect(await whoCanRead(`users/${uid}`)).toEqual(readers);
 });
 
-test.each(['', '/members/owner', '/chores/one', '/occurrences/one', '/rewards/one'])(
+test.each(['chores/bike', 'occurrences/bike'])('no child reads a parent’s %s', async (path) => {
+  expect(await whoCanRead(`${HOME}/${path}`)).toEqual(parents);
+});
+
+test('work that was given away is still read by whoever had it', async () => {
+  expect(await whoCanRead(`${HOME}/occurrences/given`)).toEqual(household);
+});
+
+test.each([
+  ['chores', 'involvedIds', 'array-contains'],
+  ['occurrences', 'assigneeId', '=='],
+] as const)('a child can ask for their own %s', async (name, field, operator) => {
+  const readers = await whoCan((client) =>
+    client.collection(`${HOME}/${name}`).where(field, operator, 'child').get(),
+  );
+  expect(readers).toEqual([...parents, ...theChild]);
+});
+
+test('a device’s record is read by that device and the parents', async () => {
+  expect(await whoCanRead(`${HOME}/devices/childs`)).toEqual([...parents, 'child']);
+});
+
+test.each(['', '/members/owner', '/rewards/one'])(
   'only active members read the household%s',
   async (path) => {
     expect(await whoCanRead(HOME + path)).toEqual(household);
@@ -12,6 +38,8 @@ test.each(['', '/members/owner', '/chores/one', '/occurrences/one', '/rewards/on
 );
 
 test.each([
+  'chores/one',
+  'occurrences/one',
   'wallets/child',
   'allowances/child',
   'ledger/one',
@@ -22,12 +50,19 @@ test.each([
   expect(await whoCanRead(`${HOME}/${path}`)).toEqual([...parents, ...theChild]);
 });
 
-test.each(['wallets', 'allowances', 'ledger', 'tallies', 'challenges', 'spendRequests'])(
-  'only parents list everyone’s %s',
-  async (name) => {
-    expect(await whoCan((client) => client.collection(`${HOME}/${name}`).get())).toEqual(parents);
-  },
-);
+test.each([
+  'chores',
+  'occurrences',
+  'devices',
+  'wallets',
+  'allowances',
+  'ledger',
+  'tallies',
+  'challenges',
+  'spendRequests',
+])('only parents list everyone’s %s', async (name) => {
+  expect(await whoCan((client) => client.collection(`${HOME}/${name}`).get())).toEqual(parents);
+});
 
 test.each([
   `${HOME}/pins/child`,

@@ -14,13 +14,18 @@ export const HOME = 'households/home';
 /** Each kind of caller: their uid, and their token's claims. */
 const callers: Record<string, [string, object?] | null> = {
   owner: ['owner'],
-  coParent: ['coParent'],
-  child: ['child'],
-  handedOverChild: ['child', { handedOverBy: 'owner' }],
-  // Has no chat permission, and has had a lost phone signed out.
-  sibling: ['sibling', { signInVersion: 1 }],
-  siblingsLostPhone: ['sibling', { signInVersion: 0 }],
-  childOnRemovedParentsPhone: ['child', { handedOverBy: 'removed' }],
+  // Has signed out everywhere else, at second 100.
+  coParent: ['coParent', { auth_time: 100 }],
+  coParentsLostPhone: ['coParent', { auth_time: 99 }],
+  coParentsOldTokenRedeemedLate: ['coParent', { auth_time: 101, signedInAt: 99 }],
+  child: ['child', { deviceId: 'childs' }],
+  handedOverChild: ['child', { deviceId: 'owners', handedOverBy: 'owner' }],
+  childOnEndedDevice: ['child', { deviceId: 'deleted' }],
+  childOnSiblingsDevice: ['child', { deviceId: 'siblings' }],
+  childWithAttachedAddress: ['child', { email: 'child@example.com', email_verified: true }],
+  // Has no chat permission.
+  sibling: ['sibling', { deviceId: 'siblings' }],
+  unknownRole: ['unknownRole'],
   removed: ['removed'],
   linkedParent: ['linkedParent'],
   mutedLinkedParent: ['mutedLinkedParent'],
@@ -39,7 +44,7 @@ export const linkedParents = ['linkedParent', 'mutedLinkedParent'];
 const member = (role: string, fields = {}) => ({
   role,
   active: true,
-  signInVersion: 0,
+  userId: 'an account',
   permissions: { chat: true },
   ...fields,
 });
@@ -55,12 +60,18 @@ const list = (id: string, sharedWithLinkId: string | null) => ({
 });
 
 export const documents: Record<string, object> = {
-  'users/owner': { householdIds: ['home'] },
+  'users/owner': { email: 'jo@example.com', householdIds: ['home'] },
+  'users/coParent': { email: 'alex@example.com', householdIds: ['home'], signInsValidFrom: 100 },
+  'users/child': { email: null, householdIds: ['home'] },
   [HOME]: { ownerId: 'owner', premiumUntil: null },
   [`${HOME}/members/owner`]: member('owner'),
-  [`${HOME}/members/coParent`]: member('parent'),
-  [`${HOME}/members/child`]: member('child'),
-  [`${HOME}/members/sibling`]: member('child', { ...muted, signInVersion: 1 }),
+  [`${HOME}/members/coParent`]: member('parent', { signInsValidFrom: 100 }),
+  [`${HOME}/members/child`]: member('child', { userId: null }),
+  [`${HOME}/members/sibling`]: member('child', { ...muted, userId: null }),
+  [`${HOME}/members/unknownRole`]: member('visitor'),
+  [`${HOME}/devices/childs`]: { memberIds: ['child'] },
+  [`${HOME}/devices/owners`]: { memberIds: ['child'] },
+  [`${HOME}/devices/siblings`]: { memberIds: ['sibling'] },
   [`${HOME}/members/removed`]: member('parent', { active: false }),
   'households/linked/members/linkedParent': member('owner'),
   'households/linked/members/mutedLinkedParent': member('parent', muted),
@@ -70,8 +81,11 @@ export const documents: Record<string, object> = {
   'familyLinks/active': { status: 'active', householdAId: 'home', householdBId: 'linked' },
   'familyLinks/pending': { status: 'pending', householdAId: 'home', householdBId: 'pending' },
   'familyLinks/foreign': { status: 'active', householdAId: 'unlinked', householdBId: 'linked' },
-  [`${HOME}/chores/one`]: { title: 'Dishes' },
-  [`${HOME}/occurrences/one`]: { assigneeId: 'child', status: 'open' },
+  [`${HOME}/chores/one`]: { title: 'Dishes', involvedIds: ['owner', 'child', 'removed'] },
+  [`${HOME}/chores/bike`]: { title: 'Buy the surprise bike', involvedIds: ['owner'] },
+  [`${HOME}/occurrences/one`]: { assigneeId: 'child', holderIds: ['child'], status: 'open' },
+  [`${HOME}/occurrences/bike`]: { assigneeId: 'owner', holderIds: ['owner'] },
+  [`${HOME}/occurrences/given`]: { assigneeId: 'sibling', holderIds: ['child', 'sibling'] },
   [`${HOME}/rewards/one`]: { title: 'Film' },
   [`${HOME}/wallets/child`]: { money: '1.00' },
   [`${HOME}/allowances/child`]: { amount: '1.00' },

@@ -137,6 +137,10 @@ describe('a device token', () => {
     expect(await whoCanRegister({ memberId: 'owner' })).toEqual(['owner']);
   });
 
+  test('can name only the device that it comes from', async () => {
+    expect(await whoCanRegister({ deviceId: 'childs' })).toEqual(['child']);
+  });
+
   test('is replaced by its own member alone', async () => {
     expect(await whoCanRegister({ token: 'new' }, childs)).toEqual(theChild);
   });
