@@ -36,6 +36,7 @@ export function createFakePush(storage: Storage): FakePush {
       tokenListeners.forEach((listener) => listener(token));
       return token;
     },
+    clearShown: async () => void waiting.splice(0),
     unregister: () => storage.removeItem(TOKEN_KEY),
     onTokenChange(listener) {
       tokenListeners.add(listener);

@@ -6,11 +6,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { registerDevice } from '../data/resources/deviceTokens';
+import { registerPushToken } from '../data/resources/deviceTokens';
 import { platform } from '../services/platform';
 import type { PushMessage, PushPermission } from '../services/push';
 import { useAccount } from './AccountContext';
-import { useIsOffline, useMembership } from './MembershipContext';
+import { useMembership } from './MembershipContext';
 import { usePhoneState } from './PhoneStateContext';
 import { useServices } from './ServicesContext';
 import { useOnForeground } from './useOnAppState';
@@ -27,27 +27,30 @@ interface PushState {
 
 const PushContext = createContext<PushState | null>(null);
 
-function useDeviceRegistration(isPermitted: boolean): void {
+function useRegistration(permission: PushPermission | null): void {
   const { backend, push } = useServices();
   // A new object after each sign-in, such as the one that follows a change of password.
   const account = useAccount();
-  const { householdIds } = useMembership();
+  const { householdIds, user } = useMembership();
   const { endpointId } = usePhoneState();
-  // A phone that was handed to a child stays the parent's.
-  const shouldRegister = !useIsOffline() && isPermitted && account.handedOverBy === null;
+  const isConnected = user.status === 'fresh';
 
   useEffect(() => {
-    if (!shouldRegister) return;
+    if (!isConnected || permission === null) return;
+    const { uid: memberId, deviceId } = account;
     // What fails here is tried again at the next start or reconnection.
-    const register = (token: string): Promise<unknown> =>
+    const register = (token: string | null): Promise<unknown> =>
       Promise.allSettled(
         householdIds.map((id) =>
-          registerDevice(backend, id, { memberId: account.uid, platform, token, endpointId }),
+          registerPushToken(backend, id, { memberId, platform, token, endpointId, deviceId }),
         ),
       );
+
+    // A phone that shows nothing must not count as one, or a child's reminders would reach nobody.
+    if (permission !== 'granted') return void register(null);
     push.getToken().then(register, () => undefined);
     return push.onTokenChange((token) => void register(token));
-  }, [shouldRegister, backend, push, householdIds, account, endpointId]);
+  }, [isConnected, permission, backend, push, householdIds, account, endpointId]);
 }
 
 export function PushProvider({ children }: PropsWithChildren): ReactNode {
@@ -63,7 +66,7 @@ export function PushProvider({ children }: PropsWithChildren): ReactNode {
     return push.onMessage(setMessage);
   }, [push]);
   useOnForeground(() => void push.getPermission().then(setReported));
-  useDeviceRegistration(permission === 'granted');
+  useRegistration(permission);
 
   const state = useMemo((): PushState => {
     async function askPermission(): Promise<void> {

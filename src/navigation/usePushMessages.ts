@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { keyOfOccurrence } from '../../domain/chores/occurrence';
-import { isAboutChores, type Destination } from '../../domain/reminders/notification';
-import { useAccount } from '../context/AccountContext';
+import type { Destination } from '../../domain/reminders/notification';
 import { useMembership } from '../context/MembershipContext';
 import { usePhoneState } from '../context/PhoneStateContext';
 import { usePush } from '../context/PushContext';
@@ -50,7 +49,6 @@ function isOpenChat(
 export function usePushMessages(navigation: Navigation): void {
   const { message, setMessage } = usePush();
   const { householdId, householdIds } = useMembership();
-  const { handedOverBy } = useAccount();
   const { remember } = usePhoneState();
   const { tell } = useToaster();
 
@@ -62,8 +60,6 @@ export function usePushMessages(navigation: Navigation): void {
       return remember({ householdId: destination.householdId });
     }
     setMessage(null);
-    // A phone that was handed to a child still gets the parent's news of chats and money.
-    if (!wasTapped && handedOverBy !== null && !isAboutChores(received)) return;
     if (destination.screen === 'chat' && isOpenChat(navigation, destination)) return;
     if (!wasTapped) {
       tell(`${title}\n${body}`, {

@@ -66,6 +66,7 @@ export function createDevicePush(): Push {
       return () => subscription.remove();
     },
     onMessage,
+    clearShown: () => Notifications.dismissAllNotificationsAsync(),
     async unregister() {
       await Promise.all([
         Notifications.dismissAllNotificationsAsync(),

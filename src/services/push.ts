@@ -14,6 +14,8 @@ export interface Push {
   onTokenChange(listener: (token: string) => void): () => void;
   /** Also gives the notification whose tap started the app. */
   onMessage(listener: (message: PushMessage) => void): () => void;
+  /** Empties the phone's tray of this app's notifications. */
+  clearShown(): Promise<void>;
   /** Stops pushes to this phone, and clears those that it shows. */
   unregister(): Promise<void>;
 }

@@ -1,7 +1,6 @@
 import { accountCalls } from '../../../domain/accounts/calls';
 import { isOwner } from '../../../domain/family/member';
 import { parseInput } from '../../../domain/input';
-import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { ignoreUnknownUser } from '../core/authUsers';
 import { loadCaller, loadOwnAccount } from '../core/caller';
@@ -27,7 +26,6 @@ export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Pr
       else if (householdIdsToDelete.includes(householdId)) await closeHousehold(scope);
       else throw new Refusal('confirmHouseholdDeletion', { name: scope.household.name });
     }
-    transaction.delete(paths.users, signIn.uid);
     startFollowUp(base, personErasure, { uid: signIn.uid });
   });
 }

@@ -8,8 +8,9 @@ import type { Run } from '../core/scope';
 export const signInRemoval: FollowUp<{ uid: string }> = {
   name: 'signInRemoval',
   async finish({ auth, database }, { uid }) {
-    await database.collection(paths.users).doc(uid).delete();
     await auth.deleteUser(uid).catch(ignoreUnknownUser);
+    // Second, as this is what has the account's other phones ask Auth whether it still exists.
+    await database.collection(paths.users).doc(uid).delete();
   },
 };
 

@@ -1,3 +1,4 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { AccountCallDraft } from '../../../domain/accounts/calls';
 import {
   signInWithPassword,
@@ -16,6 +17,7 @@ export interface AccountActions {
   signInWithCode(input: AccountCallDraft<'confirmSignInCode'>): Promise<void>;
   pairPhone(input: AccountCallDraft<'pairPhone'>): Promise<void>;
   switchProfile(input: AccountCallDraft<'switchProfile'>): Promise<void>;
+  signOutElsewhere(): Promise<void>;
   /** For an account that has nothing on the phone yet. */
   cancelSignIn(): Promise<void>;
   createHousehold(input: AccountCallDraft<'createHousehold'>): Promise<void>;
@@ -23,12 +25,17 @@ export interface AccountActions {
   deleteAccount(input: AccountCallDraft<'deleteAccount'>): Promise<void>;
 }
 
-export function createAccountActions(backend: Backend): AccountActions {
-  async function signInThrough<Name extends 'confirmSignInCode' | 'pairPhone' | 'switchProfile'>(
-    name: Name,
-    input: AccountCallDraft<Name>,
-  ): Promise<void> {
-    await signInWithToken(backend, await callAccount(backend, name, input));
+export function createAccountActions(backend: Backend, endpointId: string): AccountActions {
+  /** The call can end the present sign-in, so the listeners wait until there is a new one. */
+  async function signInThrough<
+    Name extends 'confirmSignInCode' | 'pairPhone' | 'switchProfile' | 'signOutElsewhere',
+  >(name: Name, input: AccountCallDraft<Name>): Promise<void> {
+    await disableNetwork(backend.firestore);
+    try {
+      await signInWithToken(backend, await callAccount(backend, name, input));
+    } finally {
+      await enableNetwork(backend.firestore);
+    }
   }
 
   return {
@@ -36,8 +43,9 @@ export function createAccountActions(backend: Backend): AccountActions {
     signIn: (credentials) => signInWithPassword(backend, credentials),
     requestCode: (email) => callAccount(backend, 'requestSignInCode', { email }),
     signInWithCode: (input) => signInThrough('confirmSignInCode', input),
-    pairPhone: (input) => signInThrough('pairPhone', input),
-    switchProfile: (input) => signInThrough('switchProfile', input),
+    pairPhone: (input) => signInThrough('pairPhone', { ...input, endpointId }),
+    switchProfile: (input) => signInThrough('switchProfile', { ...input, endpointId }),
+    signOutElsewhere: () => signInThrough('signOutElsewhere', {}),
     cancelSignIn: () => signOut(backend),
     createHousehold: (input) => callAccount(backend, 'createHousehold', input),
     joinHousehold: (input) => callAccount(backend, 'joinHousehold', input),

@@ -4,13 +4,7 @@ import { shownStatuses, undoneStatuses, type Occurrence } from '../../../domain/
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { addDays, type Day } from '../../../domain/time/days';
-import {
-  forMemberAndParents,
-  forMembers,
-  forParents,
-  forViewer,
-  ownUnlessParent,
-} from '../live/access';
+import { forMemberAndParents, forParents, forViewer, ownUnlessParent } from '../live/access';
 import {
   countSource,
   documentSource,
@@ -61,15 +55,18 @@ export function submittedSource(householdId: string): Source<Occurrence[]> {
   });
 }
 
-export function choreSource(householdId: string, choreId: string): Source<Chore | null> {
-  return documentSource(paths.chores(householdId), choreId, forMembers(householdId));
+export function choreSource(viewer: Member, choreId: string): Source<Chore | null> {
+  return documentSource(paths.chores(viewer.householdId), choreId, forViewer(viewer));
 }
 
-export function activeChoresSource(householdId: string): Source<Chore[]> {
+export function activeChoresSource(viewer: Member): Source<Chore[]> {
+  const theirs: Filter<Chore>[] = isParent(viewer)
+    ? []
+    : [['involvedIds', 'array-contains', viewer.id]];
   return querySource({
-    path: paths.chores(householdId),
-    access: forMembers(householdId),
-    where: [['archived', '==', false]],
+    path: paths.chores(viewer.householdId),
+    access: forViewer(viewer),
+    where: [['archived', '==', false], ...theirs],
   });
 }
 

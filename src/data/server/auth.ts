@@ -1,12 +1,11 @@
 import { FirebaseError } from 'firebase/app';
 import * as firebaseAuth from 'firebase/auth';
-import { profileClaimsOf } from '../../../domain/family/claims';
-import type { ProfileClaims } from '../../../domain/family/member';
+import { claimsOf, type Claims } from '../../../domain/devices/signIn';
 import { Refusal, type RefusalDetails } from '../../../domain/refusal';
 import type { Backend } from './backend';
 import { withTimeout } from './timing';
 
-export interface Account extends ProfileClaims {
+export interface Account extends Claims {
   uid: string;
   /** Null for a child profile. */
   email: string | null;
@@ -58,6 +57,11 @@ export function signOut({ auth }: Backend): Promise<void> {
   return auth.signOut();
 }
 
+/** Auth signs the phone out by itself if it learns that the account no longer exists. */
+export function checkAccountExists({ auth }: Backend): void {
+  auth.currentUser?.reload().catch(() => undefined);
+}
+
 export function watchAccount(
   { auth }: Backend,
   listener: (account: Account | null) => void,
@@ -71,7 +75,7 @@ export function watchAccount(
           uid: user.uid,
           email: user.email,
           isEmailConfirmed: user.emailVerified,
-          ...profileClaimsOf(claims),
+          ...claimsOf(claims),
         });
       },
       () => undefined, // The token expired offline. This runs again once it has been renewed.

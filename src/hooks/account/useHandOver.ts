@@ -1,11 +1,13 @@
 import { Refusal } from '../../../domain/refusal';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useIsOffline } from '../../context/MembershipContext';
+import { useServices } from '../../context/ServicesContext';
 import type { AccountActions } from '../../data/resources/account';
 import { useAccountActions } from './useAccountActions';
 
 export function useHandOver(): AccountActions['switchProfile'] {
   const { outbox } = useMemberData();
+  const { push } = useServices();
   const isOffline = useIsOffline();
   const { switchProfile } = useAccountActions();
 
@@ -17,5 +19,6 @@ export function useHandOver(): AccountActions['switchProfile'] {
       : outbox.hasMoreToSend();
     if (isWaiting) throw new Refusal('changesStillWaiting');
     await switchProfile(input);
+    await push.clearShown();
   };
 }

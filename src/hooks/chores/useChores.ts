@@ -4,10 +4,10 @@ import { useLive, type Live } from '../../context/useLive';
 import { activeChoresSource, choreSource } from '../../data/resources/chores';
 
 export function useActiveChores(): Live<Chore[]> {
-  return useLive(activeChoresSource(useFamily().household.id));
+  return useLive(activeChoresSource(useFamily().me));
 }
 
 export function useChore(choreId: string | null): Live<Chore | null> {
-  const { household } = useFamily();
-  return useLive(choreId === null ? null : choreSource(household.id, choreId));
+  const { me } = useFamily();
+  return useLive(choreId === null ? null : choreSource(me, choreId));
 }

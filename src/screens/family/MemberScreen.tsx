@@ -8,6 +8,7 @@ import {
   isParent,
   looksAfter,
   mayManage,
+  maySetPin,
 } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -22,9 +23,9 @@ import { useCommand } from '../../hooks/sync/useCommand';
 import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { DeviceList } from './DeviceList';
 import { ManageButtons } from './ManageButtons';
 import { PermissionsCard } from './PermissionsCard';
-import { PhoneRows } from './PhoneRows';
 
 function LeaveButton(): ReactNode {
   const { me, household } = useFamily();
@@ -74,7 +75,14 @@ export function MemberScreen({ navigation, route: { params } }: ScreenProps<'Mem
             onPress={() => navigation.navigate('Starters', params)}
           />
         )}
-        <PhoneRows member={member} />
+        {maySetPin(me, member) && (
+          <Row
+            icon="pin"
+            title={member.hasPin ? t('family.changePin') : t('family.setPin')}
+            onPress={() => navigation.navigate('SetPin', params)}
+          />
+        )}
+        {isParent(me) && isChildProfile(member) && <DeviceList member={member} />}
         <SectionLabel text={t('family.allowedTo')} />
         <PermissionsCard member={member} />
         {mayManage(me, member) && <ManageButtons member={member} />}

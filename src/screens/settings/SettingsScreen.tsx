@@ -14,6 +14,7 @@ import { usePhoneState } from '../../context/PhoneStateContext';
 import { t } from '../../i18n/translate';
 import { appearances } from '../../theme/appearances';
 import { SignOutButton } from '../accounts/SignOutButton';
+import { SignOutElsewhereRow } from '../accounts/SignOutElsewhereRow';
 import type { ScreenProps } from '../routes';
 import { SubscriptionRow } from './SubscriptionRow';
 
@@ -77,6 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('ChangePassword')}
           />
         )}
+        {email !== null && <SignOutElsewhereRow />}
         <SignOutButton />
         {email !== null && (
           <Button
