@@ -140,11 +140,13 @@ service cloud.firestore {
         }
 
         allow read: if isIn(resource.data);
+        allow read: if isParent(householdId) && resource.data.isClosed == true;
 
         match /messages/{messageId} {
           allow read: if isIn(group());
           allow create: if isIn(group())
             && (mayChatIn(householdId) || mayChatAcrossLink())
+            && group().get('isClosed', false) == false
             && isId(messageId)
             && hasExactly(['authorId', 'text', 'sentAt'])
             && isUser(request.resource.data.authorId)

@@ -18,6 +18,10 @@ export interface ChatGroup {
   memberIds: string[];
   /** The link across which the chat is shared, if it is. */
   linkId: string | null;
+  /** Stays set after unlinking, as it still holds the other family's messages. Only parents are in it. */
+  wasShared: boolean;
+  /** None of this household's parents is in it. Nobody can write in it, and any parent can delete it. */
+  isClosed: boolean;
   /** For a shared chat, as neither family can read the other's members. */
   memberNames: Record<string, string>;
   /** The keys of `memberNames`, by which a deleted account's name is found. */
@@ -35,15 +39,18 @@ export interface ReadMarker {
 
 export function isInChat(member: Member, group: ChatGroup): boolean {
   return (
-    member.active &&
-    group.memberIds.includes(member.id) &&
-    (group.linkId === null || isParent(member))
+    member.active && group.memberIds.includes(member.id) && (!group.wasShared || isParent(member))
   );
 }
 
 export function mayEditChat(member: Member, group: ChatGroup): boolean {
   const isOwn = group.householdId === member.householdId;
   return isOwn && group.id !== FAMILY_CHAT_ID && isParent(member) && isInChat(member, group);
+}
+
+export function mayDeleteChat(member: Member, group: ChatGroup): boolean {
+  const isOwn = group.householdId === member.householdId;
+  return mayEditChat(member, group) || (isOwn && group.isClosed && isParent(member));
 }
 
 export function isUnread(

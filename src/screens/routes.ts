@@ -58,7 +58,7 @@ export type Routes = {
   ItemEditor: ForList & { item: ListItem; isWish: boolean };
 
   Chat: { householdId: string; groupId: string };
-  ChatEditor: { draft: CommandInput<'saveChatGroup'> } | undefined;
+  ChatEditor: { draft: CommandInput<'saveChatGroup'>; wasShared: boolean } | undefined;
 
   Member: ForMember;
   ProfileEditor: { draft: CommandInput<'updateProfile'> };

@@ -51,7 +51,7 @@ export function announceMessage(
 
     writeReceipt(scope, { id: receiptId, callerId: message.authorId, result: null });
     const isNewest = group.lastMessage === null || group.lastMessage.sentAt <= message.sentAt;
-    if (isNewest)
+    if (isNewest && !group.isClosed)
       transaction.update(paths.chatGroups(householdId), groupId, { lastMessage: message });
     transaction.afterCommit(() => pushToGroup(run, group, message));
   });

@@ -6,7 +6,7 @@ import { transactIn, type Run } from '../core/scope';
 
 function refreshLastMessage(run: Run, { id, householdId }: ChatGroup): Promise<void> {
   return transactIn(run, householdId, async ({ transaction }) => {
-    if (!(await transaction.get(paths.chatGroups(householdId), id))) return;
+    if (!(await transaction.get(paths.chatGroups(householdId), id))?.lastMessage) return;
     const [newest] = await transaction.list(paths.messages(householdId, id), (query) =>
       query.orderBy('sentAt', 'desc').limit(1),
     );

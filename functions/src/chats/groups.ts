@@ -1,4 +1,4 @@
-import { mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import { mayDeleteChat, mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, type Member } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
@@ -17,7 +17,12 @@ async function newGroup(
 ): Promise<ChatGroup> {
   const count = await scope.transaction.count(paths.chatGroups(scope.household.id), {});
   requireRoom(count, limits.chatGroups, 'chatLimit');
-  return { ...emptyGroup(scope, groupId, name), linkId, memberIds: [scope.caller.id] };
+  return {
+    ...emptyGroup(scope, groupId, name),
+    linkId,
+    wasShared: linkId !== null,
+    memberIds: [scope.caller.id],
+  };
 }
 
 async function withOtherFamily(
@@ -26,7 +31,6 @@ async function withOtherFamily(
   linkId: string,
   ours: Member[],
 ): Promise<ChatGroup> {
-  if (!ours.every(isParent)) throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
   const link = await requireActiveLink(scope, linkId);
   const theirs = await activeMembers(scope.transaction, otherFamily(link, scope.household.id).id);
   const members = [...theirs.filter(isParent), ...ours];
@@ -44,6 +48,8 @@ export async function saveChatGroup(
 
   const memberIds = [...new Set([caller.id, ...input.memberIds])];
   const members = await requireMembers(scope, memberIds);
+  if (earlier.wasShared && !members.every(isParent))
+    throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
   const group = { ...earlier, name: input.name, memberIds };
   transaction.set(
     path,
@@ -58,6 +64,6 @@ export async function deleteChatGroup(
   const path = paths.chatGroups(scope.household.id);
   const group = await scope.transaction.get(path, groupId);
   if (!group) throw new Refusal('chatGone');
-  permit(mayEditChat(scope.caller, group));
+  permit(mayDeleteChat(scope.caller, group));
   deleteWithContents(scope, path, groupId);
 }

@@ -1,9 +1,10 @@
 import { FAMILY_CHAT_ID, type ChatGroup } from '../../../domain/chats/chat';
 import { without } from '../../../domain/collections';
-import { isOwner, isParent, type Member } from '../../../domain/family/member';
+import { isParent, type Member } from '../../../domain/family/member';
 import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { deleteWithContents } from '../core/followUps';
+import { activeMembers } from '../core/members';
 import type { HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
 import { linksOf } from '../links/links';
@@ -19,6 +20,8 @@ export function emptyGroup(
     name,
     memberIds: [],
     linkId: null,
+    wasShared: false,
+    isClosed: false,
     memberNames: {},
     namedIds: [],
     lastMessage: null,
@@ -66,16 +69,39 @@ export function removeFromOwnChats(scope: HouseholdScope, memberId: string): Pro
   return removeFromGroups(scope, scope.household.id, null, memberId);
 }
 
-/** A chat that has lost its last parent here goes to the owner, or away if nobody is left in it. */
-export async function adoptOrphanedChats(scope: HouseholdScope, parents: Member[]): Promise<void> {
+/** For a parent who has just been made a child. */
+export async function removeFromParentsChats(
+  scope: HouseholdScope,
+  memberId: string,
+): Promise<void> {
   const { transaction, household } = scope;
   const path = paths.chatGroups(household.id);
-  const owners = parents.filter(isOwner);
-  for (const group of await transaction.list(path)) {
-    if (parents.some(({ id }) => group.memberIds.includes(id))) continue;
-    const adopted = { ...group, memberIds: [...group.memberIds, household.ownerId] };
+  const parentIds = await parentIdsOf(scope);
+  for (const { id, memberIds, wasShared } of await transaction.list(
+    path,
+    matching({ linkId: null }),
+  )) {
+    const others = without(memberIds, memberId);
+    const isForParents = wasShared || others.every((other) => parentIds.includes(other));
+    if (id !== FAMILY_CHAT_ID && isForParents) transaction.update(path, id, { memberIds: others });
+  }
+}
+
+async function parentIdsOf({ transaction, household }: HouseholdScope): Promise<string[]> {
+  const members = await activeMembers(transaction, household.id);
+  return members.filter((member) => member.active && isParent(member)).map(({ id }) => id);
+}
+
+/** Closes the chats that have no parent left, and opens those that have one again. */
+export async function closeChatsWithoutParent(scope: HouseholdScope): Promise<void> {
+  const path = paths.chatGroups(scope.household.id);
+  const parentIds = await parentIdsOf(scope);
+  for (const group of await scope.transaction.list(path)) {
+    const isClosed = !parentIds.some((id) => group.memberIds.includes(id));
     if (group.memberIds.length === 0) deleteWithContents(scope, path, group.id);
-    else transaction.set(path, group.linkId === null ? adopted : withNames(adopted, owners));
+    // Every parent can read a closed chat's own document, so that must hold no message.
+    else if (isClosed !== group.isClosed)
+      scope.transaction.update(path, group.id, { isClosed, lastMessage: null });
   }
 }
 

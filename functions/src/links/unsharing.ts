@@ -1,3 +1,4 @@
+import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import type { FollowUp } from '../core/followUps';
 import { activeMembers } from '../core/members';
@@ -15,7 +16,9 @@ export const unsharing: FollowUp<{ householdId: string; linkId: string }> = {
       }
 
       const groups = paths.chatGroups(householdId);
-      const ownIds = (await activeMembers(transaction, householdId)).map(({ id }) => id);
+      const ownIds = (await activeMembers(transaction, householdId))
+        .filter(isParent)
+        .map(({ id }) => id);
       for (const { id, memberIds } of await transaction.list(groups, matching({ linkId }))) {
         transaction.update(groups, id, {
           linkId: null,

@@ -32,8 +32,16 @@ export function groupSources(
   ];
 }
 
-function accessTo({ householdId, linkId }: ChatGroup): Access {
-  return linkId === null ? forMembers(householdId) : forParents(householdId);
+export function closedGroupsSource(householdId: string): Source<ChatGroup[]> {
+  return querySource({
+    path: paths.chatGroups(householdId),
+    access: forParents(householdId),
+    where: [['isClosed', '==', true]],
+  });
+}
+
+function accessTo({ householdId, wasShared }: ChatGroup): Access {
+  return wasShared ? forParents(householdId) : forMembers(householdId);
 }
 
 export function readMarkerSource(group: ChatGroup, memberId: string): Source<ReadMarker | null> {

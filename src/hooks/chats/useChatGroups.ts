@@ -1,13 +1,20 @@
 import { isUnread, type ChatGroup } from '../../../domain/chats/chat';
+import { isParent } from '../../../domain/family/member';
 import type { Face } from '../../components/Avatar';
 import { useFamily } from '../../context/FamilyContext';
-import { useLiveEach, type LiveUnion } from '../../context/useLive';
-import { groupSources, readMarkerSource } from '../../data/resources/chats';
+import { useLive, useLiveEach, type LiveUnion } from '../../context/useLive';
+import { closedGroupsSource, groupSources, readMarkerSource } from '../../data/resources/chats';
 import { useAcrossLinks } from '../family/useLinks';
 
 export function useChatGroups(): LiveUnion<ChatGroup> {
   const { me } = useFamily();
   return useAcrossLinks((links) => groupSources(me, links));
+}
+
+/** The chats that have no parent left. Empty for a child. */
+export function useClosedGroups(): ChatGroup[] {
+  const { me } = useFamily();
+  return useLive(isParent(me) ? closedGroupsSource(me.householdId) : null).data ?? [];
 }
 
 export function useUnreadGroups(groups: ChatGroup[] = []): ChatGroup[] {

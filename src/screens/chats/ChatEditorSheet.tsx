@@ -25,10 +25,11 @@ export function ChatEditorSheet({ route: { params } }: ScreenProps<'ChatEditor'>
   const draft = params?.draft ?? newDraft;
   const form = useEditForm('saveChatGroup', params?.draft ?? null, draft);
   const { linkId, memberIds } = form.values;
+  const isForParents = linkId !== null || params?.wasShared;
   // A child who was picked before the chat was shared stays on show, to be taken out.
   const others = members.filter(
     (member) =>
-      member.id !== me.id && (linkId === null || isParent(member) || memberIds.includes(member.id)),
+      member.id !== me.id && (!isForParents || isParent(member) || memberIds.includes(member.id)),
   );
 
   return (

@@ -15,6 +15,7 @@ import { useAuthors, useChatGroups, useUnreadGroups } from '../../hooks/chats/us
 import { useSharedPills } from '../../hooks/family/useLinks';
 import { t } from '../../i18n/translate';
 import { chatName } from './chatName';
+import { ClosedChats } from './ClosedChats';
 
 function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -24,7 +25,7 @@ function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }):
   const { lastMessage } = group;
   const preview = lastMessage
     ? `${authorOf(lastMessage.authorId).displayName}: ${lastMessage.text}`
-    : t('chats.noMessages');
+    : t(group.isClosed ? 'chats.closed' : 'chats.noMessages');
   const pills: PillProps[] = [
     ...(isUnread
       ? [{ tone: 'danger', icon: 'mark-chat-unread', text: t('chats.unread') } as const]
@@ -77,6 +78,7 @@ export function ChatsScreen(): ReactNode {
         renderItem={(group) => <GroupRow group={group} isUnread={unread.includes(group)} />}
         // Everyone is in the household's own chat, so the list is empty only until it has loaded.
         empty={<Pending live={groups} />}
+        footer={<ClosedChats />}
       />
     </Screen>
   );

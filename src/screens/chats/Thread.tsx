@@ -115,7 +115,7 @@ export function Thread({ group }: { group: ChatGroup }): ReactNode {
           )}
         />
       )}
-      {may(me, 'chat') ? (
+      {may(me, 'chat') && !group.isClosed ? (
         <Composer
           label={t('chats.message')}
           button={{ icon: 'send', label: t('chats.send') }}
@@ -126,7 +126,7 @@ export function Thread({ group }: { group: ChatGroup }): ReactNode {
           )}
         />
       ) : (
-        <ClosedComposer text={t('chats.readOnly')} />
+        <ClosedComposer text={t(group.isClosed ? 'chats.closed' : 'chats.readOnly')} />
       )}
     </>
   );

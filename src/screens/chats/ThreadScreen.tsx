@@ -40,7 +40,10 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
             icon="edit"
             label={t('chats.edit')}
             onPress={() =>
-              navigation.navigate('ChatEditor', { draft: chatDraftOf(group, members) })
+              navigation.navigate('ChatEditor', {
+                draft: chatDraftOf(group, members),
+                wasShared: group.wasShared,
+              })
             }
           />
         )
