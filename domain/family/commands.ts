@@ -41,6 +41,7 @@ export const familyCommands = {
     permission: v.picklist(permissionNames),
     granted: v.boolean(),
   }),
+  previewDeparture: oneMemberSchema,
   transferOwnership: oneMemberSchema,
   removeMember: v.object({ memberId: idSchema, eraseHistory: v.optional(v.boolean(), false) }),
   leaveHousehold: noInput,
@@ -51,4 +52,9 @@ export interface FamilyResults {
   addChild: { memberId: string };
   createInvite: { code: string };
   createPairingCode: { code: string };
+  previewDeparture: {
+    childIdsWithPhones: string[];
+    linkedFamilyNames: string[];
+    childIdsWithFeeds: string[];
+  };
 }

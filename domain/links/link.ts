@@ -7,6 +7,8 @@ export interface FamilyLink {
   householdAName: string;
   householdBName: string;
   status: 'pending' | 'active';
+  /** By household: who agreed to it on that side. It ends when one of them stops being a parent there. */
+  madeBy: Record<string, string[]>;
   createdAt: Date;
 }
 

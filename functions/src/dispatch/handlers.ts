@@ -19,6 +19,7 @@ import { addChild, createInvite } from '../family/admission';
 import { leaveHousehold, removeMember } from '../family/departure';
 import { signOutDevice, signOutPhones } from '../family/devices';
 import { createPairingCode } from '../family/pairing';
+import { previewDeparture } from '../family/parentAccess';
 import { setPin } from '../family/pins';
 import { setNotification, updateProfile } from '../family/profile';
 import { setPermission, setRole, transferOwnership } from '../family/roles';
@@ -48,6 +49,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   updateProfile,
   setRole,
   setPermission,
+  previewDeparture,
   transferOwnership,
   removeMember,
   leaveHousehold,

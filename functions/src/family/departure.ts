@@ -10,16 +10,16 @@ import {
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
-import { removeFromOwnChats } from '../chats/membership';
+import { closeChatsWithoutParent, removeFromOwnChats } from '../chats/membership';
 import { releaseFromChores } from '../chores/replanning';
 import { codesPath } from '../core/codes';
 import { startFollowUp } from '../core/followUps';
 import { endMembership } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
 import { releaseDevices } from './devices';
+import { revokeParentAccess } from './parentAccess';
 import { personErasure, signInRemoval } from './personErasure';
 import { pinsPath } from './pins';
-import { revokeParentAccess } from './roles';
 
 /** Ends a member's access and whatever was still to come for them. Their history stays. */
 export async function dismissMember(scope: HouseholdScope, member: Member): Promise<void> {
@@ -41,6 +41,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
     transaction.deleteMatching(paths.challenges(householdId), { memberId, status: 'active' }),
   ]);
   if (isParent(member)) await revokeParentAccess(scope, memberId);
+  await closeChatsWithoutParent(scope);
 }
 
 export async function removeMember(

@@ -11,30 +11,15 @@ import {
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { revokeFeed } from '../calendar/feedTokens';
-import { adoptOrphanedChats, removeFromSharedChats } from '../chats/membership';
-import { codesPath } from '../core/codes';
-import { activeMembers, requireMember, requireOwner, updateMember } from '../core/members';
-import type { CommandScope, HouseholdScope } from '../core/scope';
-import { devicesSetUpBy, endDevice } from './devices';
+import { closeChatsWithoutParent, removeFromParentsChats } from '../chats/membership';
+import { requireMember, requireOwner, updateMember } from '../core/members';
+import type { CommandScope } from '../core/scope';
+import { revokeParentAccess } from './parentAccess';
 
 async function requireManaged(scope: CommandScope, memberId: string): Promise<Member> {
   const member = await requireMember(scope, memberId);
   permit(mayManage(scope.caller, member));
   return member;
-}
-
-/** Takes back what someone could keep from being a parent: codes, shared chats, children's feeds. */
-export async function revokeParentAccess(scope: HouseholdScope, parentId: string): Promise<void> {
-  const { transaction, household } = scope;
-  await transaction.deleteMatching(codesPath, { householdId: household.id, createdBy: parentId });
-  for (const device of await devicesSetUpBy(scope, household.id, parentId))
-    await endDevice(scope, device);
-  await removeFromSharedChats(scope, parentId);
-  const members = (await activeMembers(transaction, household.id)).filter(({ active }) => active);
-  await adoptOrphanedChats(scope, members.filter(isParent));
-  for (const member of members) {
-    if (!isParent(member)) await revokeFeed(scope, member.id);
-  }
 }
 
 export async function setRole(
@@ -48,8 +33,15 @@ export async function setRole(
     role,
     permissions: permissionsFrom(scope.caller, role, member.permissions),
   });
-  if (role === 'child') await revokeParentAccess(scope, memberId);
-  else scope.transaction.delete(paths.allowances(member.householdId), memberId);
+  if (role === 'child') {
+    await revokeParentAccess(scope, memberId);
+    await removeFromParentsChats(scope, memberId);
+  } else {
+    scope.transaction.delete(paths.allowances(member.householdId), memberId);
+    // Every parent could see a child's calendar link, and a parent's is their own.
+    await revokeFeed(scope, memberId);
+  }
+  await closeChatsWithoutParent(scope);
 }
 
 export async function setPermission(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { union } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
@@ -68,6 +69,7 @@ export async function requestLink(
     householdBId: household.id,
     householdBName: household.name,
     status: 'pending',
+    madeBy: { [other.id]: [code.createdBy], [household.id]: [caller.id] },
     createdAt: now,
   });
   return { linkId };
@@ -80,7 +82,11 @@ export async function acceptLink(
   requireOwner(scope);
   const link = await requireLink(scope, linkId);
   permit(link.householdAId === scope.household.id);
-  scope.transaction.update(paths.familyLinks, linkId, { status: 'active' });
+  const agreedBy = union(link.madeBy[link.householdAId] ?? [], [scope.caller.id]);
+  scope.transaction.update(paths.familyLinks, linkId, {
+    status: 'active',
+    madeBy: { ...link.madeBy, [link.householdAId]: agreedBy },
+  });
 }
 
 /** Rules and handlers look at the link itself, so access ends with this commit. */

@@ -12,6 +12,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from './transferQuestion';
+import { useDepartureQuestion } from './useDepartureQuestion';
 import { useErase } from './useErase';
 
 /** For a parent who may manage this member. */
@@ -33,6 +34,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
     message: t('family.removeText'),
     action: t('family.removeAction'),
   };
+  const afterWarning = useDepartureQuestion(member);
   const erase = useErase(member);
 
   return (
@@ -41,7 +43,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
         <Button
           look="secondary"
           label={roleQuestion.title}
-          onPress={afterConfirming(roleQuestion, () => setRole({ memberId, role: otherRole }))}
+          onPress={afterWarning(roleQuestion, () => setRole({ memberId, role: otherRole }))}
         />
       )}
       {isOwner(me) && isParent(member) && (
@@ -55,7 +57,7 @@ export function ManageButtons({ member }: { member: Member }): ReactNode {
         look="danger"
         icon="person-remove"
         label={t('family.remove')}
-        onPress={afterConfirming(removeQuestion, () => removeMember({ memberId }))}
+        onPress={afterWarning(removeQuestion, () => removeMember({ memberId }))}
       />
       {mayErase(me, member) && <Button look="quiet" label={t('family.erase')} onPress={erase} />}
     </>

@@ -12,7 +12,6 @@ import {
 } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { afterConfirming } from '../../components/confirm';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
@@ -26,10 +25,12 @@ import type { ScreenProps } from '../routes';
 import { DeviceList } from './DeviceList';
 import { ManageButtons } from './ManageButtons';
 import { PermissionsCard } from './PermissionsCard';
+import { useDepartureQuestion } from './useDepartureQuestion';
 
 function LeaveButton(): ReactNode {
   const { me, household } = useFamily();
   const leaveHousehold = useCommand('leaveHousehold');
+  const afterWarning = useDepartureQuestion(me);
   if (isOwner(me)) return <Hint className="px-1">{t('family.ownerCannotLeave')}</Hint>;
   const question = {
     title: t('family.leaveTitle', { name: household.name }),
@@ -41,7 +42,7 @@ function LeaveButton(): ReactNode {
       look="danger"
       icon="logout"
       label={t('family.leave')}
-      onPress={afterConfirming(question, () => leaveHousehold({}))}
+      onPress={afterWarning(question, () => leaveHousehold({}))}
     />
   );
 }
