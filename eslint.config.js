@@ -18,8 +18,8 @@ const appLayers = [
 
 const serverLayers = [
   'dispatch',
-  'upgrade',
   'accounts',
+  'upgrade',
   'family',
   'export',
   'calendar',

@@ -8,6 +8,7 @@ import { startFollowUp } from '../core/followUps';
 import { transact, type Run, type SignIn } from '../core/scope';
 import { dismissMember } from '../family/departure';
 import { personErasure } from '../family/personErasure';
+import { upgradeHousehold } from '../upgrade/upgradeHousehold';
 import { closeHousehold } from './householdErasure';
 
 /** Access ends in this one transaction. The follow-ups that it records do the erasing. */
@@ -16,6 +17,9 @@ export async function deleteAccount(run: Run, data: unknown, signIn: SignIn): Pr
   const account = await run.auth.getUser(signIn.uid).catch(ignoreUnknownUser);
   // Either the reply to an earlier try was lost, or a removed child's token has outlived them.
   if (!account) return;
+  for (const householdId of (await loadOwnAccount(run.database, signIn))?.householdIds ?? [])
+    await upgradeHousehold(run, householdId);
+
   await transact(run, async (base) => {
     const { transaction } = base;
     const user = await loadOwnAccount(transaction, signIn);

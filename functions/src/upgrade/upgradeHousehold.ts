@@ -4,6 +4,7 @@ import { isFormat1Chore } from '../../../domain/upgrade/format1';
 import { forEachDueGroup } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
+import { upgradeAccess } from './upgradeAccess';
 import { storedChoresPath, upgradeChore } from './upgradeChore';
 
 /** Converts one household from format 1. It is marked last, so one that is cut off is taken up again. */
@@ -25,6 +26,7 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
 
   await transactIn(run, householdId, async (scope) => {
     if (isUpgraded(scope.household)) return;
+    await upgradeAccess(scope);
     scope.transaction.update(paths.households, householdId, {
       format: FORMAT,
       dayBeforeZoneChange: null,
