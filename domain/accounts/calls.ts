@@ -33,6 +33,10 @@ export const accountCalls = {
     email: emailSchema,
     code: signInCodeSchema,
     newPassword: v.nullish(newPasswordSchema),
+    /** Has the server ask for a password where it would otherwise drop an unconfirmed one. */
+    canAskForPassword: v.optional(v.boolean(), false),
+    /** The answer to `noAccount`. */
+    wantsNewAccount: v.optional(v.boolean(), false),
   }),
   createHousehold: v.object({
     ...householdSettingsSchema.entries,

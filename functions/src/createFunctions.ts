@@ -6,9 +6,10 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { confirmSignInCode } from './accounts/confirmSignInCode';
 import { deleteAccount } from './accounts/deleteAccount';
 import { reportError } from './accounts/reportError';
-import { confirmSignInCode, requestSignInCode } from './accounts/signInCodes';
+import { requestSignInCode } from './accounts/signInCodes';
 import { forgetPhone, signOutElsewhere } from './accounts/signingOut';
 import { renderFeed } from './calendar/renderFeed';
 import { announceMessage } from './chats/announceMessage';
@@ -48,9 +49,14 @@ export function createFunctions(getServer: () => Server) {
   }
 
   return {
-    requestSignInCode: forAnyone((run, { data }) => requestSignInCode(run, data)),
-    confirmSignInCode: forAnyone((run, { data, auth }) =>
-      confirmSignInCode(run, data, auth?.uid ?? null),
+    requestSignInCode: forAnyone((run, request) =>
+      requestSignInCode(run, request.data, networkAddressOf(request)),
+    ),
+    confirmSignInCode: forAnyone((run, request) =>
+      confirmSignInCode(run, request.data, {
+        uid: request.auth?.uid ?? null,
+        network: networkAddressOf(request),
+      }),
     ),
     pairPhone: forAnyone((run, request) => pairPhone(run, request.data, networkAddressOf(request))),
 

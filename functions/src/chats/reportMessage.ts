@@ -3,10 +3,11 @@ import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
+import { HOUR } from '../../../domain/time/durations';
 import { translatorFor, type Translate } from '../../../domain/words/translator';
 import { startFollowUp, type FollowUp } from '../core/followUps';
-import { checkHourlyLimit } from '../core/hourlyLimit';
 import { localeOf } from '../core/locale';
+import { checkRateLimits } from '../core/rateLimit';
 import type { CommandScope } from '../core/scope';
 import type { Gateways } from '../gateways/gateways';
 import { requireActiveLink } from '../links/links';
@@ -40,7 +41,12 @@ export async function reportMessage(
   const message = await transaction.get(messages, messageId);
   if (!message) throw new Refusal('chatGone');
 
-  const reports = await checkHourlyLimit(scope, caller.id, limits.reportsPerHour, 'reportLimit');
+  const reports = await checkRateLimits(scope, {
+    who: caller.id,
+    limit: limits.reportsPerHour,
+    per: HOUR,
+    reason: 'reportLimit',
+  });
   reports.count();
   const t = translatorForSupport(gateways);
   const text = [

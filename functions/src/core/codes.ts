@@ -3,9 +3,9 @@ import type { GrantableRole } from '../../../domain/family/commands';
 import { limits } from '../../../domain/limits';
 import { paths, type Path } from '../../../domain/paths';
 import type { Reason } from '../../../domain/refusal';
-import { after, DAY, MINUTE } from '../../../domain/time/durations';
+import { after, DAY, HOUR, MINUTE } from '../../../domain/time/durations';
 import { CountedRefusal } from '../database/database';
-import { checkHourlyLimit } from './hourlyLimit';
+import { checkRateLimits } from './rateLimit';
 import type { CommandScope, HouseholdScope, TransactionScope } from './scope';
 import { digestOf, randomText } from './secrets';
 
@@ -65,12 +65,12 @@ export async function checkCode<Wanted extends Kind>(
   guesser: string,
   user: string | null = null,
 ): Promise<{ code: Code & { kind: Wanted }; household: HouseholdScope['household'] }> {
-  const wrongGuesses = await checkHourlyLimit(
-    scope,
-    guesser,
-    limits.wrongCodesPerHour,
-    'tooManyWrongCodes',
-  );
+  const wrongGuesses = await checkRateLimits(scope, {
+    who: guesser,
+    limit: limits.wrongCodesPerHour,
+    per: HOUR,
+    reason: 'tooManyWrongCodes',
+  });
   function refuse(reason: Reason): never {
     wrongGuesses.count();
     throw new CountedRefusal(reason, { field: 'code' });

@@ -9,6 +9,8 @@ import { Refusal, type Reason } from '../../../domain/refusal';
 import { serverFaultDetails } from '../../../domain/serverFault';
 import type { SignIn } from '../core/scope';
 
+import ipaddr from 'ipaddr.js';
+
 const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',
   notMember: 'permission-denied',
@@ -36,5 +38,8 @@ export function signInOf({ auth }: CallableRequest): SignIn {
 
 /** Google's front end adds the address that it saw at the end. Earlier ones are the caller's word. */
 export function networkAddressOf({ rawRequest }: CallableRequest): string {
-  return rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'direct';
+  const text = rawRequest.header('x-forwarded-for')?.split(',').at(-1)?.trim() ?? '';
+  if (!ipaddr.isValid(text)) return 'direct';
+  // A home has a whole /64 of IPv6 addresses, which is their first eight bytes.
+  return ipaddr.process(text).toByteArray().slice(0, 8).join('.');
 }
