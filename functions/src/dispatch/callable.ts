@@ -4,12 +4,11 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import { logger } from 'firebase-functions/logger';
+import ipaddr from 'ipaddr.js';
 import { claimsOf } from '../../../domain/devices/signIn';
 import { Refusal, type Reason } from '../../../domain/refusal';
 import { serverFaultDetails } from '../../../domain/serverFault';
 import type { SignIn } from '../core/scope';
-
-import ipaddr from 'ipaddr.js';
 
 const errorCodes: Partial<Record<Reason, FunctionsErrorCode>> = {
   invalidInput: 'invalid-argument',

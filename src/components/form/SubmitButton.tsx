@@ -4,13 +4,23 @@ import { t } from '../../i18n/translate';
 import { Button } from '../Button';
 import { ErrorText } from './Field';
 
+interface Props {
+  form: FormStatus;
+  label: string;
+  labelAfterFailure?: string;
+}
+
 /** Ends a form that shows its own failures. */
-export function SubmitButton({ form, label }: { form: FormStatus; label: string }): ReactNode {
+export function SubmitButton({
+  form,
+  label,
+  labelAfterFailure = t('common.tryAgain'),
+}: Props): ReactNode {
   return (
     <>
       <ErrorText text={form.failure} />
       <Button
-        label={form.failure ? t('common.tryAgain') : label}
+        label={form.failure ? labelAfterFailure : label}
         onPress={form.submit}
         isBusy={form.isSubmitting}
       />

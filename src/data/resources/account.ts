@@ -5,14 +5,15 @@ import {
   signInWithToken,
   signOut,
   signUp,
+  type Confirmation,
   type Credentials,
 } from '../server/auth';
 import type { Backend } from '../server/backend';
 import { callAccount } from '../server/calls';
 
 export interface AccountActions {
-  signUp(credentials: Credentials): Promise<void>;
-  signIn(credentials: Credentials): Promise<void>;
+  signUp(credentials: Credentials): Promise<Confirmation>;
+  signIn(credentials: Credentials): Promise<Confirmation>;
   requestCode(email: string): Promise<void>;
   signInWithCode(input: AccountCallDraft<'confirmSignInCode'>): Promise<void>;
   pairPhone(input: AccountCallDraft<'pairPhone'>): Promise<void>;

@@ -29,28 +29,38 @@ const refusalsByCode: Record<string, RefusalDetails> = {
   'auth/too-many-requests': { reason: 'tooManySignIns', field: 'password' },
 };
 
-async function attempt(signingIn: Promise<unknown>): Promise<void> {
+async function attempt<Result>(signingIn: Promise<Result>): Promise<Result> {
   try {
-    await withTimeout(signingIn);
+    return await withTimeout(signingIn);
   } catch (error) {
     const details = error instanceof FirebaseError && refusalsByCode[error.code];
     throw details ? new Refusal(details.reason, details) : error;
   }
 }
 
-export function signUp({ auth }: Backend, { email, password }: Credentials): Promise<void> {
-  return attempt(firebaseAuth.createUserWithEmailAndPassword(auth, email, password));
-}
+export type Confirmation = Pick<Account, 'isEmailConfirmed'>;
 
-export function signInWithPassword(
+export async function signUp(
   { auth }: Backend,
   { email, password }: Credentials,
-): Promise<void> {
-  return attempt(firebaseAuth.signInWithEmailAndPassword(auth, email, password));
+): Promise<Confirmation> {
+  await attempt(firebaseAuth.createUserWithEmailAndPassword(auth, email, password));
+  return { isEmailConfirmed: false };
 }
 
-export function signInWithToken({ auth }: Backend, { token }: { token: string }): Promise<void> {
-  return attempt(firebaseAuth.signInWithCustomToken(auth, token));
+export async function signInWithPassword(
+  { auth }: Backend,
+  { email, password }: Credentials,
+): Promise<Confirmation> {
+  const { user } = await attempt(firebaseAuth.signInWithEmailAndPassword(auth, email, password));
+  return { isEmailConfirmed: user.emailVerified };
+}
+
+export async function signInWithToken(
+  { auth }: Backend,
+  { token }: { token: string },
+): Promise<void> {
+  await attempt(firebaseAuth.signInWithCustomToken(auth, token));
 }
 
 export function signOut({ auth }: Backend): Promise<void> {

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { newPasswordSchema } from '../../../domain/accounts/calls';
 import { signInCodeSchema } from '../../../domain/family/codes';
+import { isRefusal } from '../../../domain/refusal';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -30,14 +31,26 @@ interface Props {
 export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNode {
   const { requestCode, signInWithCode } = useAccountActions();
   const { tell } = useToaster();
+  const [question, setQuestion] = useState<'passwordNeeded' | 'noAccount' | null>(null);
+  const needsPassword = resetsPassword || question === 'passwordNeeded';
+  const wantsNewAccount = question === 'noAccount';
+
+  async function signIn(typed: { code: string; newPassword: string | null }): Promise<void> {
+    try {
+      await signInWithCode({ email, ...typed, canAskForPassword: true, wantsNewAccount });
+      onConfirmed?.();
+    } catch (error) {
+      if (isRefusal(error, 'passwordNeeded')) setQuestion('passwordNeeded');
+      if (isRefusal(error, 'noAccount')) setQuestion('noAccount');
+      throw error;
+    }
+  }
+
   const form = useCheckedForm({
-    schema: resetsPassword ? withPasswordSchema : codeOnlySchema,
+    schema: needsPassword ? withPasswordSchema : codeOnlySchema,
     initial: { code: '', newPassword: '' },
     showsFailure: true,
-    async onSubmit(typed: { code: string; newPassword: string | null }) {
-      await signInWithCode({ email, ...typed });
-      onConfirmed?.();
-    },
+    onSubmit: signIn,
   });
 
   async function sendAgain(): Promise<void> {
@@ -49,7 +62,7 @@ export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNo
     <>
       <Text>{t('accounts.enterCode', { email })}</Text>
       <TextField {...form.bind('code')} autoFocus kind="signInCode" label={t('accounts.code')} />
-      {resetsPassword && (
+      {needsPassword && (
         <TextField
           {...form.bind('newPassword')}
           kind="newPassword"
@@ -58,7 +71,11 @@ export function CodeForm({ email, resetsPassword, onConfirmed }: Props): ReactNo
           onSubmit={form.submit}
         />
       )}
-      <SubmitButton form={form} label={t('common.continue')} />
+      <SubmitButton
+        form={form}
+        label={t('common.continue')}
+        labelAfterFailure={wantsNewAccount ? t('accounts.signUp') : undefined}
+      />
       <Button look="plain" label={t('accounts.sendAgain')} onPress={sendAgain} />
     </>
   );

@@ -33,8 +33,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const [isNew, setIsNew] = useState(false);
 
   async function enter(credentials: Credentials): Promise<void> {
-    if (!isNew) return signIn(credentials);
-    await signUp(credentials);
+    const { isEmailConfirmed } = await (isNew ? signUp : signIn)(credentials);
+    if (isEmailConfirmed) return;
     // This screen has closed by now, so a failure needs a toast.
     await requestCode(credentials.email).catch(complain);
   }
