@@ -5,6 +5,7 @@ import { departureClearance, replanning } from '../chores/replanning';
 import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
 import type { Run } from '../core/scope';
+import { mailDelivery } from '../family/announceErasure';
 import { personErasure, signInRemoval } from '../family/personErasure';
 import { unsharing } from '../links/unsharing';
 
@@ -12,6 +13,7 @@ const followUps: FollowUp<unknown>[] = [
   contentsRemoval,
   departureClearance,
   householdErasure,
+  mailDelivery,
   personErasure,
   replanning,
   reportDelivery,

@@ -1,9 +1,11 @@
-import type { Member } from '../../../domain/family/member';
+import { isChildProfile, isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { eraseChatIdentity } from '../chats/eraseChatIdentity';
 import { ignoreUnknownUser } from '../core/authUsers';
 import type { FollowUp } from '../core/followUps';
-import type { Run } from '../core/scope';
+import { transactIn, type Run } from '../core/scope';
+import { announceErasure } from './announceErasure';
+import { eraseTraces } from './eraseTraces';
 
 export const signInRemoval: FollowUp<{ uid: string }> = {
   name: 'signInRemoval',
@@ -14,10 +16,9 @@ export const signInRemoval: FollowUp<{ uid: string }> = {
   },
 };
 
-async function eraseMember(
-  { database }: Run,
-  { id: memberId, householdId }: Member,
-): Promise<void> {
+async function eraseMember(run: Run, member: Member): Promise<void> {
+  const { database } = run;
+  const { id: memberId, householdId } = member;
   await database.deleteAll(
     database.where(paths.occurrences(householdId), { assigneeId: memberId }),
   );
@@ -34,10 +35,15 @@ async function eraseMember(
     await list.ref.delete();
   }
 
+  await eraseTraces(run, member);
+
   // The member's document goes last, as it is how a second try finds this household.
-  for (const path of [paths.wallets, paths.allowances, paths.members]) {
-    await database.collection<unknown>(path(householdId)).doc(memberId).delete();
-  }
+  await transactIn(run, householdId, async (scope) => {
+    const hasDeletedOwnAccount = !isParent(member) && !isChildProfile(member);
+    if (hasDeletedOwnAccount) await announceErasure(scope, member);
+    for (const path of [paths.wallets, paths.allowances, paths.members])
+      scope.transaction.delete(path(householdId), memberId);
+  });
 }
 
 /** Erases a person from every household that they are or were in. Other people's entries stay. */

@@ -12,7 +12,7 @@ import { matching } from '../database/documents';
 type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt'>;
 type Charge = Pick<LedgerEntry, 'memberId' | 'amount' | 'unit'>;
 
-async function loadWallet(
+export async function loadWallet(
   { transaction, household }: HouseholdScope,
   memberId: string,
 ): Promise<Wallet> {

@@ -1,0 +1,66 @@
+import type { Chore } from '../../../domain/chores/chore';
+import { shownStatuses } from '../../../domain/chores/occurrence';
+import { without } from '../../../domain/collections';
+import type { Member } from '../../../domain/family/member';
+import { paths, type Identified, type Path } from '../../../domain/paths';
+import { forEachDue } from '../core/forEachDue';
+import { receiptsPath } from '../core/receipts';
+import { transact, type Run } from '../core/scope';
+import { digestOf } from '../core/secrets';
+import { pagesOf } from '../database/pages';
+
+/** A chore that was only ever theirs goes with them, title and notes and all. */
+async function deleteChoreIfTheirs(
+  run: Run,
+  { id: choreId, householdId, assigneeIds }: Chore,
+  memberId: string,
+): Promise<void> {
+  if (without(assigneeIds, memberId).length > 0) return;
+  const occurrences = run.database.where(paths.occurrences(householdId), { choreId });
+  const othersWork = await occurrences.where('status', 'in', shownStatuses).limit(1).get();
+  if (!othersWork.empty) return;
+  await run.database.deleteAll(occurrences);
+  await run.database.collection(paths.chores(householdId)).doc(choreId).delete();
+}
+
+function withReplaced(value: unknown, oldId: string, newId: string): unknown {
+  if (typeof value === 'string') return value.replaceAll(oldId, newId);
+  if (typeof value !== 'object' || value === null || value instanceof Date) return value;
+  if (Array.isArray(value)) return value.map((item) => withReplaced(item, oldId, newId));
+  return Object.fromEntries(
+    Object.entries(value).map(([field, inner]) => [field, withReplaced(inner, oldId, newId)]),
+  );
+}
+
+async function replaceIdIn(
+  run: Run,
+  path: Path<Identified>,
+  oldId: string,
+  newId: string,
+): Promise<void> {
+  for await (const page of pagesOf(run.database.collection(path))) {
+    const ids = page
+      .filter((snapshot) => JSON.stringify(snapshot.data()).includes(oldId))
+      .map(({ id }) => id);
+    if (ids.length === 0) continue;
+    await transact(run, async ({ transaction }) => {
+      for (const document of await transaction.getAll(path, ids)) {
+        // The id of an occurrence that they gave away holds theirs.
+        if (document.id.includes(oldId)) transaction.delete(path, document.id);
+        transaction.set(path, withReplaced(document, oldId, newId) as Identified);
+      }
+    });
+  }
+}
+
+/** Run once a member's own documents are gone. Other people's keep their shape, and name nobody. */
+export async function eraseTraces(run: Run, { id: memberId, householdId }: Member): Promise<void> {
+  await forEachDue(run.database.collection(paths.chores(householdId)), (chore) =>
+    deleteChoreIfTheirs(run, chore, memberId),
+  );
+  // The same on a second try, so that a ledger entry still leads to its occurrence.
+  const nobodysId = digestOf(`erased ${householdId} ${memberId}`).slice(0, 32);
+  for (const path of [paths.chores, paths.occurrences, paths.ledger, receiptsPath]) {
+    await replaceIdIn(run, path(householdId), memberId, nobodysId);
+  }
+}

@@ -1,0 +1,66 @@
+import type { Stage } from '../../dev/stage/stage';
+import { familyOfFour, givePhone } from './scenes';
+
+/** Every document in the project, whatever its collection, and every sign-in. */
+async function everythingStored(stage: Stage) {
+  const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${stage.projectId}/databases/(default)/documents`;
+  const response = await fetch(`${documentsUrl}:runQuery`, {
+    method: 'POST',
+    headers: { Authorization: 'Bearer owner' },
+    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+  });
+  const { users } = await stage.server.auth.listUsers();
+  return [...(await response.json()), ...users].map((record) => JSON.stringify(record));
+}
+
+export async function tracesOf(stage: Stage, ...needles: (string | null)[]) {
+  return (await everythingStored(stage)).filter((record) =>
+    needles.some((needle) => needle && record.includes(needle)),
+  );
+}
+
+/** A family that has used every feature, and the family that it is linked with. */
+export async function livedInHome(stage: Stage) {
+  const sent = { send: async () => 'sent' as const };
+  stage.server.gateways.pushSenders = { ios: sent, android: sent };
+  const family = await familyOfFour(stage);
+  const { jo, sam, alex } = family;
+  const nana = await stage.createHome({ displayName: 'Nana' });
+  const linkId = await jo.linkWith(nana);
+  await nana.saveList({ sharedWithLinkId: linkId });
+  await nana.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });
+  await jo.buyPremium();
+  await jo.send('saveReward', { rewardId: 'film', title: 'Film', amount: '1', unit: 'money' });
+  await jo.send('createPairingCode', { memberId: sam.id });
+  await alex.send('createInvite', { role: 'child' });
+  await stage.server.auth.createUser({ uid: sam.id });
+  await nana.say('Hello', 'shared');
+
+  for (const person of [jo, alex, sam]) {
+    const memberId = person.id;
+    await givePhone(person);
+    await person.send('setPin', { memberId, pin: '2468' });
+    await person.send('getCalendarFeed', { memberId });
+    await person.saveList({ type: 'wish' }, ['A kite']);
+    await jo.send('startChallenge', {
+      memberId,
+      targetCount: 1,
+      lastDay: '2027-02-07',
+      bonusAmount: '1',
+      unit: 'money',
+    });
+    await jo.send('saveAllowance', {
+      memberId,
+      amount: '1',
+      unit: 'money',
+      period: 'weekly',
+      weekday: 1,
+      dayOfMonth: 1,
+    });
+    await person.tick(await jo.saveChore([person], { repeat: 'monthly' }));
+    await person.send('askForReward', { rewardId: 'film' });
+    await person.say(`Words of ${memberId}`);
+    if (person.email) await person.say(`Words of ${memberId}`, 'shared', nana.householdId);
+  }
+  return { ...family, nana };
+}
