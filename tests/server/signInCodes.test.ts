@@ -17,12 +17,14 @@ beforeEach(() => {
 });
 
 async function mailedCode() {
-  await requestSignInCode(stage.run, { email: ` ${email.toUpperCase()} ` });
+  await requestSignInCode(stage.run, { email: ` ${email.toUpperCase()} ` }, 'home');
   return codeMailedTo(stage, email);
 }
 
 async function confirm(code: string, callerId: string | null = null) {
-  return decodeJwt((await confirmSignInCode(stage.run, { email, code }, callerId)).token).uid;
+  return decodeJwt(
+    (await confirmSignInCode(stage.run, { email, code }, { uid: callerId, network: 'home' })).token,
+  ).uid;
 }
 
 test('a code makes a confirmed account for a new address', async () => {
@@ -83,7 +85,7 @@ test('a new password stops pushes to the account’s phones', async () => {
   await confirmSignInCode(
     stage.run,
     { email, code: await mailedCode(), newPassword: 'a better password' },
-    null,
+    { uid: null, network: 'home' },
   );
   expect(await storedIn(jo, paths.deviceTokens)).toEqual([]);
 });
