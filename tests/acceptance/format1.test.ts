@@ -52,10 +52,14 @@ test('all that waited on a parent’s phone is sent', async () => {
   expect(await balanceOf(mia)).toBe('3.75');
 });
 
-test('what waited on a child’s phone is paid once', async () => {
-  const { sam, phone } = await updatedPhone('sam');
+test('what waited on a child’s phone is paid once, when it has been paired again', async () => {
+  const { jo, sam, phone } = await updatedPhone('sam');
   await phone.see('Hi, Sam!');
   phone.goOnline();
+  await phone.press('This is a child’s phone');
+  const { code } = await jo.send('createPairingCode', { memberId: sam.id });
+  await phone.fill({ 'Pairing code': code, 'The child’s PIN': '1234' });
+  await phone.press('Continue');
   await phone.synced();
   expect(await balanceOf(sam)).toBe('15.75');
 });

@@ -149,6 +149,11 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     },
     setRole: { needs: 'parent', input: { memberId: teen.id, role: 'parent' } },
     updateHousehold: { needs: 'parent', input: { timeZone: 'Europe/Paris' } },
+    previewDeparture: { needs: 'parent', input: { memberId: leaver.id } },
+    signOutDevice: {
+      needs: 'parent',
+      input: { deviceId: (await jo.setUpPhoneFor(sam.id)).deviceId! },
+    },
     signOutPhones: { needs: 'parent', input: forSam },
     leaveHousehold: { needs: 'member', input: {}, by: leaver },
     addChild: { needs: 'parent', input: { displayName: 'Baby', pin: '1234' } },

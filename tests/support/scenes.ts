@@ -125,13 +125,17 @@ export async function waitUntil(stage: Stage, time: string) {
 }
 
 /** Registers a phone, and returns its push token. */
-export async function givePhone({ stage, id, householdId }: Person, token = `phone-of-${id}`) {
+export async function givePhone(
+  { stage, id, householdId, deviceId }: Person,
+  token = `phone-of-${id}`,
+) {
   const device = {
     id: deviceTokenId(id, token),
     memberId: id,
     platform: 'ios',
     token,
     endpointId: token,
+    deviceId,
   } as const;
   await stage.database.collection(paths.deviceTokens(householdId)).doc(device.id).set(device);
   return token;

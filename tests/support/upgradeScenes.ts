@@ -5,11 +5,12 @@ import { restoreFamily } from './format1';
 
 type Family = Awaited<ReturnType<typeof restoreFamily>>;
 
-/** The fixture's family, at the time of its capture. */
+/** The fixture's family, at the time of its capture, with the children's phones paired again. */
 export async function format1Family(stage: Stage) {
   const family = await restoreFamily(stage);
   stage.setTime(family.capturedAt);
-  return family;
+  const { jo, sam, mia } = family;
+  return { ...family, sam: await jo.setUpPhoneFor(sam.id), mia: await jo.setUpPhoneFor(mia.id) };
 }
 
 /** `prepare` runs on format 1, for a case that the fixture does not hold. */
