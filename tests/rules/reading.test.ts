@@ -131,3 +131,17 @@ describe.each(['', '/messages/hello', '/readMarkers/owner'])('a chat%s', (below)
     expect(await whoCanRead(`${HOME}/chatGroups/${id}${below}`)).toEqual(readers);
   });
 });
+
+describe('a chat with no parent left', () => {
+  test('can be found by the parents', async () => {
+    expect(
+      await whoCan((client) =>
+        client.collection(`${HOME}/chatGroups`).where('isClosed', '==', true).get(),
+      ),
+    ).toEqual(parents);
+  });
+
+  test('has its messages read by its members alone', async () => {
+    expect(await whoCanRead(`${HOME}/chatGroups/closed/messages/hello`)).toEqual(theChild);
+  });
+});

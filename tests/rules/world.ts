@@ -106,6 +106,8 @@ export const documents: Record<string, object> = {
   ...list('foreign', 'foreign'),
   ...chat('everyone', null, ['owner', 'coParent', 'child', 'sibling', 'removed']),
   ...chat('surprise', null, ['owner', 'sibling']),
+  ...chat('closed', null, ['child']),
+  [`${HOME}/chatGroups/closed`]: { linkId: null, memberIds: ['child'], isClosed: true },
   ...chat('shared', 'active', ['owner', ...linkedParents, 'linkedChild']),
   ...chat('pending', 'pending', ['owner', 'pendingParent']),
   ...chat('unlinked', 'deleted', ['owner', 'unlinkedParent']),

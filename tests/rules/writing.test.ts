@@ -53,6 +53,7 @@ describe('a message', () => {
     ['everyone', [...parents, ...theChild]],
     ['surprise', ['owner']],
     ['shared', ['owner', 'linkedParent']],
+    ['closed', []],
     ['pending', ['owner']],
     ['unlinked', ['owner']],
   ])('in “%s” can come from its members who may chat: %j', async (groupId, authors) => {

@@ -1,0 +1,57 @@
+import type { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
+import { renderFeed } from '../../functions/src/calendar/renderFeed';
+import { familyOfFour, privateStage } from '../support/scenes';
+import { actAs } from '../support/signIns';
+
+const stage = privateStage();
+
+async function busyCoParent() {
+  const family = await familyOfFour(stage);
+  const { jo, alex, sam, mia } = family;
+  const alexAtTheFlat = await alex.createHome({ name: 'The flat' });
+  await alexAtTheFlat.send(
+    'acceptLink',
+    await alex.send('requestLink', await alexAtTheFlat.send('createLinkCode', {})),
+  );
+  await jo.linkWith(await stage.createHome({ name: 'Nana’s' }));
+  await jo.send('getCalendarFeed', { memberId: mia.id });
+  return { ...family, sparePhone: await alex.setUpPhoneFor(sam.id) };
+}
+
+test('the family is shown what goes with a parent', async () => {
+  const { jo, alex, sam, mia } = await busyCoParent();
+  expect(await jo.send('previewDeparture', { memberId: alex.id })).toEqual({
+    childIdsWithPhones: [sam.id],
+    linkedFamilyNames: ['The flat'],
+    childIdsWithFeeds: [mia.id],
+  });
+});
+
+describe.each<[string, (jo: Person, alex: Person) => Promise<unknown>]>([
+  ['is removed', (jo, alex) => jo.send('removeMember', { memberId: alex.id })],
+  ['is made a child', (jo, alex) => jo.send('setRole', { memberId: alex.id, role: 'child' })],
+  ['leaves', (_jo, alex) => alex.send('leaveHousehold', {})],
+])('when a co-parent %s', (_how, depart) => {
+  test('a phone that they paired as the child is out', async () => {
+    const { jo, alex, sparePhone } = await busyCoParent();
+    await depart(jo, alex);
+    expect(await actAs(sparePhone.signIn, jo)).toBe('signInEnded');
+  });
+
+  test('only the link that they made ends', async () => {
+    const { jo, alex } = await busyCoParent();
+    await depart(jo, alex);
+    expect(await stage.database.list(paths.familyLinks)).toMatchObject([
+      { householdBName: 'Nana’s' },
+    ]);
+  });
+});
+
+test('a child’s calendar link ends when they are made a parent', async () => {
+  const { jo, alex } = await familyOfFour(stage);
+  const { id: memberId } = await jo.invite('child', 'Teen');
+  const { url } = await alex.send('getCalendarFeed', { memberId });
+  await jo.send('setRole', { memberId, role: 'parent' });
+  expect(await renderFeed(stage.run, url)).toBeNull();
+});
