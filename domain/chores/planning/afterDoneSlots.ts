@@ -16,11 +16,12 @@ import {
 
 type AfterDone = Extract<Chore, { repeat: 'afterDone' }>;
 
-/** Whether the next one counts from this one. A day that an earlier schedule skipped is no round. */
+/** Whether the next one counts from this one. */
 export function endsARound(occurrence: Occurrence): boolean {
   const { kind, status } = occurrence;
-  if (status === 'approved') return true;
-  return kind === 'afterDone' && (status === 'skipped' || hasLapsed(occurrence));
+  return (
+    kind === 'afterDone' && (status === 'approved' || status === 'skipped' || hasLapsed(occurrence))
+  );
 }
 
 function endedAt({ completedAt, skippedAt, dueAt }: Occurrence): Date {
@@ -45,9 +46,9 @@ function firstFreeDay(day: Day, occurrences: readonly Occurrence[]): Day {
   return isUsed ? firstFreeDay(addDays(day, 1), occurrences) : day;
 }
 
-function nextRound(planning: Planning, chore: AfterDone, rounds: Occurrence[]): WantedSlot[] {
+function nextRound(planning: Planning, chore: AfterDone, occurrences: Occurrence[]): WantedSlot[] {
   const { timeZone, absences } = planning.household;
-  const ended = rounds.filter(endsARound);
+  const ended = occurrences.filter(endsARound);
   const last = ended.at(-1);
   const endedOn = last ? dayAt(endedAt(last), timeZone) : null;
   const earliest = [
@@ -56,7 +57,7 @@ function nextRound(planning: Planning, chore: AfterDone, rounds: Occurrence[]): 
     ...(endedOn ? [addDays(endedOn, chore.repeatEvery)] : []),
     ...ended.map((one) => addDays(one.plannedDay, 1)),
   ].reduce(laterDay);
-  const plannedDay = firstFreeDay(earliest, rounds);
+  const plannedDay = firstFreeDay(earliest, occurrences);
   if (chore.lastDay !== null && plannedDay > chore.lastDay) return [];
 
   const queue = ended.reduce<string[]>(
@@ -81,13 +82,10 @@ export function afterDoneSlots(
   chore: AfterDone,
   occurrences: readonly Occurrence[],
 ): WantedSlot[] {
-  const rounds = sortBy(occurrences, ({ plannedDay }) => plannedDay);
+  const inOrder = sortBy(occurrences, ({ plannedDay }) => plannedDay);
+  const rounds = inOrder.filter(({ kind }) => kind === 'afterDone');
   const current =
     rounds.find(({ status }) => status === 'submitted') ??
     rounds.find((one) => isUnderWay(planning, one));
-
-  const next: WantedSlot[] = current
-    ? [{ ...slotOf(current), kind: 'afterDone' }]
-    : nextRound(planning, chore, rounds);
-  return [...rounds.filter(endsARound).map(slotOf), ...next];
+  return current ? [slotOf(current)] : nextRound(planning, chore, inOrder);
 }

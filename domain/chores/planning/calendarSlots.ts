@@ -56,6 +56,12 @@ function dealDay(
   return hasChangedHands ? hadIt : union(hadIt, atHome);
 }
 
+/** Whose turn a held day counts as. A race from before the rota is nobody's. */
+function heldTurn(held: Occurrence[]): string | undefined {
+  const turns = held.filter(({ sharing }) => sharing !== 'firstCome');
+  return (turns.find(isDone) ?? turns[0])?.plannedFor;
+}
+
 export function calendarSlots(
   planning: Planning,
   calendar: Calendar,
@@ -73,11 +79,14 @@ export function calendarSlots(
       const held = holdersOf(planning, existing);
       if (plannedDay < from) return held.map(slotOf);
 
+      const dealt = scheduled.includes(plannedDay)
+        ? dealDay(planning, plannedDay, existing, held, queue)
+        : [];
       const people = union(
         held.map(({ plannedFor }) => plannedFor),
-        scheduled.includes(plannedDay) ? dealDay(planning, plannedDay, existing, held, queue) : [],
+        dealt,
       );
-      const whoseTurn = chore.sharing === 'turns' && (held.find(isDone)?.plannedFor ?? people[0]);
+      const whoseTurn = chore.sharing === 'turns' && (dealt[0] ?? heldTurn(held));
       if (whoseTurn) queue = afterTurn(queue, whoseTurn);
 
       const previous = scheduledDayBefore(calendar, plannedDay);

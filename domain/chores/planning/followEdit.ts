@@ -1,6 +1,7 @@
 import { latestById } from '../../collections';
 import { nextScheduledDay, type Calendar } from '../../schedule/calendar';
 import { hasSameSchedule } from '../../schedule/schedule';
+import { laterDay } from '../../time/days';
 import type { Chore } from '../chore';
 import { skipped } from '../lifecycle';
 import { isDone, isSettled, isUndone, type Occurrence } from '../occurrence';
@@ -14,6 +15,13 @@ function onNewDay({ dueDate }: Chore, occurrence: Occurrence): Occurrence {
     return { ...occurrence, status: 'withdrawn', skippedAt: null, movedTo: null };
   const isReached = isUndone(occurrence) && (isOfThatDay || occurrence.kind === 'oneOff');
   return isReached ? { ...occurrence, movedTo: null } : occurrence;
+}
+
+/** Work up to the first round's day counts as a round. Later days of the old schedule do not. */
+function asRound({ chore, from }: Planning, occurrence: Occurrence): Occurrence {
+  const isWork = isDone(occurrence) || isUndone(occurrence);
+  const isRound = isWork && occurrence.plannedDay <= laterDay(chore.dueDate, from);
+  return isRound ? { ...occurrence, kind: 'afterDone' } : occurrence;
 }
 
 /** Sunday's is done on Monday, and the series moves to Saturdays: this Saturday is skipped. */
@@ -48,6 +56,7 @@ export function followEdit(
   const { chore } = planning;
   if (hasSameSchedule(before, chore)) return existing;
   if (chore.repeat === 'none') return existing.map((one) => onNewDay(chore, one));
-  if (chore.repeat === 'afterDone' || before.repeat === 'afterDone') return existing;
+  if (before.repeat === 'afterDone') return existing;
+  if (chore.repeat === 'afterDone') return existing.map((one) => asRound(planning, one));
   return latestById(existing, skipsForWorkDoneAhead(planning, before, chore, existing));
 }

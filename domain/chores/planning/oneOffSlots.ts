@@ -1,19 +1,16 @@
-import { sortBy, union } from '../../collections';
-import type { Day } from '../../time/days';
+import { union } from '../../collections';
+import { laterDay, type Day } from '../../time/days';
 import { firstDayHome } from '../absence';
 import type { Chore } from '../chore';
 import { isDone, isSettled, isUndone, isWithdrawn, type Occurrence } from '../occurrence';
 import { holdersOf } from './calendarSlots';
 import { isRaceOver, raceMovedTo, slotOf, type Planning, type WantedSlot } from './planning';
 
-/** Each person's one occurrence. A series that becomes a one-off brings those of that day along. */
-function ownOccurrences({ dueDate }: Chore, occurrences: readonly Occurrence[]): Occurrence[] {
-  const bestLast = sortBy(
-    occurrences.filter(({ kind, plannedDay }) => kind === 'oneOff' || plannedDay === dueDate),
-    (one) => Number(!isWithdrawn(one)),
-    ({ kind }) => Number(kind === 'oneOff'),
-  );
-  return [...new Map(bestLast.map((one) => [one.plannedFor, one])).values()];
+/** Everyone's occurrence has the day that it was first planned for, whatever its date is now. */
+function plannedDayOf({ dueDate }: Chore, oneOffs: Occurrence[]): Day {
+  return oneOffs.length > 0
+    ? oneOffs.map(({ plannedDay }) => plannedDay).reduce(laterDay)
+    : dueDate;
 }
 
 /** Nobody takes over a missed mark, so work whose day is over starts today for a newcomer. */
@@ -42,7 +39,11 @@ function whoDoesIt(planning: Planning, own: Occurrence[]): string[] {
 
 export function oneOffSlots(planning: Planning, occurrences: readonly Occurrence[]): WantedSlot[] {
   const { chore, activeIds } = planning;
-  const own = ownOccurrences(chore, occurrences);
+  const oneOffs = occurrences.filter((one) => one.kind === 'oneOff' && !isWithdrawn(one));
+  const plannedDay = plannedDayOf(chore, oneOffs);
+  // A series that becomes a one-off brings the work of that day along.
+  const ofThatDay = occurrences.filter((one) => one.plannedDay === plannedDay);
+  const own = [...new Map([...ofThatDay, ...oneOffs].map((one) => [one.plannedFor, one])).values()];
   // Work that was given away stays with its holder when the giver leaves the household.
   const held = own.filter(
     (one) => isSettled(one) || (one.givenTo !== null && !activeIds.includes(one.plannedFor)),
@@ -57,7 +58,7 @@ export function oneOffSlots(planning: Planning, occurrences: readonly Occurrence
     return {
       kind: 'oneOff',
       plannedFor,
-      plannedDay: theirs[0]?.plannedDay ?? chore.dueDate,
+      plannedDay: theirs[0]?.plannedDay ?? plannedDay,
       sharing: chore.sharing,
       movedTo: movedTo(planning, chore.sharing === 'firstCome' ? own : theirs),
       opensOn: null,

@@ -23,9 +23,11 @@ export function sharesSlot(first: Slot, second: Slot): boolean {
   return areOneOffs || first.plannedDay === second.plannedDay;
 }
 
-function withoutSlot(occurrence: Occurrence): Occurrence {
+function withoutSlot({ from }: Planning, occurrence: Occurrence): Occurrence {
   if (isSettled(occurrence)) return occurrence;
-  return { ...withdrawn(occurrence), carriedThrough: null, queueAfter: null };
+  // The rota is dealt forward from a past turn, so that has to keep its queue.
+  const queueAfter = occurrence.plannedDay < from ? occurrence.queueAfter : null;
+  return { ...withdrawn(occurrence), carriedThrough: null, queueAfter };
 }
 
 /**
@@ -47,6 +49,8 @@ export function planOccurrences(planning: Planning, stored: readonly Occurrence[
     return fillSlot(planning, slot, earlier ?? vacant(planning, { ...slot, carriedThrough: null }));
   });
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  const others = existing.filter(({ id }) => !wantedIds.has(id)).map(withoutSlot);
+  const others = existing
+    .filter(({ id }) => !wantedIds.has(id))
+    .map((one) => withoutSlot(planning, one));
   return [...wanted, ...others].map((one) => withLookups(one, household.timeZone, now));
 }
