@@ -3,12 +3,12 @@ import seedrandom from 'seedrandom';
 import { HOME_ZONE, Person } from '../../../dev/stage/person';
 import { Stage } from '../../../dev/stage/stage';
 import { sharings } from '../../../domain/chores/chore';
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { isWithdrawn, type Occurrence } from '../../../domain/chores/occurrence';
 import { range, sortBy } from '../../../domain/collections';
 import type { CommandDraft, CommandName, Envelope } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
-import { MINUTE, SECOND, after } from '../../../domain/time/durations';
+import { after, MINUTE, SECOND } from '../../../domain/time/durations';
 import { startOfDay } from '../../../domain/time/zones';
 import { outcomeOf } from '../outcomes';
 import { familyOfFour } from '../scenes';
@@ -21,7 +21,13 @@ type Family = Awaited<ReturnType<typeof familyOfFour>>;
 
 /** A family of four that lives from day to day on the real server, through every kind of mishap. */
 export class Simulation {
-  readonly counts = { actions: 0, lostReplies: 0, restarts: 0, jobRuns: 0, movedTicks: 0 };
+  readonly counts = {
+    actions: 0,
+    lostReplies: 0,
+    restarts: 0,
+    jobRuns: 0,
+    ticksChangedMeanwhile: 0,
+  };
   /** By occurrence: whether the last thing that the server accepted left it done. */
   readonly accepted = new Map<string, boolean>();
   acceptedWalletEntries = 0;
@@ -76,13 +82,13 @@ export class Simulation {
     { name, input, clientId }: Omit<Envelope<CommandName>, 'householdId'>,
   ) {
     this.stage.setTime(after(this.stage.now, SECOND));
-    const result = await person.send(name, input, clientId);
+    await person.send(name, input, clientId);
     if (!this.carriedOut.has(clientId)) {
       this.carriedOut.add(clientId);
       if (name === 'adjustWallet' || name === 'recordPayout') this.acceptedWalletEntries += 1;
       if (input && 'occurrenceId' in input) {
-        const { occurrenceId } = { ...input, ...result };
-        if (occurrenceId !== input.occurrenceId) this.counts.movedTicks += 1;
+        const { occurrenceId } = input;
+        if (name === 'tickChore') await this.countIfChanged(occurrenceId);
         this.accepted.set(
           occurrenceId,
           name === 'tickChore' || ('verdict' in input && input.verdict === 'approve'),
@@ -92,6 +98,14 @@ export class Simulation {
     if (this.random() > 0.2) return;
     this.counts.lostReplies += 1;
     throw new LostReply();
+  }
+
+  /** A second phone's tick for the same work is not counted again. */
+  private async countIfChanged(occurrenceId: string) {
+    if (this.accepted.get(occurrenceId)) return;
+    const path = paths.occurrences(this.family.jo.householdId);
+    const occurrence = await this.stage.database.get(path, occurrenceId);
+    if (occurrence?.changedMeanwhile) this.counts.ticksChangedMeanwhile += 1;
   }
 
   /** A parent presses Save until the server has answered. */
@@ -135,7 +149,7 @@ export class Simulation {
       this.phones.findIndex(({ person }) => person.id === assigneeId);
     return this.pick(
       sortBy(
-        found,
+        found.filter((one) => !isWithdrawn(one)),
         ({ choreId }) => choreId,
         ({ dueDate }) => dueDate,
         rank,
@@ -146,10 +160,13 @@ export class Simulation {
   private async queue(name: 'tickChore' | 'takeBackTick', fields: Partial<Occurrence>) {
     const occurrence = await this.pickOccurrence(fields);
     if (!occurrence) return 'nothing to do';
-    const tickerId = this.pick([occurrence.assigneeId, occurrence.assigneeId, this.family.jo.id]);
+    const { id, assigneeId, title, dueDate } = occurrence;
+    const tickerId = this.pick([assigneeId, assigneeId, this.family.jo.id]);
     await this.phones
       .find(({ person }) => person.id === tickerId)!
-      .use([{ name, input: { occurrenceId: occurrence.id } }]);
+      .use([
+        { name, input: { occurrenceId: id, doneBy: assigneeId }, subject: title, shownOn: dueDate },
+      ]);
   }
 
   private async review() {
