@@ -2,6 +2,7 @@ import {
   createContext,
   useEffect,
   useMemo,
+  useReducer,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -20,6 +21,7 @@ interface PushState {
   /** Null until the phone has said. */
   permission: PushPermission | null;
   askPermission(): Promise<void>;
+  registerAgain(): void;
   /** Held here until it is dealt with, as that may take a switch of household. */
   message: PushMessage | null;
   setMessage(message: PushMessage | null): void;
@@ -27,7 +29,9 @@ interface PushState {
 
 const PushContext = createContext<PushState | null>(null);
 
-function useRegistration(permission: PushPermission | null): void {
+/** Keeps this phone's push token stored. It gives a function that checks that once more. */
+function useRegistration(permission: PushPermission | null): () => void {
+  const [round, registerAgain] = useReducer((count: number) => count + 1, 0);
   const { backend, push } = useServices();
   // A new object after each sign-in, such as the one that follows a change of password.
   const account = useAccount();
@@ -50,7 +54,8 @@ function useRegistration(permission: PushPermission | null): void {
     if (permission !== 'granted') return void register(null);
     push.getToken().then(register, () => undefined);
     return push.onTokenChange((token) => void register(token));
-  }, [isConnected, permission, backend, push, householdIds, account, endpointId]);
+  }, [isConnected, permission, backend, push, householdIds, account, endpointId, round]);
+  return registerAgain;
 }
 
 export function PushProvider({ children }: PropsWithChildren): ReactNode {
@@ -66,15 +71,15 @@ export function PushProvider({ children }: PropsWithChildren): ReactNode {
     return push.onMessage(setMessage);
   }, [push]);
   useOnForeground(() => void push.getPermission().then(setReported));
-  useRegistration(permission);
+  const registerAgain = useRegistration(permission);
 
   const state = useMemo((): PushState => {
     async function askPermission(): Promise<void> {
       setReported(await push.requestPermission());
       remember({ pushOffer: 'accepted' });
     }
-    return { permission, askPermission, message, setMessage };
-  }, [push, permission, message, remember]);
+    return { permission, askPermission, registerAgain, message, setMessage };
+  }, [push, registerAgain, permission, message, remember]);
   return <PushContext value={state}>{children}</PushContext>;
 }
 

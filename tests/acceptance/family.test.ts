@@ -91,7 +91,7 @@ test.each(['is removed', 'loses the household'])(
 test('a lost phone signs itself out when a parent says so', async () => {
   const { jo, sam } = await parentAndChild(stage);
   const [parents, lost] = [await Phone.of(jo), await Phone.of(sam)];
-  await parents.press('Family', 'Sam', 'Sign out a lost phone');
+  await parents.press('Family', 'Sam', 'Sign out: Their own phone');
   await parents.answer('Sign out');
   await lost.see('This phone has been signed out. Ask a parent.');
   expect(lost.storage.dump()).not.toContain('Sam');

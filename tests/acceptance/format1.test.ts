@@ -57,6 +57,7 @@ test('what waited on a child’s phone is paid once, when it has been paired aga
   await phone.see('Hi, Sam!');
   phone.goOnline();
   await phone.press('This is a child’s phone');
+  stage.setTime(null);
   const { code } = await jo.send('createPairingCode', { memberId: sam.id });
   await phone.fill({ 'Pairing code': code, 'The child’s PIN': '1234' });
   await phone.press('Continue');

@@ -1,5 +1,6 @@
 import { SECOND } from '../../../domain/time/durations';
 import type { Backend } from '../server/backend';
+import { isChangingSignIn } from '../server/changeSignIn';
 import { backOff } from '../server/timing';
 import { isDenial, type Source } from './source';
 
@@ -72,7 +73,7 @@ export class SharedListener<Data> {
       if (this.failures === 1 && this.source.isLive && data !== undefined) this.owner.onStale();
       return this.setStatus(status === 'offline' ? status : 'failed');
     }
-    if (status === 'denied') return;
+    if (status === 'denied' || isChangingSignIn(this.backend)) return;
     this.update({ status: 'denied', data: undefined });
     this.owner.onDenied();
   }

@@ -1,8 +1,6 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { AccountCallDraft } from '../../../domain/accounts/calls';
 import {
   signInWithPassword,
-  signInWithToken,
   signOut,
   signUp,
   type Confirmation,
@@ -10,6 +8,7 @@ import {
 } from '../server/auth';
 import type { Backend } from '../server/backend';
 import { callAccount } from '../server/calls';
+import { changeSignIn } from '../server/changeSignIn';
 
 export interface AccountActions {
   signUp(credentials: Credentials): Promise<Confirmation>;
@@ -27,16 +26,10 @@ export interface AccountActions {
 }
 
 export function createAccountActions(backend: Backend, endpointId: string): AccountActions {
-  /** The call can end the present sign-in, so the listeners wait until there is a new one. */
-  async function signInThrough<
+  function signInThrough<
     Name extends 'confirmSignInCode' | 'pairPhone' | 'switchProfile' | 'signOutElsewhere',
   >(name: Name, input: AccountCallDraft<Name>): Promise<void> {
-    await disableNetwork(backend.firestore);
-    try {
-      await signInWithToken(backend, await callAccount(backend, name, input));
-    } finally {
-      await enableNetwork(backend.firestore);
-    }
+    return changeSignIn(backend, () => callAccount(backend, name, input));
   }
 
   return {

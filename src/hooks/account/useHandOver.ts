@@ -1,6 +1,7 @@
 import { Refusal } from '../../../domain/refusal';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useIsOffline } from '../../context/MembershipContext';
+import { usePush } from '../../context/PushContext';
 import { useServices } from '../../context/ServicesContext';
 import type { AccountActions } from '../../data/resources/account';
 import { useAccountActions } from './useAccountActions';
@@ -8,6 +9,7 @@ import { useAccountActions } from './useAccountActions';
 export function useHandOver(): AccountActions['switchProfile'] {
   const { outbox } = useMemberData();
   const { push } = useServices();
+  const { registerAgain } = usePush();
   const isOffline = useIsOffline();
   const { switchProfile } = useAccountActions();
 
@@ -18,7 +20,11 @@ export function useHandOver(): AccountActions['switchProfile'] {
       ? outbox.commands.some(({ isAnswered }) => !isAnswered)
       : outbox.hasMoreToSend();
     if (isWaiting) throw new Refusal('changesStillWaiting');
-    await switchProfile(input);
+    await switchProfile(input).catch((error: unknown) => {
+      // If only the reply was lost, the server has passed this phone's pushes on already.
+      if (!(error instanceof Refusal)) registerAgain();
+      throw error;
+    });
     await push.clearShown();
   };
 }
