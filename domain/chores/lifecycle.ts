@@ -2,7 +2,7 @@ import { union } from '../collections';
 import { isParent, type Member } from '../family/member';
 import { nextReminderAt } from '../reminders/timing';
 import { after } from '../time/durations';
-import { isDoneByAnyone, isUndone, MISSED_AFTER, type Occurrence } from './occurrence';
+import { isDoneByAnyone, isUndone, isWithdrawn, MISSED_AFTER, type Occurrence } from './occurrence';
 
 const REJECTIONS_KEPT = 20;
 
@@ -15,12 +15,10 @@ export function mayNudge(member: Member, { assigneeId }: Occurrence): boolean {
   return isParent(member) && member.id !== assigneeId;
 }
 
-function changeSince(
-  { status, assigneeId }: Occurrence,
-  doerId: string,
-): Occurrence['changedMeanwhile'] {
-  if (status === 'withdrawn' || status === 'skipped') return status;
-  return assigneeId === doerId ? null : 'givenAway';
+function changeSince(occurrence: Occurrence, doerId: string): Occurrence['changedMeanwhile'] {
+  if (isWithdrawn(occurrence)) return 'withdrawn';
+  if (occurrence.status === 'skipped') return 'skipped';
+  return occurrence.assigneeId === doerId ? null : 'givenAway';
 }
 
 /** What a tick leads to. No phone's clock is trusted, so a child's late tick goes to a parent. */
@@ -29,7 +27,7 @@ export function ticked(
   doer: Pick<Member, 'id' | 'role'>,
   now: Date,
 ): Occurrence {
-  if (isDoneByAnyone(occurrence) || occurrence.status === 'ended') return occurrence;
+  if (isDoneByAnyone(occurrence)) return occurrence;
   const changedMeanwhile = changeSince(occurrence, doer.id);
   const isLate = occurrence.wasMissed || changedMeanwhile !== null;
   const needsReview = occurrence.requiresApproval || (isLate && !isParent(doer));

@@ -1,5 +1,4 @@
 import { isStillToDo } from '../../domain/chores/lookups';
-import { outcomeOf } from '../support/outcomes';
 import {
   givePhone,
   parentAndChild,
@@ -124,11 +123,11 @@ describe('work that is sent back days later', () => {
     expect(await pushesTo(sam)).toEqual(['This chore has ended: Feed the cat / Water too']);
   });
 
-  test('cannot be ticked again once it has ended', async () => {
+  test('goes to a parent if another phone’s tick arrives after it has ended', async () => {
     const { jo, sam, choreId, monday, sendBack } = await submittedOnMonday();
     await jo.send('deleteChore', { choreId });
     await sendBack();
-    expect(await outcomeOf(sam.send('tickChore', monday))).toBe('dayChanged');
+    expect(await sam.send('tickChore', monday)).toMatchObject({ status: 'submitted' });
   });
 
   test('leaves the list two days after it has ended', async () => {

@@ -54,7 +54,6 @@ async function isDoneByOther(scope: CommandScope, occurrence: Occurrence): Promi
 }
 
 async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
-  if (occurrence.status === 'ended') throw new Refusal('dayChanged');
   if (await isDoneByOther(scope, occurrence)) throw new Refusal('takenByOther');
   const today = todayIn(scope);
   if (!hasOpened(occurrence, laterDay(today, scope.household.dayBeforeZoneChange ?? today)))

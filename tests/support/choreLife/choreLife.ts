@@ -8,6 +8,7 @@ import {
   isWithdrawn,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
+import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { sortBy } from '../../../domain/collections';
 import type { CommandDraft, CommandName } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
@@ -17,7 +18,7 @@ import { dayAt } from '../../../domain/time/zones';
 import { outcomeOf } from '../outcomes';
 import { waitUntil } from '../scenes';
 import { choreOf, storedIn } from '../stored';
-import { brokenPromises, isSameWork, type Snapshot } from './promises';
+import { brokenPromises, type Snapshot } from './promises';
 import type { Form, Life, Name, Step } from './steps';
 
 type Trip = Pick<Extract<Step, { kind: 'saveTrip' }>, 'who' | 'startsIn' | 'nights'>;
@@ -193,7 +194,10 @@ export class ChoreLife {
   private isDoneAlready(occurrenceId: string) {
     const { occurrences } = this.stored;
     const ticked = occurrences.find(({ id }) => id === occurrenceId)!;
-    return occurrences.some((other) => isDone(other) && isSameWork(ticked, other));
+    // A one-off that has been a series in between has had more than one planned day.
+    const isRival = (other: Occurrence) =>
+      ![ticked.sharing, other.sharing].includes('each') && sharesSlot(ticked, other);
+    return occurrences.some((other) => isDone(other) && (other === ticked || isRival(other)));
   }
 
   private async onShow() {

@@ -7,6 +7,7 @@ import {
   isUndone,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
+import { sharesSlot } from '../../../domain/chores/planning/plan';
 import type { Day } from '../../../domain/time/days';
 import type { LedgerEntry } from '../../../domain/wallet/wallet';
 
@@ -48,7 +49,7 @@ function keepsOneOff(snapshot: Snapshot) {
 function hasWinners({ occurrences }: Snapshot) {
   return occurrences
     .filter(({ status }) => status === 'taken')
-    .every((one) => occurrences.some((other) => isDone(other) && isSameWork(one, other)));
+    .every((one) => occurrences.some((other) => isDone(other) && sharesSlot(one, other)));
 }
 
 function keepsTicks({ occurrences, tickedIds }: Snapshot) {
@@ -67,7 +68,9 @@ function hasOneRound(snapshot: Snapshot) {
     ({ id, changedMeanwhile }) => changedMeanwhile === null && chore.trackedIds.includes(id),
   );
   if (undone.length + submitted.length === 0) return chore.lastDay !== null;
-  return undone.length + onTime.length <= 1 && undone.every((one) => canBeFound(one, snapshot));
+  return (
+    undone.length <= (onTime.length > 0 ? 0 : 1) && undone.every((one) => canBeFound(one, snapshot))
+  );
 }
 
 function paysOnce({ occurrences, ledger }: Snapshot) {
