@@ -44,7 +44,7 @@ function BalanceChip(): ReactNode {
 
 /** A child's shows their balance, and a parent's shows how everyone is getting on. */
 export function GreetingCard(filter: ComponentProps<typeof MemberProgress>): ReactNode {
-  const { me, today } = useFamily();
+  const { me, members, today } = useFamily();
   const { data: todays } = useDay(today);
   const stillToDo = useStillToDo();
 
@@ -64,7 +64,7 @@ export function GreetingCard(filter: ComponentProps<typeof MemberProgress>): Rea
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5">
         {greeting}
       </View>
-      <MemberProgress {...filter} />
+      {members.length > 1 && <MemberProgress {...filter} />}
     </Gradient>
   ) : (
     <Gradient className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-hero px-5 py-4">
