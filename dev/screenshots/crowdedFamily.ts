@@ -8,6 +8,16 @@ function longest(start: string, limit: number): string {
   return start.padEnd(limit, ' Wolfeschlegelsteinhausen').trim();
 }
 
+async function leaveClosedChat(owner: Person, child: Person): Promise<void> {
+  const former = await owner.invite('parent', 'Former');
+  await former.send('saveChatGroup', {
+    groupId: 'closed',
+    name: longest('Football with', textLimits.name),
+    memberIds: [child.id],
+  });
+  await former.send('leaveHousehold', {});
+}
+
 /** A free household at its limits, with the longest names and largest amounts allowed. */
 export async function seedCrowdedFamily(stage: Stage, email: string): Promise<void> {
   const owner = await stage.createHome({
@@ -24,8 +34,12 @@ export async function seedCrowdedFamily(stage: Stage, email: string): Promise<vo
     ...range(limits.members - 4).map((index) => `Child ${index + 4}`),
   ];
   const children: Person[] = [];
-  for (const name of names)
-    children.push(await owner.addChild(longest(name, textLimits.displayName)));
+  for (const name of names) {
+    const child = await owner.addChild(longest(name, textLimits.displayName));
+    if (children.length === 0) await leaveClosedChat(owner, child);
+    children.push(child);
+  }
+
   const busy = children.slice(0, 3);
 
   for (const index of range(limits.freeChores)) {

@@ -8,7 +8,7 @@ import serveFiles from 'sirv';
 import { SECOND } from '../../domain/time/durations';
 import { launchChromium } from '../chromium';
 import { seedDemoFamily } from '../demo/demoFamily';
-import { Stage } from '../stage/stage';
+import { PASSWORD, Stage } from '../stage/stage';
 import { seedCrowdedFamily } from './crowdedFamily';
 import { tourEmails, tours, type Step, type Tour } from './tours';
 
@@ -84,6 +84,7 @@ async function takeScreenshots(): Promise<void> {
   await seedCrowdedFamily(stage, tourEmails.crowded);
   await stage.createHome({ email: tourEmails.empty });
   await stage.createAccount(tourEmails.newcomer);
+  await stage.server.auth.createUser({ email: tourEmails.unconfirmed, password: PASSWORD });
   await stage.close();
 
   const browser = await launchChromium();

@@ -15,6 +15,7 @@ export interface Tour {
 
 export const tourEmails = {
   newcomer: 'new@example.com',
+  unconfirmed: 'unconfirmed@example.com',
   empty: 'empty@example.com',
   crowded: 'crowded@example.com',
 };
@@ -45,6 +46,7 @@ export const tours: Record<string, Tour> = {
       pair: ['This is a child'],
     },
   },
+  unconfirmed: { entry: signIn(tourEmails.unconfirmed), stops: { confirm: [] } },
   newcomer: {
     entry: signIn(tourEmails.newcomer),
     stops: {
@@ -98,6 +100,7 @@ export const tours: Record<string, Tour> = {
       'shared-chat': ['Chats', 'Grown-ups'],
       'new-chat': ['Chats', 'New chat'],
       member: ['Family', 'Sam'],
+      'sign-out-elsewhere': [...settings, 'Sign out everywhere'],
       profile: ['Family', 'Sam', 'Name and colour'],
       starters: ['Family', 'Sam', 'Pick starter', 'Make the bed'],
       'set-pin': ['Family', 'Sam', 'Change PIN'],
