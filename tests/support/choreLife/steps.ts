@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { sharings } from '../../../domain/chores/chore';
 import { repeats, weeksOfMonth } from '../../../domain/schedule/schedule';
+import { stepOf } from '../stepOf';
 
 // Plain data, so that a failure shrinks to a few readable steps. Days count from that step's today.
 
@@ -40,18 +41,6 @@ const trip = {
   nights: fc.nat(6),
 };
 const absenceId = fc.constantFrom('camp', 'holiday');
-
-function stepOf<const Kind extends string, Fields>(
-  weight: number,
-  kind: Kind,
-  fields: { [Field in keyof Fields]: fc.Arbitrary<Fields[Field]> },
-) {
-  return {
-    kind,
-    weight,
-    arbitrary: fc.record<Fields>(fields).map((values) => ({ kind, ...values })),
-  };
-}
 
 const steps = [
   stepOf(6, 'edit', { schedule }),
