@@ -12,6 +12,8 @@ export const chatCommands = {
     memberIds: setOf(idSchema, limits.members),
     /** Counts only when the group is created. */
     linkId: v.nullish(idSchema, null),
+    /** Lets in parents who have joined the other family since. They then read its history too. */
+    addsNewLinkedParents: v.optional(v.boolean()),
   }),
   deleteChatGroup: v.object({ groupId: idSchema }),
   reportMessage: v.object({ chatHouseholdId: idSchema, groupId: idSchema, messageId: idSchema }),

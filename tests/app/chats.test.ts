@@ -125,3 +125,15 @@ describe('in a shared chat, a linked parent', () => {
     );
   });
 });
+
+test('a parent lets the linked family’s new parent into a shared chat', async () => {
+  const { jo, nana, linkId } = await linkedFamilies(stage);
+  await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups', memberIds: [], linkId });
+  const robin = await nana.invite('parent', 'Robin');
+  const phone = await openChat(jo, 'Grown-ups');
+  await phone.press('Edit chat', 'Add the other family’s new parents', 'Save');
+  await eventually(async () => {
+    const chat = await stage.database.get(paths.chatGroups(jo.householdId), 'shared');
+    expect(chat?.memberIds).toContain(robin.id);
+  });
+});

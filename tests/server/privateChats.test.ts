@@ -85,3 +85,24 @@ test('a chat that was shared stays for parents after unlinking', async () => {
     ),
   ).toBe('sharedChatParentsOnly');
 });
+
+describe('a parent who joins the linked family later', () => {
+  async function withNewcomer() {
+    const { jo, nana, linkId } = await linkedFamilies(stage);
+    await jo.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });
+    return { jo, newcomer: await nana.invite('parent', 'Robin') };
+  }
+
+  test('is not added to a shared chat when it is renamed', async () => {
+    const { jo, newcomer } = await withNewcomer();
+    await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups' });
+    expect((await chatOf(jo, 'shared')).memberIds).not.toContain(newcomer.id);
+  });
+
+  test('stays in through a later save, once let in', async () => {
+    const { jo, newcomer } = await withNewcomer();
+    await jo.send('saveChatGroup', { groupId: 'shared', addsNewLinkedParents: true });
+    await jo.send('saveChatGroup', { groupId: 'shared', name: 'Grown-ups' });
+    expect((await chatOf(jo, 'shared')).memberIds).toContain(newcomer.id);
+  });
+});

@@ -11,6 +11,13 @@ import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
 import { emptyGroup, withNames } from './membership';
 
+async function linkedParents(scope: CommandScope, linkId: string | null): Promise<Member[]> {
+  if (linkId === null) return [];
+  const link = await requireActiveLink(scope, linkId);
+  const members = await activeMembers(scope.transaction, otherFamily(link, scope.household.id).id);
+  return members.filter(isParent);
+}
+
 async function newGroup(
   scope: CommandScope,
   { groupId, name, linkId }: CommandInput<'saveChatGroup'>,
@@ -21,20 +28,8 @@ async function newGroup(
     ...emptyGroup(scope, groupId, name),
     linkId,
     wasShared: linkId !== null,
-    memberIds: [scope.caller.id],
+    memberIds: [scope.caller, ...(await linkedParents(scope, linkId))].map(({ id }) => id),
   };
-}
-
-async function withOtherFamily(
-  scope: CommandScope,
-  group: ChatGroup,
-  linkId: string,
-  ours: Member[],
-): Promise<ChatGroup> {
-  const link = await requireActiveLink(scope, linkId);
-  const theirs = await activeMembers(scope.transaction, otherFamily(link, scope.household.id).id);
-  const members = [...theirs.filter(isParent), ...ours];
-  return withNames({ ...group, memberIds: [...new Set(members.map(({ id }) => id))] }, members);
 }
 
 export async function saveChatGroup(
@@ -46,15 +41,17 @@ export async function saveChatGroup(
   const earlier = (await transaction.get(path, input.groupId)) ?? (await newGroup(scope, input));
   permit(mayEditChat(caller, earlier));
 
-  const memberIds = [...new Set([caller.id, ...input.memberIds])];
-  const members = await requireMembers(scope, memberIds);
-  if (earlier.wasShared && !members.every(isParent))
+  const ours = await requireMembers(scope, [...new Set([caller.id, ...input.memberIds])]);
+  if (earlier.wasShared && !ours.every(isParent))
     throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
-  const group = { ...earlier, name: input.name, memberIds };
-  transaction.set(
-    path,
-    group.linkId === null ? group : await withOtherFamily(scope, group, group.linkId, members),
+  const theirs = (await linkedParents(scope, earlier.linkId)).filter(
+    ({ id }) => input.addsNewLinkedParents || earlier.memberIds.includes(id),
   );
+
+  const members = [...theirs, ...ours];
+  const memberIds = [...new Set(members.map(({ id }) => id))];
+  const group = { ...earlier, name: input.name, memberIds };
+  transaction.set(path, group.linkId === null ? group : withNames(group, members));
 }
 
 export async function deleteChatGroup(

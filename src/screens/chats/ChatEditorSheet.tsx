@@ -4,6 +4,7 @@ import { isParent } from '../../../domain/family/member';
 import { DeleteButton } from '../../components/DeleteButton';
 import { memberOptions, MultipleChoice } from '../../components/form/Choice';
 import { TextField } from '../../components/form/TextField';
+import { Toggle } from '../../components/form/Toggle';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
 import { useEditForm } from '../../hooks/forms/useEditForm';
@@ -23,7 +24,10 @@ export function ChatEditorSheet({ route: { params } }: ScreenProps<'ChatEditor'>
     linkId: null,
   };
   const draft = params?.draft ?? newDraft;
-  const form = useEditForm('saveChatGroup', params?.draft ?? null, draft);
+  const form = useEditForm('saveChatGroup', params?.draft ?? null, {
+    ...draft,
+    addsNewLinkedParents: false,
+  });
   const { linkId, memberIds } = form.values;
   const isForParents = linkId !== null || params?.wasShared;
   // A child who was picked before the chat was shared stays on show, to be taken out.
@@ -41,6 +45,13 @@ export function ChatEditorSheet({ route: { params } }: ScreenProps<'ChatEditor'>
           {...form.bind('memberIds')}
           label={t('chats.members')}
           options={memberOptions(others)}
+        />
+      )}
+      {params && linkId !== null && (
+        <Toggle
+          {...form.bind('addsNewLinkedParents')}
+          label={t('chats.addTheirParents')}
+          hint={t('chats.addTheirParentsHint')}
         />
       )}
       {params && (
