@@ -70,6 +70,12 @@ test('the family chat is still called Everyone in a push', async () => {
   expect((await stage.inbox()).pushes[0].title).toBe('Sam in Everyone');
 });
 
+test('a child’s phone that is on no record loses its push token, unlike the parents’', async () => {
+  const { jo, alex } = await upgradedFamily(stage);
+  const holderIds = (await storedIn(jo, paths.deviceTokens)).map(({ memberId }) => memberId);
+  expect(new Set(holderIds)).toEqual(new Set([jo.id, alex.id]));
+});
+
 test('an upgraded household has had no change of zone', async () => {
   const { jo } = await upgradedFamily(stage);
   expect((await householdOf(jo)).dayBeforeZoneChange).toBeNull();

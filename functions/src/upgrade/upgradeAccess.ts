@@ -1,8 +1,8 @@
 import { omit } from '../../../domain/collections';
-import { isParent, type Member } from '../../../domain/family/member';
-import { otherFamily } from '../../../domain/links/link';
+import { isChildProfile, isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import type { HouseholdScope } from '../core/scope';
+import { matching } from '../database/documents';
 import { linksOf } from '../links/links';
 
 /** Devices have taken the place of a number on each member. */
@@ -36,20 +36,15 @@ async function markSharedChats(
   }
 }
 
-/** Format 1 did not say who made a link. It is put down to those who would keep a way in by it. */
-async function nameLinkMakers(scope: HouseholdScope, parentIds: string[]): Promise<void> {
-  const { transaction, household } = scope;
-  for (const link of await linksOf(scope)) {
-    const overThere = await transaction.getAll(
-      paths.members(otherFamily(link, household.id).id),
-      parentIds,
-    );
-    const onBothSides = overThere
-      .filter((member) => member.active && isParent(member))
-      .map(({ id }) => id);
-    transaction.update(paths.familyLinks, link.id, {
-      madeBy: { [household.id]: onBothSides, ...link.madeBy },
-    });
+/** These phones are on no record, so no parent could sign them out. */
+async function dropUnrecordedPushTokens(
+  { transaction, household }: HouseholdScope,
+  members: Member[],
+): Promise<void> {
+  const path = paths.deviceTokens(household.id);
+  for (const { id: memberId } of members.filter(isChildProfile)) {
+    for (const { id, deviceId } of await transaction.list(path, matching({ memberId })))
+      if (!deviceId) transaction.delete(path, id);
   }
 }
 
@@ -61,5 +56,8 @@ export async function upgradeAccess(scope: HouseholdScope): Promise<void> {
     .map(({ id }) => id);
   await dropSignInVersions(scope, members);
   await markSharedChats(scope, parentIds);
-  await nameLinkMakers(scope, parentIds);
+  await dropUnrecordedPushTokens(scope, members);
+  // Format 1 did not say who made a link.
+  for (const { id, madeBy = {} } of await linksOf(scope))
+    scope.transaction.update(paths.familyLinks, id, { madeBy });
 }
