@@ -56,5 +56,6 @@ export interface FamilyResults {
     childIdsWithPhones: string[];
     linkedFamilyNames: string[];
     childIdsWithFeeds: string[];
+    invitedIds: string[];
   };
 }

@@ -39,6 +39,8 @@ export interface Member {
   mutedNotifications: NotificationKind[];
   /** In whole seconds. Absent until the account is first signed out everywhere else. */
   signInsValidFrom?: number;
+  /** Who made their invite, for as long as that person is a parent here. */
+  invitedBy?: string | null;
   joinedAt: Date;
 }
 

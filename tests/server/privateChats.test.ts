@@ -75,6 +75,14 @@ describe('a co-parent who is made a child', () => {
   });
 });
 
+test('a chat that a parent has to themselves survives their being made a child by mistake', async () => {
+  const { jo, alex } = await familyOfFour(stage);
+  await alex.send('saveChatGroup', { groupId: 'notes', name: 'Notes', memberIds: [] });
+  await jo.send('setRole', { memberId: alex.id, role: 'child' });
+  await jo.send('setRole', { memberId: alex.id, role: 'parent' });
+  expect(await chatOf(alex, 'notes')).toMatchObject({ memberIds: [alex.id], isClosed: false });
+});
+
 test('a chat that was shared stays for parents after unlinking', async () => {
   const { jo, sam, linkId } = await linkedFamilies(stage);
   await jo.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });

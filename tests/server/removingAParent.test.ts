@@ -1,8 +1,10 @@
 import type { Person } from '../../dev/stage/person';
 import { paths } from '../../domain/paths';
+import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { renderFeed } from '../../functions/src/calendar/renderFeed';
 import { familyOfFour, privateStage } from '../support/scenes';
 import { actAs } from '../support/signIns';
+import { memberOf } from '../support/stored';
 
 const stage = privateStage();
 
@@ -25,7 +27,22 @@ test('the family is shown what goes with a parent', async () => {
     childIdsWithPhones: [sam.id],
     linkedFamilyNames: ['The flat'],
     childIdsWithFeeds: [mia.id],
+    invitedIds: [],
   });
+});
+
+test('the family is shown the accounts that a parent invited', async () => {
+  const { jo, alex } = await familyOfFour(stage);
+  const second = await alex.invite('parent', 'Al');
+  const { invitedIds } = await jo.send('previewDeparture', { memberId: alex.id });
+  expect(invitedIds).toEqual([second.id]);
+});
+
+test('a deleted account is not kept as anyone’s inviter', async () => {
+  const { alex } = await familyOfFour(stage);
+  const teen = await alex.invite('child', 'Teen');
+  await alex.call(deleteAccount, { householdIdsToDelete: [] });
+  expect((await memberOf(teen)).invitedBy).toBeNull();
 });
 
 describe.each<[string, (jo: Person, alex: Person) => Promise<unknown>]>([
@@ -37,6 +54,13 @@ describe.each<[string, (jo: Person, alex: Person) => Promise<unknown>]>([
     const { jo, alex, sparePhone } = await busyCoParent();
     await depart(jo, alex);
     expect(await actAs(sparePhone.signIn, jo)).toBe('signInEnded');
+  });
+
+  test('a link that the owner made with their other home ends', async () => {
+    const { jo, alex } = await familyOfFour(stage);
+    await jo.linkWith(await alex.createHome({ name: 'The flat' }));
+    await depart(jo, alex);
+    expect(await stage.database.list(paths.familyLinks)).toEqual([]);
   });
 
   test('only the link that they made ends', async () => {

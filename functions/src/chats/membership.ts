@@ -1,13 +1,12 @@
 import { FAMILY_CHAT_ID, type ChatGroup } from '../../../domain/chats/chat';
 import { without } from '../../../domain/collections';
 import { isParent, type Member } from '../../../domain/family/member';
-import { otherFamily } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { deleteWithContents } from '../core/followUps';
 import { activeMembers } from '../core/members';
 import type { HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { linksOf } from '../links/links';
+import { isParentAcross, linksOf } from '../links/links';
 
 export function emptyGroup(
   { household, now }: HouseholdScope,
@@ -51,16 +50,14 @@ async function removeFromGroups(
   }
 }
 
-/** For someone who stops being a parent here. A parent in both homes stays through the other. */
+/** For someone who stops being a parent here. A parent in both homes keeps the other's. */
 export async function removeFromSharedChats(
   scope: HouseholdScope,
   memberId: string,
 ): Promise<void> {
   for (const link of await linksOf(scope)) {
-    const otherId = otherFamily(link, scope.household.id).id;
-    const overThere = await scope.transaction.get(paths.members(otherId), memberId);
-    if (overThere?.active && isParent(overThere)) continue;
-    for (const householdId of [scope.household.id, otherId])
+    if (await isParentAcross(scope, link, memberId)) continue;
+    for (const householdId of [link.householdAId, link.householdBId])
       await removeFromGroups(scope, householdId, link.id, memberId);
   }
 }
@@ -82,7 +79,8 @@ export async function removeFromParentsChats(
     matching({ linkId: null }),
   )) {
     const others = without(memberIds, memberId);
-    const isForParents = wasShared || others.every((other) => parentIds.includes(other));
+    const isWithParents = others.length > 0 && others.every((other) => parentIds.includes(other));
+    const isForParents = wasShared || isWithParents;
     if (id !== FAMILY_CHAT_ID && isForParents) transaction.update(path, id, { memberIds: others });
   }
 }

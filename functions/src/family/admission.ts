@@ -27,7 +27,10 @@ import {
 } from '../core/scope';
 import { storePin } from './pins';
 
-interface Newcomer extends Pick<Member, 'id' | 'displayName' | 'role' | 'permissions'> {
+interface Newcomer extends Pick<
+  Member,
+  'id' | 'displayName' | 'role' | 'permissions' | 'invitedBy'
+> {
   /** Null for a child profile. */
   email: string | null;
 }
@@ -51,7 +54,7 @@ async function addHouseholdToUser(
 
 export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Promise<void> {
   const { transaction, household, now } = scope;
-  const { id, displayName, role, permissions, email } = newcomer;
+  const { id, displayName, role, permissions, email, invitedBy = null } = newcomer;
   const members = await activeMembers(transaction, household.id);
   if (members.some((member) => member.id === id))
     throw new Refusal('alreadyMember', { field: 'code' });
@@ -71,6 +74,7 @@ export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Pr
     hasPin: false,
     mutedNotifications: [],
     ...(signInsValidFrom && { signInsValidFrom }),
+    invitedBy,
     joinedAt: now,
   });
 }
@@ -121,7 +125,14 @@ export async function joinHousehold(
     const permissions = permissionsFrom(inviter, code.role);
     await admitMember(
       { ...scope, household },
-      { id: uid, email, displayName: input.displayName, role: code.role, permissions },
+      {
+        id: uid,
+        email,
+        displayName: input.displayName,
+        role: code.role,
+        permissions,
+        invitedBy: inviter.id,
+      },
     );
     markCodeUsed(scope, code, uid);
     return { householdId: household.id };

@@ -3,7 +3,7 @@ import { union } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
-import { joins, type FamilyLink } from '../../../domain/links/link';
+import { joins, otherFamily, type FamilyLink } from '../../../domain/links/link';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { checkCode, issueCode, markCodeUsed } from '../core/codes';
@@ -36,6 +36,15 @@ export async function requireActiveLink(
   const link = await requireLink(scope, linkId);
   if (link.status !== 'active') throw new Refusal('linkGone');
   return link;
+}
+
+export async function isParentAcross(
+  { transaction, household }: HouseholdScope,
+  link: FamilyLink,
+  uid: string,
+): Promise<boolean> {
+  const overThere = await transaction.get(paths.members(otherFamily(link, household.id).id), uid);
+  return overThere !== null && overThere.active && isParent(overThere);
 }
 
 export function createLinkCode(scope: CommandScope): { code: string } {

@@ -15,12 +15,13 @@ export function useDepartureQuestion(member: Member): typeof afterConfirming {
   async function consequences(): Promise<string[]> {
     if (!isParent(member)) return [];
     const preview = await previewDeparture({ memberId: member.id });
-    const lost = [
+    const affected = [
       ['phones', preview.childIdsWithPhones.map(nameOf)],
       ['links', preview.linkedFamilyNames],
       ['feeds', preview.childIdsWithFeeds.map(nameOf)],
+      ['invited', preview.invitedIds.map(nameOf)],
     ] as const;
-    return lost
+    return affected
       .filter(([, names]) => names.length > 0)
       .map(([kind, names]) =>
         t(`family.goesWithParent.${kind}`, { parent: member.displayName, names: names.join(', ') }),
