@@ -5,7 +5,7 @@ import { paths } from '../../domain/paths';
 import { confirmSignInCode } from '../../functions/src/accounts/confirmSignInCode';
 import { requestSignInCode } from '../../functions/src/accounts/signInCodes';
 import { outcomeOf } from '../support/outcomes';
-import { givePhone, privateStage } from '../support/scenes';
+import { givePhone, parentAndChild, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
 import { codeMailedTo, storedIn } from '../support/stored';
 
@@ -37,6 +37,15 @@ test('neither the code nor the address is stored', async () => {
   const stored = await stage.database.list('signInCodes');
   expect(stored).toHaveLength(1);
   expect(JSON.stringify(stored)).not.toMatch(new RegExp(`"${code}"|${email}`));
+});
+
+test('an address that is attached to a child profile resets nothing of the child’s', async () => {
+  const { sam } = await parentAndChild(stage);
+  await stage.server.auth.createUser({ uid: sam.id, email, emailVerified: true });
+  const reset = { email, code: await mailedCode(), newPassword: 'a new password' };
+  expect(await outcomeOf(confirmSignInCode(stage.run, reset, { uid: null, network: 'home' }))).toBe(
+    'notPermitted',
+  );
 });
 
 test('a code works once', async () => {

@@ -3,6 +3,7 @@ import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
 import { Refusal } from '../../../domain/refusal';
 import { ignoreUnknownUser, tokenFor } from '../core/authUsers';
+import { loadAccount } from '../core/caller';
 import { transact, type Run } from '../core/scope';
 import { checkSignInCode } from './signInCodes';
 import { startAfresh } from './signingOut';
@@ -43,6 +44,7 @@ export async function confirmSignInCode(
 
   await transact(run, async (scope) => {
     const rightCode = await checkSignInCode(scope, email, code, visitor.network);
+    if (existing && isTheirs(existing, visitor)) await loadAccount(scope.transaction, existing.uid);
     // These two are questions, so the code is kept for the answer.
     if (!existing && newPassword && !wantsNewAccount) throw new Refusal('noAccount');
     const losesPassword = existing && !isTheirs(existing, visitor) && !newPassword;

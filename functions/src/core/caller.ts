@@ -29,11 +29,17 @@ export async function loadCaller(
   return { household, caller };
 }
 
-/** The same door for calls outside a household. Null for an account that has never joined one. */
-export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<User | null> {
-  const user = await reader.get(paths.users, signIn.uid);
+/** Null for an account that has never joined a household. */
+export async function loadAccount(reader: Reader, uid: string): Promise<User | null> {
+  const user = await reader.get(paths.users, uid);
   // A child profile is no account, even if someone attaches an address to its sign-in.
   permit(user?.email !== null);
+  return user;
+}
+
+/** The same door as `loadCaller`, for calls outside a household. */
+export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<User | null> {
+  const user = await loadAccount(reader, signIn.uid);
   if (user && isOutdated(signIn, user)) throw new Refusal('signInEnded');
   return user;
 }
