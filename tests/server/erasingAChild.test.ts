@@ -29,6 +29,15 @@ test('the chores of a child who was removed earlier are erased too', async () =>
   expect(await tracesOf(stage, 'Eczema')).toEqual([]);
 });
 
+test('the notes go even if a parent once did the chore for them', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const choreId = await jo.saveChore([sam], { notes: 'Behind the knees', repeat: 'weekly' });
+  await jo.send('reassignOccurrence', { ...sam.occurrence(choreId), assigneeId: jo.id });
+  await jo.send('tickChore', sam.occurrence(choreId));
+  await erase(jo, sam);
+  expect(await tracesOf(stage, 'knees')).toEqual([]);
+});
+
 describe('work that an erased child shared', () => {
   async function erasedAfterSharing() {
     const { jo, sam, mia } = await familyOfFour(stage);

@@ -9,7 +9,7 @@ import { transact, type Run } from '../core/scope';
 import { digestOf } from '../core/secrets';
 import { pagesOf } from '../database/pages';
 
-/** A chore that was only ever theirs goes with them, title and notes and all. */
+/** A chore that is left to nobody goes. If it is in someone else's history, only its notes do. */
 async function deleteChoreIfTheirs(
   run: Run,
   { id: choreId, householdId, assigneeIds }: Chore,
@@ -18,9 +18,13 @@ async function deleteChoreIfTheirs(
   if (without(assigneeIds, memberId).length > 0) return;
   const occurrences = run.database.where(paths.occurrences(householdId), { choreId });
   const othersWork = await occurrences.where('status', 'in', shownStatuses).limit(1).get();
-  if (!othersWork.empty) return;
-  await run.database.deleteAll(occurrences);
-  await run.database.collection(paths.chores(householdId)).doc(choreId).delete();
+  const chore = run.database.collection(paths.chores(householdId)).doc(choreId);
+  if (othersWork.empty) {
+    await run.database.deleteAll(occurrences);
+    await chore.delete();
+  } else {
+    await chore.update({ notes: null });
+  }
 }
 
 function withReplaced(value: unknown, oldId: string, newId: string): unknown {
