@@ -1,6 +1,7 @@
 import type { Person } from '../../dev/stage/person';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { signOutElsewhere } from '../../functions/src/accounts/signingOut';
+import { renderFeed } from '../../functions/src/calendar/renderFeed';
 import { joinHousehold } from '../../functions/src/family/admission';
 import { outcomeOf } from '../support/outcomes';
 import { parentAndChild, privateStage } from '../support/scenes';
@@ -14,7 +15,14 @@ describe('after an account is signed out everywhere else', () => {
     const { jo, sam } = family;
     const handedOver = await switchTo(jo.signIn, sam, '1234');
     const invite = await jo.send('createInvite', { role: 'parent' });
-    return { ...family, handedOver, invite, renewed: signInFrom(await jo.call(signOutElsewhere)) };
+    const feed = await jo.send('getCalendarFeed', { memberId: jo.id });
+    return {
+      ...family,
+      handedOver,
+      invite,
+      feed,
+      renewed: signInFrom(await jo.call(signOutElsewhere)),
+    };
   }
 
   test('the phone that asked stays in', async () => {
@@ -47,6 +55,11 @@ describe('after an account is signed out everywhere else', () => {
     expect(await outcomeOf(thief.call(joinHousehold, { ...invite, displayName: 'Thief' }))).toBe(
       'codeWrong',
     );
+  });
+
+  test('a calendar link that the lost phone was shown is void', async () => {
+    const { feed } = await lostPhone();
+    expect(await renderFeed(stage.run, feed.url)).toBeNull();
   });
 
   test('a child’s own phone stays in', async () => {

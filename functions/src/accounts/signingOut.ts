@@ -5,6 +5,7 @@ import { newUser } from '../../../domain/family/household';
 import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { SECOND } from '../../../domain/time/durations';
+import { feedTokensPath } from '../calendar/feedTokens';
 import { requireConfirmedEmail, tokenFor } from '../core/authUsers';
 import { loadOwnAccount } from '../core/caller';
 import { codesPath } from '../core/codes';
@@ -37,12 +38,13 @@ async function endSignInsIn(
 ): Promise<void> {
   scope.transaction.update(paths.members(householdId), uid, { signInsValidFrom });
   await scope.transaction.deleteMatching(codesPath, { householdId, createdBy: uid });
+  await scope.transaction.deleteMatching(feedTokensPath, { householdId, memberId: uid });
   for (const device of await devicesSetUpBy(scope, householdId, uid)) {
     if (device.kind === 'handedOver') await endDevice(scope, device);
   }
 }
 
-/** Voids every sign-in of an account, with its pushes, codes and hand-overs, and gives a new one. */
+/** Voids an account's sign-ins, pushes, codes, hand-overs and calendar links. Gives a new sign-in. */
 export async function startAfresh(
   run: Run,
   uid: string,
