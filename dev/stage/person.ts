@@ -78,6 +78,7 @@ export class Person {
       kind: 'paired',
       setUpBy: this.id,
       setUpAt: stage.now,
+      endpointId: null,
       memberIds: [childId],
     };
     await stage.database.collection(paths.devices(householdId)).doc(device.id).set(device);

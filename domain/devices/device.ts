@@ -6,6 +6,8 @@ export interface Device {
   kind: 'paired' | 'handedOver';
   setUpBy: string;
   setUpAt: Date;
+  /** The app's installation, if it said. */
+  endpointId: string | null;
   /** The child profiles for whom it may act. */
   memberIds: string[];
 }

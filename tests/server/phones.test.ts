@@ -1,8 +1,10 @@
 import { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
 import { pinsPath } from '../../functions/src/family/pins';
 import { outcomeOf, race } from '../support/outcomes';
 import { parentAndChild, privateStage } from '../support/scenes';
 import { actAs, familyWithPins, switchTo } from '../support/signIns';
+import { storedIn } from '../support/stored';
 
 const stage = privateStage();
 
@@ -27,6 +29,16 @@ describe('a phone that a parent handed to a child', () => {
     const asMia = await switchTo(asSam, mia, '1234');
     expect(await switchTo(asMia, jo, '9999')).toMatchObject({ uid: jo.id, deviceId: null });
   });
+});
+
+test('a hand-over that is tried again after a lost reply leaves one record', async () => {
+  const { jo, sam } = await familyWithPins(stage);
+  await switchTo(jo.signIn, sam, '1234', 'jos-phone');
+  const { deviceId } = await switchTo(jo.signIn, sam, '1234', 'jos-phone');
+  const handedOver = (await storedIn(jo, paths.devices)).filter(
+    ({ kind }) => kind === 'handedOver',
+  );
+  expect(handedOver).toMatchObject([{ id: deviceId }]);
 });
 
 test('the right PIN does not lead to the other parent', async () => {

@@ -62,17 +62,9 @@ export async function admitDevice(
 
 export function newDevice(
   { household, now }: HouseholdScope,
-  kind: Device['kind'],
-  setUpBy: string,
+  fields: Pick<Device, 'kind' | 'setUpBy' | 'endpointId'>,
 ): Device {
-  return {
-    id: randomUUID(),
-    householdId: household.id,
-    kind,
-    setUpBy,
-    setUpAt: now,
-    memberIds: [],
-  };
+  return { id: randomUUID(), householdId: household.id, ...fields, setUpAt: now, memberIds: [] };
 }
 
 /** For a child who is removed. A phone that a sibling has held too stays theirs. */

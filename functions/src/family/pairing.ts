@@ -43,11 +43,9 @@ export async function pairPhone(
 
     if (code.usedBy === null) {
       markCodeUsed(scope, code, deviceId);
-      await admitDevice(
-        scope,
-        { ...newDevice(scope, 'paired', code.createdBy), id: deviceId },
-        child.id,
-      );
+      const { endpointId } = input;
+      const device = newDevice(scope, { kind: 'paired', setUpBy: code.createdBy, endpointId });
+      await admitDevice(scope, { ...device, id: deviceId }, child.id);
     }
     // A parent may have signed it out between the two tries.
     if (!(await scope.transaction.get(paths.devices(household.id), deviceId)))

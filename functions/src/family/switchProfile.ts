@@ -1,4 +1,5 @@
 import { accountCalls } from '../../../domain/accounts/calls';
+import type { Device } from '../../../domain/devices/device';
 import type { Claims } from '../../../domain/devices/signIn';
 import { isParent, maySwitchTo } from '../../../domain/family/member';
 import { parseInput } from '../../../domain/input';
@@ -7,10 +8,22 @@ import { permit, Refusal } from '../../../domain/refusal';
 import { tokenFor } from '../core/authUsers';
 import { loadCaller } from '../core/caller';
 import { requireMember } from '../core/members';
-import { transact, type Run, type SignIn } from '../core/scope';
+import { transact, type HouseholdScope, type Run, type SignIn } from '../core/scope';
 import { passPushToken } from '../push/deviceTokens';
-import { admitDevice, endDevice, newDevice } from './devices';
+import { admitDevice, devicesSetUpBy, endDevice, newDevice } from './devices';
 import { checkPin } from './pins';
+
+/** A hand-over whose reply was lost has left a record of this phone, which the new one replaces. */
+async function startHandOver(
+  scope: HouseholdScope,
+  setUpBy: string,
+  endpointId: string | null,
+): Promise<Device> {
+  for (const earlier of await devicesSetUpBy(scope, scope.household.id, setUpBy)) {
+    if (endpointId !== null && earlier.endpointId === endpointId) await endDevice(scope, earlier);
+  }
+  return newDevice(scope, { kind: 'handedOver', setUpBy, endpointId });
+}
 
 /** Hands a parent's phone to a child, on to a sibling, or back. */
 export async function switchProfile(
@@ -30,7 +43,7 @@ export async function switchProfile(
 
     const recorded =
       signIn.deviceId && (await transaction.get(paths.devices(householdId), signIn.deviceId));
-    const device = recorded || newDevice(scope, 'handedOver', caller.id);
+    const device = recorded || (await startHandOver(scope, caller.id, endpointId));
     const deviceId = isParent(wanted) ? null : device.id;
     if (endpointId) await passPushToken(scope, endpointId, caller.id, { memberId, deviceId });
 
