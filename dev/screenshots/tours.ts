@@ -98,6 +98,7 @@ export const tours: Record<string, Tour> = {
       item: ['Lists', 'Wishes', 'Sam', 'Edit Red'],
       chat: ['Chats', 'Everyone'],
       'shared-chat': ['Chats', 'Grown-ups'],
+      'edit-shared-chat': ['Chats', 'Grown-ups', 'Edit chat'],
       'new-chat': ['Chats', 'New chat'],
       member: ['Family', 'Sam'],
       'sign-out-elsewhere': [...settings, 'Sign out everywhere'],
