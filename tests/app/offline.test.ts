@@ -70,7 +70,7 @@ test('a cold start on a network that hangs shows the last data, which can be tic
   await eventually(async () => expect(await ledgerOf(sam)).toEqual(['reward 1.00']));
 });
 
-test('offline, tomorrow is there, and a day that was never loaded says so', async () => {
+test('offline, tomorrow is there', async () => {
   const { jo, sam, phone } = await childWithChore();
   await jo.saveChore([sam], { title: 'Pack the bag', dueDate: addDays(stage.today, 1) });
   await eventually(() => expect(phone.storage.dump()).toContain('Pack the bag'));
@@ -78,6 +78,14 @@ test('offline, tomorrow is there, and a day that was never loaded says so', asyn
   await phone.restart();
   await phone.press('Tomorrow');
   await phone.see('Pack the bag');
+  expect(phone.shows('Not on this phone yet')).toBe(false);
+});
+
+test('offline, a day that was never loaded says so', async () => {
+  const { phone } = await childWithChore();
+  await eventually(() => expect(phone.storage.dump()).toContain('Feed the cat'));
+  phone.goOffline();
+  await phone.restart();
   await phone.press('Yesterday');
   await phone.see('Not on this phone yet');
   expect(phone.shows('No chores for this day')).toBe(false);

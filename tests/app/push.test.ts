@@ -22,11 +22,16 @@ async function askedForPermission(answer: PushPermission) {
   return { jo, phone };
 }
 
-test('a token is stored, refreshed, and removed at sign-out', async () => {
+test('a refreshed token replaces the stored one', async () => {
   const { jo, phone } = await askedForPermission('granted');
   await eventually(async () => expect(await tokensOf(jo)).toHaveLength(1));
   const refreshed = await phone.push.rotateToken();
   await eventually(async () => expect(await tokensOf(jo)).toEqual([refreshed]));
+});
+
+test('a token is removed at sign-out', async () => {
+  const { jo, phone } = await askedForPermission('granted');
+  await eventually(async () => expect(await tokensOf(jo)).toHaveLength(1));
   await phone.press('Family', 'Settings', 'Sign out');
   await phone.answer('Sign out');
   await eventually(async () => expect(await tokensOf(jo)).toEqual([]));
