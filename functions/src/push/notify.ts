@@ -33,7 +33,10 @@ export async function loadAudience(
   );
 }
 
-export function hears({ pushTokens, mutedNotifications }: Recipient, kind: NotificationKind): boolean {
+export function hears(
+  { pushTokens, mutedNotifications }: Recipient,
+  kind: NotificationKind,
+): boolean {
   return pushTokens.length > 0 && !mutedNotifications.includes(kind);
 }
 
