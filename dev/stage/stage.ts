@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -30,7 +31,9 @@ export class Stage {
     const hasEmulators =
       process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST;
     if (!hasEmulators) throw new Error('Run this through `npm run with-emulators`.');
-    this.app = initializeApp({ projectId }, randomUUID());
+    // A busy test can reuse an idle connection before it sees that the Auth emulator has closed it.
+    const httpAgent = new Agent({ keepAlive: false });
+    this.app = initializeApp({ projectId, httpAgent }, randomUUID());
     const database = new Database(getFirestore(this.app));
     this.server = { database, auth: getAuth(this.app), gateways: createStandIns(database) };
   }
