@@ -30,8 +30,8 @@ function endedAt({ completedAt, skippedAt, dueAt }: Occurrence): Date {
 
 /** Whether an undone one stays as it is: it was changed by hand or sent back, or is due. */
 function isUnderWay(planning: Planning, occurrence: Occurrence): boolean {
-  const { assigneeIds, dueDate } = planning.chore;
-  const { plannedFor, plannedDay, dueTime, givenTo, movedTo } = occurrence;
+  const { assigneeIds, dueDate, dueTime } = planning.chore;
+  const { plannedFor, plannedDay, givenTo, movedTo } = occurrence;
   if (isFinished(occurrence)) return false;
   if (givenTo !== null) return true;
   const hasBegun = isSentBack(occurrence) || isPast(planning, plannedDay, dueTime);

@@ -106,6 +106,11 @@ function keepSettled(planning: Planning, slot: WantedSlot, earlier: Occurrence):
   return { ...occurrence, title: terms.title, picture: terms.picture, ...rewardOf(terms) };
 }
 
+/** Work that was stored as unwanted returns without its old review. A review just made stays. */
+function startsAfresh(earlier: Occurrence): boolean {
+  return !hasSlot(earlier) && (earlier.status === 'ended' || earlier.deleteAt !== null);
+}
+
 /** Works out whose a wanted occurrence is, on which day, and on what terms. */
 export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurrence): Occurrence {
   if (isSettled(earlier)) return keepSettled(planning, slot, earlier);
@@ -126,8 +131,7 @@ export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurren
   return {
     ...occurrence,
     ...terms,
-    // Work that had ended starts afresh, and not as sent back.
-    ...(earlier.status === 'ended' && !hasSlot(earlier) && { reviewedBy: null, note: null }),
+    ...(startsAfresh(earlier) && { reviewedBy: null, note: null }),
     assigneeId,
     dueDate,
     dueAt,
