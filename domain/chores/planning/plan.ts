@@ -2,7 +2,7 @@ import { sortBy } from '../../collections';
 import { withdrawn } from '../lifecycle';
 import { withLookups } from '../lookups';
 import { isSettled, isUndone, occurrenceIdOf, type Occurrence, type Slot } from '../occurrence';
-import { afterDoneSlots } from './afterDoneSlots';
+import { afterDoneSlots, endsARound } from './afterDoneSlots';
 import { calendarSlots } from './calendarSlots';
 import { fillSlot, vacant } from './fillSlot';
 import { oneOffSlots } from './oneOffSlots';
@@ -24,7 +24,7 @@ export function sharesSlot(first: Slot, second: Slot): boolean {
 }
 
 function withoutSlot({ from }: Planning, occurrence: Occurrence): Occurrence {
-  if (isSettled(occurrence)) return occurrence;
+  if (isSettled(occurrence) || endsARound(occurrence)) return occurrence;
   // The rota is dealt forward from a past turn, so that has to keep its queue.
   const queueAfter = occurrence.plannedDay < from ? occurrence.queueAfter : null;
   return { ...withdrawn(occurrence), carriedThrough: null, queueAfter };
