@@ -126,3 +126,13 @@ test('a skipped day takes its series’ new title', async () => {
   await edit({ title: 'Feed the tiger' });
   expect((await occurrenceOf(sam, choreId, '2027-02-03')).title).toBe('Feed the tiger');
 });
+
+test('an offline tick on a given day counts after its first owner is taken off and put back', async () => {
+  const { jo, sam, mia, choreId, edit } = await wednesdays({});
+  const mias = mia.occurrence(choreId, '2027-02-03');
+  await jo.send('reassignOccurrence', { ...mias, assigneeId: sam.id });
+  await edit({ repeat: 'none', dueDate: '2027-02-03', assigneeIds: [jo.id] });
+  await waitUntil(stage, '2027-02-05T09:00Z');
+  await edit({ assigneeIds: [jo.id, mia.id] });
+  expect(await outcomeOf(sam.send('tickChore', { ...mias, doneBy: sam.id }))).toBe('done');
+});

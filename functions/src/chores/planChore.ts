@@ -3,7 +3,7 @@ import { kindOf, placementsOf, type Chore } from '../../../domain/chores/chore';
 import { isChangedByHand, isFinished, type Occurrence } from '../../../domain/chores/occurrence';
 import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { followEdit } from '../../../domain/chores/planning/followEdit';
-import { DAYS_AHEAD, planOccurrences } from '../../../domain/chores/planning/plan';
+import { DAYS_AHEAD, planOccurrences, sharesSlot } from '../../../domain/chores/planning/plan';
 import type { Planning } from '../../../domain/chores/planning/planning';
 import { latestById, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
@@ -57,8 +57,11 @@ function toTrack(
   today: Day,
 ): Occurrence[] {
   switch (kindOf(chore)) {
-    case 'oneOff':
-      return occurrences.filter(({ kind }) => kind === 'oneOff');
+    case 'oneOff': {
+      // With what a former series left on that day, which a new assignee's would overwrite.
+      const oneOffs = occurrences.filter(({ kind }) => kind === 'oneOff');
+      return occurrences.filter((one) => oneOffs.some((oneOff) => sharesSlot(one, oneOff)));
+    }
     case 'calendar':
       // A day that was moved or given away can outlast its series, or its assignees.
       return occurrences.filter(
