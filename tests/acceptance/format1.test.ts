@@ -67,7 +67,9 @@ test('what waited on a child’s phone is paid once, when it has been paired aga
 
 test('a parent finds every part of the family', async () => {
   const { phone } = await updatedPhone('jo');
+  await phone.see('Hi, Jo!');
   phone.goOnline();
+  await phone.synced();
   await phone.press('All chores');
   await phone.see('Sweep the porch');
   await phone.press('Back', 'Challenges');
