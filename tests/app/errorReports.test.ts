@@ -45,11 +45,13 @@ describe('the reporter', () => {
 
 test('a screen that crashes is reported', async () => {
   const { jo, sam } = await parentAndChild(stage);
-  const phone = await Phone.of(sam);
+  const phone = await Phone.unboxed();
+  await phone.signInAs(sam);
   const reactLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await writeAll(stage, paths.wallets(jo.householdId), [
     { ...emptyWallet(sam.id), points: 'not a number' },
   ]);
+  phone.openApp();
   await phone.see('Something went wrong');
   reactLog.mockRestore();
   expect(phone.mishaps).toMatchObject([{ kind: 'crash' }]);
