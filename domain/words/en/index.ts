@@ -1,0 +1,39 @@
+import accounts from './accounts.json';
+import away from './away.json';
+import calendar from './calendar.json';
+import chats from './chats.json';
+import chores from './chores.json';
+import common from './common.json';
+import family from './family.json';
+import links from './links.json';
+import lists from './lists.json';
+import mail from './mail.json';
+import notices from './notices.json';
+import premium from './premium.json';
+import problems from './problems.json';
+import reminders from './reminders.json';
+import settings from './settings.json';
+import spreadsheet from './spreadsheet.json';
+import today from './today.json';
+import wallet from './wallet.json';
+
+export const en = {
+  accounts,
+  away,
+  calendar,
+  chats,
+  chores,
+  common,
+  family,
+  links,
+  lists,
+  mail,
+  notices,
+  premium,
+  problems,
+  reminders,
+  settings,
+  spreadsheet,
+  today,
+  wallet,
+};
