@@ -7,6 +7,7 @@ export type InputReason =
   | 'tooSmall'
   | 'tooLarge'
   | 'notWholeNumber'
+  | 'notAnEmoji'
   | 'emailInvalid'
   | 'passwordTooShort'
   | 'signInCodeFormat'

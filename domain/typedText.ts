@@ -49,3 +49,14 @@ export function lettersAndDigitsOf(text: string): string {
 export function withoutThousandsMarks(digits: string): string {
   return GROUPED_IN_THOUSANDS.test(digits) ? digits.replace(/\D/g, '') : digits;
 }
+
+// Hermes has no Intl.Segmenter, so the joins that occur in names and emoji are spelled out.
+const FLAG = '[\\u{1F1E6}-\\u{1F1FF}]{2}';
+const MARK_TONE_OR_TAG = '[\\p{M}\\u{1F3FB}-\\u{1F3FF}\\u{E0020}-\\u{E007F}]';
+const JOINED_EMOJI = '\\u200D.';
+const FIRST_CHARACTER = new RegExp(`^(?:${FLAG}|.(?:${MARK_TONE_OR_TAG}|${JOINED_EMOJI})*)`, 'u');
+
+/** As a reader sees it, so never half of an emoji. */
+export function firstCharacterOf(text: string): string {
+  return FIRST_CHARACTER.exec(text)?.[0] ?? '';
+}
