@@ -11,7 +11,7 @@ import type { Challenge } from './premium/challenge';
 import type { DeviceToken } from './reminders/notification';
 import type { Allowance } from './wallet/allowance';
 import type { Reward, SpendRequest } from './wallet/spending';
-import type { LedgerEntry, Wallet } from './wallet/wallet';
+import type { LedgerEntry, StoredWallet } from './wallet/wallet';
 
 export interface Identified {
   id: string;
@@ -33,7 +33,7 @@ export const paths = {
   chores: inHousehold<Chore>('chores'),
   occurrences: inHousehold<Occurrence>('occurrences'),
   tallies: inHousehold<Tally>('tallies'),
-  wallets: inHousehold<Wallet>('wallets'),
+  wallets: inHousehold<StoredWallet>('wallets'),
   ledger: inHousehold<LedgerEntry>('ledger'),
   allowances: inHousehold<Allowance>('allowances'),
   rewards: inHousehold<Reward>('rewards'),

@@ -8,6 +8,7 @@ export type InputReason =
   | 'tooLarge'
   | 'notWholeNumber'
   | 'notAnEmoji'
+  | 'notAPercentage'
   | 'emailInvalid'
   | 'passwordTooShort'
   | 'signInCodeFormat'

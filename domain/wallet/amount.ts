@@ -6,8 +6,12 @@ export type Unit = (typeof units)[number];
 /** A decimal string: two places for money and none for points. */
 export type Amount = string;
 
-export function toAmount(value: Big.BigSource, unit: Unit): Amount {
-  return new Big(value).toFixed(unit === 'money' ? 2 : 0);
+export function toAmount(
+  value: Big.BigSource,
+  unit: Unit,
+  rounding: Big.RoundingMode = Big.roundHalfUp,
+): Amount {
+  return new Big(value).toFixed(unit === 'money' ? 2 : 0, rounding);
 }
 
 export function sum(amounts: readonly Amount[], unit: Unit): Amount {
@@ -19,6 +23,18 @@ export function sum(amounts: readonly Amount[], unit: Unit): Amount {
 
 export function negated(amount: Amount, unit: Unit): Amount {
   return toAmount(new Big(0).minus(amount), unit);
+}
+
+export function difference(amount: Amount, less: Amount, unit: Unit): Amount {
+  return toAmount(new Big(amount).minus(less), unit);
+}
+
+export function notBelowZero(amount: Amount, unit: Unit): Amount {
+  return toAmount(isPositive(amount) ? amount : 0, unit);
+}
+
+export function leastOf(first: Amount, ...others: Amount[]): Amount {
+  return others.reduce((least, amount) => (exceeds(least, amount) ? amount : least), first);
 }
 
 export function magnitude(amount: Amount, unit: Unit): Amount {

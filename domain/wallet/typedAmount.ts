@@ -89,3 +89,8 @@ export function cleanAmount<Input extends Record<string, unknown>>(
     return NEVER;
   });
 }
+
+export const priceSchema = v.pipe(
+  v.object({ amount: v.string(), unit: unitSchema }),
+  cleanAmount('amount', 'unit', 'aboveZero'),
+);
