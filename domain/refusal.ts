@@ -93,6 +93,7 @@ type ChoreReason =
 type WalletReason =
   | 'balanceTooLow'
   | 'balanceReserved'
+  | 'balanceSaved'
   | 'allowanceGone'
   | 'rewardGone'
   | 'rewardLimit'

@@ -87,8 +87,12 @@ export async function rotaOf(parent: Person, choreId: string, days = 6) {
     .join(' ');
 }
 
-export async function balanceOf({ stage, householdId, id }: Person, unit: Unit = 'money') {
-  return ((await stage.database.get(paths.wallets(householdId), id)) ?? emptyWallet(id))[unit];
+export async function walletOf({ stage, householdId, id }: Person) {
+  return { ...emptyWallet(id), ...(await stage.database.get(paths.wallets(householdId), id)) };
+}
+
+export async function balanceOf(person: Person, unit: Unit = 'money') {
+  return (await walletOf(person))[unit];
 }
 
 /** Such as `reward 1.00`, in alphabetical order. */
@@ -115,4 +119,9 @@ export async function pushesTo({ stage, id }: Person, token = `phone-of-${id}`) 
 export async function codeMailedTo(stage: Stage, email: string) {
   const mail = (await stage.inbox()).mail.findLast(({ to }) => to === email);
   return /\d{6}/.exec(mail!.text)![0];
+}
+
+/** Oldest first, such as `Bike 12.00`. */
+export async function savingsOf(child: Person) {
+  return (await walletOf(child)).goals.map(({ title, saved }) => `${title} ${saved}`);
 }

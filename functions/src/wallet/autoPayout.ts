@@ -10,7 +10,8 @@ import { activeMembers } from '../core/members';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
 import { payDueAllowance } from './allowances';
-import { appendLedgerEntry, loadAvailable } from './ledger';
+import { loadFree } from './balance';
+import { appendLedgerEntry } from './ledger';
 import { autoPayoutNotice } from './notices';
 
 /** Late enough that the message to the owner wakes nobody. */
@@ -36,7 +37,7 @@ async function payChildrenOut(scope: HouseholdScope): Promise<void> {
   const payouts: { child: Member; amount: Amount }[] = [];
   for (const child of children) {
     await payDueAllowance(scope, child.id);
-    const amount = await loadAvailable(scope, child.id, 'money');
+    const amount = await loadFree(scope, child.id, 'money');
     if (!isPositive(amount)) continue;
     payouts.push({ child, amount });
     await appendLedgerEntry(scope, {

@@ -1,80 +1,86 @@
 import { randomUUID } from 'node:crypto';
 import { toHundredths } from '../../../domain/chores/tally';
 import { paths } from '../../../domain/paths';
-import { Refusal } from '../../../domain/refusal';
-import { exceeds, sum, type Amount, type Unit } from '../../../domain/wallet/amount';
-import { availableBalance, type SpendRequest } from '../../../domain/wallet/spending';
-import { emptyWallet, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
+import { addMonths } from '../../../domain/time/days';
+import { startOfDay } from '../../../domain/time/zones';
+import { isZero, type Unit } from '../../../domain/wallet/amount';
+import { interestDue, lowestSavedOn } from '../../../domain/wallet/interest';
+import {
+  emptyWallet,
+  isEarned,
+  withEntry,
+  type LedgerEntry,
+  type Wallet,
+} from '../../../domain/wallet/wallet';
 import { todayIn, type HouseholdScope } from '../core/scope';
 import { addToTally } from '../core/tallies';
-import { matching } from '../database/documents';
 
-type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt'>;
-type Charge = Pick<LedgerEntry, 'memberId' | 'amount' | 'unit'>;
+type NewEntry = Omit<LedgerEntry, 'id' | 'householdId' | 'currency' | 'createdAt' | 'createdOn'>;
 
-export async function loadWallet(
-  { transaction, household }: HouseholdScope,
-  memberId: string,
-): Promise<Wallet> {
-  return (await transaction.get(paths.wallets(household.id), memberId)) ?? emptyWallet(memberId);
+function store(scope: HouseholdScope, wallet: Wallet): void {
+  const { transaction, household } = scope;
+  const lowestSaved = lowestSavedOn(wallet, todayIn(scope));
+  // Firestore can only ask for what is stored.
+  const lookups = {
+    householdId: household.id,
+    goalIds: wallet.goals.map(({ id }) => id),
+    interestAt: isZero(wallet.interestPercent)
+      ? null
+      : startOfDay(addMonths(lowestSaved.month, 1), household.timeZone),
+  };
+  transaction.set(paths.wallets(household.id), { ...wallet, lowestSaved, ...lookups });
 }
 
-export function waitingRequests(
-  { transaction, household }: HouseholdScope,
-  memberId: string,
-): Promise<SpendRequest[]> {
-  return transaction.list(
-    paths.spendRequests(household.id),
-    matching({ memberId, status: 'waiting' }),
-  );
-}
-
-export async function loadAvailable(
-  scope: HouseholdScope,
-  memberId: string,
-  unit: Unit,
-): Promise<Amount> {
-  const [wallet, requests] = await Promise.all([
-    loadWallet(scope, memberId),
-    waitingRequests(scope, memberId),
-  ]);
-  return availableBalance(wallet, requests, unit);
-}
-
-export async function requireBalance(
-  scope: HouseholdScope,
-  { memberId, amount, unit }: Charge,
-): Promise<void> {
-  const wallet = await loadWallet(scope, memberId);
-  if (exceeds(amount, wallet[unit])) throw new Refusal('balanceTooLow');
-}
-
-/** As `requireBalance`, but also leaves what waiting requests hold. */
-export async function requireAvailable(scope: HouseholdScope, charge: Charge): Promise<void> {
-  const available = await loadAvailable(scope, charge.memberId, charge.unit);
-  await requireBalance(scope, charge);
-  if (exceeds(charge.amount, available)) throw new Refusal('balanceReserved');
-}
-
-/**
- * The only code that adds to a ledger or changes a wallet, so the two always agree. Within one
- * transaction, wait for each entry before starting on the next.
- */
-export async function appendLedgerEntry(scope: HouseholdScope, entry: NewEntry): Promise<void> {
+/** The only code that adds to a ledger or changes a balance, so the two always agree. */
+function book(scope: HouseholdScope, before: Wallet, entry: NewEntry): Wallet {
   const { transaction, household, now } = scope;
-  const { memberId, unit, amount, kind } = entry;
-  const wallet = await loadWallet(scope, memberId);
-  transaction.set(paths.wallets(household.id), {
-    ...wallet,
-    [unit]: sum([wallet[unit], amount], unit),
-  });
+  const wallet = withEntry(before, entry);
+  store(scope, wallet);
   transaction.set(paths.ledger(household.id), {
     ...entry,
     id: randomUUID(),
     householdId: household.id,
     currency: household.currency,
     createdAt: now,
+    createdOn: todayIn(scope),
   });
-  const isEarned = kind === 'reward' || kind === 'bonus';
-  if (isEarned) addToTally(scope, memberId, todayIn(scope), { [unit]: toHundredths(amount) });
+  return wallet;
+}
+
+/** Pays any interest that is due, so that a change on the 1st cannot reach back into last month. */
+export async function loadWallet(scope: HouseholdScope, memberId: string): Promise<Wallet> {
+  const today = todayIn(scope);
+  const stored = {
+    ...emptyWallet(memberId),
+    ...(await scope.transaction.get(paths.wallets(scope.household.id), memberId)),
+  };
+  let wallet: Wallet = { ...stored, lowestSaved: lowestSavedOn(stored, today) };
+  for (const { month, ...interest } of interestDue(stored, today))
+    wallet = book(scope, wallet, {
+      ...interest,
+      kind: 'interest',
+      memberId,
+      refId: month,
+      reason: null,
+      createdBy: null,
+    });
+  return wallet;
+}
+
+/** For everything but the balances, which only an entry changes. */
+export async function changeWallet(
+  scope: HouseholdScope,
+  memberId: string,
+  changesTo: (wallet: Wallet) => Partial<Omit<Wallet, 'id' | Unit>>,
+): Promise<void> {
+  const wallet = await loadWallet(scope, memberId);
+  store(scope, { ...wallet, ...changesTo(wallet) });
+}
+
+/** Within one transaction, wait for each change to a wallet before starting on the next. */
+export async function appendLedgerEntry(scope: HouseholdScope, entry: NewEntry): Promise<void> {
+  const { memberId, unit, amount } = entry;
+  book(scope, await loadWallet(scope, memberId), entry);
+  if (isEarned(entry))
+    addToTally(scope, memberId, todayIn(scope), { [unit]: toHundredths(amount) });
 }

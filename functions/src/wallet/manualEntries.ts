@@ -1,20 +1,9 @@
 import type { CommandInput } from '../../../domain/commands';
-import { may } from '../../../domain/family/member';
-import { paths } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
 import { negated } from '../../../domain/wallet/amount';
 import type { CommandScope } from '../core/scope';
-import { appendLedgerEntry, requireAvailable } from './ledger';
-
-/** A former member counts too, so that what they are still owed can be settled. */
-async function requireEditableWallet(
-  { transaction, household, caller }: CommandScope,
-  memberId: string,
-): Promise<void> {
-  permit(may(caller, 'editWallet'));
-  if (!(await transaction.get(paths.members(household.id), memberId)))
-    throw new Refusal('memberGone');
-}
+import { requireFree } from './balance';
+import { requireEditableWallet } from './checks';
+import { appendLedgerEntry } from './ledger';
 
 export async function adjustWallet(
   scope: CommandScope,
@@ -34,7 +23,7 @@ export async function recordPayout(
   payout: CommandInput<'recordPayout'>,
 ): Promise<void> {
   await requireEditableWallet(scope, payout.memberId);
-  await requireAvailable(scope, payout);
+  await requireFree(scope, payout);
   const amount = negated(payout.amount, payout.unit);
   await appendLedgerEntry(scope, {
     ...payout,

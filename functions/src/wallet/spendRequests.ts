@@ -9,7 +9,8 @@ import { negated } from '../../../domain/wallet/amount';
 import type { SpendRequest } from '../../../domain/wallet/spending';
 import type { CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
-import { appendLedgerEntry, requireAvailable, requireBalance, waitingRequests } from './ledger';
+import { requireFree, requireUnsaved, waitingRequests } from './balance';
+import { appendLedgerEntry } from './ledger';
 import { requestNotice, requestVerdictNotice } from './notices';
 
 type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;
@@ -28,7 +29,7 @@ async function ask(scope: CommandScope, wanted: Wanted): Promise<{ requestId: st
     status: 'waiting',
     createdAt: now,
   };
-  await requireAvailable(scope, request);
+  if (!request.goalId) await requireFree(scope, request);
   transaction.set(paths.spendRequests(household.id), request);
   notifyAfterCommit(scope, {
     kind: 'money',
@@ -75,7 +76,7 @@ async function spend(
 ): Promise<void> {
   const { transaction, household, caller } = scope;
   // A manual debit may have come in between.
-  await requireBalance(scope, { memberId, amount, unit });
+  await requireUnsaved(scope, { memberId, amount, unit });
   const debit = { memberId, unit, amount: negated(amount, unit) };
   await appendLedgerEntry(scope, {
     ...debit,
