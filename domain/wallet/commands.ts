@@ -40,6 +40,7 @@ export const walletCommands = {
   askForWish: v.object({ listId: idSchema, itemId: idSchema }),
   reviewRequest: v.object({ requestId: idSchema, verdict: verdictSchema }),
   cancelRequest: v.object({ requestId: idSchema }),
+  dismissRequest: v.object({ requestId: idSchema }),
 };
 
 export interface WalletResults {

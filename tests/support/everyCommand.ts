@@ -103,6 +103,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     askForWish: { needs: 'self', input: wish, by: sam },
     reviewRequest: { needs: 'editWallet', input: { ...(await request()), verdict: 'approve' } },
     cancelRequest: { needs: 'self', input: await request(), by: sam },
+    dismissRequest: { needs: 'member', input: await request(), by: sam },
     saveReward: { needs: 'editWallet', input: { rewardId: 'film', title: 'Cinema', ...price } },
     deleteReward: { needs: 'editWallet', input: { rewardId: 'film' } },
     startChallenge: { needs: 'editWallet', input: challenge },

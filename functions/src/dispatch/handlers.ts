@@ -32,6 +32,7 @@ import { savePreferences } from '../premium/savePreferences';
 import { saveAllowance, stopAllowance } from '../wallet/allowances';
 import { adjustWallet, recordPayout } from '../wallet/manualEntries';
 import { deleteReward, saveReward } from '../wallet/rewards';
+import { dismissRequest } from '../wallet/settleRequest';
 import { askForReward, askForWish, cancelRequest, reviewRequest } from '../wallet/spendRequests';
 
 type Handler<Name extends CommandName> = (
@@ -81,6 +82,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   askForWish,
   reviewRequest,
   cancelRequest,
+  dismissRequest,
 
   saveList,
   deleteList,

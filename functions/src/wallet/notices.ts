@@ -17,13 +17,16 @@ export function requestNotice(
   };
 }
 
-export function requestVerdictNotice(
-  { title, status }: SpendRequest,
+export type Outcome = Exclude<SpendRequest['status'], 'waiting'>;
+
+export function requestOutcomeNotice(
+  { title }: SpendRequest,
+  outcome: Outcome,
   household: Household,
 ): Notice {
   return {
     title,
-    body: phrase(status === 'approved' ? 'notices.requestApproved' : 'notices.requestDeclined'),
+    body: phrase(`notices.requestOutcomes.${outcome}`),
     destination: toWallet(household),
   };
 }

@@ -11,7 +11,8 @@ import type { CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
 import { requireFree, requireUnsaved, waitingRequests } from './balance';
 import { appendLedgerEntry } from './ledger';
-import { requestNotice, requestVerdictNotice } from './notices';
+import { requestNotice } from './notices';
+import { settleRequest } from './settleRequest';
 
 type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;
 
@@ -96,17 +97,10 @@ export async function reviewRequest(
   scope: CommandScope,
   { requestId, verdict }: CommandInput<'reviewRequest'>,
 ): Promise<void> {
-  const { transaction, household, caller } = scope;
-  permit(may(caller, 'editWallet'));
+  permit(may(scope.caller, 'editWallet'));
   const request = await requireWaiting(scope, requestId);
   if (verdict === 'approve') await spend(scope, request);
-  const status = verdict === 'approve' ? 'approved' : 'declined';
-  transaction.update(paths.spendRequests(household.id), requestId, { status });
-  notifyAfterCommit(scope, {
-    kind: 'money',
-    isFor: ({ id }) => id === request.memberId && id !== caller.id,
-    notice: requestVerdictNotice({ ...request, status }, household),
-  });
+  await settleRequest(scope, request, verdict === 'approve' ? 'approved' : 'declined');
 }
 
 export async function cancelRequest(
