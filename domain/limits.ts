@@ -13,6 +13,7 @@ export const limits = {
   familyLinks: 10,
   absences: 50,
   rewards: 50,
+  goalsPerChild: 10,
   waitingRequestsPerMember: 20,
   activeChallenges: 40,
   approvalsAtOnce: 50,

@@ -134,6 +134,24 @@ export class Person {
     });
   }
 
+  /** Unless told otherwise, a bike for 50.00. Puts `saved` aside for it at once. */
+  async saveGoal(
+    saved: string | null,
+    fields: Partial<TypedInput<'saveGoal'>> = {},
+  ): Promise<{ goalId: string }> {
+    const goal = {
+      goalId: randomUUID(),
+      memberId: this.id,
+      title: 'Bike',
+      amount: '50',
+      unit: 'money',
+      ...fields,
+    } as const;
+    await this.send('saveGoal', goal);
+    if (saved !== null) await this.send('putAside', { goalId: goal.goalId, amount: saved });
+    return { goalId: goal.goalId };
+  }
+
   async saveList(
     fields: Partial<TypedInput<'saveList'>> = {},
     items: string[] = [],

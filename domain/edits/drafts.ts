@@ -7,6 +7,7 @@ import type { Member } from '../family/member';
 import type { List } from '../lists/list';
 import { scheduleOf } from '../schedule/schedule';
 import type { Allowance } from '../wallet/allowance';
+import type { Goal } from '../wallet/goal';
 import type { Reward } from '../wallet/spending';
 
 // Each stored thing as the input that would save it unchanged. A sheet opens on this, and the
@@ -36,6 +37,11 @@ export function allowanceDraftOf(allowance: Allowance): CommandInput<'saveAllowa
 
 export function rewardDraftOf({ id, title, amount, unit }: Reward): CommandInput<'saveReward'> {
   return { rewardId: id, title, amount, unit };
+}
+
+export function goalDraftOf(goal: Goal, memberId: string): CommandInput<'saveGoal'> {
+  const { id, title, picture, amount, unit, sharePercent } = goal;
+  return { goalId: id, memberId, title, picture, amount, unit, sharePercent };
 }
 
 export function listDraftOf(list: List): CommandInput<'saveList'> {

@@ -33,6 +33,7 @@ export const editRules = {
     gone: 'allowanceGone',
   },
   saveReward: { id: 'rewardId', together: [['amount', 'unit']], gone: 'rewardGone' },
+  saveGoal: { id: 'goalId', together: [['amount', 'unit']], gone: 'goalGone' },
   saveList: { id: 'listId', gone: 'listGone' },
   saveChatGroup: { id: 'groupId', gone: 'chatGone' },
   updateProfile: { id: 'memberId', gone: 'memberGone' },

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { verdictSchema } from '../chores/commands';
 import { oneMemberSchema } from '../family/commands';
-import { idSchema, requiredText, weekdaySchema, typedWholeNumber } from '../input';
+import { idSchema, requiredText, typedWholeNumber, weekdaySchema, wholeNumber } from '../input';
 import { textLimits } from '../limits';
+import { pictureSchema } from '../pictures';
 import { allowancePeriods } from './allowance';
 import { cleanAmount, unitSchema } from './typedAmount';
 
@@ -41,6 +42,21 @@ export const walletCommands = {
   reviewRequest: v.object({ requestId: idSchema, verdict: verdictSchema }),
   cancelRequest: v.object({ requestId: idSchema }),
   dismissRequest: v.object({ requestId: idSchema }),
+  saveGoal: v.pipe(
+    v.object({
+      goalId: idSchema,
+      memberId: idSchema,
+      title: requiredText(textLimits.listItem),
+      picture: pictureSchema,
+      ...amountFields,
+      sharePercent: v.optional(wholeNumber(0, 100), 0),
+    }),
+    cleanAmount('amount', 'unit', 'aboveZero'),
+  ),
+  saveForWish: v.object({ listId: idSchema, itemId: idSchema }),
+  deleteGoal: v.object({ goalId: idSchema }),
+  // The amount is read in the goal's unit. One below zero is taken out.
+  putAside: v.object({ goalId: idSchema, amount: v.string() }),
 };
 
 export interface WalletResults {

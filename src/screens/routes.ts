@@ -7,6 +7,7 @@ import type { CommandInput } from '../../domain/commands';
 import type { ListItem, ListType } from '../../domain/lists/list';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
+import type { Goal } from '../../domain/wallet/goal';
 import type { Reward } from '../../domain/wallet/spending';
 
 export type TabRoutes = Record<'Today' | 'Wallet' | 'Lists' | 'Chats' | 'Family', undefined>;
@@ -50,6 +51,7 @@ export type Routes = {
     reason?: string;
   };
   AllowanceEditor: { draft: CommandInput<'saveAllowance'>; isRunning: boolean };
+  MoveSavings: ForMember & { goal: Goal; direction: 'putAside' | 'takeOut' };
   Rewards: undefined;
   RewardEditor: { reward: Reward } | undefined;
 

@@ -47,6 +47,8 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
   const listId = await jo.saveList();
   const wish = { listId: await sam.saveList({ type: 'wish' }), itemId: 'kite' };
   await sam.send('addListItem', { ...wish, text: 'Kite', target: price });
+  await sam.send('addListItem', { ...wish, itemId: 'drum', text: 'Drum', target: price });
+  const goal = await sam.saveGoal(null, price);
   await jo.send('saveReward', { rewardId: 'film', title: 'Film', ...price });
   const request = () => sam.send('askForReward', { rewardId: 'film' });
   const challenge = {
@@ -104,6 +106,10 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     reviewRequest: { needs: 'editWallet', input: { ...(await request()), verdict: 'approve' } },
     cancelRequest: { needs: 'self', input: await request(), by: sam },
     dismissRequest: { needs: 'member', input: await request(), by: sam },
+    saveGoal: { needs: 'editWallet', input: { ...goal, title: 'Bell' } },
+    saveForWish: { needs: 'editWallet', input: { ...wish, itemId: 'drum' } },
+    putAside: { needs: 'editWallet', input: { ...goal, amount: '1' }, by: sam },
+    deleteGoal: { needs: 'editWallet', input: goal },
     saveReward: { needs: 'editWallet', input: { rewardId: 'film', title: 'Cinema', ...price } },
     deleteReward: { needs: 'editWallet', input: { rewardId: 'film' } },
     startChallenge: { needs: 'editWallet', input: challenge },

@@ -30,6 +30,7 @@ import { deleteList, saveList } from '../lists/lists';
 import { cancelChallenge, startChallenge } from '../premium/challenges';
 import { savePreferences } from '../premium/savePreferences';
 import { saveAllowance, stopAllowance } from '../wallet/allowances';
+import { deleteGoal, putAside, saveForWish, saveGoal } from '../wallet/goals';
 import { adjustWallet, recordPayout } from '../wallet/manualEntries';
 import { deleteReward, saveReward } from '../wallet/rewards';
 import { dismissRequest } from '../wallet/settleRequest';
@@ -83,6 +84,10 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   reviewRequest,
   cancelRequest,
   dismissRequest,
+  saveGoal,
+  saveForWish,
+  deleteGoal,
+  putAside,
 
   saveList,
   deleteList,

@@ -6,6 +6,7 @@ import {
   allowanceDraftOf,
   chatDraftOf,
   choreDraftOf,
+  goalDraftOf,
   householdDraftOf,
   listDraftOf,
   preferencesDraftOf,
@@ -25,6 +26,7 @@ import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { requireMember } from '../core/members';
 import type { HouseholdScope } from '../core/scope';
+import { findGoal } from '../wallet/goalStore';
 
 type Loader<Name extends EditName> = (
   scope: HouseholdScope,
@@ -51,6 +53,10 @@ const storedDrafts: { [Name in EditName]: Loader<Name> } = {
   async saveReward({ transaction, household }, id) {
     const reward = await transaction.get(paths.rewards(household.id), id);
     return reward && rewardDraftOf(reward);
+  },
+  async saveGoal(scope, id) {
+    const found = await findGoal(scope, id);
+    return found && goalDraftOf(found.goal, found.memberId);
   },
   async saveList({ transaction, household }, id) {
     const list = await transaction.get(paths.lists(household.id), id);
