@@ -97,6 +97,7 @@ type WalletReason =
   | 'goalGone'
   | 'goalLimit'
   | 'goalLocked'
+  | 'goalNotFull'
   | 'moreThanGoalNeeds'
   | 'moreThanGoalHolds'
   | 'allowanceGone'

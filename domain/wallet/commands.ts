@@ -39,6 +39,7 @@ export const walletCommands = {
   deleteReward: v.object({ rewardId: idSchema }),
   askForReward: v.object({ rewardId: idSchema }),
   askForWish: v.object({ listId: idSchema, itemId: idSchema }),
+  askForGoal: v.object({ goalId: idSchema }),
   reviewRequest: v.object({ requestId: idSchema, verdict: verdictSchema }),
   cancelRequest: v.object({ requestId: idSchema }),
   dismissRequest: v.object({ requestId: idSchema }),
@@ -62,4 +63,5 @@ export const walletCommands = {
 export interface WalletResults {
   askForReward: { requestId: string };
   askForWish: { requestId: string };
+  askForGoal: { requestId: string };
 }

@@ -34,7 +34,13 @@ import { deleteGoal, putAside, saveForWish, saveGoal } from '../wallet/goals';
 import { adjustWallet, recordPayout } from '../wallet/manualEntries';
 import { deleteReward, saveReward } from '../wallet/rewards';
 import { dismissRequest } from '../wallet/settleRequest';
-import { askForReward, askForWish, cancelRequest, reviewRequest } from '../wallet/spendRequests';
+import {
+  askForGoal,
+  askForReward,
+  askForWish,
+  cancelRequest,
+  reviewRequest,
+} from '../wallet/spendRequests';
 
 type Handler<Name extends CommandName> = (
   scope: CommandScope,
@@ -81,6 +87,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   deleteReward,
   askForReward,
   askForWish,
+  askForGoal,
   reviewRequest,
   cancelRequest,
   dismissRequest,

@@ -2,26 +2,31 @@ import { randomUUID } from 'node:crypto';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
-import { targetOf } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
-import { negated } from '../../../domain/wallet/amount';
-import type { SpendRequest } from '../../../domain/wallet/spending';
+import { isZero, negated } from '../../../domain/wallet/amount';
+import { isFull } from '../../../domain/wallet/goal';
+import { isForReward, type SpendRequest } from '../../../domain/wallet/spending';
 import type { CommandScope } from '../core/scope';
 import { notifyAfterCommit } from '../push/notify';
 import { requireFree, requireUnsaved, waitingRequests } from './balance';
-import { appendLedgerEntry } from './ledger';
+import { findGoal, removeGoal, requireEditableGoal } from './goalStore';
+import { appendLedgerEntry, changeWallet } from './ledger';
 import { requestNotice } from './notices';
 import { settleRequest } from './settleRequest';
+import { changeWish, requirePricedWish, wishOf } from './wishItems';
 
-type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish'>;
+type Wanted = Pick<SpendRequest, 'title' | 'amount' | 'unit' | 'wish' | 'rewardId' | 'goalId'>;
 
-async function ask(scope: CommandScope, wanted: Wanted): Promise<{ requestId: string }> {
+async function ask(
+  scope: CommandScope,
+  wanted: Wanted,
+  isTheSame: (request: SpendRequest) => boolean,
+): Promise<{ requestId: string }> {
   const { transaction, household, caller, now } = scope;
   const waiting = await waitingRequests(scope, caller.id);
   requireRoom(waiting.length, limits.waitingRequestsPerMember, 'requestLimit');
-  if (waiting.some(({ wish }) => wish && wish.itemId === wanted.wish?.itemId))
-    throw new Refusal('alreadyRequested');
+  if (waiting.some(isTheSame)) throw new Refusal('alreadyRequested');
 
   const request: SpendRequest = {
     ...wanted,
@@ -32,6 +37,9 @@ async function ask(scope: CommandScope, wanted: Wanted): Promise<{ requestId: st
   };
   if (!request.goalId) await requireFree(scope, request);
   transaction.set(paths.spendRequests(household.id), request);
+  await changeWallet(scope, caller.id, ({ news }) => ({
+    news: news.filter(({ title }) => title !== request.title),
+  }));
   notifyAfterCommit(scope, {
     kind: 'money',
     isFor: (member) => may(member, 'editWallet') && member.id !== caller.id,
@@ -45,21 +53,36 @@ export async function askForReward(
   { rewardId }: CommandInput<'askForReward'>,
 ): Promise<{ requestId: string }> {
   const reward = await scope.transaction.get(paths.rewards(scope.household.id), rewardId);
-  if (!reward) throw new Refusal('rewardGone');
-  return ask(scope, { ...reward, wish: null });
+  if (!reward || isZero(reward.amount)) throw new Refusal('rewardGone');
+  const { title, amount, unit } = reward;
+  return ask(scope, { title, amount, unit, rewardId, wish: null }, (request) =>
+    isForReward(request, reward),
+  );
+}
+
+export async function askForGoal(
+  scope: CommandScope,
+  { goalId }: CommandInput<'askForGoal'>,
+): Promise<{ requestId: string }> {
+  const { goal, memberId } = await requireEditableGoal(scope, goalId);
+  permit(memberId === scope.caller.id);
+  if (!isFull(goal)) throw new Refusal('goalNotFull');
+  const { title, amount, unit } = goal;
+  return ask(
+    scope,
+    { title, amount, unit, goalId, wish: wishOf(goal) },
+    (request) => request.goalId === goalId,
+  );
 }
 
 export async function askForWish(
   scope: CommandScope,
   wish: CommandInput<'askForWish'>,
 ): Promise<{ requestId: string }> {
-  const { transaction, household, caller } = scope;
-  const list = await transaction.get(paths.lists(household.id), wish.listId);
-  permit(list?.ownerMemberId === caller.id);
-  const item = await transaction.get(paths.items(household.id, wish.listId), wish.itemId);
-  const price = item && targetOf(item);
-  if (!price || item.done) throw new Refusal('itemGone');
-  return ask(scope, { ...price, title: item.text, wish });
+  const { memberId, ...wanted } = await requirePricedWish(scope, wish);
+  permit(memberId === scope.caller.id);
+  if (await findGoal(scope, wish.itemId)) return askForGoal(scope, { goalId: wish.itemId });
+  return ask(scope, { ...wanted, wish }, (request) => request.wish?.itemId === wish.itemId);
 }
 
 async function requireWaiting(
@@ -73,9 +96,9 @@ async function requireWaiting(
 
 async function spend(
   scope: CommandScope,
-  { id, memberId, title, amount, unit, wish }: SpendRequest,
+  { id, memberId, title, amount, unit, wish, goalId }: SpendRequest,
 ): Promise<void> {
-  const { transaction, household, caller } = scope;
+  if (goalId) await removeGoal(scope, memberId, goalId);
   // A manual debit may have come in between.
   await requireUnsaved(scope, { memberId, amount, unit });
   const debit = { memberId, unit, amount: negated(amount, unit) };
@@ -84,13 +107,10 @@ async function spend(
     kind: 'spend',
     refId: id,
     reason: title,
-    createdBy: caller.id,
+    createdBy: scope.caller.id,
   });
-
   if (!wish) return;
-  const items = paths.items(household.id, wish.listId);
-  if (await transaction.get(items, wish.itemId))
-    transaction.update(items, wish.itemId, { done: true });
+  await changeWish(scope, wish, { done: true });
 }
 
 export async function reviewRequest(
