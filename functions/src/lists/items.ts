@@ -10,6 +10,7 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
+import { followWishEdit, followWishesDeleted } from './wishes';
 
 type ListAddress = Pick<CommandInput<'addListItem'>, 'listId' | 'listHouseholdId'>;
 
@@ -58,6 +59,7 @@ export async function editListItem(
   const { items } = await openList(scope, edit);
   const item = await scope.transaction.get(items, edit.itemId);
   if (item) scope.transaction.set(items, editedItem(item, edit));
+  await followWishEdit(scope, list, item, edited);
 }
 
 export async function deleteListItems(
@@ -68,4 +70,5 @@ export async function deleteListItems(
   const existing = await scope.transaction.getAll(items, input.itemIds);
   for (const { id } of existing) scope.transaction.delete(items, id);
   changeCount(scope, list, -existing.length);
+  await followWishesDeleted(scope, list, unwanted);
 }

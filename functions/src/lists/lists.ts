@@ -9,6 +9,7 @@ import { deleteWithContents } from '../core/followUps';
 import { requireMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
+import { withdrawWishes } from './wishes';
 
 async function newList(
   scope: CommandScope,
@@ -61,5 +62,6 @@ export async function deleteList(
   const list = await scope.transaction.get(path, listId);
   if (!list) throw new Refusal('listGone');
   permit(mayEditList(scope.caller, list));
+  await withdrawWishes(scope, list);
   deleteWithContents(scope, path, listId);
 }
