@@ -101,6 +101,7 @@ type WalletReason =
   | 'moreThanGoalNeeds'
   | 'moreThanGoalHolds'
   | 'allowanceGone'
+  | 'paydayGone'
   | 'rewardGone'
   | 'rewardLimit'
   | 'requestLimit'

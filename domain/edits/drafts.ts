@@ -32,7 +32,7 @@ export function twoHomesDraftOf({
 
 export function allowanceDraftOf(allowance: Allowance): CommandInput<'saveAllowance'> {
   const { id, amount, unit, period, weekday, dayOfMonth } = allowance;
-  return { memberId: id, amount, unit, period, weekday, dayOfMonth };
+  return { memberId: id, amount, unit, period, weekday, dayOfMonth, nextPayday: null };
 }
 
 export function rewardDraftOf({ id, title, amount, unit }: Reward): CommandInput<'saveReward'> {

@@ -31,7 +31,8 @@ export interface Allowance {
   paidThrough: Day | null;
 }
 
-type Terms = Pick<Allowance, 'period' | 'weekday' | 'dayOfMonth' | 'paidThrough'>;
+type Rhythm = Pick<Allowance, 'period' | 'weekday' | 'dayOfMonth'>;
+type Terms = Rhythm & Pick<Allowance, 'paidThrough'>;
 
 function nextDayOfMonth(from: Day, dayOfMonth: number): Day {
   const month = startOfMonth(from);
@@ -45,13 +46,28 @@ export function firstUnpaidPayday(
   { period, weekday, dayOfMonth, paidThrough }: Terms,
   from: Day,
 ): Day {
-  const earliest = paidThrough === null ? from : laterDay(from, addDays(paidThrough, 1));
-  return period === 'weekly'
-    ? nextWeekday(earliest, weekday)
-    : nextDayOfMonth(earliest, dayOfMonth);
+  const firstUnpaidDay = paidThrough === null ? from : addDays(paidThrough, 1);
+  if (period === 'weekly') return nextWeekday(laterDay(from, firstUnpaidDay), weekday);
+  // A month of which a weekly allowance has paid only the start is still to pay.
+  return nextDayOfMonth(laterDay(from, startOfMonth(firstUnpaidDay)), dayOfMonth);
 }
 
-export function endOfPeriod({ period }: Terms, payday: Day, weekStart: Weekday): Day {
+export function endOfPeriod({ period }: Rhythm, payday: Day, weekStart: Weekday): Day {
   if (period === 'weekly') return addDays(startOfWeek(payday, weekStart), 6);
   return addDays(addMonths(startOfMonth(payday), 1), -1);
+}
+
+interface PaydayChoice {
+  coming: [Day, Day];
+  /** What holds unless a parent picks the other. Never today, so a mistyped amount is not paid. */
+  usual: Day;
+}
+
+/** The days on which an allowance that is saved today can next be paid. */
+export function paydayChoice(rhythm: Rhythm, stored: Allowance | null, today: Day): PaydayChoice {
+  const terms = { ...rhythm, paidThrough: stored?.paidThrough ?? null };
+  const first = firstUnpaidPayday(terms, today);
+  const second = firstUnpaidPayday(terms, addDays(first, 1));
+  const wasPutOff = stored?.period === rhythm.period && stored.nextPayday === second;
+  return { coming: [first, second], usual: first === today || wasPutOff ? second : first };
 }

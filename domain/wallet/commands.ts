@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 import { verdictSchema } from '../chores/commands';
 import { oneMemberSchema } from '../family/commands';
-import { idSchema, requiredText, typedWholeNumber, weekdaySchema, wholeNumber } from '../input';
+import {
+  daySchema,
+  idSchema,
+  requiredText,
+  typedWholeNumber,
+  weekdaySchema,
+  wholeNumber,
+} from '../input';
 import { textLimits } from '../limits';
 import { pictureSchema } from '../pictures';
 import { allowancePeriods } from './allowance';
@@ -15,6 +22,8 @@ export const manualEntrySchema = v.object({
   reason: requiredText(textLimits.reason),
 });
 
+export const dayOfMonthSchema = typedWholeNumber(1, 31);
+
 export const walletCommands = {
   adjustWallet: v.pipe(manualEntrySchema, cleanAmount('amount', 'unit', 'notZero')),
   recordPayout: v.pipe(
@@ -27,7 +36,8 @@ export const walletCommands = {
       ...amountFields,
       period: v.picklist(allowancePeriods),
       weekday: weekdaySchema,
-      dayOfMonth: typedWholeNumber(1, 31),
+      dayOfMonth: dayOfMonthSchema,
+      nextPayday: v.nullish(daySchema, null),
     }),
     cleanAmount('amount', 'unit', 'aboveZero'),
   ),

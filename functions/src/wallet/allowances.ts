@@ -1,10 +1,15 @@
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { permit } from '../../../domain/refusal';
+import { permit, Refusal } from '../../../domain/refusal';
 import type { Day } from '../../../domain/time/days';
 import { startOfDay } from '../../../domain/time/zones';
-import { endOfPeriod, firstUnpaidPayday, type Allowance } from '../../../domain/wallet/allowance';
+import {
+  endOfPeriod,
+  firstUnpaidPayday,
+  paydayChoice,
+  type Allowance,
+} from '../../../domain/wallet/allowance';
 import { forEachDue } from '../core/forEachDue';
 import { requireMember } from '../core/members';
 import {
@@ -53,17 +58,24 @@ export async function payDueAllowance(
 
 export async function saveAllowance(
   scope: CommandScope,
-  { memberId, ...input }: CommandInput<'saveAllowance'>,
+  { memberId, nextPayday: picked, ...terms }: CommandInput<'saveAllowance'>,
 ): Promise<void> {
   const { household, caller } = scope;
   permit(may(caller, 'editWallet'));
   await requireMember(scope, memberId);
   // What the old terms still owe is paid by them.
   const earlier = await payDueAllowance(scope, memberId);
-  const terms = { ...input, paidThrough: earlier?.paidThrough ?? null };
-  const nextPayday = firstUnpaidPayday(terms, todayIn(scope));
-  store(scope, { ...terms, id: memberId, householdId: household.id, nextPayday });
+  const { coming, usual } = paydayChoice(terms, earlier, todayIn(scope));
+  const nextPayday = picked ?? usual;
+  if (!coming.includes(nextPayday)) throw new Refusal('paydayGone', { field: 'nextPayday' });
+  const paidThrough = earlier?.paidThrough ?? null;
+  store(scope, { ...terms, id: memberId, householdId: household.id, nextPayday, paidThrough });
   await payDueAllowance(scope, memberId);
+}
+
+export async function endAllowance(scope: HouseholdScope, memberId: string): Promise<void> {
+  const allowance = await payDueAllowance(scope, memberId);
+  if (allowance) store(scope, { ...allowance, nextPayday: null });
 }
 
 export async function stopAllowance(
@@ -71,8 +83,7 @@ export async function stopAllowance(
   { memberId }: CommandInput<'stopAllowance'>,
 ): Promise<void> {
   permit(may(scope.caller, 'editWallet'));
-  const allowance = await payDueAllowance(scope, memberId);
-  if (allowance) store(scope, { ...allowance, nextPayday: null });
+  await endAllowance(scope, memberId);
 }
 
 export async function rescheduleAllowances(scope: HouseholdScope): Promise<void> {
