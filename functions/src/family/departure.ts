@@ -16,6 +16,7 @@ import { codesPath } from '../core/codes';
 import { startFollowUp } from '../core/followUps';
 import { endMembership } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
+import { endPocketMoney } from '../wallet/endPocketMoney';
 import { releaseDevices } from './devices';
 import { revokeParentAccess } from './parentAccess';
 import { personErasure, signInRemoval } from './personErasure';
@@ -29,7 +30,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
 
   await endMembership(scope, member);
   transaction.delete(pinsPath(householdId), memberId);
-  transaction.delete(paths.allowances(householdId), memberId);
+  await endPocketMoney(scope, memberId);
   releaseFromChores(scope, memberId);
   await Promise.all([
     revokeFeed(scope, memberId),
@@ -37,7 +38,6 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
     removeFromOwnChats(scope, memberId),
     transaction.deleteMatching(codesPath, { householdId, memberId }),
     transaction.deleteMatching(paths.deviceTokens(householdId), { memberId }),
-    transaction.deleteMatching(paths.spendRequests(householdId), { memberId, status: 'waiting' }),
     transaction.deleteMatching(paths.challenges(householdId), { memberId, status: 'active' }),
   ]);
   if (isParent(member)) await revokeParentAccess(scope, memberId);

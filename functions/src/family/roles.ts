@@ -14,6 +14,7 @@ import { revokeFeed } from '../calendar/feedTokens';
 import { closeChatsWithoutParent, removeFromParentsChats } from '../chats/membership';
 import { requireMember, requireOwner, updateMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
+import { endPocketMoney } from '../wallet/endPocketMoney';
 import { revokeParentAccess } from './parentAccess';
 
 async function requireManaged(scope: CommandScope, memberId: string): Promise<Member> {
@@ -37,7 +38,7 @@ export async function setRole(
     await revokeParentAccess(scope, memberId);
     await removeFromParentsChats(scope, memberId);
   } else {
-    scope.transaction.delete(paths.allowances(member.householdId), memberId);
+    await endPocketMoney(scope, memberId);
     // Every parent could see a child's calendar link, and a parent's is their own.
     await revokeFeed(scope, memberId);
   }
