@@ -12,6 +12,7 @@ import {
 import { textLimits } from '../limits';
 import { pictureSchema } from '../pictures';
 import { allowancePeriods } from './allowance';
+import { percentSchema } from './interest';
 import { cleanAmount, unitSchema } from './typedAmount';
 
 const amountFields = { unit: unitSchema, amount: v.string() };
@@ -68,6 +69,7 @@ export const walletCommands = {
   deleteGoal: v.object({ goalId: idSchema }),
   // The amount is read in the goal's unit. One below zero is taken out.
   putAside: v.object({ goalId: idSchema, amount: v.string() }),
+  setInterest: v.object({ memberId: idSchema, percent: percentSchema }),
 };
 
 export interface WalletResults {

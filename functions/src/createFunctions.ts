@@ -97,6 +97,7 @@ export function createFunctions(getServer: () => Server) {
     markMissed: every(60, 'markMissed'),
     extendSeries: every(60, 'extendSeries'),
     payAllowances: every(60, 'payAllowances'),
+    payInterest: every(60, 'payInterest'),
     payOutAutomatically: every(60, 'payOutAutomatically'),
     expireChallenges: every(60, 'expireChallenges'),
   };

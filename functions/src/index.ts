@@ -31,6 +31,7 @@ export const {
   markMissed,
   extendSeries,
   payAllowances,
+  payInterest,
   payOutAutomatically,
   expireChallenges,
 } = createFunctions(lazyServer(() => createRealGateways(readSettings())));

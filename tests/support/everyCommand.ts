@@ -116,6 +116,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     putAside: { needs: 'editWallet', input: { ...goal, amount: '1' }, by: sam },
     askForGoal: { needs: 'self', input: goal, by: sam },
     deleteGoal: { needs: 'editWallet', input: goal },
+    setInterest: { needs: 'editWallet', input: { ...forSam, percent: '1' } },
     saveReward: { needs: 'editWallet', input: { rewardId: 'film', title: 'Cinema', ...price } },
     deleteReward: { needs: 'editWallet', input: { rewardId: 'film' } },
     startChallenge: { needs: 'editWallet', input: challenge },

@@ -31,6 +31,7 @@ import { cancelChallenge, startChallenge } from '../premium/challenges';
 import { savePreferences } from '../premium/savePreferences';
 import { saveAllowance, stopAllowance } from '../wallet/allowances';
 import { deleteGoal, putAside, saveForWish, saveGoal } from '../wallet/goals';
+import { setInterest } from '../wallet/interest';
 import { adjustWallet, recordPayout } from '../wallet/manualEntries';
 import { deleteReward, saveReward } from '../wallet/rewards';
 import { dismissRequest } from '../wallet/settleRequest';
@@ -95,6 +96,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   saveForWish,
   deleteGoal,
   putAside,
+  setInterest,
 
   saveList,
   deleteList,

@@ -6,6 +6,7 @@ import { sendReminders } from '../reminders/sendReminders';
 import { upgradeData } from '../upgrade/upgradeData';
 import { payAllowances } from '../wallet/allowances';
 import { payOutAutomatically } from '../wallet/autoPayout';
+import { payInterest } from '../wallet/interest';
 import { finishFollowUps } from './finishFollowUps';
 
 /** Each queries only the work that is due across all households, and is safe to run twice. */
@@ -15,6 +16,7 @@ export const jobs = {
   markMissed,
   extendSeries,
   payAllowances,
+  payInterest,
   payOutAutomatically,
   expireChallenges,
   recheckPurchases,
