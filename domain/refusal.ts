@@ -102,6 +102,7 @@ type WalletReason =
   | 'moreThanGoalHolds'
   | 'allowanceGone'
   | 'paydayGone'
+  | 'payoutNeedsMoney'
   | 'rewardGone'
   | 'rewardLimit'
   | 'requestLimit'

@@ -7,6 +7,7 @@ import type { Member } from '../family/member';
 import type { List } from '../lists/list';
 import { scheduleOf } from '../schedule/schedule';
 import type { Allowance } from '../wallet/allowance';
+import { isPayoutStopped } from '../wallet/autoPayout';
 import type { Goal } from '../wallet/goal';
 import type { Reward } from '../wallet/spending';
 
@@ -69,6 +70,7 @@ export function householdDraftOf(household: Household): CommandInput<'updateHous
 }
 
 export function preferencesDraftOf(household: Household): CommandInput<'savePreferences'> {
-  const { approvalByDefault, quietStart, quietEnd, autoPayoutDay } = household;
+  const { approvalByDefault, quietStart, quietEnd } = household;
+  const autoPayoutDay = isPayoutStopped(household) ? null : household.autoPayoutDay;
   return { approvalByDefault, quietStart, quietEnd, autoPayoutDay };
 }

@@ -27,7 +27,6 @@ export interface Household {
   quietEnd: Time | null;
   autoPayoutDay: Weekday | null;
   autoPayoutAt: Date | null;
-  lastAutoPayoutOn: Day | null;
 }
 
 export interface User {

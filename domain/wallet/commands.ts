@@ -31,6 +31,11 @@ export const walletCommands = {
     v.object({ memberId: idSchema, ...amountFields }),
     cleanAmount('amount', 'unit', 'aboveZero'),
   ),
+  // The amount is the one that the parent saw, as another payout may have come since.
+  markHandedOver: v.object({
+    memberId: idSchema,
+    amount: v.pipe(v.string(), v.regex(/^\d{1,15}\.\d\d$/)),
+  }),
   saveAllowance: v.pipe(
     v.object({
       memberId: idSchema,

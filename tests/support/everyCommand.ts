@@ -101,6 +101,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     deleteAbsence: { needs: 'assignChores', input: { absenceId: 'trip' } },
     adjustWallet: { needs: 'editWallet', input: { ...forSam, ...price, reason: 'Gift' } },
     recordPayout: { needs: 'editWallet', input: { ...forSam, ...price } },
+    markHandedOver: { needs: 'editWallet', input: { ...forSam, amount: '1.00' } },
     saveAllowance: {
       needs: 'editWallet',
       input: { ...forSam, ...price, period: 'weekly', weekday: 6, dayOfMonth: 1 },

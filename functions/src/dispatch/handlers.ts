@@ -31,6 +31,7 @@ import { cancelChallenge, startChallenge } from '../premium/challenges';
 import { savePreferences } from '../premium/savePreferences';
 import { saveAllowance, stopAllowance } from '../wallet/allowances';
 import { deleteGoal, putAside, saveForWish, saveGoal } from '../wallet/goals';
+import { markHandedOver } from '../wallet/handOver';
 import { setInterest } from '../wallet/interest';
 import { adjustWallet, recordPayout } from '../wallet/manualEntries';
 import { deleteReward, saveReward } from '../wallet/rewards';
@@ -82,6 +83,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
 
   adjustWallet,
   recordPayout,
+  markHandedOver,
   saveAllowance,
   stopAllowance,
   saveReward,

@@ -33,7 +33,6 @@ export async function createHousehold(run: Run, data: unknown, signIn: SignIn): 
       planVersion: 0,
       premiumUntil: null,
       autoPayoutAt: null,
-      lastAutoPayoutOn: null,
     };
     scope.transaction.set(paths.households, household);
     await admitMember(

@@ -6,6 +6,7 @@ import { permit, Refusal } from '../../../domain/refusal';
 import { laterDay } from '../../../domain/time/days';
 import { dayAt } from '../../../domain/time/zones';
 import { isZero } from '../../../domain/wallet/amount';
+import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
 import { startReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
 import { renameInLinks } from '../links/links';
@@ -19,7 +20,7 @@ async function followTimeZone(scope: HouseholdScope, before: Household): Promise
     dayBeforeZoneChange: laterDay(dayThen, before.dayBeforeZoneChange ?? dayThen),
   });
   startReplanning(scope, null);
-  scheduleAutoPayout(scope);
+  scheduleAutoPayout(scope, nextPayoutDay(before));
   await rescheduleAllowances(scope);
   await rescheduleChallenges(scope);
 }

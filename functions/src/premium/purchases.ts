@@ -1,8 +1,10 @@
+import { isPremium } from '../../../domain/family/household';
 import { paths, type Path } from '../../../domain/paths';
 import type { Platform } from '../../../domain/reminders/notification';
 import { after, before, DAY, HOUR, MINUTE } from '../../../domain/time/durations';
 import type { HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
+import { scheduleAutoPayout } from '../wallet/autoPayout';
 
 /** A store charges at about the moment of expiry, so it is asked often from shortly before. */
 const RENEWAL_WATCH = HOUR;
@@ -57,10 +59,8 @@ export function ended(purchase: Purchase, now: Date): StoreWord {
 }
 
 /** The only code that writes `premiumUntil`. */
-export async function recordPurchase(
-  { transaction, household, now }: HouseholdScope,
-  word: StoreWord,
-): Promise<void> {
+export async function recordPurchase(scope: HouseholdScope, word: StoreWord): Promise<void> {
+  const { transaction, household, now } = scope;
   const purchase = scheduled(word, now);
   transaction.set(purchasesPath, purchase);
   const purchases = await transaction.list(purchasesPath, matching({ householdId: household.id }));
@@ -71,5 +71,7 @@ export async function recordPurchase(
   // Every open app listens to the household, so it is written only for news.
   if (premiumUntil.getTime() !== household.premiumUntil?.getTime()) {
     transaction.update(paths.households, household.id, { premiumUntil });
+    // After a lapse, automatic payout waits for a parent to turn it on again.
+    if (!isPremium(household, now)) scheduleAutoPayout(scope, null);
   }
 }

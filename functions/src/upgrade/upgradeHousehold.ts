@@ -6,6 +6,7 @@ import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
 import { upgradeAccess } from './upgradeAccess';
 import { storedChoresPath, upgradeChore } from './upgradeChore';
+import { upgradeHandOver } from './upgradeHandOver';
 
 /** Converts one household from format 1. It is marked last, so one that is cut off is taken up again. */
 export async function upgradeHousehold(run: Run, householdId: string): Promise<void> {
@@ -26,6 +27,7 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
 
   await transactIn(run, householdId, async (scope) => {
     if (isUpgraded(scope.household)) return;
+    await upgradeHandOver(scope);
     await upgradeAccess(scope);
     scope.transaction.update(paths.households, householdId, {
       format: FORMAT,

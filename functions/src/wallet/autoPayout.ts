@@ -1,9 +1,11 @@
 import { isPremium } from '../../../domain/family/household';
 import { isOwner, isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { addDays, nextWeekday } from '../../../domain/time/days';
+import { quietUntil } from '../../../domain/reminders/timing';
+import type { Day } from '../../../domain/time/days';
 import { instantOf } from '../../../domain/time/zones';
 import { isPositive, negated, type Amount } from '../../../domain/wallet/amount';
+import { firstPayoutDay } from '../../../domain/wallet/autoPayout';
 import { autoPayoutId } from '../../../domain/wallet/wallet';
 import { forEachDue } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
@@ -11,22 +13,20 @@ import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scop
 import { notifyAfterCommit } from '../push/notify';
 import { payDueAllowance } from './allowances';
 import { loadFree } from './balance';
+import { addToHandOver } from './handOver';
 import { appendLedgerEntry } from './ledger';
 import { autoPayoutNotice } from './notices';
 
 /** Late enough that the message to the owner wakes nobody. */
 const PAYOUT_TIME = '09:00';
 
-export function scheduleAutoPayout(scope: HouseholdScope): void {
-  const { id, autoPayoutDay, lastAutoPayoutOn, timeZone } = scope.household;
-  const today = todayIn(scope);
-  const from =
-    lastAutoPayoutOn !== null && lastAutoPayoutOn >= today ? addDays(lastAutoPayoutOn, 1) : today;
-  const autoPayoutAt =
-    autoPayoutDay === null
-      ? null
-      : instantOf(nextWeekday(from, autoPayoutDay), PAYOUT_TIME, timeZone);
-  scope.transaction.update(paths.households, id, { autoPayoutAt });
+/** With no day, there is no further payout. */
+export function scheduleAutoPayout(
+  { transaction, household }: HouseholdScope,
+  day: Day | null,
+): void {
+  const autoPayoutAt = day === null ? null : instantOf(day, PAYOUT_TIME, household.timeZone);
+  transaction.update(paths.households, household.id, { autoPayoutAt });
 }
 
 async function payChildrenOut(scope: HouseholdScope): Promise<void> {
@@ -49,23 +49,25 @@ async function payChildrenOut(scope: HouseholdScope): Promise<void> {
       reason: null,
       createdBy: null,
     });
+    await addToHandOver(scope, child.id, amount);
   }
   if (payouts.length === 0) return;
   const notice = autoPayoutNotice(payouts, household);
   notifyAfterCommit(scope, { kind: 'money', isFor: isOwner, notice });
 }
 
+async function payOutIfDue(scope: HouseholdScope): Promise<void> {
+  const { household, now } = scope;
+  const { autoPayoutAt, autoPayoutDay } = household;
+  if (autoPayoutDay === null || autoPayoutAt === null || autoPayoutAt > now) return;
+  if (!isPremium(household, now)) return scheduleAutoPayout(scope, null);
+  // It stays due, so the first run after quiet hours pays it.
+  if (quietUntil(household, now)) return;
+  await payChildrenOut(scope);
+  scheduleAutoPayout(scope, firstPayoutDay(todayIn(scope), autoPayoutDay));
+}
+
 export function payOutAutomatically(run: Run): Promise<void> {
   const due = run.database.collection(paths.households).where('autoPayoutAt', '<=', run.now);
-  return forEachDue(due, ({ id }) =>
-    transactIn(run, id, async (scope) => {
-      const { autoPayoutAt } = scope.household;
-      if (autoPayoutAt === null || autoPayoutAt > run.now) return;
-      // After a lapse the day goes by unpaid, and the preference stays for when premium is back.
-      if (isPremium(scope.household, run.now)) await payChildrenOut(scope);
-      const paid = { lastAutoPayoutOn: todayIn(scope) };
-      scope.transaction.update(paths.households, id, paid);
-      scheduleAutoPayout({ ...scope, household: { ...scope.household, ...paid } });
-    }),
-  );
+  return forEachDue(due, ({ id }) => transactIn(run, id, payOutIfDue));
 }
