@@ -21,6 +21,7 @@ export const manualEntrySchema = v.object({
   memberId: idSchema,
   ...amountFields,
   reason: requiredText(textLimits.reason),
+  correctsId: v.nullish(idSchema, null),
 });
 
 export const dayOfMonthSchema = typedWholeNumber(1, 31);

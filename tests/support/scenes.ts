@@ -12,7 +12,10 @@ import { deviceTokenId } from '../../domain/reminders/notification';
 import { addDays } from '../../domain/time/days';
 import { MINUTE, SECOND } from '../../domain/time/durations';
 import { endOfDay } from '../../domain/time/zones';
+import { negated } from '../../domain/wallet/amount';
+import type { LedgerEntry } from '../../domain/wallet/wallet';
 import { requireDeclaredIndexes } from './indexes';
+import { storedIn } from './stored';
 
 export type ChoreFields = Partial<TypedInput<'saveChore'>>;
 
@@ -139,4 +142,24 @@ export async function givePhone(
   } as const;
   await stage.database.collection(paths.deviceTokens(householdId)).doc(device.id).set(device);
   return token;
+}
+
+/** Corrects the member's one entry that has these fields, in whole unless an amount is given. */
+export async function correct(
+  parent: Person,
+  member: Person,
+  fields: Partial<LedgerEntry>,
+  amount?: string,
+) {
+  const [{ id, memberId, unit, ...entry }] = await storedIn(member, paths.ledger, {
+    memberId: member.id,
+    ...fields,
+  });
+  return parent.send('adjustWallet', {
+    memberId,
+    unit,
+    amount: amount ?? negated(entry.amount, unit),
+    reason: 'A mistake',
+    correctsId: id,
+  });
 }

@@ -1,21 +1,33 @@
 import type { CommandInput } from '../../../domain/commands';
 import { negated } from '../../../domain/wallet/amount';
+import { isFull } from '../../../domain/wallet/goal';
+import { isCorrection } from '../../../domain/wallet/wallet';
 import type { CommandScope } from '../core/scope';
 import { requireFree } from './balance';
 import { requireEditableWallet } from './checks';
-import { appendLedgerEntry } from './ledger';
+import { followCorrection } from './corrections';
+import { appendLedgerEntry, loadWallet } from './ledger';
+import { withdrawRequests } from './settleRequest';
 
 export async function adjustWallet(
   scope: CommandScope,
-  input: CommandInput<'adjustWallet'>,
+  { correctsId, ...input }: CommandInput<'adjustWallet'>,
 ): Promise<void> {
   await requireEditableWallet(scope, input.memberId);
-  await appendLedgerEntry(scope, {
+  const entry = {
     ...input,
     kind: 'manual',
-    refId: null,
+    refId: correctsId,
     createdBy: scope.caller.id,
-  });
+  } as const;
+  if (isCorrection(entry)) await followCorrection(scope, entry);
+  await appendLedgerEntry(scope, entry);
+
+  // A debit may have taken from a goal that was asked for.
+  const { goals } = await loadWallet(scope, input.memberId);
+  await withdrawRequests(scope, input.memberId, ({ goalId }) =>
+    goals.some((goal) => goal.id === goalId && !isFull(goal)),
+  );
 }
 
 export async function recordPayout(
