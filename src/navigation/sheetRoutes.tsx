@@ -16,6 +16,8 @@ import { LinkCodeSheet } from '../screens/links/LinkCodeSheet';
 import { ItemEditorSheet } from '../screens/lists/ItemEditorSheet';
 import { ListEditorSheet } from '../screens/lists/ListEditorSheet';
 import { ChallengeEditorSheet } from '../screens/premium/ChallengeEditorSheet';
+import { GoalEditorSheet } from '../screens/saving/GoalEditorSheet';
+import { MoveSavingsSheet } from '../screens/saving/MoveSavingsSheet';
 import { ExportSheet } from '../screens/settings/ExportSheet';
 import { HouseholdSettingsSheet } from '../screens/settings/HouseholdSettingsSheet';
 import { PreferencesSheet } from '../screens/settings/PreferencesSheet';
@@ -37,6 +39,8 @@ export const sheetRoutes = (
     <Route name="TwoHomesEditor" component={TwoHomesEditorSheet} />
     <Route name="WalletEntry" component={WalletEntrySheet} />
     <Route name="AllowanceEditor" component={AllowanceEditorSheet} />
+    <Route name="GoalEditor" component={GoalEditorSheet} />
+    <Route name="MoveSavings" component={MoveSavingsSheet} />
     <Route name="RewardEditor" component={RewardEditorSheet} />
     <Route name="ListEditor" component={ListEditorSheet} />
     <Route name="ItemEditor" component={ItemEditorSheet} />

@@ -51,6 +51,7 @@ export type Routes = {
     reason?: string;
   };
   AllowanceEditor: { draft: CommandInput<'saveAllowance'>; isRunning: boolean };
+  GoalEditor: ForMember & { goal?: Goal };
   MoveSavings: ForMember & { goal: Goal; direction: 'putAside' | 'takeOut' };
   Rewards: undefined;
   RewardEditor: { reward: Reward } | undefined;

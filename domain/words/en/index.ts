@@ -12,6 +12,7 @@ import notices from './notices.json';
 import premium from './premium.json';
 import problems from './problems.json';
 import reminders from './reminders.json';
+import saving from './saving.json';
 import settings from './settings.json';
 import spreadsheet from './spreadsheet.json';
 import today from './today.json';
@@ -32,6 +33,7 @@ export const en = {
   premium,
   problems,
   reminders,
+  saving,
   settings,
   spreadsheet,
   today,

@@ -3,7 +3,7 @@ import { paths } from '../../../domain/paths';
 import type { Day } from '../../../domain/time/days';
 import type { Allowance } from '../../../domain/wallet/allowance';
 import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
-import { autoPayoutId, type LedgerEntry, type Wallet } from '../../../domain/wallet/wallet';
+import { type LedgerEntry, type StoredWallet, autoPayoutId } from '../../../domain/wallet/wallet';
 import {
   forMemberAndParents,
   forMembers,
@@ -13,7 +13,7 @@ import {
 } from '../live/access';
 import { documentSource, querySource, type Query, type Source } from '../live/source';
 
-export function walletSource(householdId: string, memberId: string): Source<Wallet | null> {
+export function walletSource(householdId: string, memberId: string): Source<StoredWallet | null> {
   return documentSource(
     paths.wallets(householdId),
     memberId,

@@ -1,7 +1,8 @@
 import { sortBy } from '../../../domain/collections';
 import type { Day } from '../../../domain/time/days';
 import type { Allowance } from '../../../domain/wallet/allowance';
-import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
+import { notBelowZero, type Amount, type Unit } from '../../../domain/wallet/amount';
+import { partsOf, type Reward, type SpendRequest } from '../../../domain/wallet/spending';
 import {
   emptyWallet,
   shownUnits,
@@ -31,7 +32,7 @@ export function useWallet(memberId: string | null): LiveWallet {
   const live = useLive(memberId === null ? null : walletSource(household.id, memberId));
   if (memberId === null || live.data === undefined)
     return { ...live, data: undefined, balances: [] };
-  const wallet = live.data ?? emptyWallet(memberId);
+  const wallet = { ...emptyWallet(memberId), ...live.data };
   const balances = shownUnits(wallet, household.rewardMode).map((unit) =>
     amountText(wallet[unit], unit),
   );
@@ -42,6 +43,12 @@ export function useWallet(memberId: string | null): LiveWallet {
 export function useWaitingRequests(): SpendRequest[] {
   const { data = [] } = useLive(waitingRequestsSource(useFamily().me));
   return sortBy(data, ({ createdAt }) => createdAt);
+}
+
+/** Nothing is free until the wallet has loaded. */
+export function useFree(memberId: string, unit: Unit): Amount {
+  const { data: wallet = emptyWallet(memberId) } = useWallet(memberId);
+  return notBelowZero(partsOf(wallet, useWaitingRequests(), unit).free, unit);
 }
 
 export function useLedger(memberId: string): Pages<LedgerEntry> {

@@ -13,7 +13,9 @@ import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useLedger, useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
+import { GoalList } from '../saving/GoalList';
 import { AllowanceRow } from './AllowanceRow';
+import { BalanceSplit } from './BalanceSplit';
 import { LedgerRow } from './LedgerRow';
 import { RequestList } from './RequestList';
 import { RewardsLink } from './RewardsLink';
@@ -37,6 +39,7 @@ function BalanceCard({ memberId }: { memberId: string }): ReactNode {
           {balance}
         </Text>
       ))}
+      <BalanceSplit memberId={memberId} isOnIndigo />
     </Gradient>
   );
 }
@@ -48,6 +51,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
   const ledger = useLedger(memberId);
   const requests = useWaitingRequests().filter((request) => request.memberId === memberId);
   const member = memberOf(memberId);
+  const isChild = member?.active === true && !isParent(member);
 
   return (
     <ScrollList
@@ -70,6 +74,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
             </View>
           )}
           {member?.active && !isParent(member) && <AllowanceRow memberId={memberId} />}
+          {isChild && <GoalList memberId={memberId} />}
           {!isParent(me) && <RewardsLink />}
           <RequestList requests={requests} />
           <SectionLabel text={t('common.history')} />

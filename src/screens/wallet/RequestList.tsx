@@ -9,6 +9,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
+import { BalanceSplit } from './BalanceSplit';
 
 function RequestRow({ request }: { request: SpendRequest }): ReactNode {
   const { me, memberOf, nameOf, amountText } = useFamily();
@@ -21,6 +22,7 @@ function RequestRow({ request }: { request: SpendRequest }): ReactNode {
       detail={`${nameOf(memberId)} · ${amountText(amount, unit)}`}
       leading={<Avatar member={memberOf(memberId)} size={32} />}
     >
+      {may(me, 'editWallet') && <BalanceSplit memberId={memberId} unit={unit} />}
       <View className="flex-row flex-wrap gap-2 pt-1">
         {may(me, 'editWallet') ? (
           <>
