@@ -17,6 +17,7 @@ import { ItemEditorSheet } from '../screens/lists/ItemEditorSheet';
 import { ListEditorSheet } from '../screens/lists/ListEditorSheet';
 import { ChallengeEditorSheet } from '../screens/premium/ChallengeEditorSheet';
 import { GoalEditorSheet } from '../screens/saving/GoalEditorSheet';
+import { InterestEditorSheet } from '../screens/saving/InterestEditorSheet';
 import { MoveSavingsSheet } from '../screens/saving/MoveSavingsSheet';
 import { ExportSheet } from '../screens/settings/ExportSheet';
 import { HouseholdSettingsSheet } from '../screens/settings/HouseholdSettingsSheet';
@@ -41,6 +42,7 @@ export const sheetRoutes = (
     <Route name="AllowanceEditor" component={AllowanceEditorSheet} />
     <Route name="GoalEditor" component={GoalEditorSheet} />
     <Route name="MoveSavings" component={MoveSavingsSheet} />
+    <Route name="InterestEditor" component={InterestEditorSheet} />
     <Route name="RewardEditor" component={RewardEditorSheet} />
     <Route name="ListEditor" component={ListEditorSheet} />
     <Route name="ItemEditor" component={ItemEditorSheet} />

@@ -53,6 +53,7 @@ export type Routes = {
   AllowanceEditor: { draft: CommandInput<'saveAllowance'>; isRunning: boolean };
   GoalEditor: ForMember & { goal?: Goal };
   MoveSavings: ForMember & { goal: Goal; direction: 'putAside' | 'takeOut' };
+  InterestEditor: ForMember & { percent: string };
   Rewards: undefined;
   RewardEditor: { reward: Reward } | undefined;
 

@@ -21,6 +21,7 @@ const icons: Record<LedgerKind, IconName> = {
   payout: 'payments',
   allowance: 'event-repeat',
   spend: 'redeem',
+  interest: 'trending-up',
 };
 
 export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {

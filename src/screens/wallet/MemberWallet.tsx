@@ -14,6 +14,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useLedger, useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { GoalList } from '../saving/GoalList';
+import { InterestRow } from '../saving/InterestRow';
 import { AllowanceRow } from './AllowanceRow';
 import { BalanceSplit } from './BalanceSplit';
 import { LedgerRow } from './LedgerRow';
@@ -75,6 +76,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
           )}
           {member?.active && !isParent(member) && <AllowanceRow memberId={memberId} />}
           {isChild && <GoalList memberId={memberId} />}
+          {isChild && <InterestRow memberId={memberId} />}
           {!isParent(me) && <RewardsLink />}
           <RequestList requests={requests} />
           <SectionLabel text={t('common.history')} />
