@@ -49,6 +49,7 @@ export type Routes = {
     unit?: Unit;
     amount?: string;
     reason?: string;
+    correctsId?: string;
   };
   AllowanceEditor: { draft: CommandInput<'saveAllowance'>; isRunning: boolean };
   GoalEditor: ForMember & { goal?: Goal };

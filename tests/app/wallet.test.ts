@@ -45,6 +45,13 @@ test('Correct fills in the opposite entry', async () => {
   expect(await balanceOf(sam)).toBe('0.00');
 });
 
+test('a corrected entry says by whom, and cannot be corrected again', async () => {
+  const { phone } = await samsWalletWith('5');
+  await phone.press('Correct Birthday present', 'Save');
+  await phone.see('Corrected by Jo');
+  expect(phone.offers('Correct Birthday present')).toBe(false);
+});
+
 test('a debit goes below zero only after a yes', async () => {
   const { sam, phone } = await samsWalletWith('1');
   await phone.press('Take away');

@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { may } from '../../../domain/family/member';
 import { textLimits } from '../../../domain/limits';
 import { isPositive, magnitude } from '../../../domain/wallet/amount';
-import type { LedgerEntry, LedgerKind } from '../../../domain/wallet/wallet';
+import {
+  isInFormerCurrency,
+  type LedgerEntry,
+  type LedgerKind,
+} from '../../../domain/wallet/wallet';
 import { IconButton } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -24,12 +28,20 @@ const icons: Record<LedgerKind, IconName> = {
   interest: 'trending-up',
 };
 
-export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
+interface Props {
+  entry: LedgerEntry;
+  correction: LedgerEntry | undefined;
+}
+
+export const LedgerRow = memo(function LedgerRow({ entry, correction }: Props): ReactNode {
   const navigation = useNavigation();
-  const { me, instantText } = useFamily();
-  const { memberId, kind, amount, unit, createdAt } = entry;
+  const { me, household, nameOf, instantText } = useFamily();
+  const { memberId, kind, amount, unit, createdAt, createdBy } = entry;
   const title = entry.reason ?? t(`wallet.ledgerKinds.${kind}`);
   const isCredit = isPositive(amount);
+  const time = instantText(createdAt);
+  const isByHand = createdBy !== null && (kind === 'manual' || kind === 'payout');
+  const canCorrect = may(me, 'editWallet') && !correction && !isInFormerCurrency(entry, household);
 
   function correct(): void {
     const reason = [...t('wallet.correctionOf', { title })].slice(0, textLimits.reason).join('');
@@ -39,6 +51,7 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
       reason,
       kind: isCredit ? 'debit' : 'credit',
       amount: magnitude(amount, unit),
+      correctsId: entry.id,
     });
   }
 
@@ -46,8 +59,16 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
     <Row
       title={title}
       leading={<Tile icon={icons[kind]} tone={isCredit ? 'success' : 'soft'} size={40} />}
+      pills={
+        correction && [
+          {
+            tone: 'warning',
+            text: t('wallet.correctedBy', { name: nameOf(correction.createdBy) }),
+          },
+        ]
+      }
       trailing={
-        may(me, 'editWallet') && (
+        canCorrect && (
           <IconButton
             look="quiet"
             icon="undo"
@@ -62,7 +83,7 @@ export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry
           variant="label"
           color={isCredit ? 'success' : 'ink'}
         >{`${isCredit ? '+' : ''}${formatAmount(amount, unit, entry.currency)}`}</Text>
-        <Hint>{instantText(createdAt)}</Hint>
+        <Hint>{isByHand ? t('wallet.writtenBy', { time, name: nameOf(createdBy) }) : time}</Hint>
       </View>
     </Row>
   );

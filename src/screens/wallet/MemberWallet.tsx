@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { isParent, may } from '../../../domain/family/member';
+import { isCorrection } from '../../../domain/wallet/wallet';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -53,11 +54,15 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
   const requests = useWaitingRequests().filter((request) => request.memberId === memberId);
   const member = memberOf(memberId);
   const isChild = member?.active === true && !isParent(member);
+  // A correction is newer than its entry, so it is loaded whenever the entry is.
+  const corrections = new Map(
+    ledger.data?.filter(isCorrection).map((entry) => [entry.refId, entry]),
+  );
 
   return (
     <ScrollList
       items={ledger.data}
-      renderItem={(entry) => <LedgerRow entry={entry} />}
+      renderItem={(entry) => <LedgerRow entry={entry} correction={corrections.get(entry.id)} />}
       header={
         <>
           <BalanceCard memberId={memberId} />

@@ -1,11 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import * as v from 'valibot';
-import type { CommandInput } from '../../../domain/commands';
-import { exceeds, negated, type Unit } from '../../../domain/wallet/amount';
+import { negated, type Unit } from '../../../domain/wallet/amount';
 import { manualEntrySchema } from '../../../domain/wallet/commands';
 import { cleanAmount } from '../../../domain/wallet/typedAmount';
 import { mainUnit, shownUnits } from '../../../domain/wallet/wallet';
-import { confirm } from '../../components/confirm';
 import { AmountField } from '../../components/form/AmountField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
@@ -17,6 +15,8 @@ import { useCommand } from '../../hooks/sync/useCommand';
 import { useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { BalanceSplit } from './BalanceSplit';
+import { useDebitQuestion } from './useDebitQuestion';
 
 type Params = ScreenProps<'WalletEntry'>['route']['params'];
 
@@ -40,6 +40,7 @@ function EntryFrame({ params: { memberId, kind }, form, children }: FrameProps):
         unit={form.bind('unit')}
         offered={wallet && shownUnits(wallet, household.rewardMode)}
       />
+      <BalanceSplit memberId={memberId} unit={form.bind('unit').value} />
       {children}
     </Sheet>
   );
@@ -55,20 +56,14 @@ function Payout({ params, unit }: { params: Params; unit: Unit }): ReactNode {
 }
 
 function ManualEntry({ params, unit }: { params: Params; unit: Unit }): ReactNode {
-  const { memberId, kind, amount = '', reason = '' } = params;
-  const { data: wallet } = useWallet(memberId);
+  const { memberId, kind, correctsId, amount = '', reason = '' } = params;
   const adjustWallet = useCommand('adjustWallet');
-
-  async function confirmOverdraft(entry: CommandInput<'adjustWallet'>): Promise<boolean> {
-    const isCovered = wallet && !exceeds(entry.amount, wallet[entry.unit]);
-    if (kind === 'credit' || isCovered) return true;
-    return confirm({ title: t('wallet.belowZeroTitle'), action: t('wallet.entryKinds.debit') });
-  }
+  const confirmDebit = useDebitQuestion(memberId);
 
   const form = useCheckedForm({
     schema: entrySchema,
-    initial: { memberId, unit, amount, reason },
-    confirmFirst: confirmOverdraft,
+    initial: { memberId, unit, amount, reason, correctsId },
+    confirmFirst: kind === 'debit' ? confirmDebit : undefined,
     onSubmit: (entry) =>
       adjustWallet(
         kind === 'credit' ? entry : { ...entry, amount: negated(entry.amount, entry.unit) },
