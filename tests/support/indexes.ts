@@ -1,3 +1,4 @@
+import { union } from '../../domain/collections';
 import declared from '../../firestore.indexes.json';
 
 interface Field {
@@ -6,7 +7,7 @@ interface Field {
 }
 
 /** Only ever compared for equality, which Firestore serves by merging single-field indexes. */
-const EQUALITY_FIELDS = /Id$|^(active|createdBy|displayName|role|status)$/;
+const EQUALITY_FIELDS = /Id$|^(active|createdBy|displayName|kind|role|status|wonOn)$/;
 
 function describeIndex(collection: string, scope: string, fields: Field[]) {
   return `${scope} ${collection}: ${fields.map(({ fieldPath, order = 'CONTAINS' }) => `${fieldPath} ${order}`).join(', ')}`;
@@ -50,4 +51,6 @@ export async function requireDeclaredIndexes(projectId: string) {
     if (!declaredIndexes.includes(needed)) undeclared.push(needed);
   }
   expect(undeclared).toEqual([]);
+  // A deploy fails on an index that is declared twice.
+  expect(union(declaredIndexes)).toEqual(declaredIndexes);
 }

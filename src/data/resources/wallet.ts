@@ -1,16 +1,9 @@
 import type { Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import type { Day } from '../../../domain/time/days';
 import type { Allowance } from '../../../domain/wallet/allowance';
 import type { Reward, SpendRequest } from '../../../domain/wallet/spending';
-import { type LedgerEntry, type StoredWallet, autoPayoutId } from '../../../domain/wallet/wallet';
-import {
-  forMemberAndParents,
-  forMembers,
-  forParents,
-  forViewer,
-  ownUnlessParent,
-} from '../live/access';
+import type { LedgerEntry, StoredWallet } from '../../../domain/wallet/wallet';
+import { forMemberAndParents, forMembers, forViewer, ownUnlessParent } from '../live/access';
 import { documentSource, querySource, type Query, type Source } from '../live/source';
 
 export function walletSource(householdId: string, memberId: string): Source<StoredWallet | null> {
@@ -30,14 +23,6 @@ export function ledgerQuery(householdId: string, memberId: string): Query<Ledger
   };
 }
 
-export function autoPayoutSource(householdId: string, day: Day): Source<LedgerEntry[]> {
-  return querySource({
-    path: paths.ledger(householdId),
-    access: forParents(householdId),
-    where: [['refId', '==', autoPayoutId(day)]],
-  });
-}
-
 export function allowanceSource(householdId: string, memberId: string): Source<Allowance | null> {
   return documentSource(
     paths.allowances(householdId),
@@ -55,5 +40,19 @@ export function waitingRequestsSource(viewer: Member): Source<SpendRequest[]> {
     path: paths.spendRequests(viewer.householdId),
     access: forViewer(viewer),
     where: [['status', '==', 'waiting'], ...ownUnlessParent(viewer, 'memberId')],
+  });
+}
+
+export function lastAllowancePaymentSource(
+  householdId: string,
+  memberId: string,
+): Source<LedgerEntry[]> {
+  return querySource({
+    ...ledgerQuery(householdId, memberId),
+    where: [
+      ['memberId', '==', memberId],
+      ['kind', '==', 'allowance'],
+    ],
+    limit: 1,
   });
 }

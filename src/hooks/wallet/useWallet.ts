@@ -1,5 +1,4 @@
 import { sortBy } from '../../../domain/collections';
-import type { Day } from '../../../domain/time/days';
 import type { Allowance } from '../../../domain/wallet/allowance';
 import { notBelowZero, type Amount, type Unit } from '../../../domain/wallet/amount';
 import { partsOf, type Reward, type SpendRequest } from '../../../domain/wallet/spending';
@@ -13,7 +12,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useLive, type Live } from '../../context/useLive';
 import {
   allowanceSource,
-  autoPayoutSource,
+  lastAllowancePaymentSource,
   ledgerQuery,
   rewardsSource,
   waitingRequestsSource,
@@ -59,11 +58,10 @@ export function useAllowance(memberId: string): Live<Allowance | null> {
   return useLive(allowanceSource(useFamily().household.id, memberId));
 }
 
-export function useRewards(): Live<Reward[]> {
-  return useLive(rewardsSource(useFamily().household.id));
+export function useLastAllowancePayment(memberId: string): LedgerEntry | undefined {
+  return useLive(lastAllowancePaymentSource(useFamily().household.id, memberId)).data?.[0];
 }
 
-export function useAutoPayouts(day: Day | null): LedgerEntry[] {
-  const { household } = useFamily();
-  return useLive(day === null ? null : autoPayoutSource(household.id, day)).data ?? [];
+export function useRewards(): Live<Reward[]> {
+  return useLive(rewardsSource(useFamily().household.id));
 }

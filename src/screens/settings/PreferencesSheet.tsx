@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { preferencesDraftOf } from '../../../domain/edits/drafts';
 import { may } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
-import { Choice, weekdayOptions } from '../../components/form/Choice';
 import { TimeField } from '../../components/form/DateFields';
 import { Toggle } from '../../components/form/Toggle';
 import { Notice } from '../../components/Notice';
@@ -11,6 +10,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { AutoPayoutField } from './AutoPayoutField';
 
 export function PreferencesSheet({ navigation }: ScreenProps<'Preferences'>): ReactNode {
   const { me, household, hasPremium } = useFamily();
@@ -52,17 +52,7 @@ export function PreferencesSheet({ navigation }: ScreenProps<'Preferences'>): Re
       {end.value !== null && (
         <TimeField {...end} value={end.value} label={t('settings.quietUntil')} />
       )}
-      {may(me, 'editWallet') && (
-        <Choice
-          {...form.bind('autoPayoutDay')}
-          label={t('settings.autoPayout')}
-          hint={t('settings.autoPayoutHint')}
-          options={[
-            { value: null, label: t('settings.never') },
-            ...weekdayOptions(household.weekStart),
-          ]}
-        />
-      )}
+      {may(me, 'editWallet') && <AutoPayoutField {...form.bind('autoPayoutDay')} />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { allowanceDraftOf } from '../../../domain/edits/drafts';
 import { may } from '../../../domain/family/member';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import { Row } from '../../components/Row';
@@ -10,23 +11,34 @@ import { t } from '../../i18n/translate';
 
 const SATURDAY = 6;
 
-export function AllowanceRow({ memberId }: { memberId: string }): ReactNode {
+interface Props {
+  memberId: string;
+  /** Whether a new one can be started. One that runs always shows, so that it can be stopped. */
+  isOffered: boolean;
+}
+
+export function AllowanceRow({ memberId, isOffered }: Props): ReactNode {
   const navigation = useNavigation();
   const { me, household, today, amountText } = useFamily();
   const { data: allowance } = useAllowance(memberId);
   const canEdit = may(me, 'editWallet');
-  if (allowance === undefined || (!allowance?.nextPayday && !canEdit)) return null;
+  if (allowance === undefined || (!allowance?.nextPayday && !(isOffered && canEdit))) return null;
 
   function edit(): void {
-    const {
-      amount = '',
-      unit = mainUnit(household.rewardMode),
-      period = 'weekly',
-      weekday = SATURDAY,
-      dayOfMonth = 1,
-    } = allowance ?? {};
-    const draft = { memberId, amount, unit, period, weekday, dayOfMonth };
-    navigation.navigate('AllowanceEditor', { draft, isRunning: Boolean(allowance?.nextPayday) });
+    // One that has stopped may have been in another currency, so its terms are not offered again.
+    const running = allowance?.nextPayday ? allowanceDraftOf(allowance) : null;
+    navigation.navigate('AllowanceEditor', {
+      isRunning: running !== null,
+      draft: running ?? {
+        memberId,
+        amount: '',
+        unit: mainUnit(household.rewardMode),
+        period: 'weekly',
+        weekday: SATURDAY,
+        dayOfMonth: 1,
+        nextPayday: null,
+      },
+    });
   }
 
   const detail = allowance?.nextPayday

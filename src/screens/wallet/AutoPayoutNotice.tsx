@@ -1,40 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { daysBetween } from '../../../domain/time/days';
-import { magnitude } from '../../../domain/wallet/amount';
+import { isParent, may } from '../../../domain/family/member';
+import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useFamily } from '../../context/FamilyContext';
-import { useAutoPayouts } from '../../hooks/wallet/useWallet';
-import { formatRelativeDay } from '../../i18n/format';
+import { useCommand } from '../../hooks/sync/useCommand';
+import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
-const DAYS_SHOWN = 3;
-
-/** Tells parents what the last automatic payout left to hand over, or that payouts have stopped. */
-export function AutoPayoutNotice(): ReactNode {
-  const { household, today, hasPremium, nameOf, amountText } = useFamily();
-  const { autoPayoutDay, lastAutoPayoutOn: day } = household;
-  const isRecent = day !== null && daysBetween(day, today) < DAYS_SHOWN;
-  const entries = useAutoPayouts(isRecent ? day : null);
-  const payouts = entries.map(
-    ({ memberId, amount }) =>
-      `${nameOf(memberId)} ${amountText(magnitude(amount, 'money'), 'money')}`,
-  );
-
+function StoppedNotice(): ReactNode {
+  const navigation = useNavigation();
+  const { me, hasPremium } = useFamily();
+  const savePreferences = useCommand('savePreferences');
   return (
-    <>
-      {autoPayoutDay !== null && !hasPremium && (
-        <Notice tone="warning" icon="pause-circle" text={t('wallet.autoPayoutStopped')} />
+    <Notice tone="warning" icon="pause-circle" text={t('wallet.autoPayoutStopped')}>
+      {may(me, 'editWallet') && (
+        <>
+          <Button
+            look="plain"
+            label={t('common.dismiss')}
+            onPress={() => savePreferences({ autoPayoutDay: null })}
+          />
+          {hasPremium && (
+            <Button
+              look="secondary"
+              label={t('wallet.turnPayoutOn')}
+              onPress={() => navigation.navigate('Preferences')}
+            />
+          )}
+        </>
       )}
-      {day !== null && payouts.length > 0 && (
-        <Notice
-          tone="success"
-          icon="payments"
-          text={t('wallet.handOver', {
-            day: formatRelativeDay(day, today),
-            payouts: payouts.join(', '),
-          })}
-        />
-      )}
-    </>
+    </Notice>
   );
+}
+
+/** Says when free money is next paid out, or tells parents that payouts have stopped. */
+export function AutoPayoutNotice(): ReactNode {
+  const { me, household, hasPremium } = useFamily();
+  const day = nextPayoutDay(household);
+  if (hasPremium && day !== null)
+    return <Notice icon="event" text={t('wallet.nextPayout', { day: formatDay(day, 'long') })} />;
+  return household.autoPayoutDay !== null && isParent(me) && <StoppedNotice />;
 }

@@ -17,7 +17,9 @@ import { t } from '../../i18n/translate';
 import { GoalList } from '../saving/GoalList';
 import { InterestRow } from '../saving/InterestRow';
 import { AllowanceRow } from './AllowanceRow';
+import { AutoPayoutNotice } from './AutoPayoutNotice';
 import { BalanceSplit } from './BalanceSplit';
+import { HandOverNotice } from './HandOverNotice';
 import { LedgerRow } from './LedgerRow';
 import { RequestList } from './RequestList';
 import { RewardsLink } from './RewardsLink';
@@ -66,6 +68,8 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
       header={
         <>
           <BalanceCard memberId={memberId} />
+          {!isParent(me) && <AutoPayoutNotice />}
+          <HandOverNotice memberId={memberId} />
           {may(me, 'editWallet') && (
             <View className="flex-row flex-wrap gap-2">
               {entryKinds.map((kind) => (
@@ -79,8 +83,8 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
               ))}
             </View>
           )}
-          {member?.active && !isParent(member) && <AllowanceRow memberId={memberId} />}
           {isChild && <GoalList memberId={memberId} />}
+          <AllowanceRow memberId={memberId} isOffered={isChild} />
           {isChild && <InterestRow memberId={memberId} />}
           {!isParent(me) && <RewardsLink />}
           <RequestList requests={requests} />

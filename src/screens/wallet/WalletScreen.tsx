@@ -13,6 +13,7 @@ import { useFamily } from '../../context/FamilyContext';
 import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import { AutoPayoutNotice } from './AutoPayoutNotice';
+import { HandOverNotice } from './HandOverNotice';
 import { MemberWallet } from './MemberWallet';
 import { RequestList } from './RequestList';
 import { RewardsLink } from './RewardsLink';
@@ -52,6 +53,9 @@ export function WalletScreen(): ReactNode {
       {isParent(me) ? (
         <Scroll>
           <AutoPayoutNotice />
+          {everyone.map(({ id }) => (
+            <HandOverNotice key={id} memberId={id} />
+          ))}
           <RequestList requests={requests} />
           <SectionLabel text={t('wallet.balances')} />
           {everyone.map((member) => (
