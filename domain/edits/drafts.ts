@@ -36,8 +36,14 @@ export function allowanceDraftOf(allowance: Allowance): CommandInput<'saveAllowa
   return { memberId: id, amount, unit, period, weekday, dayOfMonth, nextPayday: null };
 }
 
-export function rewardDraftOf({ id, title, amount, unit }: Reward): CommandInput<'saveReward'> {
-  return { rewardId: id, title, amount, unit };
+export function rewardDraftOf({
+  id,
+  title,
+  picture = null,
+  amount,
+  unit,
+}: Reward): CommandInput<'saveReward'> {
+  return { rewardId: id, title, picture, amount, unit };
 }
 
 export function goalDraftOf(goal: Goal, memberId: string): CommandInput<'saveGoal'> {

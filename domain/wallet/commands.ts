@@ -50,7 +50,12 @@ export const walletCommands = {
   ),
   stopAllowance: oneMemberSchema,
   saveReward: v.pipe(
-    v.object({ rewardId: idSchema, title: requiredText(textLimits.title), ...amountFields }),
+    v.object({
+      rewardId: idSchema,
+      title: requiredText(textLimits.title),
+      picture: pictureSchema,
+      ...amountFields,
+    }),
     cleanAmount('amount', 'unit', 'aboveZero'),
   ),
   deleteReward: v.object({ rewardId: idSchema }),

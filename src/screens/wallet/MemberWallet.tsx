@@ -22,6 +22,7 @@ import { BalanceSplit } from './BalanceSplit';
 import { HandOverNotice } from './HandOverNotice';
 import { LedgerRow } from './LedgerRow';
 import { RequestList } from './RequestList';
+import { RequestNewsList } from './RequestNewsList';
 import { RewardsLink } from './RewardsLink';
 
 const entryKinds = ['credit', 'debit', 'payout'] as const;
@@ -70,6 +71,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
           <BalanceCard memberId={memberId} />
           {!isParent(me) && <AutoPayoutNotice />}
           <HandOverNotice memberId={memberId} />
+          {memberId === me.id && <RequestNewsList />}
           {may(me, 'editWallet') && (
             <View className="flex-row flex-wrap gap-2">
               {entryKinds.map((kind) => (

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import type { CommandInput } from '../../../domain/commands';
 import { rewardDraftOf } from '../../../domain/edits/drafts';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
+import { PictureField } from '../../components/form/PictureField';
 import { TextField } from '../../components/form/TextField';
 import { Sheet } from '../../components/Sheet';
 import { useFamily } from '../../context/FamilyContext';
@@ -11,6 +13,8 @@ import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { RewardIdeas } from './RewardIdeas';
+import { treatPictures } from './treats';
 
 export function RewardEditorSheet({ route: { params } }: ScreenProps<'RewardEditor'>): ReactNode {
   const { household } = useFamily();
@@ -19,15 +23,19 @@ export function RewardEditorSheet({ route: { params } }: ScreenProps<'RewardEdit
   const blank = {
     rewardId: useNewId(),
     title: '',
+    picture: null,
     amount: '',
     unit: mainUnit(household.rewardMode),
   };
-  const form = useEditForm('saveReward', stored, stored ?? blank);
+  const form = useEditForm<'saveReward', CommandInput<'saveReward'>>(
+    'saveReward',
+    stored,
+    stored ?? blank,
+  );
   return (
     <Sheet title={t('chores.reward')} form={form}>
       <TextField
         {...form.bind('title')}
-        autoFocus={!params}
         label={t('chores.title')}
         placeholder={t('wallet.rewardExample')}
       />
@@ -36,6 +44,19 @@ export function RewardEditorSheet({ route: { params } }: ScreenProps<'RewardEdit
         amount={form.bind('amount')}
         unit={form.bind('unit')}
       />
+      {!stored && (
+        <RewardIdeas
+          title={form.values.title}
+          onPick={({ title, picture, points }) => {
+            form.bind('title').onChange(title);
+            form.bind('picture').onChange(picture);
+            if (household.rewardMode === 'money') return;
+            form.bind('unit').onChange('points');
+            form.bind('amount').onChange(points);
+          }}
+        />
+      )}
+      <PictureField {...form.bind('picture')} offered={treatPictures} />
       {stored && (
         <DeleteButton
           label={t('wallet.deleteReward')}

@@ -2,43 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { sortBy } from '../../../domain/collections';
 import { isParent, may } from '../../../domain/family/member';
-import type { Reward } from '../../../domain/wallet/spending';
+import { isPositive } from '../../../domain/wallet/amount';
+import { isForReward, type Reward } from '../../../domain/wallet/spending';
 import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
+import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
-import { useCommand } from '../../hooks/sync/useCommand';
 import { useRewards, useWaitingRequests } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { askedForPill } from './AskButton';
+import { BalanceSplit } from './BalanceSplit';
 import { RequestList } from './RequestList';
-import { Savings } from './Savings';
+import { RewardProgress } from './RewardProgress';
 
 function RewardRow({ reward }: { reward: Reward }): ReactNode {
   const navigation = useNavigation();
   const { me, amountText } = useFamily();
-  const askForReward = useCommand('askForReward');
+  const isAskedFor = useWaitingRequests().some(
+    (request) => request.memberId === me.id && isForReward(request, reward),
+  );
+  const hasPrice = isPositive(reward.amount);
   const edit = may(me, 'editWallet')
     ? () => navigation.navigate('RewardEditor', { reward })
     : undefined;
   return (
     <Row
-      icon="redeem"
+      leading={<Tile icon="redeem" picture={reward.picture} size={52} />}
       title={reward.title}
-      detail={amountText(reward.amount, reward.unit)}
+      detail={hasPrice ? amountText(reward.amount, reward.unit) : t('wallet.needsPrice')}
+      pills={isAskedFor ? [askedForPill()] : []}
       onPress={edit}
     >
-      {!isParent(me) && (
-        <Savings
-          memberId={me.id}
-          title={reward.title}
-          price={reward}
-          onAsk={() => askForReward({ rewardId: reward.id })}
-        />
-      )}
+      {!isParent(me) && hasPrice && !isAskedFor && <RewardProgress reward={reward} />}
     </Row>
   );
 }
@@ -70,6 +70,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>): ReactNode
             ({ amount }) => Number(amount),
           )
         }
+        header={!isParent(me) && <BalanceSplit memberId={me.id} />}
         renderItem={(reward) => <RewardRow reward={reward} />}
         empty={
           rewards.data ? (
