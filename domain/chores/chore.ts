@@ -1,9 +1,10 @@
 import { union } from '../collections';
+import type { CurrencyState } from '../family/currency';
 import { isParent, may, type Member } from '../family/member';
 import type { Schedule } from '../schedule/schedule';
 import { earlierDay, type Day, type Weekday } from '../time/days';
 import type { Time } from '../time/zones';
-import { isZero, sum, units, type Amount, type Unit } from '../wallet/amount';
+import { isZero, sum, toAmount, units, type Amount, type Unit } from '../wallet/amount';
 import { isFinished, type Occurrence, type Slot } from './occurrence';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
@@ -24,6 +25,8 @@ export interface ChoreTerms extends ChoreReward {
   isOptional: boolean;
   requiresApproval: boolean;
   reminderOffsetsMin: number[];
+  /** The household's when the reward was set. */
+  priceVersion: number;
 }
 
 type Placement = Pick<Occurrence, 'assigneeId' | 'dueDate'>;
@@ -80,7 +83,24 @@ export function termsOf(source: ChoreTerms): ChoreTerms {
     requiresApproval,
     reminderOffsetsMin,
     ...rewardOf(source),
+    priceVersion: source.priceVersion,
   };
+}
+
+export function pays({ rewardAmount, rewardUnit }: ChoreReward, unit: Unit): boolean {
+  return rewardUnit === unit && !isZero(rewardAmount);
+}
+
+/** A chore, or one of its occurrences. */
+export type Priced = ChoreTerms & Partial<Pick<Occurrence, 'paidIn' | 'status'>>;
+
+/** Clears an unpaid price that a change of currency has made void. Other work comes back as it is. */
+export function atPresentPrice<Work extends Priced>(
+  work: Work,
+  { priceVersion = 0 }: CurrencyState,
+): Work {
+  const isVoid = work.priceVersion < priceVersion && pays(work, 'money') && !work.paidIn;
+  return isVoid ? { ...work, rewardAmount: toAmount(0, 'money') } : work;
 }
 
 export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {

@@ -47,6 +47,7 @@ export function editedChore(
   return {
     ...record,
     ...fields,
+    priceVersion: editing.household.priceVersion ?? 0,
     involvedIds: union(record.involvedIds, fields.assigneeIds),
     requiresApproval: fields.requiresApproval || record.createdByChild,
     plannedFrom: keepsSchedule ? record.plannedFrom : fresh.plannedFrom,

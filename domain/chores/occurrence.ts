@@ -79,6 +79,8 @@ export interface Occurrence extends ChoreTerms, Slot, Lookups {
   /** From the latest review. */
   note: string | null;
   rejections: Rejection[];
+  /** The household's currency when it was approved. Until then it follows the household's. */
+  paidIn: string | null;
   takenBy: string | null;
   /** When the next reminder goes out. Null unless the occurrence is open. */
   remindAt: Date | null;

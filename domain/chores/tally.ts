@@ -1,11 +1,13 @@
 import Big from 'big.js';
+import { currencyOn, type CurrencyState } from '../family/currency';
 import type { Day } from '../time/days';
 import { toAmount, type Amount, type Unit } from '../wallet/amount';
 import { isDone, isUndone, type Occurrence } from './occurrence';
 
 /**
  * One member's day in figures, from which streaks and charts are read. What was earned is in whole
- * hundredths, which Firestore can add exactly without the document being read first.
+ * hundredths, which Firestore can add exactly without the document being read first. Its money is
+ * in the currency that the household had on that day.
  */
 export interface Tally extends Record<Unit, number> {
   id: string;
@@ -21,6 +23,24 @@ export function toHundredths(amount: Amount): number {
 
 export function fromHundredths(hundredths: number, unit: Unit): Amount {
   return toAmount(new Big(hundredths).div(100), unit);
+}
+
+export interface TallyTotals extends Record<Unit, Amount> {
+  done: number;
+}
+
+/** Money that was earned in another currency than the household's present one is left out. */
+export function totalOfTallies(tallies: readonly Tally[], household: CurrencyState): TallyTotals {
+  const total = (some: readonly Tally[], field: 'done' | Unit): number =>
+    some.reduce((sum, tally) => sum + tally[field], 0);
+  const inPresentCurrency = tallies.filter(
+    ({ day }) => currencyOn(household, day) === household.currency,
+  );
+  return {
+    done: total(tallies, 'done'),
+    money: fromHundredths(total(inPresentCurrency, 'money'), 'money'),
+    points: fromHundredths(total(tallies, 'points'), 'points'),
+  };
 }
 
 /** The "2 of 5" of a day. Extra jobs are no part of it. */

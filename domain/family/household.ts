@@ -1,17 +1,17 @@
 import type { Absence } from '../chores/absence';
 import type { Day, Weekday } from '../time/days';
 import type { Time } from '../time/zones';
+import type { CurrencyState } from './currency';
 
 export const rewardModes = ['points', 'money', 'both'] as const;
 export type RewardMode = (typeof rewardModes)[number];
 
-export interface Household {
+export interface Household extends CurrencyState {
   id: string;
   name: string;
   /** Absent until a household of format 1 has been upgraded. */
   format?: number;
   ownerId: string;
-  currency: string;
   rewardMode: RewardMode;
   weekStart: Weekday;
   timeZone: string;

@@ -14,6 +14,8 @@ export interface Challenge {
   endsAt: Date;
   bonusAmount: Amount;
   unit: Unit;
+  /** The household's when the challenge started. Format 1 did not store it. */
+  currency?: string;
   status: 'active' | 'won' | 'expired';
 }
 

@@ -1,13 +1,12 @@
 import type { Occurrence } from '../chores/occurrence';
-import { fromHundredths, type Tally } from '../chores/tally';
+import { totalOfTallies, type Tally, type TallyTotals } from '../chores/tally';
 import { groupBy, range } from '../collections';
+import type { CurrencyState } from '../family/currency';
 import { addDays, daysBetween, startOfWeek, type Day, type Weekday } from '../time/days';
-import type { Amount, Unit } from '../wallet/amount';
 
 const CHART_WEEKS = 8;
 
-export interface WeekFigures extends Record<Unit, Amount> {
-  done: number;
+export interface WeekFigures extends TallyTotals {
   /** What is done, and what is undone and past its time. Work that is not yet due is left out. */
   due: number;
 }
@@ -24,6 +23,7 @@ export function chartSpan(today: Day, weekStart: Weekday): { from: Day; through:
 }
 
 export function buildCharts(
+  household: CurrencyState,
   from: Day,
   memberIds: readonly string[],
   tallies: readonly Tally[],
@@ -35,14 +35,8 @@ export function buildCharts(
   const overdueByCell = groupBy(overdue, ({ assigneeId, dueDate }) => cellOf(assigneeId, dueDate));
 
   function figuresOf(cell: string): WeekFigures {
-    const total = (field: 'done' | Unit): number =>
-      (talliesByCell.get(cell) ?? []).reduce((sum, tally) => sum + tally[field], 0);
-    return {
-      done: total('done'),
-      due: total('done') + (overdueByCell.get(cell)?.length ?? 0),
-      money: fromHundredths(total('money'), 'money'),
-      points: fromHundredths(total('points'), 'points'),
-    };
+    const totals = totalOfTallies(talliesByCell.get(cell) ?? [], household);
+    return { ...totals, due: totals.done + (overdueByCell.get(cell)?.length ?? 0) };
   }
 
   const weeks = range(CHART_WEEKS).map((index) => addDays(from, 7 * index));

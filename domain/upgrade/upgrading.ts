@@ -3,7 +3,7 @@ import type { Occurrence } from '../chores/occurrence';
 import type { Household } from '../family/household';
 
 export interface Surroundings {
-  household: Pick<Household, 'timeZone' | 'absences' | 'weekStart'>;
+  household: Pick<Household, 'timeZone' | 'absences' | 'weekStart' | 'currency'>;
   /** Those who are still members. */
   activeIds: readonly string[];
   now: Date;

@@ -46,6 +46,7 @@ export function vacant(
     reviewedBy: null,
     note: null,
     rejections: [],
+    paidIn: null,
     takenBy: null,
     remindAt: null,
     isTurn: slot.queueAfter !== null,
@@ -103,12 +104,8 @@ function keepSettled(planning: Planning, slot: WantedSlot, earlier: Occurrence):
   const occurrence = { ...earlier, kind: slot.kind, queueAfter: slot.queueAfter };
   if (earlier.status !== 'skipped') return occurrence;
   const terms = termsOn(planning, slot, earlier, earlier.dueDate);
-  return { ...occurrence, title: terms.title, picture: terms.picture, ...rewardOf(terms) };
-}
-
-/** Work that was stored as unwanted returns without its old review. A review just made stays. */
-function startsAfresh(earlier: Occurrence): boolean {
-  return !hasSlot(earlier) && (earlier.status === 'ended' || earlier.deleteAt !== null);
+  const { title, picture, priceVersion } = terms;
+  return { ...occurrence, title, picture, ...rewardOf(terms), priceVersion };
 }
 
 /** Works out whose a wanted occurrence is, on which day, and on what terms. */

@@ -76,8 +76,10 @@ export function writeOccurrence(
   { transaction, household, now }: HouseholdScope,
   occurrence: Occurrence,
 ): void {
+  const paidIn =
+    occurrence.status === 'approved' ? (occurrence.paidIn ?? household.currency) : null;
   transaction.set(
     paths.occurrences(household.id),
-    withLookups(occurrence, household.timeZone, now),
+    withLookups({ ...occurrence, paidIn }, household.timeZone, now),
   );
 }

@@ -42,6 +42,7 @@ export async function startChallenge(
     ...input,
     id,
     householdId: household.id,
+    currency: household.currency,
     approvedCount: 0,
     startsAt: now,
     endsAt,

@@ -35,6 +35,7 @@ export async function getCharts(
   ]);
   const memberIds = sortBy(members, ({ joinedAt }) => joinedAt).map(({ id }) => id);
   return buildCharts(
+    household,
     from,
     memberIds,
     tallies,

@@ -5,6 +5,7 @@ import { forEachDueGroup } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
 import { upgradeAccess } from './upgradeAccess';
+import { upgradeChallenges } from './upgradeChallenges';
 import { storedChoresPath, upgradeChore } from './upgradeChore';
 import { upgradeHandOver } from './upgradeHandOver';
 
@@ -29,6 +30,7 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
     if (isUpgraded(scope.household)) return;
     await upgradeHandOver(scope);
     await upgradeAccess(scope);
+    await upgradeChallenges(scope);
     scope.transaction.update(paths.households, householdId, {
       format: FORMAT,
       dayBeforeZoneChange: null,

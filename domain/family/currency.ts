@@ -1,0 +1,24 @@
+import type { Day } from '../time/days';
+
+/** A household's currency, and what its changes have left behind. Most have never made one. */
+export interface CurrencyState {
+  currency: string;
+  /** Oldest first, each with the day on which it was given up. */
+  formerCurrencies?: { currency: string; endedOn: Day }[];
+  /** Goes up with each change that clears the prices. A price that was set before it is void. */
+  priceVersion?: number;
+}
+
+/** The day of a change belongs to the new currency. */
+export function currencyOn({ currency, formerCurrencies = [] }: CurrencyState, day: Day): string {
+  return formerCurrencies.find(({ endedOn }) => day < endedOn)?.currency ?? currency;
+}
+
+/** One that is given up on the day that it came has no day of its own, and is not kept. */
+export function withCurrencyEnded(
+  { currency, formerCurrencies = [] }: CurrencyState,
+  day: Day,
+): CurrencyState['formerCurrencies'] {
+  const hadADay = formerCurrencies.every(({ endedOn }) => endedOn < day);
+  return hadADay ? [...formerCurrencies, { currency, endedOn: day }] : formerCurrencies;
+}
