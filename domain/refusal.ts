@@ -69,7 +69,12 @@ type FamilyReason =
   | 'ownerMustTransfer'
   | 'needsOwnAccount'
   | 'confirmHouseholdDeletion'
-  | 'currencyInUse';
+  | 'currencyInUse'
+  | 'currencyToHandOver'
+  | 'currencyAllowanceDue'
+  | 'currencyChallengeRunning'
+  | 'currencyRequestWaiting'
+  | 'currencyWorkWaiting';
 
 type ChoreReason =
   | 'choreGone'

@@ -72,7 +72,7 @@ export function profileDraftOf({
 
 export function householdDraftOf(household: Household): CommandInput<'updateHousehold'> {
   const { name, currency, rewardMode, weekStart, timeZone } = household;
-  return { name, currency, rewardMode, weekStart, timeZone };
+  return { name, currency, rewardMode, weekStart, timeZone, keepNumbers: false };
 }
 
 export function preferencesDraftOf(household: Household): CommandInput<'savePreferences'> {

@@ -45,7 +45,11 @@ export const familyCommands = {
   transferOwnership: oneMemberSchema,
   removeMember: v.object({ memberId: idSchema, eraseHistory: v.optional(v.boolean(), false) }),
   leaveHousehold: noInput,
-  updateHousehold: householdSettingsSchema,
+  updateHousehold: v.object({
+    ...householdSettingsSchema.entries,
+    /** With a new currency, prices and allowances stay as they are: ¥500 becomes £500. */
+    keepNumbers: v.optional(v.boolean(), false),
+  }),
 };
 
 export interface FamilyResults {

@@ -6,6 +6,8 @@ export interface FamilyLink {
   /** Copies, as neither family can read the other's household. */
   householdAName: string;
   householdBName: string;
+  /** By household, for the prices of shared wishes. */
+  currencies?: Record<string, string>;
   status: 'pending' | 'active';
   /** By household: who agreed to it on that side. It ends when one of them stops being a parent there. */
   madeBy: Record<string, string[]>;

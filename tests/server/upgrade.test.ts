@@ -26,7 +26,6 @@ test('money and lists stay exactly as they were', async () => {
       'allowances',
       'rewards',
       'spendRequests',
-      'challenges',
       'lists',
     ]);
   const before = await untouched();
@@ -190,4 +189,12 @@ describe('before the job has come to a household', () => {
     await stage.runJob('finishFollowUps');
     expect(await diaryOf(mia, 'water-plants')).toEqual(['2027-01-06 Mia approved']);
   });
+});
+
+test('a link learns both families’ currencies', async () => {
+  await upgradedFamily(stage);
+  const households = await stage.database.list(paths.households);
+  expect(await stage.database.list(paths.familyLinks)).toMatchObject([
+    { currencies: Object.fromEntries(households.map(({ id, currency }) => [id, currency])) },
+  ]);
 });

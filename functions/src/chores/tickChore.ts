@@ -1,4 +1,4 @@
-import { rewardOf } from '../../../domain/chores/chore';
+import { atPresentPrice, rewardOf } from '../../../domain/chores/chore';
 import { mayTickFor, takenBack, ticked } from '../../../domain/chores/lifecycle';
 import {
   hasOpened,
@@ -87,8 +87,8 @@ export async function tickChore(
   if (isDone(occurrence) && occurrence.assigneeId === doerId) return resultOf(occurrence);
   await requireTickable(scope, occurrence);
 
-  const doer = await requireMember(scope, doerId);
-  const done = ticked(occurrence, doer, scope.now);
+  const doer = doerId === scope.caller.id ? scope.caller : await requireMember(scope, doerId);
+  const done = ticked(atPresentPrice(occurrence, scope.household), doer, scope.now);
   await changeStatus(scope, occurrence, done);
   if (done.status === 'submitted') announceSubmission(scope, done, doer);
   return resultOf(done);

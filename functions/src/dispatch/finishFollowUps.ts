@@ -1,6 +1,7 @@
 import { householdErasure } from '../accounts/householdErasure';
 import { reportDelivery } from '../chats/reportMessage';
 import { pastAbsenceClearance } from '../chores/absences';
+import { priceClearance } from '../chores/priceClearance';
 import { departureClearance, replanning } from '../chores/replanning';
 import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
@@ -15,6 +16,7 @@ const followUps: FollowUp<unknown>[] = [
   householdErasure,
   mailDelivery,
   personErasure,
+  priceClearance,
   replanning,
   reportDelivery,
   signInRemoval,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { twoHomesOf } from '../../../domain/chores/absence';
+import { atPresentPrice } from '../../../domain/chores/chore';
 import type { CommandInput, CommandName } from '../../../domain/commands';
 import { withChanges } from '../../../domain/edits/changes';
 import {
@@ -36,7 +37,7 @@ type Loader<Name extends EditName> = (
 const storedDrafts: { [Name in EditName]: Loader<Name> } = {
   async saveChore({ transaction, household }, id) {
     const chore = await transaction.get(paths.chores(household.id), id);
-    return chore && choreDraftOf(chore);
+    return chore && choreDraftOf(atPresentPrice(chore, household));
   },
   async saveTrip({ household }, id) {
     const absence = household.absences.find((one) => one.id === id);

@@ -1,18 +1,19 @@
+import { omit } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import type { Household } from '../../../domain/family/household';
 import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
+import { permit } from '../../../domain/refusal';
 import { laterDay } from '../../../domain/time/days';
 import { dayAt } from '../../../domain/time/zones';
-import { isZero } from '../../../domain/wallet/amount';
 import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
 import { startReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
-import { renameInLinks } from '../links/links';
+import { copyIntoLinks } from '../links/links';
 import { rescheduleChallenges } from '../premium/challenges';
 import { rescheduleAllowances } from '../wallet/allowances';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
+import { leaveCurrency } from './leaveCurrency';
 
 async function followTimeZone(scope: HouseholdScope, before: Household): Promise<void> {
   const dayThen = dayAt(scope.now, before.timeZone);
@@ -31,14 +32,11 @@ export async function updateHousehold(
 ): Promise<void> {
   const { transaction, household: before, caller } = scope;
   permit(isParent(caller));
-  const household = { ...before, ...changes };
+  const household = { ...before, ...omit(changes, ['keepNumbers']) };
   transaction.set(paths.households, household);
 
-  if (household.currency !== before.currency) {
-    const wallets = await transaction.list(paths.wallets(household.id));
-    if (!wallets.every(({ money }) => isZero(money)))
-      throw new Refusal('currencyInUse', { field: 'currency' });
-  }
-  if (household.name !== before.name) await renameInLinks({ ...scope, household });
+  if (household.currency !== before.currency) await leaveCurrency(scope, changes);
+  if (household.name !== before.name || household.currency !== before.currency)
+    await copyIntoLinks({ ...scope, household });
   if (household.timeZone !== before.timeZone) await followTimeZone({ ...scope, household }, before);
 }

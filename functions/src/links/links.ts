@@ -77,6 +77,7 @@ export async function requestLink(
     householdAName: other.name,
     householdBId: household.id,
     householdBName: household.name,
+    currencies: { [other.id]: other.currency, [household.id]: household.currency },
     status: 'pending',
     madeBy: { [other.id]: [code.createdBy], [household.id]: [caller.id] },
     createdAt: now,
@@ -114,10 +115,14 @@ export async function unlink(
   removeLink(scope, await requireLink(scope, linkId));
 }
 
-export async function renameInLinks(scope: HouseholdScope): Promise<void> {
-  const { id, name } = scope.household;
+/** Brings the links' copies of the household's name and currency up to date. */
+export async function copyIntoLinks(scope: HouseholdScope): Promise<void> {
+  const { id, name, currency } = scope.household;
   for (const link of await linksOf(scope)) {
     const changes = link.householdAId === id ? { householdAName: name } : { householdBName: name };
-    scope.transaction.update(paths.familyLinks, link.id, changes);
+    scope.transaction.update(paths.familyLinks, link.id, {
+      ...changes,
+      currencies: { ...link.currencies, [id]: currency },
+    });
   }
 }

@@ -4,6 +4,7 @@ import { isFormat1Chore } from '../../../domain/upgrade/format1';
 import { forEachDueGroup } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
+import { copyIntoLinks } from '../links/links';
 import { upgradeAccess } from './upgradeAccess';
 import { upgradeChallenges } from './upgradeChallenges';
 import { storedChoresPath, upgradeChore } from './upgradeChore';
@@ -31,6 +32,7 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
     await upgradeHandOver(scope);
     await upgradeAccess(scope);
     await upgradeChallenges(scope);
+    await copyIntoLinks(scope);
     scope.transaction.update(paths.households, householdId, {
       format: FORMAT,
       dayBeforeZoneChange: null,
