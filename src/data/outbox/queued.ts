@@ -16,6 +16,7 @@ interface Command<Name extends CommandName> {
 interface TickCommand<Name extends CommandName> extends Command<Name> {
   shownOn: Day;
   shownReward?: ChoreReward;
+  shownCurrency?: string;
 }
 
 export type Queueable =

@@ -13,11 +13,10 @@ export function rewardNews(
   if (command.name !== 'tickChore' || !command.shownReward || !answer || !currency) return null;
   if (isEqual(command.shownReward, rewardOf(answer))) return null;
 
-  const textOf = ({ rewardAmount, rewardUnit }: ChoreReward): string =>
-    formatAmount(rewardAmount, rewardUnit, currency);
+  const { subject, shownReward, shownCurrency = currency } = command;
   return t('chores.rewardWasChanged', {
-    title: command.subject,
-    before: textOf(command.shownReward),
-    after: textOf(answer),
+    title: subject,
+    before: formatAmount(shownReward.rewardAmount, shownReward.rewardUnit, shownCurrency),
+    after: formatAmount(answer.rewardAmount, answer.rewardUnit, currency),
   });
 }

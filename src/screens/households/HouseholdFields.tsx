@@ -15,7 +15,12 @@ const currencyOptions = optionsOf(
 );
 const timeZoneOptions = optionsOf(timeZoneNames, (name) => name.replace(/_/g, ' '));
 
-export function HouseholdFields({ bind }: Pick<Form<HouseholdSettings>, 'bind'>): ReactNode {
+interface Props extends Pick<Form<HouseholdSettings>, 'bind'> {
+  belowRewardMode?: ReactNode;
+  belowCurrency?: ReactNode;
+}
+
+export function HouseholdFields({ bind, belowRewardMode, belowCurrency }: Props): ReactNode {
   return (
     <>
       <TextField {...bind('name')} kind="name" label={t('family.householdName')} />
@@ -24,19 +29,23 @@ export function HouseholdFields({ bind }: Pick<Form<HouseholdSettings>, 'bind'>)
         label={t('family.rewardMode')}
         options={optionsOf(rewardModes, (mode) => t(`wallet.units.${mode}`))}
       />
+      {belowRewardMode}
       <SearchField
         {...bind('currency')}
         icon="payments"
         label={t('family.currency')}
-        options={currencyOptions}
+        values={currencyCodes}
+        labelOf={currencyLabel}
       />
+      {belowCurrency}
       <Choice {...bind('weekStart')} label={t('family.weekStart')} options={weekdayOptions(1)} />
       <SearchField
         {...bind('timeZone')}
         icon="public"
         label={t('family.timeZone')}
         hint={t('family.timeZoneHint')}
-        options={timeZoneOptions}
+        values={timeZoneNames}
+        labelOf={timeZoneLabel}
       />
     </>
   );
