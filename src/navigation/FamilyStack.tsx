@@ -8,6 +8,7 @@ import { MemberScreen } from '../screens/family/MemberScreen';
 import { SwitchProfileScreen } from '../screens/family/SwitchProfileScreen';
 import { LinksScreen } from '../screens/links/LinksScreen';
 import { ListScreen } from '../screens/lists/ListScreen';
+import { PayDayScreen } from '../screens/payDay/PayDayScreen';
 import { ChallengesScreen } from '../screens/premium/ChallengesScreen';
 import { ChartsScreen } from '../screens/premium/ChartsScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
@@ -33,6 +34,7 @@ export function FamilyStack(): ReactNode {
       />
       <Route name="Away" component={AwayScreen} />
       <Route name="MemberWallet" component={MemberWalletScreen} />
+      <Route name="PayDay" component={PayDayScreen} />
       <Route name="Rewards" component={RewardsScreen} />
       <Route name="List" component={ListScreen} />
       <Route

@@ -55,6 +55,7 @@ export type Routes = {
   GoalEditor: ForMember & { goal?: Goal };
   MoveSavings: ForMember & { goal: Goal; direction: 'putAside' | 'takeOut' };
   InterestEditor: ForMember & { percent: string };
+  PayDay: undefined;
   Rewards: undefined;
   RewardEditor: { reward: Reward } | undefined;
 

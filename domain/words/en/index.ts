@@ -9,6 +9,7 @@ import links from './links.json';
 import lists from './lists.json';
 import mail from './mail.json';
 import notices from './notices.json';
+import payDay from './payDay.json';
 import premium from './premium.json';
 import problems from './problems.json';
 import reminders from './reminders.json';
@@ -30,6 +31,7 @@ export const en = {
   lists,
   mail,
   notices,
+  payDay,
   premium,
   problems,
   reminders,

@@ -1,6 +1,7 @@
 import type { Chore } from '../../../domain/chores/chore';
 import { FOR_EVER } from '../../../domain/chores/lookups';
 import { shownStatuses, undoneStatuses, type Occurrence } from '../../../domain/chores/occurrence';
+import type { Tally } from '../../../domain/chores/tally';
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { addDays, type Day } from '../../../domain/time/days';
@@ -103,14 +104,9 @@ export function nextDatesSources(
   ].map(querySource);
 }
 
-/** The latest chore before a day that this member, or with null anyone, left undone. */
-export function lastUndoneSource(
-  householdId: string,
-  memberId: string | null,
-  before: Day,
-): Source<Occurrence[]> {
+function undoneQuery(householdId: string, memberId: string | null, before: Day): Query<Occurrence> {
   const theirs: Filter<Occurrence>[] = memberId === null ? [] : [['assigneeId', '==', memberId]];
-  return querySource({
+  return {
     path: paths.occurrences(householdId),
     access:
       memberId === null ? forParents(householdId) : forMemberAndParents(householdId, memberId),
@@ -121,8 +117,16 @@ export function lastUndoneSource(
       ['dueDate', '<', before],
     ],
     newestFirstBy: 'dueDate',
-    limit: 1,
-  });
+  };
+}
+
+/** The latest chore before a day that this member, or with null anyone, left undone. */
+export function lastUndoneSource(
+  householdId: string,
+  memberId: string | null,
+  before: Day,
+): Source<Occurrence[]> {
+  return querySource({ ...undoneQuery(householdId, memberId, before), limit: 1 });
 }
 
 /** On how many days after the break and before today the member did chores. */
@@ -141,4 +145,22 @@ export function streakDaysSource(
       ['done', '>', 0],
     ],
   });
+}
+
+export function talliesSource(member: Member, from: Day, through: Day): Source<Tally[]> {
+  return querySource({
+    path: paths.tallies(member.householdId),
+    access: forMemberAndParents(member.householdId, member.id),
+    where: [
+      ['memberId', '==', member.id],
+      ['day', '>=', from],
+      ['day', '<=', through],
+    ],
+  });
+}
+
+/** The chores that a member left undone, from one day up to but not including another. */
+export function undoneSource(member: Member, from: Day, before: Day): Source<Occurrence[]> {
+  const query = undoneQuery(member.householdId, member.id, before);
+  return querySource({ ...query, where: [...(query.where ?? []), ['dueDate', '>=', from]] });
 }

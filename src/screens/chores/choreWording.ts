@@ -5,6 +5,7 @@ import {
   type Occurrence,
   type Status,
 } from '../../../domain/chores/occurrence';
+import { groupBy } from '../../../domain/collections';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
 import type { Family } from '../../context/FamilyContext';
@@ -103,4 +104,14 @@ export function reminderText(minutes: number): string {
   if (minutes % (24 * 60) === 0) return t('chores.daysBefore', { count: minutes / (24 * 60) });
   if (minutes % 60 === 0) return t('chores.hoursBefore', { count: minutes / 60 });
   return t('chores.minutesBefore', { count: minutes });
+}
+/** One for each title, with how often it comes. */
+export function countedPills(
+  occurrences: readonly Occurrence[],
+  look: Omit<PillProps, 'text'>,
+): PillProps[] {
+  return [...groupBy(occurrences, ({ title }) => title)].map(([title, { length: count }]) => ({
+    ...look,
+    text: t('chores.counted', { title, count }),
+  }));
 }

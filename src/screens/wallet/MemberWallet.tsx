@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useLedger, useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
+import { PayDayLink } from '../payDay/PayDayLink';
 import { GoalList } from '../saving/GoalList';
 import { InterestRow } from '../saving/InterestRow';
 import { AllowanceRow } from './AllowanceRow';
@@ -89,6 +90,7 @@ export function MemberWallet({ memberId }: { memberId: string }): ReactNode {
           <AllowanceRow memberId={memberId} isOffered={isChild} />
           {isChild && <InterestRow memberId={memberId} />}
           {!isParent(me) && <RewardsLink />}
+          {!isParent(me) && <PayDayLink />}
           <RequestList requests={requests} />
           <SectionLabel text={t('common.history')} />
         </>

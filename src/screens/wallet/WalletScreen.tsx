@@ -12,6 +12,7 @@ import { Hint, Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useWaitingRequests, useWallet } from '../../hooks/wallet/useWallet';
 import { t } from '../../i18n/translate';
+import { PayDayLink } from '../payDay/PayDayLink';
 import { AutoPayoutNotice } from './AutoPayoutNotice';
 import { HandOverNotice } from './HandOverNotice';
 import { MemberWallet } from './MemberWallet';
@@ -57,6 +58,7 @@ export function WalletScreen(): ReactNode {
             <HandOverNotice key={id} memberId={id} />
           ))}
           <RequestList requests={requests} />
+          <PayDayLink />
           <SectionLabel text={t('wallet.balances')} />
           {everyone.map((member) => (
             <BalanceRow key={member.id} member={member} />
