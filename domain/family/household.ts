@@ -22,6 +22,8 @@ export interface Household extends CurrencyState {
   /** Goes up when something that all chores depend on changes: the zone, members or absences. */
   planVersion: number;
   premiumUntil: Date | null;
+  /** Lets Today look for wins only when there are some. Children read it, so it names nobody. */
+  lastChallengeWonOn?: Day;
   approvalByDefault: boolean;
   quietStart: Time | null;
   quietEnd: Time | null;

@@ -1,6 +1,10 @@
 import type { Occurrence } from '../chores/occurrence';
-import type { Day } from '../time/days';
+import { addDays, type Day } from '../time/days';
+import { after, HOUR } from '../time/durations';
 import type { Amount, Unit } from '../wallet/amount';
+
+/** How long after its end a challenge waits for ticks that were made offline. */
+export const LATE_TICKS_WAIT = 24 * HOUR;
 
 export interface Challenge {
   id: string;
@@ -17,23 +21,35 @@ export interface Challenge {
   /** The household's when the challenge started. Format 1 did not store it. */
   currency?: string;
   status: 'active' | 'won' | 'expired';
+  wonOn?: Day;
+}
+
+export function closesAt({ endsAt }: Challenge): Date {
+  return after(endsAt, LATE_TICKS_WAIT);
 }
 
 /** Work counts by when it was submitted, so a slow review costs the child nothing. */
 export function countsTowards(
   challenge: Challenge,
-  { assigneeId, completedAt }: Occurrence,
+  { assigneeId, dueDate, completedAt }: Occurrence,
 ): boolean {
   if (challenge.status !== 'active') return false;
   if (assigneeId !== challenge.memberId || completedAt === null) return false;
-  return challenge.startsAt <= completedAt && completedAt < challenge.endsAt;
+  const deadline = dueDate <= challenge.lastDay ? closesAt(challenge) : challenge.endsAt;
+  return challenge.startsAt <= completedAt && completedAt < deadline;
 }
 
-export function advanced(challenge: Challenge): Challenge {
+export function advanced(challenge: Challenge, today: Day): Challenge {
   const approvedCount = challenge.approvedCount + 1;
-  return {
-    ...challenge,
-    approvedCount,
-    status: approvedCount >= challenge.targetCount ? 'won' : 'active',
-  };
+  if (approvedCount < challenge.targetCount) return { ...challenge, approvedCount };
+  return { ...challenge, approvedCount, status: 'won', wonOn: today };
+}
+
+/** Today shows these days' wins, so that one approved after bedtime is seen in the morning. */
+export function recentWinDays(today: Day): Day[] {
+  return [addDays(today, -1), today];
+}
+
+export function isRecentWin(wonOn: Day | undefined, today: Day): boolean {
+  return recentWinDays(today).some((day) => day === wonOn);
 }

@@ -4,8 +4,15 @@ import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { advanced, countsTowards, type Challenge } from '../../../domain/premium/challenge';
+import {
+  advanced,
+  closesAt,
+  countsTowards,
+  LATE_TICKS_WAIT,
+  type Challenge,
+} from '../../../domain/premium/challenge';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import { before } from '../../../domain/time/durations';
 import { endOfDay } from '../../../domain/time/zones';
 import { forEachDue } from '../core/forEachDue';
 import { requireMember } from '../core/members';
@@ -75,9 +82,12 @@ export async function advanceChallenges(
     matching({ memberId: occurrence.assigneeId, status: 'active' }),
   );
 
-  for (const challenge of running.filter((one) => countsTowards(one, occurrence)).map(advanced)) {
+  const today = todayIn(scope);
+  for (const counted of running.filter((one) => countsTowards(one, occurrence))) {
+    const challenge = advanced(counted, today);
     transaction.set(path, challenge);
     if (challenge.status !== 'won') continue;
+    transaction.update(paths.households, household.id, { lastChallengeWonOn: today });
     const { id, memberId, bonusAmount, unit } = challenge;
     await appendLedgerEntry(scope, {
       kind: 'bonus',
@@ -105,11 +115,11 @@ export function expireChallenges(run: Run): Promise<void> {
   const due = run.database
     .everywhere<Challenge>('challenges')
     .where('status', '==', 'active')
-    .where('endsAt', '<=', run.now);
+    .where('endsAt', '<=', before(run.now, LATE_TICKS_WAIT));
   return forEachDue(due, ({ id, householdId }) =>
     transactIn(run, householdId, async (scope) => {
       const challenge = await scope.transaction.get(paths.challenges(householdId), id);
-      if (challenge?.status !== 'active' || challenge.endsAt > run.now) return;
+      if (challenge?.status !== 'active' || closesAt(challenge) > run.now) return;
       const submitted = await scope.transaction.list(
         paths.occurrences(householdId),
         matching({ assigneeId: challenge.memberId, status: 'submitted' }),

@@ -13,18 +13,20 @@ import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
+import { bonusText } from './bonusText';
 
-const statusLooks: Record<Challenge['status'], Omit<PillProps, 'text'>> = {
+const statusLooks: Record<Challenge['status'] | 'closing', Omit<PillProps, 'text'>> = {
   active: { icon: 'flag' },
+  closing: { icon: 'hourglass-top' },
   won: { tone: 'success', icon: 'emoji-events' },
   expired: { icon: 'timer-off' },
 };
 
 export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
-  const { me, today, memberOf, nameOf, amountText } = useFamily();
+  const { me, household, today, memberOf, nameOf } = useFamily();
   const cancelChallenge = useCommand('cancelChallenge');
-  const { id, memberId, approvedCount, targetCount, lastDay, bonusAmount, unit, status } =
-    challenge;
+  const { id, memberId, approvedCount, targetCount, lastDay, status } = challenge;
+  const shownStatus = status === 'active' && lastDay < today ? 'closing' : status;
   const progress = t('premium.progress', { done: approvedCount, count: targetCount });
   const question = {
     title: t('premium.cancelTitle'),
@@ -53,12 +55,15 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
       <Pills
         pills={[
           {
-            ...statusLooks[status],
-            text: t(`premium.challengeStatuses.${status}`, {
+            ...statusLooks[shownStatus],
+            text: t(`premium.challengeStatuses.${shownStatus}`, {
               day: formatRelativeDay(lastDay, today),
             }),
           },
-          { tone: 'accent', text: t('premium.bonusOf', { amount: amountText(bonusAmount, unit) }) },
+          {
+            tone: 'accent',
+            text: t('premium.bonusOf', { amount: bonusText(challenge, household) }),
+          },
         ]}
       />
     </Card>

@@ -23,6 +23,7 @@ import { AddChoreButton } from './AddChoreButton';
 import { ApprovalRow } from './ApprovalRow';
 import { ApprovalsHeading } from './ApprovalsHeading';
 import { AssigneeHeading } from './AssigneeHeading';
+import { ChallengeWins } from './ChallengeWins';
 import { DayFooter } from './DayFooter';
 import { DayStrip } from './DayStrip';
 import { FlyingReward } from './FlyingReward';
@@ -103,6 +104,7 @@ export function TodayScreen(): ReactNode {
         header={
           <>
             <GreetingCard onlyId={onlyId} onPick={setPickedId} />
+            <ChallengeWins />
             <SetAsideNotice />
             <PushBanner hasChores={Boolean(live.data?.length)} />
             <DayStrip
