@@ -74,6 +74,6 @@ const avatarGlows: Record<AvatarColor, string> = {
 };
 
 /** A member's colour in the shade that stands out on a card. */
-export function lineColor(color: AvatarColor, palette: Palette): string {
+export function chartColor(color: AvatarColor, palette: Palette): string {
   return (palette === dark ? avatarGlows : avatarFills)[color];
 }
