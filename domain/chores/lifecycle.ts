@@ -4,8 +4,6 @@ import { nextReminderAt } from '../reminders/timing';
 import { after } from '../time/durations';
 import { isDoneByAnyone, isUndone, isWithdrawn, MISSED_AFTER, type Occurrence } from './occurrence';
 
-const REJECTIONS_KEPT = 20;
-
 /** Whether this member may tick in someone's name, or take that tick back. */
 export function mayTickFor(member: Member, doerId: string): boolean {
   return isParent(member) || member.id === doerId;
@@ -88,8 +86,11 @@ export function rejected(
   note: string | null,
   now: Date,
 ): Occurrence {
-  const rejections = [...occurrence.rejections, { at: now, by, note }].slice(-REJECTIONS_KEPT);
-  const reviewed = { ...occurrence, reviewedBy: by, note, rejections };
+  const rejections = [
+    ...occurrence.rejections,
+    { at: now, by, note, doneBy: occurrence.assigneeId },
+  ];
+  const reviewed = { ...occurrence, reviewedBy: by, note, rejections, doneSteps: [] };
   // The note is for whoever did the work, so it stays theirs even if it had been given away.
   const isClaimedBack = occurrence.changedMeanwhile === 'givenAway';
   return takenBack(

@@ -28,15 +28,14 @@ function toDoSpan(occurrence: Occurrence, timeZone: string): [from: Day, through
 export function withLookups(occurrence: Occurrence, timeZone: string, now: Date): Occurrence {
   const [toDoFrom = null, toDoThrough = null] = toDoSpan(occurrence, timeZone) ?? [];
   const keptFrom = occurrence.dueAt > now ? occurrence.dueAt : now;
+  // A rejection is history, which never expires.
+  const expires = occurrence.status === 'withdrawn' && occurrence.rejections.length === 0;
   return {
     ...occurrence,
     isTurn: occurrence.queueAfter !== null,
     toDoFrom,
     toDoThrough,
-    deleteAt:
-      occurrence.status === 'withdrawn'
-        ? (occurrence.deleteAt ?? after(keptFrom, WITHDRAWN_KEPT_FOR))
-        : null,
+    deleteAt: expires ? (occurrence.deleteAt ?? after(keptFrom, WITHDRAWN_KEPT_FOR)) : null,
   };
 }
 

@@ -28,6 +28,8 @@ export interface Rejection {
   at: Date;
   by: string;
   note: string | null;
+  /** Whose work was sent back, as it may be given to someone else afterwards. */
+  doneBy: string;
 }
 
 /** What the schedule says about one piece of work. */

@@ -72,7 +72,7 @@ export interface Format1Occurrence extends Format1Terms {
   completedAt: Date | null;
   reviewedBy: string | null;
   note: string | null;
-  rejections: Rejection[];
+  rejections: Omit<Rejection, 'doneBy'>[];
   takenBy: string | null;
   tickedAs: string | null;
   remindAt: Date | null;
@@ -132,6 +132,7 @@ export function upgradedOccurrence(old: Format1Occurrence): Occurrence {
     givenTo: null,
     skippedAt: null,
     holderIds: [old.assigneeId],
+    rejections: old.rejections.map((rejection) => ({ ...rejection, doneBy: old.assigneeId })),
     wasMissed: wasMissed(old),
     changedMeanwhile: null,
     isTurn: false,

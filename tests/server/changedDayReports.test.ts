@@ -82,7 +82,7 @@ describe('a Monday that is moved to Thursday', () => {
     const { jo } = await moved();
     await waitUntil(stage, '2027-02-06T09:00Z');
     expect(await exportedRows(jo)).toEqual([
-      '"2027-02-04 18:00","Sam","Feed the cat","missed",1,"GBP",,"",',
+      '"2027-02-04 18:00","Sam","Feed the cat","missed",1,"GBP",,"",,',
     ]);
   });
 });
@@ -126,7 +126,7 @@ describe('a Monday that is given to Mia', () => {
     const { jo, mia, monday } = await given();
     await mia.send('tickChore', monday);
     expect(await exportedRows(jo)).toEqual([
-      '"2027-02-01 18:00","Mia","Feed the cat","approved",1,"GBP","2027-02-01 09:00","",',
+      '"2027-02-01 18:00","Mia","Feed the cat","approved",1,"GBP","2027-02-01 09:00","",,',
     ]);
   });
 });

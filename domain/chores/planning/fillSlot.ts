@@ -128,7 +128,8 @@ export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurren
   return {
     ...occurrence,
     ...terms,
-    ...(startsAfresh(earlier) && { reviewedBy: null, note: null }),
+    // Work that was unwanted returns without its old review.
+    ...(!hasSlot(earlier) && { reviewedBy: null, note: null }),
     assigneeId,
     dueDate,
     dueAt,

@@ -35,8 +35,10 @@ async function reject(
 ): Promise<Occurrence> {
   await changeStatus(scope, occurrence, rejected(occurrence, scope.caller.id, note, scope.now));
   const planned = await requireOccurrence(scope, occurrence.id);
-  // Work that is no longer wanted stays on show, for its note.
-  if (isWithdrawn(planned)) writeOccurrence(scope, { ...planned, status: 'ended' });
+  // The note has to be seen, also on work that is no longer wanted or has just come back.
+  const status = isWithdrawn(planned) ? 'ended' : planned.status;
+  const shown = { ...planned, status, reviewedBy: scope.caller.id, note };
+  if (!isEqual(shown, planned)) writeOccurrence(scope, shown);
   return planned;
 }
 

@@ -9,37 +9,49 @@ import { translatorFor } from '../../../domain/words/translator';
 import { loadCaller } from '../core/caller';
 import { localeOf } from '../core/locale';
 import type { Run, SignIn } from '../core/scope';
+import { choreRowsOf } from './choreRows';
 import { choreTable, ledgerTable, type Lookup, type Table } from './tables';
 
-const ROWS_PER_PAGE = 1000;
+const DOCUMENTS_PER_PAGE = 1000;
+
+interface Listing<Document, TimeField, Row> {
+  query: Query<Document>;
+  timeField: TimeField;
+  rowsOf(document: Document): Row[];
+  table: Table<Row>;
+}
 
 async function exportPage<
   TimeField extends string,
-  Row extends Identified & Record<TimeField, Date>,
+  Document extends Identified & Record<TimeField, Date>,
+  Row,
 >(
-  query: Query<Row>,
-  timeField: TimeField,
-  table: Table<Row>,
+  { query, timeField, rowsOf, table }: Listing<Document, TimeField, Row>,
   lookup: Lookup,
   cursor: ExportPage['cursor'],
 ): Promise<ExportPage> {
-  const ordered = query.orderBy(timeField).orderBy(FieldPath.documentId()).limit(ROWS_PER_PAGE);
+  const ordered = query
+    .orderBy(timeField)
+    .orderBy(FieldPath.documentId())
+    .limit(DOCUMENTS_PER_PAGE);
   const { docs } = await (
     cursor ? ordered.startAfter(new Date(cursor.time), cursor.id) : ordered
   ).get();
-  const rows = docs.map((snapshot) => snapshot.data());
+  const documents = docs.map((snapshot) => snapshot.data());
   const isFirstPage = cursor === null;
-  const records = rows.map((row) => table.map(({ cellOf }) => cellOf(row, lookup)));
+  const records = documents
+    .flatMap(rowsOf)
+    .map((row) => table.map(({ cellOf }) => cellOf(row, lookup)));
   const headings = table.map(({ heading }) => lookup.t(`spreadsheet.headings.${heading}`));
   const csv = stringify(isFirstPage ? [headings, ...records] : records, {
     // Without the mark, Excel misreads every letter outside ASCII.
     bom: isFirstPage,
     record_delimiter: 'windows',
-    // Where a spreadsheet splits on semicolons, bare text could start a cell of its own.
+    // Where a spreadsheet splits on another mark, bare text could start a cell of its own.
     quoted_string: true,
     escape_formulas: true,
   });
-  const last = rows[ROWS_PER_PAGE - 1];
+  const last = documents[DOCUMENTS_PER_PAGE - 1];
   return { csv, cursor: last ? { time: last[timeField].toISOString(), id: last.id } : null };
 }
 
@@ -59,16 +71,19 @@ export async function exportHistory(
     t: translatorFor(localeOf(caller)),
     nameOf: (memberId) => members.find(({ id }) => id === memberId)?.displayName ?? '',
   };
-  if (kind === 'ledger')
+  if (kind === 'ledger') {
+    const query = database.collection(paths.ledger(householdId));
     return exportPage(
-      database.collection(paths.ledger(householdId)),
-      'createdAt',
-      ledgerTable,
+      { query, timeField: 'createdAt', rowsOf: (entry) => [entry], table: ledgerTable },
       lookup,
       cursor,
     );
-  const history = database
-    .collection(paths.occurrences(householdId))
-    .where('status', 'in', ['submitted', 'approved', 'missed']);
-  return exportPage(history, 'dueAt', choreTable, lookup, cursor);
+  }
+  // Work of any status may have been sent back before.
+  const query = database.collection(paths.occurrences(householdId));
+  return exportPage(
+    { query, timeField: 'dueAt', rowsOf: choreRowsOf, table: choreTable },
+    lookup,
+    cursor,
+  );
 }

@@ -1,10 +1,10 @@
-import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { Household } from '../../../domain/family/household';
 import { dayAt, timeAt } from '../../../domain/time/zones';
 import type { Unit } from '../../../domain/wallet/amount';
 import type { LedgerEntry } from '../../../domain/wallet/wallet';
 import type { Catalogue } from '../../../domain/words/catalogues';
 import type { Translate } from '../../../domain/words/translator';
+import type { HistoryRow } from './choreRows';
 
 export interface Lookup {
   household: Household;
@@ -40,24 +40,22 @@ export const ledgerTable: Table<LedgerEntry> = [
   { heading: 'recordedBy', cellOf: (entry, { nameOf }) => nameOf(entry.createdBy) },
 ];
 
-export const choreTable: Table<Occurrence> = [
-  { heading: 'due', cellOf: (occurrence) => `${occurrence.dueDate} ${occurrence.dueTime}` },
-  { heading: 'member', cellOf: (occurrence, { nameOf }) => nameOf(occurrence.assigneeId) },
-  { heading: 'chore', cellOf: (occurrence) => occurrence.title },
+export const choreTable: Table<HistoryRow> = [
+  { heading: 'due', cellOf: (row) => `${row.dueDate} ${row.dueTime}` },
+  { heading: 'member', cellOf: (row, { nameOf }) => nameOf(row.assigneeId) },
+  { heading: 'chore', cellOf: (row) => row.title },
   {
     heading: 'status',
-    cellOf: (occurrence, { t }) => t(`spreadsheet.statuses.${occurrence.status}`),
+    cellOf: (row, { t }) => t(`spreadsheet.statuses.${row.rejection ? 'rejected' : row.status}`),
   },
-  { heading: 'reward', cellOf: (occurrence) => Number(occurrence.rewardAmount) },
+  { heading: 'reward', cellOf: (row) => (row.rejection ? null : Number(row.rewardAmount)) },
   {
     heading: 'unit',
-    cellOf: (occurrence, { household, t }) =>
-      unitName(occurrence.rewardUnit, household.currency, t),
+    cellOf: (row, { household, t }) =>
+      row.rejection ? null : unitName(row.rewardUnit, row.paidIn ?? household.currency, t),
   },
-  {
-    heading: 'completed',
-    cellOf: (occurrence, lookup) => localTime(occurrence.completedAt, lookup),
-  },
-  { heading: 'reviewedBy', cellOf: (occurrence, { nameOf }) => nameOf(occurrence.reviewedBy) },
-  { heading: 'note', cellOf: (occurrence) => occurrence.note },
+  { heading: 'completed', cellOf: (row, lookup) => localTime(row.completedAt, lookup) },
+  { heading: 'reviewedBy', cellOf: (row, { nameOf }) => nameOf(row.reviewedBy) },
+  { heading: 'note', cellOf: (row) => row.note },
+  { heading: 'sentBack', cellOf: (row, lookup) => localTime(row.rejection?.at ?? null, lookup) },
 ];
