@@ -6,16 +6,34 @@ import { sharings } from '../../../domain/chores/chore';
 import { isWithdrawn, type Occurrence } from '../../../domain/chores/occurrence';
 import { range, sortBy } from '../../../domain/collections';
 import type { CommandDraft, CommandName, Envelope } from '../../../domain/commands';
+import { isPremium } from '../../../domain/family/household';
 import { paths } from '../../../domain/paths';
-import { addDays } from '../../../domain/time/days';
+import { addDays, weekdayOf, type Weekday } from '../../../domain/time/days';
 import { after, MINUTE, SECOND } from '../../../domain/time/durations';
 import { startOfDay } from '../../../domain/time/zones';
+import { emptyWallet, type Wallet } from '../../../domain/wallet/wallet';
 import { outcomeOf } from '../outcomes';
 import { familyOfFour } from '../scenes';
-import { storedIn } from '../stored';
+import { householdOf, storedIn } from '../stored';
+import { PocketMoney } from './pocketMoney';
 import { LostReply, SimulatedPhone } from './simulatedPhone';
 
-const ACTIONS_PER_DAY = 34;
+const ACTIONS_PER_DAY = 46;
+const JOBS = [
+  'markMissed',
+  'extendSeries',
+  'sendReminders',
+  'payAllowances',
+  'payInterest',
+  'payOutAutomatically',
+] as const;
+
+export type WeightedAction = [weight: number, action: () => Promise<unknown>];
+
+/** A wallet as one command or job left it. No two of those share a time. */
+export interface WalletState extends Wallet {
+  at: Date;
+}
 
 type Family = Awaited<ReturnType<typeof familyOfFour>>;
 
@@ -31,6 +49,9 @@ export class Simulation {
   /** By occurrence: whether the last thing that the server accepted left it done. */
   readonly accepted = new Map<string, boolean>();
   acceptedWalletEntries = 0;
+  /** Oldest first. The ledger does not say what was put aside when. */
+  readonly walletStates: WalletState[] = [];
+  private readonly pocketMoney: PocketMoney[];
   private readonly random: () => number;
   private readonly carriedOut = new Set<string>();
   private readonly choreIds = range(8).map((index) => `chore-${index}`);
@@ -42,18 +63,17 @@ export class Simulation {
     seed: string,
   ) {
     this.random = seedrandom(seed);
+    this.pocketMoney = [family.sam, family.mia].map((child) => new PocketMoney(this, child));
+  }
+
+  /** Comes before `live`. A short run can leave a month between them, to see interest paid. */
+  async startSaving() {
+    for (const ofChild of this.pocketMoney) await ofChild.setUp();
   }
 
   async live(days: number) {
     for (const choreId of this.choreIds) await this.editChore(choreId);
-    for (const { id } of [this.family.sam, this.family.mia]) {
-      await this.submit('adjustWallet', {
-        memberId: id,
-        unit: 'money',
-        amount: '5',
-        reason: 'Savings',
-      });
-    }
+    await this.setAutoPayout(weekdayOf(addDays(this.stage.today, 1)));
     this.phones = await Promise.all(
       Object.values(this.family).map((person) =>
         SimulatedPhone.of(person, (command) => this.deliver(person, command)),
@@ -64,16 +84,23 @@ export class Simulation {
     for (const offset of range(days)) {
       const start = startOfDay(addDays(firstDay, offset + 1), HOME_ZONE);
       for (const step of range(ACTIONS_PER_DAY)) {
-        this.stage.setTime(after(start, step * 40 * MINUTE));
-        if (step % 10 === 0) await this.runJobs();
+        this.stage.setTime(after(start, step * 30 * MINUTE));
+        if (step % 12 === 0) await this.runJobs();
         await this.act();
       }
     }
     for (const phone of this.phones) await phone.drain();
+    await this.onServer(() => this.stage.runJob('payInterest'));
   }
 
-  private pick<Item>(items: readonly Item[]) {
-    return items[Math.floor(this.random() * items.length)];
+  readonly pick = <Item>(items: readonly Item[]) => items[Math.floor(this.random() * items.length)];
+
+  private async onServer(work: () => Promise<unknown>) {
+    const at = after(this.stage.now, SECOND);
+    this.stage.setTime(at);
+    await work();
+    for (const wallet of await storedIn(this.family.jo, paths.wallets))
+      this.walletStates.push({ ...emptyWallet(wallet.id), ...wallet, at });
   }
 
   /** Sends to the server, notes what it accepted, and loses one reply in five. */
@@ -81,8 +108,7 @@ export class Simulation {
     person: Person,
     { name, input, clientId }: Omit<Envelope<CommandName>, 'householdId'>,
   ) {
-    this.stage.setTime(after(this.stage.now, SECOND));
-    await person.send(name, input, clientId);
+    await this.onServer(() => person.send(name, input, clientId));
     if (!this.carriedOut.has(clientId)) {
       this.carriedOut.add(clientId);
       if (name === 'adjustWallet' || name === 'recordPayout') this.acceptedWalletEntries += 1;
@@ -108,17 +134,28 @@ export class Simulation {
     if (occurrence?.changedMeanwhile) this.counts.ticksChangedMeanwhile += 1;
   }
 
-  /** A parent presses Save until the server has answered. */
-  private async submit<Name extends CommandName>(name: Name, input: CommandDraft<Name>) {
-    const parent = this.pick([this.family.jo, this.family.alex]);
+  /** Someone presses Save until the server has answered: a parent, unless it says who. */
+  readonly submit = async <Name extends CommandName>(
+    name: Name,
+    input: CommandDraft<Name>,
+    person = this.pick([this.family.jo, this.family.alex]),
+  ) => {
     const clientId = randomUUID();
     for (;;) {
       try {
-        return await outcomeOf(this.deliver(parent, { name, input, clientId }));
+        return await outcomeOf(this.deliver(person, { name, input, clientId }));
       } catch (error) {
         if (!(error instanceof LostReply)) throw error;
       }
     }
+  };
+
+  /** Premium lapses each month, and is bought again only for this. */
+  private async setAutoPayout(autoPayoutDay: Weekday) {
+    const { jo } = this.family;
+    if (!isPremium(await householdOf(jo), this.stage.now))
+      await jo.buyPremium('chorelark_premium_monthly');
+    await this.submit('savePreferences', { autoPayoutDay });
   }
 
   private editChore(choreId: string) {
@@ -179,11 +216,7 @@ export class Simulation {
   }
 
   private async act() {
-    const money = {
-      memberId: this.pick([this.family.sam, this.family.mia]).id,
-      unit: 'money',
-    } as const;
-    const weighted: [number, () => Promise<unknown>][] = [
+    const weighted: WeightedAction[] = [
       [
         30,
         () =>
@@ -194,16 +227,8 @@ export class Simulation {
       [2, () => this.queue('takeBackTick', { status: 'submitted' })],
       [12, () => this.review()],
       [1, () => this.editChore(this.pick(this.choreIds))],
-      [
-        3,
-        () =>
-          this.submit('adjustWallet', {
-            ...money,
-            amount: this.pick(['0.20', '1', '-0.75']),
-            reason: 'Because',
-          }),
-      ],
-      [4, () => this.submit('recordPayout', { ...money, amount: this.pick(['0.30', '2', '12']) })],
+      ...this.pick(this.pocketMoney).actions(),
+      [1, () => this.setAutoPayout(this.pick([2, 6]))],
       [5, () => this.pick(this.phones).setOnline(this.random() < 0.75)],
       [
         3,
@@ -219,9 +244,9 @@ export class Simulation {
 
   /** Each job is skipped, run, or run twice. */
   private async runJobs() {
-    for (const name of ['markMissed', 'extendSeries', 'sendReminders'] as const) {
+    for (const name of JOBS) {
       const runs = this.pick([0, 0, 1, 2]);
-      for (let run = 0; run < runs; run += 1) await this.stage.runJob(name);
+      for (let run = 0; run < runs; run += 1) await this.onServer(() => this.stage.runJob(name));
       this.counts.jobRuns += runs;
     }
   }
