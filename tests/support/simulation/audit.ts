@@ -2,16 +2,32 @@ import { isDone } from '../../../domain/chores/occurrence';
 import { groupBy, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { exceeds, sum, units } from '../../../domain/wallet/amount';
+import { isAutoPayout, isCorrection, type LedgerKind } from '../../../domain/wallet/wallet';
 import { balanceOf, storedIn } from '../stored';
+import { auditWallet } from './auditWallet';
 import { Simulation } from './simulation';
 
 /** Checks what a simulation left in the database, and names each fault. */
-export async function audit({ family, accepted, acceptedWalletEntries }: Simulation) {
+export async function audit({ family, accepted, acceptedWalletEntries, walletStates }: Simulation) {
   const faults: string[] = [];
-  const ledger = sortBy(await storedIn(family.jo, paths.ledger), ({ createdAt }) => createdAt);
+  // An automatic payout shares its time with the allowance and interest that it pays first.
+  const ledger = sortBy(
+    await storedIn(family.jo, paths.ledger),
+    ({ createdAt }) => createdAt,
+    ({ kind }) => Number(kind === 'payout'),
+    ({ amount }) => Number(amount),
+  );
+  const requests = await storedIn(family.jo, paths.spendRequests);
   const occurrences = await storedIn(family.jo, paths.occurrences);
 
   for (const [name, person] of Object.entries(family)) {
+    faults.push(
+      ...auditWallet({
+        ledger: ledger.filter(({ memberId }) => memberId === person.id),
+        requests: requests.filter(({ memberId }) => memberId === person.id),
+        states: walletStates.filter(({ id }) => id === person.id),
+      }),
+    );
     for (const unit of units) {
       let balance = sum([], unit);
       for (const entry of ledger.filter((one) => one.memberId === person.id && one.unit === unit)) {
@@ -42,7 +58,9 @@ export async function audit({ family, accepted, acceptedWalletEntries }: Simulat
       faults.push(shouldBeDone ? 'An accepted tick was lost' : 'A tick was applied twice');
   }
 
-  const walletEntries = ledger.filter(({ kind }) => kind !== 'reward');
+  const walletEntries = ledger.filter(
+    (entry) => ['manual', 'payout'].includes(entry.kind) && !isAutoPayout(entry),
+  );
   if (walletEntries.length !== acceptedWalletEntries)
     faults.push('A wallet entry was not made exactly once');
 
@@ -52,9 +70,16 @@ export async function audit({ family, accepted, acceptedWalletEntries }: Simulat
   );
   if (tallied !== doneIds.size) faults.push('The tallies differ from the work that was done');
 
+  const countOf = (wanted: LedgerKind) => ledger.filter(({ kind }) => kind === wanted).length;
   return {
     faults,
     approved: approvedIds.length,
-    payouts: ledger.filter(({ kind }) => kind === 'payout').length,
+    payouts: countOf('payout'),
+    autoPayouts: ledger.filter(isAutoPayout).length,
+    allowances: countOf('allowance'),
+    interestPayments: countOf('interest'),
+    corrections: ledger.filter(isCorrection).length,
+    requests: requests.length,
+    goalsBought: requests.filter(({ goalId, status }) => goalId && status === 'approved').length,
   };
 }
