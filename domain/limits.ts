@@ -17,6 +17,7 @@ export const limits = {
   waitingRequestsPerMember: 20,
   activeChallenges: 40,
   approvalsAtOnce: 50,
+  stepsPerChore: 12,
   remindersPerChore: 3,
   reminderOffsetMinutes: 7 * 24 * 60,
   repeatEvery: 99,
@@ -32,6 +33,7 @@ export const limits = {
 export const textLimits = {
   displayName: 30,
   name: 40,
+  step: 40,
   title: 80,
   listItem: 120,
   reason: 200,

@@ -78,6 +78,7 @@ type FamilyReason =
 
 type ChoreReason =
   | 'choreGone'
+  | 'stepGone'
   | 'freeChoreLimit'
   | 'choreLimit'
   | 'tooEarlyToTick'

@@ -6,6 +6,7 @@ import { earlierDay, type Day, type Weekday } from '../time/days';
 import type { Time } from '../time/zones';
 import { isZero, sum, toAmount, units, type Amount, type Unit } from '../wallet/amount';
 import { isFinished, type Occurrence, type Slot } from './occurrence';
+import type { Step } from './steps';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
 export type Sharing = (typeof sharings)[number];
@@ -19,6 +20,7 @@ export interface ChoreReward {
 export interface ChoreTerms extends ChoreReward {
   title: string;
   picture: string | null;
+  steps: Step[];
   dueTime: Time;
   sharing: Sharing;
   /** A job for earning extra. Leaving it undone counts against nobody. */
@@ -77,6 +79,7 @@ export function termsOf(source: ChoreTerms): ChoreTerms {
   return {
     title,
     picture,
+    steps: source.steps,
     dueTime,
     sharing,
     isOptional,

@@ -10,13 +10,15 @@ import {
   wholeNumber,
 } from '../input';
 import { limits, textLimits } from '../limits';
+import { pictureSchema } from '../pictures';
 import { scheduleSchema } from '../schedule/schedule';
 import { isDay } from '../time/days';
 import { blankAsZero, cleanAmount, unitSchema } from '../wallet/typedAmount';
 import { FORTNIGHT } from './absence';
 import { sharings, type ChoreReward } from './chore';
 import { keyOfOccurrence, occurrenceIdOf, type Status } from './occurrence';
-import { starterNames, starters } from './starters';
+import { starterNames } from './starters';
+import { stepsSchema } from './steps';
 
 export const verdictSchema = v.picklist(['approve', 'reject']);
 export type Verdict = v.InferOutput<typeof verdictSchema>;
@@ -53,7 +55,8 @@ const termsSchema = v.pipe(
     choreId: idSchema,
     title: requiredText(textLimits.title),
     notes: optionalText(textLimits.notes),
-    picture: v.nullish(v.picklist(starterNames.map((name) => starters[name].picture)), null),
+    picture: pictureSchema,
+    steps: v.nullish(stepsSchema, []),
     assigneeIds: v.pipe(setOf(idSchema, limits.members), v.nonEmpty(because('pickSomeone'))),
     sharing: v.nullish(v.picklist(sharings), 'each'),
     isOptional: v.optional(v.boolean(), false),
@@ -93,6 +96,7 @@ export const choreCommands = {
   rescheduleOccurrence: v.object({ occurrenceId: occurrenceIdSchema, dueDate: daySchema }),
   reassignOccurrence: v.object({ occurrenceId: occurrenceIdSchema, assigneeId: idSchema }),
   tickChore: tickSchema,
+  tickStep: v.object({ ...tickSchema.entries, stepId: idSchema, done: v.boolean() }),
   takeBackTick: tickSchema,
   approveChores: v.object({ approvals: setOf(v.object(approvalFields), limits.approvalsAtOnce) }),
   reviewChore: v.object({

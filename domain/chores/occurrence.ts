@@ -1,6 +1,7 @@
 import type { Day } from '../time/days';
 import { HOUR } from '../time/durations';
 import type { ChoreTerms } from './chore';
+import type { DoneStep } from './steps';
 
 /**
  * - `taken`: someone else did it. A rejected occurrence is `open` again.
@@ -72,6 +73,7 @@ export interface Occurrence extends ChoreTerms, Slot, Lookups {
   holderIds: string[];
 
   status: Status;
+  doneSteps: DoneStep[];
   /** Stays set through a tick that is taken back, so that the next tick is late too. */
   wasMissed: boolean;
   /** What had become of it by the time that its tick arrived. */

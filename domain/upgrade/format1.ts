@@ -96,6 +96,7 @@ export function upgradedChore(old: Format1Chore): Chore {
     ...omit(old, ['deletedDays', 'oneOffOccurrenceIds', ...scheduleFields]),
     ...scheduleOf({ ...old, repeatDays, lastDay: null }),
     isOptional: false,
+    steps: [],
     priceVersion: 0,
     involvedIds: union([old.createdBy], old.assigneeIds),
     // No schedule of format 1 depends on it. The server puts in the household's.
@@ -121,6 +122,8 @@ export function upgradedOccurrence(old: Format1Occurrence): Occurrence {
   const occurrence: Occurrence = {
     ...omit(old, ['isOneOff', 'tickedAs']),
     isOptional: false,
+    steps: [],
+    doneSteps: [],
     priceVersion: 0,
     paidIn: null,
     kind: old.isOneOff ? 'oneOff' : 'calendar',

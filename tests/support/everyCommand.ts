@@ -5,7 +5,7 @@ import type { Permission } from '../../domain/family/member';
 import { paths } from '../../domain/paths';
 import { standardPreferences } from '../../domain/premium/preferences';
 import { addDays } from '../../domain/time/days';
-import { givePhone } from './scenes';
+import { givePhone, stepsNamed } from './scenes';
 import { choreOf, storedIn } from './stored';
 
 export type Right = Permission | 'member' | 'parent' | 'owner' | 'self';
@@ -76,6 +76,15 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
 
   return {
     tickChore: { needs: 'parent', input: sam.occurrence(choreId), by: sam },
+    tickStep: {
+      needs: 'parent',
+      input: {
+        ...sam.occurrence(await jo.saveChore([sam], { steps: stepsNamed('Wash', 'Dress') })),
+        stepId: 'Wash',
+        done: true,
+      },
+      by: sam,
+    },
     takeBackTick: { needs: 'parent', input: await work(true), by: sam },
     reviewChore: { needs: 'approve', input: { ...(await work(true)), verdict: 'approve' } },
     approveChores: { needs: 'approve', input: { approvals: [await work(true)] } },

@@ -163,3 +163,8 @@ export async function correct(
     correctsId: id,
   });
 }
+
+/** Each has its title as its id. */
+export function stepsNamed(...titles: string[]) {
+  return titles.map((title) => ({ id: title, title }));
+}

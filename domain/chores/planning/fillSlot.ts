@@ -40,6 +40,7 @@ export function vacant(
     dueAt: instantOf(slot.plannedDay, chore.dueTime, household.timeZone),
     holderIds: [slot.plannedFor],
     status: 'withdrawn',
+    doneSteps: [],
     wasMissed: false,
     changedMeanwhile: null,
     completedAt: null,

@@ -35,7 +35,7 @@ async function findOccurrence(scope: CommandScope, occurrenceId: string): Promis
   return oneOff;
 }
 
-async function openTick(
+export async function openTick(
   scope: CommandScope,
   { occurrenceId, doneBy }: CommandInput<'tickChore'>,
 ): Promise<{ occurrence: Occurrence; doerId: string }> {
@@ -53,7 +53,7 @@ async function isDoneByOther(scope: CommandScope, occurrence: Occurrence): Promi
   return (await rivalsOf(scope, occurrence)).some(isDone);
 }
 
-async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
+export async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
   if (await isDoneByOther(scope, occurrence)) throw new Refusal('takenByOther');
   const today = todayIn(scope);
   if (!hasOpened(occurrence, laterDay(today, scope.household.dayBeforeZoneChange ?? today)))

@@ -14,6 +14,7 @@ import { nudge } from '../chores/nudge';
 import { approveChores, reviewChore } from '../chores/reviewChore';
 import { addChores, saveChore } from '../chores/saveChore';
 import { takeBackTick, tickChore } from '../chores/tickChore';
+import { tickStep } from '../chores/tickStep';
 import type { CommandScope } from '../core/scope';
 import { addChild, createInvite } from '../family/admission';
 import { leaveHousehold, removeMember } from '../family/departure';
@@ -74,6 +75,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   reassignOccurrence,
   approveChores,
   tickChore,
+  tickStep,
   takeBackTick,
   reviewChore,
   nudge,

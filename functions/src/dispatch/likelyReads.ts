@@ -10,6 +10,7 @@ import type { DocumentKey } from '../database/transaction';
 export function likelyReads(householdId: string, name: CommandName, sent: unknown): DocumentKey[] {
   switch (name) {
     case 'tickChore':
+    case 'tickStep':
     case 'takeBackTick':
     case 'reviewChore': {
       const { occurrenceId } = parseCommand(name, sent);
