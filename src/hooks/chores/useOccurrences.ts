@@ -5,6 +5,7 @@ import { sortBy } from '../../../domain/collections';
 import { isParent } from '../../../domain/family/member';
 import type { Day } from '../../../domain/time/days';
 import { useFamily } from '../../context/FamilyContext';
+import { useHome } from '../../context/HomeContext';
 import { useLive, type Live } from '../../context/useLive';
 import { withQueuedTicks, type ShownOccurrence } from '../../data/outbox/withQueued';
 import {
@@ -29,7 +30,7 @@ export function inDueOrder(occurrences: readonly ShownOccurrence[]): ShownOccurr
 /** Gives a function that applies this phone's waiting ticks to an occurrence. */
 export function useQueuedTicks(): (occurrence: Occurrence) => ShownOccurrence {
   const commands = useQueuedCommands();
-  const { everyone } = useFamily();
+  const { everyone } = useHome();
   return useCallback(
     (occurrence) => withQueuedTicks(occurrence, commands, everyone),
     [commands, everyone],

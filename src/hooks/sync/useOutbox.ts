@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { useFamily } from '../../context/FamilyContext';
+import { useHome } from '../../context/HomeContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useServices } from '../../context/ServicesContext';
 import { isSetAside, type Queueable, type QueuedCommand } from '../../data/outbox/queued';
@@ -12,7 +12,7 @@ export function useQueuedCommands(): readonly QueuedCommand[] {
 export function useEnqueue(): (...commands: Queueable[]) => void {
   const { outbox } = useMemberData();
   const { now } = useServices();
-  const householdId = useFamily().household.id;
+  const householdId = useHome().household.id;
   return useCallback(
     (...commands) => outbox.add(householdId, commands, now()),
     [outbox, householdId, now],

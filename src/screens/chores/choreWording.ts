@@ -1,4 +1,4 @@
-import type { Chore, ChoreReward } from '../../../domain/chores/chore';
+import { atPresentPrice, type Chore, type Priced } from '../../../domain/chores/chore';
 import {
   isOverdue,
   isSentBack,
@@ -8,9 +8,9 @@ import {
 import { groupBy } from '../../../domain/collections';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
-import type { Family } from '../../context/FamilyContext';
+import type { Home } from '../../context/HomeContext';
 import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
-import { formatRelativeDay, formatTime } from '../../i18n/format';
+import { formatAmount, formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { scheduleText } from './scheduleText';
 
@@ -32,11 +32,7 @@ function shownStatus(occurrence: Occurrence, now: Date): keyof typeof statusLook
   return isOverdue(occurrence, now) ? 'overdue' : occurrence.status;
 }
 
-export function statusPills(
-  occurrence: ShownOccurrence,
-  { nameOf }: Family,
-  now: Date,
-): PillProps[] {
+export function statusPills(occurrence: ShownOccurrence, { nameOf }: Home, now: Date): PillProps[] {
   const status = shownStatus(occurrence, now);
   const pill = {
     ...statusLooks[status],
@@ -46,24 +42,19 @@ export function statusPills(
   return [pill, { icon: 'cloud-upload', text: t('chores.unsent') }];
 }
 
-/** Empty for a chore that pays nothing. */
-export function rewardText(
-  { rewardAmount, rewardUnit }: ChoreReward,
-  { amountText }: Family,
-): string {
-  return isZero(rewardAmount) ? '' : `+${amountText(rewardAmount, rewardUnit)}`;
+/** Empty for work that pays nothing, as when someone else did it. */
+export function rewardText(work: Priced, { household }: Home): string {
+  const { rewardAmount, rewardUnit, paidIn, status } = atPresentPrice(work, household);
+  if (isZero(rewardAmount) || status === 'taken') return '';
+  return `+${formatAmount(rewardAmount, rewardUnit, paidIn ?? household.currency)}`;
 }
 
-function rewardPills(reward: ChoreReward, family: Family): PillProps[] {
-  const text = rewardText(reward, family);
+function rewardPills(work: Priced, family: Home): PillProps[] {
+  const text = rewardText(work, family);
   return text ? [{ tone: 'accent', text }] : [];
 }
 
-export function occurrencePills(
-  occurrence: ShownOccurrence,
-  family: Family,
-  now: Date,
-): PillProps[] {
+export function occurrencePills(occurrence: ShownOccurrence, family: Home, now: Date): PillProps[] {
   return [
     { text: formatTime(occurrence.dueTime) },
     ...rewardPills(occurrence, family),
@@ -74,7 +65,7 @@ export function occurrencePills(
 /** What was changed by hand. */
 export function changePills(
   { movedTo, assigneeId, plannedFor }: Occurrence,
-  { nameOf }: Family,
+  { nameOf }: Home,
 ): PillProps[] {
   const moved: PillProps = { icon: 'event', text: t('chores.moved') };
   const given: PillProps = {
@@ -85,7 +76,7 @@ export function changePills(
 }
 
 /** Who does the chore, when, and for what. */
-export function chorePills(chore: Chore, family: Family): PillProps[] {
+export function chorePills(chore: Chore, family: Home): PillProps[] {
   const isShared = chore.assigneeIds.length > 1 && chore.sharing !== 'each';
   return [
     { icon: chore.repeat === 'none' ? 'event' : 'repeat', text: scheduleText(chore, family) },
