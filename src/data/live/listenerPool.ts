@@ -38,7 +38,8 @@ export class ListenerPool {
     return () => {
       listener.watchers.delete(watcher);
       if (listener.watchers.size > 0 || this.listeners.get(source.key) !== listener) return;
-      if (source.isLive)
+      // One that shares its cache row has a successor, whose data it must not write over.
+      if (source.isLive && !source.cacheKey)
         this.lingering.set(
           source.key,
           setTimeout(() => this.drop(source.key), LINGER),
@@ -64,14 +65,16 @@ export class ListenerPool {
     await withTimeout(reached, timeout).finally(stopWatching);
   }
 
+  watchedSources(): Source<unknown>[] {
+    return [...this.listeners.values()]
+      .map(({ source }) => source)
+      .filter(({ key, isLive }) => isLive && this.isWatched(key));
+  }
+
   /** Gives the listeners that are starting a moment to get their first answer. */
   async started(): Promise<void> {
-    const starting = [...this.listeners.values()].filter(
-      ({ source, state }) =>
-        source.isLive && state.status === 'loading' && this.isWatched(source.key),
-    );
     await Promise.allSettled(
-      starting.map(({ source }) =>
+      this.watchedSources().map((source) =>
         this.waitFor(source, (status) => status !== 'loading', HEAD_START),
       ),
     );

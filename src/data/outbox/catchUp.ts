@@ -11,7 +11,8 @@ import type { QueuedCommand } from './queued';
 /** A document that a command changed, and the source in which the member sees it. */
 interface Effect {
   documentPath: string;
-  source: Source<unknown>;
+  /** Null on a board, which always watches all that it shows. */
+  source: Source<unknown> | null;
 }
 
 function effectOnItem(
@@ -30,10 +31,10 @@ function effectOf(live: ListenerPool, uid: string, command: QueuedCommand): Effe
   const { name, input, householdId } = command;
   switch (name) {
     case 'tickChore':
+    case 'tickStep':
     case 'takeBackTick': {
       const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
-      if (!me) return null;
-      const source = daySource(me, command.shownOn);
+      const source = me ? daySource(me, command.shownOn) : null;
       return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
     }
     case 'addListItem':
@@ -53,7 +54,8 @@ async function readAfresh(
     // All of a client's listeners move forward together, so none is older than this read.
     await getDocFromServer(doc(backend.firestore, documentPath));
     // This starts the listener if its screen is closed, or the cache would lack the change.
-    await live.waitFor(source, (status) => status === 'fresh');
+    for (const shown of source ? [source] : live.watchedSources())
+      await live.waitFor(shown, (status) => status === 'fresh');
   } catch (error) {
     if (!isDenial(error)) throw error;
   }
@@ -67,7 +69,7 @@ export async function catchUp(
   commands: QueuedCommand[],
 ): Promise<void> {
   const effects = commands.flatMap((command) => effectOf(live, uid, command) ?? []);
-  const latestBySource = new Map(effects.map((effect) => [effect.source.key, effect]));
+  const latestBySource = new Map(effects.map((effect) => [effect.source?.key, effect]));
   await Promise.all(
     [...latestBySource.values()].map((effect) => readAfresh(backend, live, effect)),
   );

@@ -21,6 +21,7 @@ interface TickCommand<Name extends CommandName> extends Command<Name> {
 
 export type Queueable =
   | TickCommand<'tickChore'>
+  | TickCommand<'tickStep'>
   | TickCommand<'takeBackTick'>
   | Command<'addListItem'>
   | Command<'editListItem'>
@@ -46,6 +47,7 @@ export function isSetAside({ faults }: QueuedCommand): boolean {
 function laneOf({ name, input, householdId }: QueuedCommand): string {
   switch (name) {
     case 'tickChore':
+    case 'tickStep':
     case 'takeBackTick':
       return `${paths.occurrences(householdId)}/${input.occurrenceId}`;
     case 'addListItem':

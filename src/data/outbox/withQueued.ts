@@ -1,5 +1,7 @@
-import { takenBack, ticked } from '../../../domain/chores/lifecycle';
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { reopened, taken, takenBack, ticked } from '../../../domain/chores/lifecycle';
+import { isUndone, keyOfOccurrence, type Occurrence } from '../../../domain/chores/occurrence';
+import { sharesSlot } from '../../../domain/chores/planning/plan';
+import { hasStep, isLastStep, withStep } from '../../../domain/chores/steps';
 import type { CommandInput } from '../../../domain/commands';
 import type { Member } from '../../../domain/family/member';
 import { editedItem, newItem } from '../../../domain/lists/edits';
@@ -16,6 +18,13 @@ export interface ShownOccurrence extends Occurrence {
   heldTickId?: string;
 }
 
+/** Whether the other occurrence is someone else's go at the same first-come work. */
+function racesWith(occurrence: Occurrence, otherId: string): boolean {
+  if (occurrence.sharing !== 'firstCome' || occurrence.id === otherId) return false;
+  const { choreId, plannedDay } = keyOfOccurrence(otherId);
+  return choreId === occurrence.choreId && sharesSlot(occurrence, { ...occurrence, plannedDay });
+}
+
 function withCommand(
   occurrence: ShownOccurrence,
   command: QueuedCommand,
@@ -28,10 +37,25 @@ function withCommand(
 
   switch (name) {
     case 'tickChore': {
+      if (input.doneBy && isUndone(occurrence) && racesWith(occurrence, input.occurrenceId))
+        return taken(occurrence, input.doneBy);
       const doer = doerOf(input);
       return doer ? { ...ticked(occurrence, doer, queuedAt), ...delivery } : occurrence;
     }
+    case 'tickStep': {
+      const doer = hasStep(occurrence, input.stepId) && doerOf(input);
+      if (!doer) return occurrence;
+      const step = { stepId: input.stepId, by: doer.id };
+      // Another device may have done the rest since.
+      const finishes = input.done && isLastStep(occurrence, step);
+      return {
+        ...(finishes ? ticked(occurrence, doer, queuedAt) : withStep(occurrence, step, input.done)),
+        ...delivery,
+      };
+    }
     case 'takeBackTick':
+      if (occurrence.takenBy === input.doneBy && racesWith(occurrence, input.occurrenceId))
+        return reopened(occurrence, queuedAt);
       return doerOf(input)?.id === occurrence.assigneeId
         ? { ...takenBack(occurrence, queuedAt), ...delivery }
         : occurrence;
