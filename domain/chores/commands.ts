@@ -17,7 +17,8 @@ import { blankAsZero, cleanAmount, unitSchema } from '../wallet/typedAmount';
 import { FORTNIGHT } from './absence';
 import { sharings, type ChoreReward } from './chore';
 import { keyOfOccurrence, occurrenceIdOf, type Status } from './occurrence';
-import { starterNames } from './starters';
+import { routineNames } from './starterRoutines';
+import { ageGroups, starterNames } from './starters';
 import { stepsSchema } from './steps';
 
 export const verdictSchema = v.picklist(['approve', 'reject']);
@@ -84,10 +85,12 @@ const choreSchema = v.pipe(
   ),
 );
 
+const STARTER_COUNT = starterNames.length + routineNames.length * ageGroups.length;
+
 export const choreCommands = {
   saveChore: choreSchema,
   addChores: v.object({
-    chores: v.pipe(v.array(choreSchema), v.maxLength(starterNames.length, because('tooMany'))),
+    chores: v.pipe(v.array(choreSchema), v.maxLength(STARTER_COUNT, because('tooMany'))),
   }),
   deleteChore: v.object({ choreId: idSchema }),
   /** Skips it. */

@@ -1,18 +1,21 @@
+import type { Household } from '../family/household';
 import type { Repeat } from '../schedule/schedule';
 import type { Time } from '../time/zones';
 import type { Amount, Unit } from '../wallet/amount';
+import { mainUnit, unitsOf } from '../wallet/wallet';
+import type { ChoreReward } from './chore';
 
 export const ageGroups = ['3to5', '6to8', '9to12', '13up'] as const;
 export type AgeGroup = (typeof ageGroups)[number];
 
-interface Starter {
+export interface Starter {
   age: AgeGroup;
   picture: string;
   repeat: Repeat;
   dueTime: Time;
 }
 
-/** Chores to start from. The app has a title for each name, and offers the pictures for any chore. */
+/** Chores to start from. The app has a title for each name. */
 export const starters = {
   tidyToys: { age: '3to5', picture: '🧸', repeat: 'daily', dueTime: '18:00' },
   brushTeeth: { age: '3to5', picture: '🦷', repeat: 'daily', dueTime: '19:00' },
@@ -49,6 +52,22 @@ export const starters = {
 export type StarterName = keyof typeof starters;
 
 export const starterNames = Object.keys(starters) as StarterName[];
+
+/** What comes round most days pays a little, in points if there are any, and no parent checks it. */
+export function starterTerms(
+  { repeat }: Starter,
+  { rewardMode, approvalByDefault }: Pick<Household, 'rewardMode' | 'approvalByDefault'>,
+): ChoreReward & { requiresApproval: boolean } {
+  const isEveryday = repeat === 'daily' || repeat === 'weekdays';
+  const amounts = isEveryday ? { money: '0.20', points: '2' } : { money: '1.00', points: '10' };
+  const rewardUnit =
+    isEveryday && unitsOf(rewardMode).includes('points') ? 'points' : mainUnit(rewardMode);
+  return {
+    rewardAmount: amounts[rewardUnit],
+    rewardUnit,
+    requiresApproval: approvalByDefault && !isEveryday,
+  };
+}
 
 /** A little for what comes round most days, and more for the bigger jobs. */
 export function starterReward({ repeat }: Starter, unit: Unit): Amount {
