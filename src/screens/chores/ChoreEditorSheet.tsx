@@ -7,6 +7,7 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
 import { Choice, memberOptions, MultipleChoice, optionsOf } from '../../components/form/Choice';
 import { DayField, TimeField } from '../../components/form/DateFields';
+import { PictureField } from '../../components/form/PictureField';
 import { TextField } from '../../components/form/TextField';
 import { Toggle } from '../../components/form/Toggle';
 import { Sheet } from '../../components/Sheet';
@@ -18,6 +19,7 @@ import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { Routes, ScreenProps } from '../routes';
+import { chorePictures } from './chorePictures';
 import {
   usuallyNeedsApproval,
   valuesOfCopy,
@@ -27,8 +29,8 @@ import {
 } from './choreValues';
 import { reminderText } from './choreWording';
 import { NextDatesPreview } from './NextDatesPreview';
-import { PictureField } from './PictureField';
 import { RepeatFields } from './RepeatFields';
+import { StepsField } from './StepsField';
 
 const REMINDER_MINUTES = [0, 10, 30, 60, 120, 24 * 60];
 
@@ -107,6 +109,7 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
         options={memberOptions(family.members)}
       />
       {showsMore && values.assigneeIds.length > 1 && <SharingField form={form} />}
+      <StepsField {...bind('steps')} />
       <AmountField
         label={t('chores.reward')}
         placeholder="0"
@@ -139,7 +142,11 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
             label={t('chores.reminders')}
             options={optionsOf(reminderMinutes, reminderText)}
           />
-          <PictureField {...bind('picture')} />
+          <PictureField
+            {...bind('picture')}
+            offered={chorePictures}
+            hint={t('chores.pictureHint')}
+          />
           <TextField {...bind('notes')} kind="paragraph" label={t('chores.notes')} />
         </>
       ) : (

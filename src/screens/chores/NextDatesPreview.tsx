@@ -60,5 +60,10 @@ interface Props {
 /** The next dates that saving the form would give. */
 export function NextDatesPreview({ values, isNew }: Props): ReactNode {
   // What is typed has no bearing on the dates, so it neither hides them nor has them planned again.
-  return <Preview values={{ ...values, title: '…', notes: '', rewardAmount: '' }} isNew={isNew} />;
+  return (
+    <Preview
+      values={{ ...values, title: '…', notes: '', steps: [], rewardAmount: '' }}
+      isNew={isNew}
+    />
+  );
 }

@@ -79,6 +79,7 @@ export function valuesOfNewChore(
     title: '',
     notes: '',
     picture: null,
+    steps: [],
     assigneeIds,
     sharing: 'each',
     isOptional: false,
