@@ -1,7 +1,6 @@
 import type { Household } from '../family/household';
 import type { Repeat } from '../schedule/schedule';
 import type { Time } from '../time/zones';
-import type { Amount, Unit } from '../wallet/amount';
 import { mainUnit, unitsOf } from '../wallet/wallet';
 import type { ChoreReward } from './chore';
 
@@ -67,10 +66,4 @@ export function starterTerms(
     rewardUnit,
     requiresApproval: approvalByDefault && !isEveryday,
   };
-}
-
-/** A little for what comes round most days, and more for the bigger jobs. */
-export function starterReward({ repeat }: Starter, unit: Unit): Amount {
-  const isEveryday = repeat === 'daily' || repeat === 'weekdays';
-  return (isEveryday ? { money: '0.20', points: '2' } : { money: '1.00', points: '10' })[unit];
 }

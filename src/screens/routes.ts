@@ -38,7 +38,8 @@ export type Routes = {
   ReviewChore: { occurrenceId: string; verdict: Verdict; shownReward: ChoreReward };
   MoveChore: { occurrenceId: string; dueDate: Day };
   GiveChore: { occurrenceId: string; assigneeId: string };
-  Starters: ForMember;
+  /** With no member, it is for all the children. */
+  Starters: ForMember | undefined;
   Away: undefined;
   TripEditor: { trip: Trip } | undefined;
   TwoHomesEditor: ForMember;

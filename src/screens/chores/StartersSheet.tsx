@@ -1,21 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import {
-  ageGroups,
-  starterNames,
-  starterReward,
-  starters,
-  type AgeGroup,
-  type StarterName,
-} from '../../../domain/chores/starters';
-import { toggled } from '../../../domain/collections';
+import { routineNames } from '../../../domain/chores/starterRoutines';
+import { starterNames, starters, type AgeGroup } from '../../../domain/chores/starters';
+import { toggled, union } from '../../../domain/collections';
+import { isParent } from '../../../domain/family/member';
 import { because } from '../../../domain/input';
-import { addDays } from '../../../domain/time/days';
-import { timeAt } from '../../../domain/time/zones';
-import { Choice, optionsOf } from '../../components/form/Choice';
-import { Toggle } from '../../components/form/Toggle';
+import { ErrorText, Field } from '../../components/form/Field';
+import { Pending } from '../../components/Pending';
+import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet } from '../../components/Sheet';
-import { Tile } from '../../components/Tile';
+import { Hint } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useActiveChores } from '../../hooks/chores/useChores';
@@ -24,10 +18,18 @@ import { useNewId } from '../../hooks/forms/useNewId';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
-import { valuesOfNewChore, type ChoreValues } from './choreValues';
+import { StarterChild } from './StarterChild';
+import { sharesOf, valuesOfShare, type OfferName, type Share } from './starterShares';
+import { StarterToggle } from './StarterToggle';
+
+const USUAL_AGE = '6to8';
 
 const schema = v.object({
-  picked: v.pipe(v.array(v.picklist(starterNames)), v.nonEmpty(because('pickAChore'))),
+  childIds: v.pipe(v.array(v.string()), v.nonEmpty(because('pickSomeone'))),
+  picked: v.pipe(
+    v.array(v.picklist([...routineNames, ...starterNames])),
+    v.nonEmpty(because('pickAChore')),
+  ),
 });
 
 export function StartersSheet({ route: { params } }: ScreenProps<'Starters'>): ReactNode {
@@ -35,69 +37,102 @@ export function StartersSheet({ route: { params } }: ScreenProps<'Starters'>): R
   const now = useNow();
   const batchId = useNewId();
   const addChores = useCommand('addChores');
-  const [age, setAge] = useState<AgeGroup>('6to8');
-
-  const { data: chores = [] } = useActiveChores();
-  const theirTitles = chores
-    .filter(({ assigneeIds }) => assigneeIds.includes(params.memberId))
-    .map(({ title }) => title.toLowerCase());
-
-  function choreFor(name: StarterName): ChoreValues {
-    const { picture, repeat, dueTime } = starters[name];
-    const isTooLateToday = dueTime <= timeAt(now, family.household.timeZone);
-    const usual = valuesOfNewChore(
-      `${batchId}-${name}`,
-      addDays(family.today, isTooLateToday ? 1 : 0),
-      family,
-      now,
-    );
-    const rewardAmount = starterReward(starters[name], usual.rewardUnit);
-    return {
-      ...usual,
-      title: t(`chores.starters.${name}`),
-      assigneeIds: [params.memberId],
-      picture,
-      repeat,
-      dueTime,
-      rewardAmount,
-    };
-  }
+  const saveChore = useCommand('saveChore');
+  const chores = useActiveChores();
+  const children = family.members.filter((member) => !isParent(member));
+  const [ages, setAges] = useState<Record<string, AgeGroup>>({});
 
   const form = useCheckedForm({
     schema,
-    initial: { picked: [] as StarterName[] },
-    onSubmit: ({ picked }) => addChores({ chores: picked.map(choreFor) }),
+    initial: {
+      childIds: params ? [params.memberId] : children.map(({ id }) => id),
+      picked: [] as OfferName[],
+    },
+    onSubmit: ({ picked }) => save(picked),
   });
+  const childIds = form.bind('childIds');
   const picked = form.bind('picked');
+  const ageOf = (id: string): AgeGroup => ages[id] ?? USUAL_AGE;
+  const chosen = childIds.value.map((id) => ({ id, age: ageOf(id) }));
+  const sharesFor = (name: OfferName): Share[] =>
+    sharesOf(name, chosen, chores.data ?? [], family.me);
+
+  async function save(names: OfferName[]): Promise<void> {
+    const shares = names
+      .flatMap((name) => sharesFor(name).map((share) => ({ ...share, name })))
+      .filter((share) => share.childIds.length > 0);
+    const added = shares
+      .filter(({ joins }) => !joins)
+      .map((share) =>
+        valuesOfShare(`${batchId}-${share.name}-${share.starter.age}`, share, family, now),
+      );
+
+    // New chores go first, so that nothing is saved if the free plan has no room for them.
+    if (added.length > 0) await addChores({ chores: added });
+    for (const share of shares) {
+      if (share.joins)
+        await saveChore({
+          choreId: share.joins.id,
+          assigneeIds: { added: share.childIds },
+          mustExist: true,
+        });
+    }
+  }
+
+  function pickAge(id: string, age: AgeGroup): void {
+    setAges({ ...ages, [id]: age });
+    childIds.onChange(union(childIds.value, [id]));
+  }
+
+  function renderOffer(name: OfferName): ReactNode {
+    return (
+      <StarterToggle
+        key={name}
+        shares={sharesFor(name)}
+        showsNames={chosen.length > 1}
+        isPicked={picked.value.includes(name)}
+        onToggle={() => picked.onChange(toggled(picked.value, name))}
+      />
+    );
+  }
+
+  const choreNames = starterNames.filter(
+    (name) => picked.value.includes(name) || chosen.some(({ age }) => age === starters[name].age),
+  );
+  const [onlyId] = chosen.length === 1 ? childIds.value : [];
 
   return (
-    <Sheet title={t('chores.startersFor', { name: family.nameOf(params.memberId) })} form={form}>
-      <Choice
-        value={age}
-        onChange={setAge}
-        label={t('chores.age')}
-        error={picked.error}
-        hint={t('chores.pickedCount', { count: picked.value.length })}
-        options={optionsOf(ageGroups, (group) => t(`chores.ages.${group}`))}
-      />
-      {starterNames
-        .filter((name) => starters[name].age === age)
-        .map((name) => {
-          const { title, picture, repeat, rewardAmount, rewardUnit } = choreFor(name);
-          const hasIt = theirTitles.includes(title.toLowerCase());
-          const terms = `${t(`chores.repeats.${repeat}`)} · ${family.amountText(rewardAmount, rewardUnit)}`;
-          return (
-            <Toggle
-              key={name}
-              leading={<Tile icon="task-alt" picture={picture} />}
-              label={title}
-              hint={hasIt ? t('chores.hasItAlready') : terms}
-              isDisabled={hasIt}
-              value={hasIt || picked.value.includes(name)}
-              onChange={() => picked.onChange(toggled(picked.value, name))}
-            />
-          );
-        })}
+    <Sheet
+      title={
+        onlyId
+          ? t('chores.startersFor', { name: family.nameOf(onlyId) })
+          : t('chores.startersTitle')
+      }
+      form={form}
+    >
+      <Field label={t('chores.whoAndAge')} error={childIds.error}>
+        {children.map((child) => (
+          <StarterChild
+            key={child.id}
+            child={child}
+            isChosen={childIds.value.includes(child.id)}
+            age={ageOf(child.id)}
+            onToggle={() => childIds.onChange(toggled(childIds.value, child.id))}
+            onPickAge={(age) => pickAge(child.id, age)}
+          />
+        ))}
+      </Field>
+      <ErrorText text={picked.error} />
+      {!chores.data && <Pending live={chores} />}
+      {chores.data && chosen.length > 0 && (
+        <>
+          <SectionLabel text={t('chores.routinesHeading')} />
+          {routineNames.map(renderOffer)}
+          <SectionLabel text={t('chores.singleChores')} />
+          {choreNames.map(renderOffer)}
+          <Hint>{t('chores.pickedCount', { count: picked.value.length })}</Hint>
+        </>
+      )}
     </Sheet>
   );
 }

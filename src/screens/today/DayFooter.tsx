@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 import { isAway } from '../../../domain/chores/absence';
 import { isParent } from '../../../domain/family/member';
 import type { Day } from '../../../domain/time/days';
@@ -29,6 +30,8 @@ export function DayFooter({ day, count, live, isBehind, onAddChore }: Props): Re
     isAway(household.absences, id, day),
   );
 
+  const offersRoutines = isParent(me) && !members.every(isParent);
+
   return (
     <>
       {count === undefined && <Pending live={live} />}
@@ -38,7 +41,21 @@ export function DayFooter({ day, count, live, isBehind, onAddChore }: Props): Re
           title={t('today.emptyTitle')}
           text={isBehind ? t('today.emptyButBehind') : t('today.emptyText')}
         >
-          {onAddChore && <Button icon="add" label={t('today.addOne')} onPress={onAddChore} />}
+          {onAddChore && (
+            <View className="flex-row flex-wrap justify-center gap-2">
+              {offersRoutines && (
+                <Button
+                  label={t('today.addRoutines')}
+                  onPress={() => navigation.navigate('Starters')}
+                />
+              )}
+              <Button
+                look={offersRoutines ? 'secondary' : 'primary'}
+                label={t('today.addOne')}
+                onPress={onAddChore}
+              />
+            </View>
+          )}
         </EmptyState>
       )}
       {away.length > 0 && (
