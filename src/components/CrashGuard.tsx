@@ -4,18 +4,18 @@ import { View } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { BlockedState } from './EmptyState';
 import { Hint } from './Text';
 
 function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <View className="flex-1 justify-center">
-      <EmptyState icon="healing" title={t('common.crashTitle')} text={t('common.crashText')}>
+      <BlockedState icon="healing" title={t('common.crashTitle')} text={t('common.crashText')}>
         <Hint selectable className="text-center">
           {String(error)}
         </Hint>
         <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
-      </EmptyState>
+      </BlockedState>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { range } from '../../domain/collections';
 import type { Live } from '../context/useLive';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { BlockedState } from './EmptyState';
 import { ROW_FRAME } from './Row';
 
 function LoadingRows(): ReactNode {
@@ -29,27 +29,27 @@ export function Pending({ live }: { live: Pick<Live<unknown>, 'status' | 'retry'
   switch (live.status) {
     case 'offline':
       return (
-        <EmptyState
+        <BlockedState
           icon="cloud-off"
           title={t('common.notLoadedTitle')}
           text={t('common.notLoadedText')}
         >
           {retry}
-        </EmptyState>
+        </BlockedState>
       );
     case 'failed':
       return (
-        <EmptyState
+        <BlockedState
           icon="error-outline"
           title={t('common.failedTitle')}
           text={t('common.failedText')}
         >
           {retry}
-        </EmptyState>
+        </BlockedState>
       );
     case 'denied':
       return (
-        <EmptyState icon="lock" title={t('common.deniedTitle')} text={t('common.deniedText')} />
+        <BlockedState icon="lock" title={t('common.deniedTitle')} text={t('common.deniedText')} />
       );
     default:
       return <LoadingRows />;

@@ -4,4 +4,6 @@ export const lark = {
   beak: 'M79 31L94 35L80 41Z',
   wing: 'M36 60L46 69L64 51',
   eye: 'M66 33a3 3 0 1 0 6 0a3 3 0 1 0 -6 0Z',
+  openBeak: 'M77 29L93 25L82 35L93 42L79 42Z',
+  smilingEye: 'M65 34Q69 28 73 34',
 };

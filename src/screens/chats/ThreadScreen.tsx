@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { mayEditChat } from '../../../domain/chats/chat';
 import { chatDraftOf } from '../../../domain/edits/drafts';
 import { IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { BlockedState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
@@ -21,7 +21,7 @@ export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Cha
   );
   // The screen stays, as a push can lead here a moment before a new chat has reached the phone.
   const absence = groups.isComplete ? (
-    <EmptyState
+    <BlockedState
       icon="speaker-notes-off"
       title={t('chats.missingTitle')}
       text={t('chats.missingText')}

@@ -5,7 +5,7 @@ import { isParent, maySwitchTo, type Member } from '../../../domain/family/membe
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { BlockedState } from '../../components/EmptyState';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Row';
@@ -53,12 +53,16 @@ export function SwitchProfileScreen({ navigation }: ScreenProps<'SwitchProfile'>
   function renderStep(): ReactNode {
     if (!me.hasPin) {
       return (
-        <EmptyState icon="pin" title={t('family.ownPinFirst')} text={t('problems.parentPinNeeded')}>
+        <BlockedState
+          icon="pin"
+          title={t('family.ownPinFirst')}
+          text={t('problems.parentPinNeeded')}
+        >
           <Button
             label={t('family.setPin')}
             onPress={() => navigation.navigate('SetPin', { memberId: me.id })}
           />
-        </EmptyState>
+        </BlockedState>
       );
     }
     if (chosen) {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { BlockedState } from '../../components/EmptyState';
 import { t } from '../../i18n/translate';
 
 export function Locked({ text }: { text: string }): ReactNode {
   const navigation = useNavigation();
   return (
-    <EmptyState icon="lock" title={t('premium.locked')} text={text}>
+    <BlockedState icon="lock" title={t('premium.locked')} text={text}>
       <Button label={t('premium.see')} onPress={() => navigation.navigate('Paywall')} />
-    </EmptyState>
+    </BlockedState>
   );
 }
