@@ -1,11 +1,13 @@
-import './global.css';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import './global.css';
+import { CheerHost } from './src/components/CheerHost';
 import { CrashGuard } from './src/components/CrashGuard';
 import { ToastHost } from './src/components/ToastHost';
 import { AccountProvider } from './src/context/AccountContext';
+import { CheerProvider } from './src/context/CheerContext';
 import { ClockProvider } from './src/context/ClockContext';
 import { PhoneStateProvider } from './src/context/PhoneStateContext';
 import { ServicesContext, type Services } from './src/context/ServicesContext';
@@ -28,7 +30,10 @@ export function App({ services }: { services: Services }): ReactNode {
                 <ToastProvider>
                   <AccountProvider>
                     <CrashGuard>
-                      <AppNavigator />
+                      <CheerProvider>
+                        <AppNavigator />
+                        <CheerHost />
+                      </CheerProvider>
                     </CrashGuard>
                     <ToastHost />
                   </AccountProvider>

@@ -77,3 +77,13 @@ const avatarGlows: Record<AvatarColor, string> = {
 export function chartColor(color: AvatarColor, palette: Palette): string {
   return (palette === dark ? avatarGlows : avatarFills)[color];
 }
+
+export const confettiColors = [
+  light.sun,
+  avatarGlows.rose,
+  avatarGlows.teal,
+  avatarGlows.indigo,
+  avatarGlows.amber,
+  avatarGlows.sky,
+  avatarGlows.violet,
+];

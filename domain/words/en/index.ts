@@ -1,5 +1,6 @@
 import accounts from './accounts.json';
 import away from './away.json';
+import board from './board.json';
 import calendar from './calendar.json';
 import chats from './chats.json';
 import chores from './chores.json';
@@ -22,6 +23,7 @@ import wallet from './wallet.json';
 export const en = {
   accounts,
   away,
+  board,
   calendar,
   chats,
   chores,

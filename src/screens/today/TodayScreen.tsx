@@ -47,7 +47,6 @@ export function TodayScreen(): ReactNode {
   const [day, chooseDay] = useChosenDay();
   const [pickedId, setPickedId] = useState<string | null>(null);
   useOnForeground(() => setPickedId(null));
-  const [flight, celebrate] = useCelebration();
 
   const onlyId = members.find(({ id }) => id === pickedId)?.id ?? null;
   const narrowed = (occurrences: ShownOccurrence[]): ShownOccurrence[] =>
@@ -63,6 +62,7 @@ export function TodayScreen(): ReactNode {
   const stillToDo = useStillToDo();
   const justDone = useJustLeft(stillToDo).filter(isDone);
 
+  const [flight, celebrate] = useCelebration(day === today ? chores : []);
   const lines = [
     ...approvalLines(everyone, waiting, justReviewed),
     ...stillToDoLines(day === today ? narrowed([...stillToDo, ...justDone]) : []),

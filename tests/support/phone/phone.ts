@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { fireEvent, within } from '@testing-library/react-native/pure';
 import { setStringAsync } from 'expo-clipboard';
-import { Alert, AppState } from 'react-native';
+import { randomUUID } from 'node:crypto';
+import { AccessibilityInfo, Alert, AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { Person } from '../../../dev/stage/person';
 import { eventually } from '../eventually';
@@ -11,7 +11,10 @@ import { Wire } from './wire';
 
 const alerts = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
 
-afterEach(() => alerts.mockClear());
+afterEach(() => {
+  alerts.mockClear();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+});
 
 /** The whole app on a device, used as a person would: by what the screen says. */
 export class Phone extends Device {
@@ -95,6 +98,13 @@ export class Phone extends Device {
 
   see(text: string | RegExp, timeout?: number) {
     return this.waitUntil(() => this.shows(text), `“${text}” did not appear`, timeout);
+  }
+
+  /** For what is announced to a screen reader, such as the lark's cheer. */
+  hear(text: string) {
+    return eventually(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(text),
+    );
   }
 
   seeNo(text: string | RegExp) {
