@@ -68,7 +68,7 @@ function ChoreWithHistory({
       items={history.data}
       header={
         <>
-          <ChoreSummary chore={asPlaced(chore)} />
+          <ChoreSummary chore={asPlaced(chore)} showsSteps={!occurrenceId} />
           {occurrenceId && (
             <PickedOccurrence occurrenceId={occurrenceId} seenOn={seenOn} chore={chore} />
           )}

@@ -9,7 +9,13 @@ import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n/translate';
 import { chorePills, reminderText } from './choreWording';
 
-export function ChoreSummary({ chore }: { chore: Chore }): ReactNode {
+interface Props {
+  chore: Chore;
+  /** False where one day's card lists them, with their ticks. */
+  showsSteps: boolean;
+}
+
+export function ChoreSummary({ chore, showsSteps }: Props): ReactNode {
   const family = useFamily();
   const pills: PillProps[] = [
     ...chorePills(chore, family),
@@ -33,6 +39,13 @@ export function ChoreSummary({ chore }: { chore: Chore }): ReactNode {
         </View>
       </View>
       <Pills pills={pills} />
+      {showsSteps &&
+        chore.steps.map(({ id, title, picture }) => (
+          <View key={id} className="flex-row items-center gap-3">
+            <Tile icon="task-alt" picture={picture} size={36} />
+            <Text className="flex-1">{title}</Text>
+          </View>
+        ))}
       {chore.notes && <Text selectable>{chore.notes}</Text>}
     </Card>
   );

@@ -9,15 +9,18 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Pills } from '../../components/Pill';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Hint, Text } from '../../components/Text';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useChoreActions } from '../../hooks/chores/useChoreActions';
 import type { ShownOccurrence } from '../../hooks/chores/useOccurrences';
+import { useTicking } from '../../hooks/chores/useTicking';
 import { formatRelativeDay } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import { changePills, occurrencePills } from './choreWording';
+import { changePills, occurrencePills, stepCounts } from './choreWording';
 import { OneDayButtons } from './OneDayButtons';
+import { StepChecklist } from './StepChecklist';
 
 function ReviewHistory({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const { nameOf, instantText } = useFamily();
@@ -49,6 +52,19 @@ function ReviewHistory({ occurrence }: { occurrence: Occurrence }): ReactNode {
         </Hint>
       )}
     </>
+  );
+}
+
+function StepProgress({ occurrence }: { occurrence: ShownOccurrence }): ReactNode {
+  const { setStep } = useTicking(occurrence);
+  const { done, total } = stepCounts(occurrence);
+  const text = t('chores.stepsDone', { done, total });
+  return (
+    <View className="gap-2">
+      <Hint>{text}</Hint>
+      <ProgressBar share={done / total} label={text} />
+      <StepChecklist occurrence={occurrence} onSet={setStep} />
+    </View>
   );
 }
 
@@ -106,6 +122,7 @@ export function OccurrenceCard({
           />
         </View>
       </View>
+      {occurrence.steps.length > 0 && <StepProgress occurrence={occurrence} />}
       <ReviewHistory occurrence={occurrence} />
       {buttons.length > 0 && (
         <View className="flex-row flex-wrap gap-2">

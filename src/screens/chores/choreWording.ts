@@ -5,6 +5,7 @@ import {
   type Occurrence,
   type Status,
 } from '../../../domain/chores/occurrence';
+import { stepsLeft } from '../../../domain/chores/steps';
 import { groupBy } from '../../../domain/collections';
 import { isZero } from '../../../domain/wallet/amount';
 import type { PillProps } from '../../components/Pill';
@@ -96,6 +97,12 @@ export function reminderText(minutes: number): string {
   if (minutes % 60 === 0) return t('chores.hoursBefore', { count: minutes / 60 });
   return t('chores.minutesBefore', { count: minutes });
 }
+
+export function stepCounts(occurrence: Occurrence): { done: number; total: number } {
+  const total = occurrence.steps.length;
+  return { done: total - stepsLeft(occurrence).length, total };
+}
+
 /** One for each title, with how often it comes. */
 export function countedPills(
   occurrences: readonly Occurrence[],

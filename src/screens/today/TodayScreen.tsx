@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { isDone, isUndone } from '../../../domain/chores/occurrence';
+import { routineDueNext } from '../../../domain/chores/steps';
 import { isParent, may } from '../../../domain/family/member';
 import { addDays, type Day } from '../../../domain/time/days';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
+import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useOnForeground } from '../../context/useOnAppState';
 import {
@@ -57,6 +59,10 @@ export function TodayScreen(): ReactNode {
   useDay(addDays(today, 1));
   const chores = narrowed(live.data ?? []);
   const { folded, unfold } = useFolding(day === today ? chores : []);
+  const dueNext = routineDueNext(
+    chores.filter((one) => one.assigneeId === me.id && day === today),
+    useNow(),
+  );
   const waiting = useWaitingForApproval();
   const justReviewed = useJustLeft(waiting);
   const stillToDo = useStillToDo();
@@ -88,6 +94,7 @@ export function TodayScreen(): ReactNode {
             occurrence={line.occurrence}
             day={day}
             showsName={line.showsName}
+            isDueNext={line.occurrence === dueNext}
             onTicked={celebrate}
           />
         );
