@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { limits } from './limits';
 import { Refusal, type InputReason } from './refusal';
 import { isDay } from './time/days';
 import { isTimeZone } from './time/zones';
@@ -110,6 +111,11 @@ export function setOf<Typed, Item>(
 
 /** Safe as one segment of a Firestore path. Underscores are kept for joining ids. */
 export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
+
+export const someMembersSchema = v.pipe(
+  setOf(idSchema, limits.members),
+  v.nonEmpty(because('pickSomeone')),
+);
 
 export const daySchema = v.pipe(v.string(), v.trim(), v.check(isDay, because('dateInvalid')));
 

@@ -3,6 +3,7 @@ export const limits = {
   members: 20,
   householdsPerAccount: 10,
   devicesPerMember: 10,
+  boards: 10,
   pushTokensPerMember: 10,
   freeChores: 15,
   premiumChores: 1000,

@@ -65,6 +65,7 @@ type FamilyReason =
   | 'householdLimit'
   | 'memberLimit'
   | 'memberGone'
+  | 'boardLimit'
   | 'alreadyMember'
   | 'ownerMustTransfer'
   | 'needsOwnAccount'

@@ -12,6 +12,8 @@ export const {
   requestSignInCode,
   confirmSignInCode,
   pairPhone,
+  pairBoard,
+  openBoard,
   reportError,
   command,
   createHousehold,

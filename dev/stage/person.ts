@@ -32,7 +32,13 @@ export class Person {
   ) {}
 
   get signIn(): SignIn {
-    return { uid: this.id, signedInAt: 0, deviceId: this.deviceId, handedOverBy: null };
+    return {
+      uid: this.id,
+      signedInAt: 0,
+      deviceId: this.deviceId,
+      handedOverBy: null,
+      boardOf: null,
+    };
   }
 
   call<Result>(

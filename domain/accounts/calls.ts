@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { codeSchema, pinSchema, signInCodeSchema } from '../family/codes';
 import { displayNameSchema, householdSettingsSchema } from '../family/commands';
-import { because, idSchema, noInput, setOf } from '../input';
+import { because, idSchema, noInput, setOf, someMembersSchema } from '../input';
 import { limits } from '../limits';
 import { withoutInvisibles } from '../typedText';
 
@@ -52,6 +52,8 @@ export const accountCalls = {
     endpointId,
   }),
   pairPhone: v.object({ code: codeSchema, pin: pinSchema, endpointId }),
+  openBoard: v.object({ householdId: idSchema, memberIds: someMembersSchema, endpointId }),
+  pairBoard: v.object({ code: codeSchema, endpointId }),
   signOutElsewhere: noInput,
   forgetPhone: v.object({ endpointId: idSchema }),
   deleteAccount: v.object({ householdIdsToDelete: setOf(idSchema, limits.householdsPerAccount) }),
@@ -64,6 +66,8 @@ export interface AccountCallResults {
   joinHousehold: { householdId: string };
   switchProfile: { token: string };
   pairPhone: { token: string };
+  openBoard: { token: string };
+  pairBoard: { token: string };
   signOutElsewhere: { token: string };
   forgetPhone: void;
   deleteAccount: void;

@@ -2,12 +2,14 @@
 export interface Device {
   id: string;
   householdId: string;
-  /** A child's own phone, or a parent's in a child's hands. */
+  /** Set up with a code, or a parent's own, which their PIN takes back. */
   kind: 'paired' | 'handedOver';
   setUpBy: string;
   setUpAt: Date;
   /** The app's installation, if it said. */
   endpointId: string | null;
-  /** The child profiles for whom it may act. */
+  /** The child profiles as whom it may sign in. None for a board. */
   memberIds: string[];
+  /** Null for a phone. */
+  board: { memberIds: string[] } | null;
 }

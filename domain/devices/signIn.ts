@@ -9,6 +9,7 @@ const claimsSchema = v.object({
   signedInAt: v.optional(v.number()),
   deviceId: v.nullish(idSchema, null),
   handedOverBy: v.nullish(idSchema, null),
+  boardOf: v.nullish(idSchema, null),
 });
 
 export interface Claims {
@@ -16,8 +17,10 @@ export interface Claims {
   signedInAt: number;
   /** Null for an account's own sign-in. */
   deviceId: string | null;
-  /** The parent whose phone this is, while a child holds it. */
+  /** The parent whose device this is, while a child holds it or it is a board. */
   handedOverBy: string | null;
+  /** The household, if this is its family board and no person. */
+  boardOf: string | null;
 }
 
 export function claimsOf(token: object): Claims {
@@ -39,6 +42,7 @@ export function isOutdated(
 
 /** A token outlives its sign-in by up to an hour, so the stored documents decide. */
 export function mayActAs(member: Member, claims: Claims, device: Device | null): boolean {
+  if (claims.boardOf) return false;
   if (isChildProfile(member)) return device !== null && device.memberIds.includes(member.id);
   return !isOutdated(claims, member);
 }

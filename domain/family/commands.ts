@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { idSchema, noInput, requiredText, timeZoneSchema, weekdaySchema } from '../input';
+import {
+  idSchema,
+  noInput,
+  requiredText,
+  someMembersSchema,
+  timeZoneSchema,
+  weekdaySchema,
+} from '../input';
 import { textLimits } from '../limits';
 import { currencySchema } from '../wallet/currencies';
 import { pinSchema } from './codes';
@@ -28,6 +35,7 @@ export const familyCommands = {
   setPin: v.object({ memberId: idSchema, pin: pinSchema }),
   createInvite: v.object({ role: v.picklist(grantableRoles) }),
   createPairingCode: oneMemberSchema,
+  createBoardCode: v.object({ memberIds: someMembersSchema }),
   signOutDevice: v.object({ deviceId: idSchema }),
   signOutPhones: oneMemberSchema,
   updateProfile: v.object({
@@ -56,8 +64,10 @@ export interface FamilyResults {
   addChild: { memberId: string };
   createInvite: { code: string };
   createPairingCode: { code: string };
+  createBoardCode: { code: string };
   previewDeparture: {
     childIdsWithPhones: string[];
+    idsOnBoards: string[];
     linkedFamilyNames: string[];
     childIdsWithFeeds: string[];
     invitedIds: string[];

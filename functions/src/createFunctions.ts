@@ -19,6 +19,7 @@ import { jobs, type JobName } from './dispatch/jobs';
 import { runCommand } from './dispatch/runCommand';
 import { exportHistory } from './export/exportHistory';
 import { joinHousehold } from './family/admission';
+import { openBoard, pairBoard } from './family/boards';
 import { createHousehold } from './family/createHousehold';
 import { pairPhone } from './family/pairing';
 import { switchProfile } from './family/switchProfile';
@@ -60,6 +61,7 @@ export function createFunctions(getServer: () => Server) {
     ),
     pairPhone: forAnyone((run, request) => pairPhone(run, request.data, networkAddressOf(request))),
 
+    pairBoard: forAnyone((run, request) => pairBoard(run, request.data, networkAddressOf(request))),
     reportError: forAnyone((run, request) =>
       reportError(run, request.data, networkAddressOf(request)),
     ),
@@ -67,6 +69,7 @@ export function createFunctions(getServer: () => Server) {
     createHousehold: forSignedIn(createHousehold),
     joinHousehold: forSignedIn(joinHousehold),
     switchProfile: forSignedIn(switchProfile),
+    openBoard: forSignedIn(openBoard),
     signOutElsewhere: forSignedIn(signOutElsewhere),
     forgetPhone: forSignedIn(forgetPhone),
     deleteAccount: forSignedIn(deleteAccount),

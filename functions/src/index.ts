@@ -10,6 +10,8 @@ export const {
   requestSignInCode,
   confirmSignInCode,
   pairPhone,
+  pairBoard,
+  openBoard,
   reportError,
   command,
   createHousehold,

@@ -25,6 +25,7 @@ test('the family is shown what goes with a parent', async () => {
   const { jo, alex, sam, mia } = await busyCoParent();
   expect(await jo.send('previewDeparture', { memberId: alex.id })).toEqual({
     childIdsWithPhones: [sam.id],
+    idsOnBoards: [],
     linkedFamilyNames: ['The flat'],
     childIdsWithFeeds: [mia.id],
     invitedIds: [],

@@ -162,6 +162,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     resetCalendarFeed: { needs: 'parent', input: forSam },
     createInvite: { needs: 'parent', input: { role: 'parent' } },
     createPairingCode: { needs: 'parent', input: forSam },
+    createBoardCode: { needs: 'parent', input: { memberIds: [sam.id] } },
     setPin: { needs: 'parent', input: { ...forSam, pin: '4321' } },
     updateProfile: {
       needs: 'parent',

@@ -24,7 +24,8 @@ export async function forgetPhone(run: Run, data: unknown, signIn: SignIn): Prom
       await loadOwnAccount(transaction, signIn);
       return void (await deletePushTokens(scope, uid, { endpointId }));
     }
-    const [householdId] = (await transaction.get(paths.users, uid))?.householdIds ?? [];
+    const householdId =
+      signIn.boardOf ?? (await transaction.get(paths.users, uid))?.householdIds[0];
     const device = householdId && (await transaction.get(paths.devices(householdId), deviceId));
     if (device) await endDevice(scope, device);
   });

@@ -1,5 +1,6 @@
+import type { Device } from '../../../domain/devices/device';
 import { isOutdated, mayActAs } from '../../../domain/devices/signIn';
-import type { User } from '../../../domain/family/household';
+import type { Household, User } from '../../../domain/family/household';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import type { DocumentKey, Transaction } from '../database/transaction';
@@ -39,7 +40,21 @@ export async function loadAccount(reader: Reader, uid: string): Promise<User | n
 
 /** The same door as `loadCaller`, for calls outside a household. */
 export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<User | null> {
+  permit(!signIn.boardOf);
   const user = await loadAccount(reader, signIn.uid);
   if (user && isOutdated(signIn, user)) throw new Refusal('signInEnded');
   return user;
+}
+
+/** The same door, for a board. */
+export async function loadBoard(
+  reader: Reader,
+  { boardOf, deviceId }: SignIn,
+  householdId: string,
+): Promise<{ household: Household; device: Device }> {
+  if (boardOf !== householdId || deviceId === null) throw new Refusal('notMember');
+  const household = await reader.get(paths.households, householdId);
+  const device = await reader.get(paths.devices(householdId), deviceId);
+  if (!household || !device) throw new Refusal('signInEnded');
+  return { household, device };
 }

@@ -12,7 +12,8 @@ import { digestOf, randomText } from './secrets';
 type Grant =
   | { kind: 'invite'; role: GrantableRole }
   | { kind: 'link' }
-  | { kind: 'pairing'; memberId: string };
+  | { kind: 'pairing'; memberId: string }
+  | { kind: 'board'; memberIds: string[] };
 type Kind = Grant['kind'];
 
 /** Its id is the digest of its kind and text. */
@@ -27,7 +28,12 @@ type Code = Grant & {
 
 export const codesPath: Path<Code & { memberId?: string }> = 'codes';
 
-const lifetimes: Record<Kind, number> = { invite: 7 * DAY, link: 7 * DAY, pairing: 10 * MINUTE };
+const lifetimes: Record<Kind, number> = {
+  invite: 7 * DAY,
+  link: 7 * DAY,
+  pairing: 10 * MINUTE,
+  board: 10 * MINUTE,
+};
 
 /** An old code is kept for a while, so that its holder hears "expired" and not "wrong". */
 const KEPT_FOR = 30 * DAY;

@@ -17,6 +17,7 @@ import { takeBackTick, tickChore } from '../chores/tickChore';
 import { tickStep } from '../chores/tickStep';
 import type { CommandScope } from '../core/scope';
 import { addChild, createInvite } from '../family/admission';
+import { createBoardCode } from '../family/boards';
 import { leaveHousehold, removeMember } from '../family/departure';
 import { signOutDevice, signOutPhones } from '../family/devices';
 import { createPairingCode } from '../family/pairing';
@@ -55,6 +56,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   setPin,
   createInvite,
   createPairingCode,
+  createBoardCode,
   signOutDevice,
   signOutPhones,
   updateProfile,

@@ -17,6 +17,7 @@ import { startFollowUp } from '../core/followUps';
 import { endMembership } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
 import { endPocketMoney } from '../wallet/endPocketMoney';
+import { takeOffBoards } from './boards';
 import { releaseDevices } from './devices';
 import { revokeParentAccess } from './parentAccess';
 import { personErasure, signInRemoval } from './personErasure';
@@ -35,6 +36,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
   await Promise.all([
     revokeFeed(scope, memberId),
     releaseDevices(scope, memberId),
+    takeOffBoards(scope, memberId),
     removeFromOwnChats(scope, memberId),
     transaction.deleteMatching(codesPath, { householdId, memberId }),
     transaction.deleteMatching(paths.deviceTokens(householdId), { memberId }),

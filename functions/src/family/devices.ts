@@ -64,7 +64,14 @@ export function newDevice(
   { household, now }: HouseholdScope,
   fields: Pick<Device, 'kind' | 'setUpBy' | 'endpointId'>,
 ): Device {
-  return { id: randomUUID(), householdId: household.id, ...fields, setUpAt: now, memberIds: [] };
+  return {
+    id: randomUUID(),
+    householdId: household.id,
+    ...fields,
+    setUpAt: now,
+    memberIds: [],
+    board: null,
+  };
 }
 
 /** For a child who is removed. A phone that a sibling has held too stays theirs. */

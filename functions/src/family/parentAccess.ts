@@ -66,6 +66,7 @@ export async function previewDeparture(
   ]);
   return {
     childIdsWithPhones: union(...devices.map(({ memberIds }) => memberIds)),
+    idsOnBoards: union(...devices.map(({ board }) => board?.memberIds ?? [])),
     linkedFamilyNames: links.map((link) => otherFamily(link, household.id).name),
     childIdsWithFeeds: childIds.filter((id) => feeds.some((feed) => feed.memberId === id)),
     invitedIds,

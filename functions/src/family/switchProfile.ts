@@ -1,4 +1,4 @@
-import { accountCalls } from '../../../domain/accounts/calls';
+import { accountCalls, type AccountCallDraft } from '../../../domain/accounts/calls';
 import type { Device } from '../../../domain/devices/device';
 import type { Claims } from '../../../domain/devices/signIn';
 import { isParent, maySwitchTo } from '../../../domain/family/member';
@@ -6,9 +6,15 @@ import { parseInput } from '../../../domain/input';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { tokenFor } from '../core/authUsers';
-import { loadCaller } from '../core/caller';
+import { loadBoard, loadCaller } from '../core/caller';
 import { requireMember } from '../core/members';
-import { transact, type HouseholdScope, type Run, type SignIn } from '../core/scope';
+import {
+  transact,
+  type HouseholdScope,
+  type Run,
+  type SignIn,
+  type TransactionScope,
+} from '../core/scope';
 import { passPushToken } from '../push/deviceTokens';
 import { admitDevice, devicesSetUpBy, endDevice, newDevice } from './devices';
 import { checkPin } from './pins';
@@ -25,6 +31,19 @@ async function startHandOver(
   return newDevice(scope, { kind: 'handedOver', setUpBy, endpointId });
 }
 
+/** A board leads back to the parent whose device it is, and to nobody else. */
+async function leaveBoard(
+  base: TransactionScope,
+  signIn: SignIn,
+  { householdId, memberId, pin }: AccountCallDraft<'switchProfile'>,
+): Promise<Partial<Claims>> {
+  const { household, device } = await loadBoard(base.transaction, signIn, householdId);
+  permit(memberId === signIn.handedOverBy);
+  await checkPin({ ...base, household }, memberId, pin);
+  await endDevice(base, device);
+  return {};
+}
+
 /** Hands a parent's phone to a child, on to a sibling, or back. */
 export async function switchProfile(
   run: Run,
@@ -34,6 +53,7 @@ export async function switchProfile(
   const { householdId, memberId, pin, endpointId } = parseInput(accountCalls.switchProfile, data);
 
   const claims = await transact(run, async (base): Promise<Partial<Claims>> => {
+    if (signIn.boardOf) return leaveBoard(base, signIn, { householdId, memberId, pin });
     const scope = { ...base, ...(await loadCaller(base.transaction, signIn, householdId)) };
     const { transaction, caller } = scope;
     const wanted = await requireMember(scope, memberId);

@@ -40,6 +40,7 @@ const phoneStateSchema = v.object({
       signedInAt: v.optional(v.number(), 0),
       deviceId: v.optional(textOrNull, null),
       handedOverBy: textOrNull,
+      boardOf: v.optional(v.null(), null),
     }),
   ),
   householdId: textOrNull,
