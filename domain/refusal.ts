@@ -66,6 +66,7 @@ type FamilyReason =
   | 'memberLimit'
   | 'memberGone'
   | 'boardLimit'
+  | 'notOnBoard'
   | 'alreadyMember'
   | 'ownerMustTransfer'
   | 'needsOwnAccount'

@@ -11,6 +11,7 @@ import { callerDocuments, loadCaller } from '../core/caller';
 import { receiptsPath, writeReceipt } from '../core/receipts';
 import { transact, type CommandScope, type Run, type SignIn } from '../core/scope';
 import { upgradeHousehold } from '../upgrade/upgradeHousehold';
+import { loadBoardCaller } from './boardCaller';
 import { handlers } from './handlers';
 import { likelyReads } from './likelyReads';
 import { wholeInput } from './wholeInput';
@@ -37,7 +38,10 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
       ...callerDocuments(signIn, householdId),
       ...likelyReads(householdId, name, sent),
     );
-    const scope = { ...base, ...(await loadCaller(transaction, signIn, householdId)) };
+    const acting = signIn.boardOf
+      ? await loadBoardCaller(transaction, signIn, { householdId, name, input: sent })
+      : await loadCaller(transaction, signIn, householdId);
+    const scope = { ...base, ...acting };
     if (!isUpgraded(scope.household)) return NOT_UPGRADED;
 
     const receipt = await transaction.get(receiptsPath(householdId), receiptId);
