@@ -80,7 +80,29 @@ service cloud.firestore {
         return isParent(householdId) || isSelfOrParent(resource.data.memberId);
       }
 
-      allow get: if isMember(householdId);
+      // A board is no member. Deleting its record ends all that it may read.
+      function idsOnBoard() {
+        return get(/databases/$(database)/documents/households/$(householdId)/devices/$(request.auth.token.deviceId)).data.board.memberIds;
+      }
+
+      function isBoard() {
+        return request.auth.token.get('boardOf', null) == householdId && idsOnBoard() is list;
+      }
+
+      function isBoardOf(memberId) {
+        return isBoard() && memberId in idsOnBoard();
+      }
+
+      allow get: if isBoard() || isMember(householdId);
+
+      match /members/{memberId} {
+        allow get: if isBoardOf(memberId);
+      }
+
+      // For streaks.
+      match /tallies/{tallyId} {
+        allow list: if isBoardOf(resource.data.memberId);
+      }
 
       match /{collection}/{documentId} {
         allow read: if collection in ['members', 'rewards', 'lists'] && isMember(householdId);
@@ -99,11 +121,14 @@ service cloud.firestore {
         allow read: if isParent(householdId);
         allow read: if isMember(householdId) && isUser(resource.data.assigneeId);
         allow get: if isMember(householdId) && request.auth.uid in resource.data.holderIds;
+        allow read: if isBoardOf(resource.data.assigneeId);
+      }
+
       }
 
       match /devices/{deviceId} {
         allow read: if isParent(householdId);
-        allow get: if isMember(householdId) && request.auth.token.deviceId == deviceId;
+        allow get: if (isBoard() || isMember(householdId)) && request.auth.token.deviceId == deviceId;
       }
 
       match /lists/{listId} {
@@ -112,10 +137,14 @@ service cloud.firestore {
         }
 
         allow read: if isLinkedParent(householdId, resource.data.sharedWithLinkId);
+        allow read: if isBoard() && resource.data.type == 'shopping';
 
         match /items/{itemId} {
           allow read: if isMember(householdId);
           allow read: if isLinkedParent(householdId, list().sharedWithLinkId);
+          allow read: if isBoard() && list().type == 'shopping';
+        }
+
         }
       }
 
