@@ -66,8 +66,10 @@ export function profileDraftOf({
   id,
   displayName,
   avatarColor,
+  face = null,
+  showsPictures = false,
 }: Member): CommandInput<'updateProfile'> {
-  return { memberId: id, displayName, avatarColor };
+  return { memberId: id, displayName, avatarColor, face, showsPictures };
 }
 
 export function householdDraftOf(household: Household): CommandInput<'updateHousehold'> {

@@ -8,6 +8,7 @@ import {
   weekdaySchema,
 } from '../input';
 import { textLimits } from '../limits';
+import { pictureSchema } from '../pictures';
 import { currencySchema } from '../wallet/currencies';
 import { pinSchema } from './codes';
 import { rewardModes } from './household';
@@ -42,6 +43,8 @@ export const familyCommands = {
     memberId: idSchema,
     displayName: displayNameSchema,
     avatarColor: v.picklist(avatarColors),
+    face: pictureSchema,
+    showsPictures: v.optional(v.boolean(), false),
   }),
   setRole: v.object({ memberId: idSchema, role: v.picklist(grantableRoles) }),
   setPermission: v.object({

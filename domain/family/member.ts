@@ -33,6 +33,10 @@ export interface Member {
   displayName: string;
   role: Role;
   avatarColor: AvatarColor;
+  /** An emoji, shown in place of their initial. */
+  face?: string | null;
+  /** Whether a child's Today is picture tiles, and not a list. */
+  showsPictures?: boolean;
   permissions: Permissions;
   active: boolean;
   hasPin: boolean;
@@ -99,7 +103,12 @@ export function mayManage(actor: Member, other: Member): boolean {
   return isParent(actor) && actor.id !== other.id && !isOwner(other);
 }
 
-/** Whether the actor may handle the other's name, colour and calendar feed. */
+/** Whether the actor may choose between pictures and a list for the other's Today. */
+export function mayChooseTodayLook(actor: Member, other: Member): boolean {
+  return isParent(actor) && !isParent(other);
+}
+
+/** Whether the actor may handle the other's name, face, colour and calendar feed. */
 export function looksAfter(actor: Member, other: Member): boolean {
   return actor.id === other.id || (isParent(actor) && !isParent(other));
 }

@@ -4,7 +4,7 @@ import { initialOf } from '../../domain/family/initial';
 import type { Member } from '../../domain/family/member';
 import { avatarFills } from '../theme/palette';
 
-export type Face = Pick<Member, 'displayName' | 'avatarColor'>;
+export type Face = Pick<Member, 'displayName' | 'avatarColor' | 'face'>;
 
 const NOBODY: Face = { displayName: '?', avatarColor: 'slate' };
 
@@ -21,12 +21,16 @@ export function Avatar({
       style={{ width: size, height: size, backgroundColor: avatarFills[member.avatarColor] }}
       className="items-center justify-center rounded-full"
     >
+      {/* A brown bear would be lost on the full colour. */}
+      {member.face ? (
+        <View className="absolute h-[86%] w-[86%] rounded-full bg-white opacity-75" />
+      ) : null}
       <Text
         allowFontScaling={false}
-        style={{ fontSize: Math.max(12, size * 0.44) }}
+        style={{ fontSize: Math.max(12, size * (member.face ? 0.55 : 0.44)) }}
         className="font-heavy text-white"
       >
-        {initialOf(member.displayName)}
+        {member.face ?? initialOf(member.displayName)}
       </Text>
     </View>
   );

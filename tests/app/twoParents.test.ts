@@ -107,7 +107,7 @@ test('turning quiet hours on does not restart automatic payout', async () => {
 test('changing a child’s colour keeps their new name', async () => {
   const { jo, alex, sam } = await familyOfFour(stage);
   const phone = await Phone.of(jo);
-  await phone.press('Family', 'Sam', 'Name and colour', 'Green');
+  await phone.press('Family', 'Sam', 'Name and face', 'Green');
   await alex.send('updateProfile', { memberId: sam.id, displayName: 'Sammy' });
   await save(phone);
   expect(await memberOf(sam)).toMatchObject({ displayName: 'Sammy', avatarColor: 'green' });

@@ -1,6 +1,6 @@
 import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
-import { looksAfter } from '../../../domain/family/member';
+import { isParent, looksAfter, mayChooseTodayLook } from '../../../domain/family/member';
 import { permit } from '../../../domain/refusal';
 import { requireMember, updateMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
@@ -9,7 +9,12 @@ export async function updateProfile(
   scope: CommandScope,
   { memberId, ...profile }: CommandInput<'updateProfile'>,
 ): Promise<void> {
-  permit(looksAfter(scope.caller, await requireMember(scope, memberId)));
+  const member = await requireMember(scope, memberId);
+  permit(looksAfter(scope.caller, member));
+  if (profile.showsPictures !== Boolean(member.showsPictures))
+    permit(mayChooseTodayLook(scope.caller, member));
+  if (isParent(member) && profile.displayName !== member.displayName) {
+  }
   updateMember(scope, memberId, profile);
 }
 

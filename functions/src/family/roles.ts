@@ -33,6 +33,7 @@ export async function setRole(
   updateMember(scope, memberId, {
     role,
     permissions: permissionsFrom(scope.caller, role, member.permissions),
+    showsPictures: false,
   });
   if (role === 'child') {
     await revokeParentAccess(scope, memberId);

@@ -7,6 +7,7 @@ import {
   isOwner,
   isParent,
   looksAfter,
+  mayChooseTodayLook,
   mayManage,
   maySetPin,
 } from '../../../domain/family/member';
@@ -25,6 +26,7 @@ import type { ScreenProps } from '../routes';
 import { DeviceList } from './DeviceList';
 import { ManageButtons } from './ManageButtons';
 import { PermissionsCard } from './PermissionsCard';
+import { TodayLookCard } from './TodayLookCard';
 import { useDepartureQuestion } from './useDepartureQuestion';
 
 function LeaveButton(): ReactNode {
@@ -64,8 +66,8 @@ export function MemberScreen({ navigation, route: { params } }: ScreenProps<'Mem
         </View>
         {looksAfter(me, member) && (
           <Row
-            icon="palette"
-            title={t('family.nameAndColor')}
+            icon="face"
+            title={t('family.nameAndFace')}
             onPress={() => navigation.navigate('ProfileEditor', { draft: profileDraftOf(member) })}
           />
         )}
@@ -83,6 +85,7 @@ export function MemberScreen({ navigation, route: { params } }: ScreenProps<'Mem
             onPress={() => navigation.navigate('SetPin', params)}
           />
         )}
+        {mayChooseTodayLook(me, member) && <TodayLookCard child={member} />}
         {isParent(me) && isChildProfile(member) && <DeviceList member={member} />}
         <SectionLabel text={t('family.allowedTo')} />
         <PermissionsCard member={member} />
