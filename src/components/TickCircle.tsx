@@ -1,14 +1,7 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { useAction } from '../hooks/ui/useAction';
+import Animated from 'react-native-reanimated';
+import { useBouncingPress } from '../hooks/ui/useBouncingPress';
 import { Icon, type IconName } from './Icon';
 import { Touch } from './Touch';
 
@@ -22,19 +15,7 @@ interface Props {
 }
 
 export function TickCircle({ label, isTicked, onPress, icon }: Props): ReactNode {
-  const scale = useSharedValue(1);
-  const bounce = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const press = useAction((event: GestureResponderEvent) => {
-    void impactAsync(ImpactFeedbackStyle.Medium);
-    // Reanimated skips this when the phone asks for reduced motion.
-    scale.set(
-      withSequence(
-        withTiming(0.7, { duration: 70 }),
-        withSpring(1, { duration: 450, dampingRatio: 0.35 }),
-      ),
-    );
-    return onPress?.(event);
-  });
+  const [bounce, press] = useBouncingPress((event) => onPress?.(event));
 
   return (
     <Touch
@@ -42,7 +23,7 @@ export function TickCircle({ label, isTicked, onPress, icon }: Props): ReactNode
       label={label}
       aria-checked={isTicked}
       disabled={!onPress}
-      onPress={press.run}
+      onPress={press}
       className="items-center justify-center self-stretch pl-4 pr-3"
     >
       <Animated.View style={bounce}>

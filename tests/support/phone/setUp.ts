@@ -1,11 +1,12 @@
-import { format } from 'node:util';
 import { setLogLevel } from 'firebase/firestore';
+import { format } from 'node:util';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP' }],
