@@ -13,6 +13,7 @@ import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useOnForeground } from '../../context/useOnAppState';
 import {
+  inDueOrder,
   useDay,
   useStillToDo,
   useWaitingForApproval,
@@ -30,6 +31,7 @@ import { DayFooter } from './DayFooter';
 import { DayStrip } from './DayStrip';
 import { FlyingReward } from './FlyingReward';
 import { GreetingCard } from './GreetingCard';
+import { PictureDay } from './PictureDay';
 import { PushBanner } from './PushBanner';
 import { TodayHeader } from './TodayHeader';
 import { approvalLines, dayLines, stillToDoLines, type Line } from './todayLines';
@@ -68,10 +70,13 @@ export function TodayScreen(): ReactNode {
   const stillToDo = useStillToDo();
   const justDone = useJustLeft(stillToDo).filter(isDone);
 
+  const carried = day === today ? narrowed([...stillToDo, ...justDone]) : [];
   const [flight, celebrate] = useCelebration(day === today ? chores : []);
+  const showsPictures = Boolean(me.showsPictures) && !isParent(me);
+
   const lines = [
     ...approvalLines(everyone, waiting, justReviewed),
-    ...stillToDoLines(day === today ? narrowed([...stillToDo, ...justDone]) : []),
+    ...stillToDoLines(carried),
     ...dayLines(everyone, chores, folded),
   ];
   const addChore = may(me, 'assignChores')
@@ -106,7 +111,7 @@ export function TodayScreen(): ReactNode {
       <TodayHeader />
       <ScrollList
         isDense
-        items={lines}
+        items={showsPictures ? [] : lines}
         renderItem={renderLine}
         header={
           <>
@@ -114,17 +119,20 @@ export function TodayScreen(): ReactNode {
             <ChallengeWins />
             <SetAsideNotice />
             <PushBanner hasChores={Boolean(live.data?.length)} />
-            <DayStrip
-              key={today}
-              day={day}
-              memberId={isParent(me) ? onlyId : me.id}
-              onPick={chooseDay}
-            />
+            {!showsPictures && (
+              <DayStrip
+                key={today}
+                day={day}
+                memberId={isParent(me) ? onlyId : me.id}
+                onPick={chooseDay}
+              />
+            )}
           </>
         }
         footer={
           <>
-            {folded.length > 0 && (
+            {showsPictures && <PictureDay todays={chores} stillToDo={inDueOrder(carried)} />}
+            {!showsPictures && folded.length > 0 && (
               <Button
                 look="plain"
                 icon="expand-more"
