@@ -3,6 +3,7 @@ import { currencyOn, type CurrencyState } from '../family/currency';
 import type { Day } from '../time/days';
 import { toAmount, type Amount, type Unit } from '../wallet/amount';
 import { isDone, isUndone, type Occurrence } from './occurrence';
+import { stepsLeft } from './steps';
 
 /**
  * One member's day in figures, from which streaks and charts are read. What was earned is in whole
@@ -54,4 +55,19 @@ export function progressOf(occurrences: readonly Occurrence[]): { done: number; 
 export function streakWithToday(daysBeforeToday: number, todays: readonly Occurrence[]): number {
   const { done, total } = progressOf(todays);
   return daysBeforeToday + (done > 0 && done === total ? 1 : 0);
+}
+
+/** The same for a day that is over, which does break it. */
+export function streakAfterDay(daysBefore: number, occurrences: readonly Occurrence[]): number {
+  const { done, total } = progressOf(occurrences);
+  return done < total ? 0 : streakWithToday(daysBefore, occurrences);
+}
+
+/** From 0 to 1. A routine counts in part, so that each step moves a bar. */
+export function shareDone(occurrences: readonly Occurrence[]): number {
+  const { done, total } = progressOf(occurrences);
+  const begun = occurrences
+    .filter((one) => isUndone(one) && !one.isOptional && one.steps.length > 0)
+    .reduce((share, one) => share + 1 - stepsLeft(one).length / one.steps.length, 0);
+  return total && (done + begun) / total;
 }

@@ -109,6 +109,15 @@ export function querySource<Document>(query: Query<Document>): Source<Document[]
   };
 }
 
+/** The same source, whose data is changed before it is shown and cached. */
+export function mapSource<From, To>(source: Source<From>, change: (data: From) => To): Source<To> {
+  return {
+    ...source,
+    listen: (backend, observer) =>
+      source.listen(backend, { ...observer, next: (data) => observer.next(change(data)) }),
+  };
+}
+
 export function oneTimeSource<Data>(
   key: string,
   access: Access,

@@ -30,6 +30,12 @@ export function daySource(viewer: Member, day: Day): Source<Occurrence[]> {
   return querySource(occurrencesQuery(viewer, notWithdrawn, ['dueDate', '==', day]));
 }
 
+export function daysSource(viewer: Member, from: Day, through: Day): Source<Occurrence[]> {
+  return querySource(
+    occurrencesQuery(viewer, notWithdrawn, ['dueDate', '>=', from], ['dueDate', '<=', through]),
+  );
+}
+
 /** With what will be still to do tomorrow, so that the list is right on a morning offline. */
 export function stillToDoSource(viewer: Member, today: Day): Source<Occurrence[]> {
   const query = occurrencesQuery(
@@ -40,7 +46,7 @@ export function stillToDoSource(viewer: Member, today: Day): Source<Occurrence[]
   // In this order, the index scan starts after all of the history.
   return {
     ...querySource({ ...query, oldestFirstBy: 'toDoThrough' }),
-    cacheKey: `still to do ${viewer.householdId}`,
+    cacheKey: `still to do ${viewer.householdId} ${viewer.id}`,
   };
 }
 

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { SECOND } from '../../../domain/time/durations';
+import { useAccount } from '../../context/AccountContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
 import { useServices } from '../../context/ServicesContext';
@@ -14,12 +15,14 @@ export function useSignOut(): () => Promise<void> {
   const { backend, push } = useServices();
   const { wipe } = useMemberData();
   const { endpointId } = usePhoneState();
+  const { boardOf } = useAccount();
 
   return useCallback(async () => {
     // Either one is enough to stop pushes, and neither may keep a person from signing out.
     const removals = [callAccount(backend, 'forgetPhone', { endpointId }), push.unregister()];
     await Promise.allSettled(removals.map((removal) => withTimeout(removal, PUSH_REMOVAL_TIMEOUT)));
-    await wipe();
+    // Any child can sign a board out, so everyone's waiting ticks are kept for its return.
+    if (!boardOf) await wipe();
     await signOut(backend);
-  }, [backend, push, wipe, endpointId]);
+  }, [backend, push, wipe, endpointId, boardOf]);
 }
