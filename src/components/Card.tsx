@@ -9,13 +9,18 @@ export function Card({ className = '', ...props }: ViewProps): ReactNode {
   );
 }
 
-/** An indigo ground for white text. */
-export function Gradient({ className = '', children, ...props }: ViewProps): ReactNode {
+/** A ground for white text. It runs into violet, from indigo or from the colour given. */
+export function Gradient({
+  from,
+  className = '',
+  children,
+  ...props
+}: ViewProps & { from?: string }): ReactNode {
   const { fill, glow } = usePalette();
   return (
     <View className={`overflow-hidden ${className}`} {...props}>
       <LinearGradient
-        colors={[fill, glow]}
+        colors={[from ?? fill, glow]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
