@@ -5,8 +5,10 @@ import { MembershipProvider } from '../context/MembershipContext';
 import { PushProvider } from '../context/PushContext';
 import { CodeSignInScreen } from '../screens/accounts/CodeSignInScreen';
 import { ConfirmEmailScreen } from '../screens/accounts/ConfirmEmailScreen';
+import { PairBoardScreen } from '../screens/accounts/PairBoardScreen';
 import { PairPhoneScreen } from '../screens/accounts/PairPhoneScreen';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
+import { BoardNavigator } from './BoardNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Route, Stack } from './Stack';
 import { useInviteLinks } from './useInviteLinks';
@@ -21,6 +23,7 @@ export function AppNavigator(): ReactNode {
         <Route name="Welcome" component={WelcomeScreen} />
         <Route name="CodeSignIn" component={CodeSignInScreen} />
         <Route name="PairPhone" component={PairPhoneScreen} />
+        <Route name="PairBoard" component={PairBoardScreen} />
       </Stack>
     );
   }
@@ -33,11 +36,15 @@ export function AppNavigator(): ReactNode {
   }
   return (
     <MemberDataProvider key={account.uid}>
-      <MembershipProvider>
-        <PushProvider>
-          <SignedInNavigator />
-        </PushProvider>
-      </MembershipProvider>
+      {account.boardOf && account.deviceId ? (
+        <BoardNavigator householdId={account.boardOf} deviceId={account.deviceId} />
+      ) : (
+        <MembershipProvider>
+          <PushProvider>
+            <SignedInNavigator />
+          </PushProvider>
+        </MembershipProvider>
+      )}
     </MemberDataProvider>
   );
 }

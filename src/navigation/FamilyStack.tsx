@@ -4,6 +4,7 @@ import { AwayScreen } from '../screens/away/AwayScreen';
 import { ThreadScreen } from '../screens/chats/ThreadScreen';
 import { AllChoresScreen } from '../screens/chores/AllChoresScreen';
 import { ChoreDetailScreen } from '../screens/chores/ChoreDetailScreen';
+import { BoardsScreen } from '../screens/family/BoardsScreen';
 import { MemberScreen } from '../screens/family/MemberScreen';
 import { SwitchProfileScreen } from '../screens/family/SwitchProfileScreen';
 import { LinksScreen } from '../screens/links/LinksScreen';
@@ -44,6 +45,7 @@ export function FamilyStack(): ReactNode {
       />
       <Route name="Member" component={MemberScreen} />
       <Route name="SwitchProfile" component={SwitchProfileScreen} />
+      <Route name="Boards" component={BoardsScreen} />
       <Route name="Links" component={LinksScreen} />
       <Route name="Settings" component={SettingsScreen} />
       <Route name="Notifications" component={NotificationsScreen} />

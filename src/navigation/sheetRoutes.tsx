@@ -7,6 +7,7 @@ import { MoveChoreSheet } from '../screens/chores/MoveChoreSheet';
 import { ReviewChoreSheet } from '../screens/chores/ReviewChoreSheet';
 import { StartersSheet } from '../screens/chores/StartersSheet';
 import { AddChildSheet } from '../screens/family/AddChildSheet';
+import { BoardCodeSheet } from '../screens/family/BoardCodeSheet';
 import { InviteSheet } from '../screens/family/InviteSheet';
 import { PairingCodeSheet } from '../screens/family/PairingCodeSheet';
 import { ProfileEditorSheet } from '../screens/family/ProfileEditorSheet';
@@ -27,10 +28,14 @@ import { RewardEditorSheet } from '../screens/wallet/RewardEditorSheet';
 import { WalletEntrySheet } from '../screens/wallet/WalletEntrySheet';
 import { Group, Route } from './Stack';
 
+export const sheetOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+} as const;
+
 export const sheetRoutes = (
-  <Group
-    screenOptions={{ presentation: 'transparentModal', animation: 'fade', animationDuration: 150 }}
-  >
+  <Group screenOptions={sheetOptions}>
     <Route name="ChoreEditor" component={ChoreEditorSheet} />
     <Route name="ReviewChore" component={ReviewChoreSheet} />
     <Route name="MoveChore" component={MoveChoreSheet} />
@@ -50,6 +55,7 @@ export const sheetRoutes = (
     <Route name="ProfileEditor" component={ProfileEditorSheet} />
     <Route name="SetPin" component={SetPinSheet} />
     <Route name="PairingCode" component={PairingCodeSheet} />
+    <Route name="BoardCode" component={BoardCodeSheet} />
     <Route name="AddChild" component={AddChildSheet} />
     <Route name="Invite" component={InviteSheet} />
     <Route name="LinkCode" component={LinkCodeSheet} />

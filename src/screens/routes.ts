@@ -19,6 +19,7 @@ export type Routes = {
   Welcome: undefined;
   CodeSignIn: { email: string; resetsPassword: boolean };
   PairPhone: undefined;
+  PairBoard: undefined;
   ConfirmEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
@@ -77,6 +78,11 @@ export type Routes = {
   Links: undefined;
   LinkCode: undefined;
   EnterLinkCode: undefined;
+
+  Boards: undefined;
+  BoardCode: { memberIds: string[] };
+  Board: undefined;
+  LeaveBoard: undefined;
 
   Settings: undefined;
   HouseholdSettings: undefined;

@@ -17,6 +17,8 @@ export interface AccountActions {
   signInWithCode(input: AccountCallDraft<'confirmSignInCode'>): Promise<void>;
   pairPhone(input: AccountCallDraft<'pairPhone'>): Promise<void>;
   switchProfile(input: AccountCallDraft<'switchProfile'>): Promise<void>;
+  openBoard(input: AccountCallDraft<'openBoard'>): Promise<void>;
+  pairBoard(input: AccountCallDraft<'pairBoard'>): Promise<void>;
   signOutElsewhere(): Promise<void>;
   /** For an account that has nothing on the phone yet. */
   cancelSignIn(): Promise<void>;
@@ -27,7 +29,13 @@ export interface AccountActions {
 
 export function createAccountActions(backend: Backend, endpointId: string): AccountActions {
   function signInThrough<
-    Name extends 'confirmSignInCode' | 'pairPhone' | 'switchProfile' | 'signOutElsewhere',
+    Name extends
+      | 'confirmSignInCode'
+      | 'pairPhone'
+      | 'switchProfile'
+      | 'openBoard'
+      | 'pairBoard'
+      | 'signOutElsewhere',
   >(name: Name, input: AccountCallDraft<Name>): Promise<void> {
     return changeSignIn(backend, () => callAccount(backend, name, input));
   }
@@ -39,6 +47,8 @@ export function createAccountActions(backend: Backend, endpointId: string): Acco
     signInWithCode: (input) => signInThrough('confirmSignInCode', input),
     pairPhone: (input) => signInThrough('pairPhone', { ...input, endpointId }),
     switchProfile: (input) => signInThrough('switchProfile', { ...input, endpointId }),
+    openBoard: (input) => signInThrough('openBoard', { ...input, endpointId }),
+    pairBoard: (input) => signInThrough('pairBoard', { ...input, endpointId }),
     signOutElsewhere: () => signInThrough('signOutElsewhere', {}),
     cancelSignIn: () => signOut(backend),
     createHousehold: (input) => callAccount(backend, 'createHousehold', input),

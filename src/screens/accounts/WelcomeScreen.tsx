@@ -93,6 +93,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             label={t('accounts.childsPhone')}
             onPress={() => navigation.navigate('PairPhone')}
           />
+          <Button
+            look="plain"
+            label={t('board.thisIsOne')}
+            onPress={() => navigation.navigate('PairBoard')}
+          />
           <LegalLinks />
         </View>
       </Scroll>

@@ -37,6 +37,12 @@ function ParentTools(): ReactNode {
         />
       </View>
       <SectionLabel text={t('family.life')} />
+      <Row
+        icon="tablet"
+        title={t('board.title')}
+        detail={t('board.summary')}
+        onPress={() => navigation.navigate('Boards')}
+      />
       {maySetAbsences(me) && (
         <Row
           icon="luggage"

@@ -17,6 +17,7 @@ export function useDepartureQuestion(member: Member): typeof afterConfirming {
     const preview = await previewDeparture({ memberId: member.id });
     const affected = [
       ['phones', preview.childIdsWithPhones.map(nameOf)],
+      ['boards', preview.idsOnBoards.map(nameOf)],
       ['links', preview.linkedFamilyNames],
       ['feeds', preview.childIdsWithFeeds.map(nameOf)],
       ['invited', preview.invitedIds.map(nameOf)],

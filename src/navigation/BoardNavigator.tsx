@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ToastHost } from '../components/ToastHost';
+import { HomeProvider } from '../context/HomeContext';
+import { useBoardHome } from '../hooks/board/useBoardHome';
+import { BoardOpeningScreen } from '../screens/board/BoardOpeningScreen';
+import { BoardScreen } from '../screens/board/BoardScreen';
+import { LeaveBoardSheet } from '../screens/board/LeaveBoardSheet';
+import { sheetOptions } from './sheetRoutes';
+import { Route, Stack } from './Stack';
+
+export function BoardNavigator({
+  householdId,
+  deviceId,
+}: {
+  householdId: string;
+  deviceId: string;
+}): ReactNode {
+  const home = useBoardHome(householdId, deviceId);
+  const { data } = home;
+  if (!data) return <BoardOpeningScreen live={home} />;
+  return (
+    <HomeProvider {...data}>
+      <Stack>
+        <Route name="Board">
+          {() => (
+            <ToastHost>
+              <BoardScreen people={data.everyone} isOffline={home.status === 'offline'} />
+            </ToastHost>
+          )}
+        </Route>
+        <Route name="LeaveBoard" component={LeaveBoardSheet} options={sheetOptions} />
+      </Stack>
+    </HomeProvider>
+  );
+}
