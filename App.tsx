@@ -13,10 +13,12 @@ import { PhoneStateProvider } from './src/context/PhoneStateContext';
 import { ServicesContext, type Services } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
+import { useUprightPhone } from './src/hooks/ui/useUprightPhone';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { fontFiles } from './src/theme/fonts';
 
 export function App({ services }: { services: Services }): ReactNode {
+  useUprightPhone();
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   if (!areFontsLoaded && !fontError) return null;
 

@@ -10,10 +10,16 @@ module.exports = {
   scheme: 'chorelark',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, buildNumber: '1', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    config: { usesNonExemptEncryption: false },
+    supportsTablet: true,
+    // For iPhones, as Expo gives iPads all four. `orientation` would hold Android tablets upright too.
+    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+  },
   android: {
     package: APP_ID,
     versionCode: 1,

@@ -1,18 +1,11 @@
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  orientation,
-  userInterfaceStyle,
-} = require('../../app.config');
+const { name, slug, scheme, version, userInterfaceStyle, ios } = require('../../app.config');
 
 module.exports = {
   name,
   slug,
   scheme,
   version,
-  orientation,
   userInterfaceStyle,
+  ios: { supportsTablet: ios.supportsTablet, infoPlist: ios.infoPlist },
   platforms: ['ios', 'android', 'web'],
 };

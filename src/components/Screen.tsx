@@ -7,6 +7,7 @@ import { t } from '../i18n/translate';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useColumn } from './useColumn';
 
 interface Props extends PropsWithChildren {
   /** Without one, the screen draws its own header. */
@@ -42,8 +43,12 @@ function Header({ title, action }: Props): ReactNode {
 }
 
 function OfflineStrip(): ReactNode {
+  const { gutter } = useColumn();
   return (
-    <View className="flex-row items-center justify-center gap-2 bg-warning-tint px-5 py-1.5">
+    <View
+      style={{ marginHorizontal: -gutter }}
+      className="flex-row items-center justify-center gap-2 bg-warning-tint px-5 py-1.5"
+    >
       <Icon name="cloud-off" size={16} color="warning" />
       <Text variant="tag" color="warning" aria-live="polite" className="shrink">
         {t('common.offline')}
@@ -55,6 +60,7 @@ function OfflineStrip(): ReactNode {
 /** The frame of a full screen: clear of the status bar and the keyboard. */
 export function Screen({ title, action, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { gutter } = useColumn();
   const isOffline = useIsOffline();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

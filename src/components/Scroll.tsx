@@ -10,6 +10,7 @@ import { FlatList, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Identified } from '../../domain/paths';
 import { useFocusedFieldInView } from '../hooks/ui/useFocusedFieldInView';
+import { useColumn } from './useColumn';
 
 export const TAB_BAR_HEIGHT = 72;
 
@@ -18,14 +19,20 @@ export function useBottomGap(): number {
   return Math.max(useSafeAreaInsets().bottom, 12);
 }
 
-function useContentStyle(): ViewStyle {
+/** The frame reaches over a tablet's gutters, so that a thumb at the edge scrolls too. */
+function useScrollStyles(): Record<'frame' | 'content', ViewStyle> {
+  const { gutter } = useColumn();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = useBottomGap() + (hasTabBar ? TAB_BAR_HEIGHT : 0) + 20;
-  return { paddingHorizontal: 20, paddingTop: 4, paddingBottom, gap: 12, flexGrow: 1 };
+  return {
+    frame: { marginHorizontal: -gutter },
+    content: { paddingHorizontal: gutter + 20, paddingTop: 4, paddingBottom, gap: 12, flexGrow: 1 },
+  };
 }
 
 /** A screen's scrolling body. */
 export function Scroll({ children }: PropsWithChildren): ReactNode {
+  const { frame, content } = useScrollStyles();
   return (
     <ScrollView
       ref={useFocusedFieldInView()}
@@ -59,6 +66,7 @@ export function ScrollList<Item extends Identified>({
   isDense,
   ref,
 }: ListProps<Item>): ReactNode {
+  const { frame, content } = useScrollStyles();
   return (
     <FlatList
       ref={ref}
@@ -70,7 +78,8 @@ export function ScrollList<Item extends Identified>({
       ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
       initialNumToRender={15}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle(), isDense && { gap: 6 }]}
+      style={frame}
+      contentContainerStyle={[content, isDense && { gap: 6 }]}
     />
   );
 }

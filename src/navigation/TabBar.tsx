@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { TAB_BAR_HEIGHT, useBottomGap } from '../components/Scroll';
 import { Text } from '../components/Text';
 import { Touch } from '../components/Touch';
+import { useColumn } from '../components/useColumn';
 import { useFamily } from '../context/FamilyContext';
 import { usePalette } from '../context/ThemeContext';
 import { t } from '../i18n/translate';
@@ -79,6 +80,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { shade } = usePalette();
   const badges = useTabBadges();
   const bottom = useBottomGap();
+  const { gutter } = useColumn();
   const { me } = useFamily();
   const hasAddButton = state.routeNames[state.index] === 'Today' && may(me, 'assignChores');
   if (useIsKeyboardUp()) return null;
@@ -87,7 +89,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       role="tablist"
       style={{
         bottom,
-        marginRight: hasAddButton ? ROOM_FOR_ADD_BUTTON : 0,
+        marginLeft: gutter,
+        marginRight: gutter + (hasAddButton ? ROOM_FOR_ADD_BUTTON : 0),
         height: TAB_BAR_HEIGHT,
         boxShadow: `0 8px 24px ${shade}`,
       }}

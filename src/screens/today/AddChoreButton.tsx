@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { TAB_BAR_HEIGHT, useBottomGap } from '../../components/Scroll';
 import { Touch } from '../../components/Touch';
+import { useColumn } from '../../components/useColumn';
 import { usePalette } from '../../context/ThemeContext';
 import { t } from '../../i18n/translate';
 
@@ -13,10 +14,11 @@ export const ROOM_FOR_ADD_BUTTON = SIZE + 6;
 
 export function AddChoreButton({ onPress }: { onPress(): void }): ReactNode {
   const { shade } = usePalette();
+  const { gutter } = useColumn();
   const bottom = useBottomGap() + (TAB_BAR_HEIGHT - SIZE) / 2;
   return (
     <View
-      style={{ bottom, boxShadow: `0 6px 16px ${shade}` }}
+      style={{ bottom, marginRight: gutter, boxShadow: `0 6px 16px ${shade}` }}
       className="absolute right-5 rounded-full"
     >
       <Touch

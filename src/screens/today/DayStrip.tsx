@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { range } from '../../../domain/collections';
 import { addDays, type Day } from '../../../domain/time/days';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
+import { useColumn } from '../../components/useColumn';
 import { useFamily } from '../../context/FamilyContext';
 import { useDaysLeftUndone } from '../../hooks/chores/useDaysLeftUndone';
 import { formatDay, formatDayOfMonth, formatRelativeDay } from '../../i18n/format';
@@ -22,7 +23,10 @@ interface Props {
 
 export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const { today } = useFamily();
-  const { width } = useWindowDimensions();
+  const { width, gutter } = useColumn();
+  // On a phone the strip runs off the screen's edges. On a tablet it ends where the cards do.
+  const overhang = gutter > 0 ? 0 : MARGIN;
+  const shownWidth = width - 2 * (MARGIN - overhang);
   const strip = useRef<ScrollView>(null);
   const markedDays = useDaysLeftUndone(memberId, addDays(today, -DAYS_EACH_WAY));
   const days = range(2 * DAYS_EACH_WAY + 1).map((index) => addDays(today, index - DAYS_EACH_WAY));
@@ -34,10 +38,10 @@ export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
       showsHorizontalScrollIndicator={false}
       // Today is in the middle.
       onContentSizeChange={(contentWidth) =>
-        strip.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
+        strip.current?.scrollTo({ x: (contentWidth - shownWidth) / 2, animated: false })
       }
-      style={{ marginHorizontal: -MARGIN }}
-      contentContainerStyle={{ gap: GAP, paddingHorizontal: MARGIN }}
+      style={{ marginHorizontal: -overhang }}
+      contentContainerStyle={{ gap: GAP, paddingHorizontal: overhang }}
     >
       {days.map((one) => {
         const isChosen = one === day;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/Text';
+import { useColumn } from '../../components/useColumn';
 
 export interface Flight {
   id: string;
@@ -18,12 +19,13 @@ export interface Flight {
   y: number;
 }
 
-/** Where the greeting card's balance sits, from the top right of the safe area. */
+/** Where the greeting card's balance sits, from the top right of the screen's content. */
 const BALANCE_OFFSET = { x: 130, y: 80 };
 
 /** Flies to the balance and fades. Under reduced motion it starts at its unseen end. */
 export function FlyingReward({ text, x, y }: Flight): ReactNode {
-  const targetX = useWindowDimensions().width - BALANCE_OFFSET.x;
+  const { gutter, width } = useColumn();
+  const targetX = gutter + width - BALANCE_OFFSET.x;
   const targetY = useSafeAreaInsets().top + BALANCE_OFFSET.y;
   const progress = useSharedValue(0);
   useEffect(
