@@ -3,6 +3,7 @@ import { chatCommands } from './chats/commands';
 import { choreCommands, type ChoreResults } from './chores/commands';
 import type { Changes } from './edits/changes';
 import type { EditName } from './edits/editRules';
+import { eventCommands } from './events/commands';
 import { familyCommands, type FamilyResults } from './family/commands';
 import { idSchema, parseInput } from './input';
 import { linkCommands, type LinkResults } from './links/commands';
@@ -15,6 +16,7 @@ import { walletCommands, type WalletResults } from './wallet/commands';
 export const commandSchemas = {
   ...familyCommands,
   ...choreCommands,
+  ...eventCommands,
   ...walletCommands,
   ...listCommands,
   ...chatCommands,

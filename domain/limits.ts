@@ -13,6 +13,7 @@ export const limits = {
   chatGroups: 20,
   familyLinks: 10,
   absences: 50,
+  eventDays: 60,
   rewards: 50,
   goalsPerChild: 10,
   waitingRequestsPerMember: 20,

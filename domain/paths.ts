@@ -3,6 +3,7 @@ import type { Chore } from './chores/chore';
 import type { Occurrence } from './chores/occurrence';
 import type { Tally } from './chores/tally';
 import type { Device } from './devices/device';
+import type { FamilyEvent } from './events/event';
 import type { Household, User } from './family/household';
 import type { Member } from './family/member';
 import type { FamilyLink } from './links/link';
@@ -33,6 +34,7 @@ export const paths = {
   chores: inHousehold<Chore>('chores'),
   occurrences: inHousehold<Occurrence>('occurrences'),
   tallies: inHousehold<Tally>('tallies'),
+  events: inHousehold<FamilyEvent>('events'),
   wallets: inHousehold<StoredWallet>('wallets'),
   ledger: inHousehold<LedgerEntry>('ledger'),
   allowances: inHousehold<Allowance>('allowances'),

@@ -21,6 +21,8 @@ export type InputReason =
   | 'timeInvalid'
   | 'dateInPast'
   | 'endsBeforeStart'
+  | 'eventEndsTooEarly'
+  | 'eventTooLong'
   | 'pickSomeone'
   | 'pickADay'
   | 'pickAWeek'

@@ -29,7 +29,7 @@ const weekdays = setOf(weekdaySchema, 7);
 const repeatDays = v.optional(v.pipe(weekdays, v.nonEmpty(because('pickADay'))), []);
 
 /** Fields that belong to another kind of repeat are dropped. */
-export const scheduleSchema = v.variant('repeat', [
+export const calendarScheduleSchema = v.variant('repeat', [
   v.object({ ...span, repeat: v.picklist(simpleRepeats) }),
   v.object({ ...span, repeat: v.literal('chosenDays'), repeatDays }),
   v.object({ ...span, repeat: v.picklist(['everyFewDays', 'everyFewMonths']), repeatEvery }),
@@ -52,6 +52,10 @@ export const scheduleSchema = v.variant('repeat', [
       [],
     ),
   }),
+]);
+
+export const scheduleSchema = v.variant('repeat', [
+  ...calendarScheduleSchema.options,
   v.object({ ...span, repeat: v.literal('afterDone'), repeatEvery }),
 ]);
 
