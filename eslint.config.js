@@ -23,6 +23,7 @@ const serverLayers = [
   'family',
   'export',
   'calendar',
+  'events',
   'chores',
   'premium',
   'wallet',

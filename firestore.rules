@@ -124,6 +124,10 @@ service cloud.firestore {
         allow read: if isBoardOf(resource.data.assigneeId);
       }
 
+      match /events/{eventId} {
+        allow read: if isParent(householdId);
+        allow read: if isMember(householdId) && resource.data.audienceIds.hasAny([request.auth.uid, 'everyone']);
+        allow read: if isBoard() && resource.data.audienceIds.hasAny(idsOnBoard().concat(['everyone']));
       }
 
       match /devices/{deviceId} {

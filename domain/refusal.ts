@@ -100,6 +100,8 @@ type ChoreReason =
   | 'absenceGone'
   | 'absenceLimit';
 
+type EventReason = 'eventGone' | 'eventDayGone' | 'eventLimit' | 'deletedDaysLimit';
+
 type WalletReason =
   | 'balanceTooLow'
   | 'balanceReserved'
@@ -163,6 +165,7 @@ export type Reason =
   | AccessReason
   | FamilyReason
   | ChoreReason
+  | EventReason
   | WalletReason
   | SharingReason
   | PremiumReason

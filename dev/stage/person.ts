@@ -131,6 +131,25 @@ export class Person {
     return this.send('tickChore', this.occurrence(choreId, dueDate));
   }
 
+  /** Unless told otherwise: football, once, today from 17:00 to 18:00. */
+  async saveEvent(
+    people: Person[],
+    fields: Partial<TypedInput<'saveEvent'>> = {},
+  ): Promise<{ eventId: string }> {
+    const event: TypedInput<'saveEvent'> = {
+      eventId: randomUUID(),
+      title: 'Football',
+      memberIds: people.map(({ id }) => id),
+      dueDate: this.stage.today,
+      startTime: '17:00',
+      endTime: '18:00',
+      repeat: 'none',
+      ...fields,
+    };
+    await this.send('saveEvent', event);
+    return { eventId: event.eventId };
+  }
+
   credit(member: Person, amount: string, unit: Unit = 'money'): Promise<void> {
     return this.send('adjustWallet', {
       memberId: member.id,

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { idSchema, parseInput, setOf } from '../input';
 import { limits } from '../limits';
+import { Refusal } from '../refusal';
 
 /** How a list of members travels, so that two parents can each add or remove someone. */
 const memberChangesSchema = v.object({
@@ -26,7 +27,9 @@ function isMemberList(field: string, value: unknown): value is string[] {
 }
 
 /** Order matters for turns: from Sam, Mia to Mia, Sam, it is Sam who was added again at the end. */
-function memberChangesBetween(before: string[], after: string[]): MemberChanges {
+function memberChangesBetween(before: string[], after: string[]): MemberChanges | [] {
+  // Picking nobody is a choice of its own: it makes an event the whole family's.
+  if (after.length === 0) return [];
   const places = after.map((id) => before.indexOf(id));
   const firstAdded = places.findIndex((place, index) => place <= (places[index - 1] ?? -1));
   return {
@@ -35,9 +38,12 @@ function memberChangesBetween(before: string[], after: string[]): MemberChanges 
   };
 }
 
-function withMemberChanges(stored: string[], changes: unknown): string[] {
+/** Two parents' removals must not add up to a choice of nobody. */
+function withMemberChanges(field: string, stored: string[], changes: unknown): string[] {
   const { added, removed } = parseInput(memberChangesSchema, changes);
-  return [...stored.filter((id) => !removed.includes(id) && !added.includes(id)), ...added];
+  const ids = [...stored.filter((id) => !removed.includes(id) && !added.includes(id)), ...added];
+  if (ids.length === 0 && stored.length > 0) throw new Refusal('pickSomeone', { field });
+  return ids;
 }
 
 /** The fields that differ, each with those that it has to travel `together` with. */
@@ -76,7 +82,7 @@ export function withChanges(stored: Fields, changes: Fields): Fields {
     .map(([field, change]) => {
       const earlier = stored[field];
       const isRelative = isMemberList(field, earlier) && !Array.isArray(change);
-      return [field, isRelative ? withMemberChanges(earlier, change) : change];
+      return [field, isRelative ? withMemberChanges(field, earlier, change) : change];
     });
   return { ...stored, ...Object.fromEntries(changed) };
 }

@@ -2,8 +2,11 @@ import { isInChat, type ChatGroup } from '../chats/chat';
 import type { Trip, TwoHomes } from '../chores/absence';
 import { termsOf, type Chore } from '../chores/chore';
 import type { CommandInput } from '../commands';
+import { eventCommands } from '../events/commands';
+import type { EventRule } from '../events/event';
 import type { Household } from '../family/household';
 import type { Member } from '../family/member';
+import { parseInput } from '../input';
 import type { List } from '../lists/list';
 import { scheduleOf } from '../schedule/schedule';
 import type { Allowance } from '../wallet/allowance';
@@ -17,6 +20,10 @@ import type { Reward } from '../wallet/spending';
 export function choreDraftOf(chore: Chore): CommandInput<'saveChore'> {
   const { id, notes, assigneeIds } = chore;
   return { ...termsOf(chore), ...scheduleOf(chore), choreId: id, notes, assigneeIds };
+}
+
+export function eventDraftOf(event: EventRule): CommandInput<'saveEvent'> {
+  return parseInput(eventCommands.saveEvent, { ...event, eventId: event.id });
 }
 
 export function tripDraftOf({ id, memberId, from, through }: Trip): CommandInput<'saveTrip'> {

@@ -22,6 +22,11 @@ export const editRules = {
     together: [['rewardAmount', 'rewardUnit'], [...scheduleFields]],
     gone: 'choreGone',
   },
+  saveEvent: {
+    id: 'eventId',
+    together: [['startTime', 'endTime', 'extraDays'], [...scheduleFields]],
+    gone: 'eventGone',
+  },
   saveTrip: { id: 'absenceId', together: [['from', 'through']], gone: 'absenceGone' },
   saveTwoHomes: { id: 'memberId', together: [['from', 'awayDays']], gone: 'absenceGone' },
   saveAllowance: {

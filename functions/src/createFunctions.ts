@@ -99,6 +99,7 @@ export function createFunctions(getServer: () => Server) {
     recheckPurchases: every(15, 'recheckPurchases'),
     markMissed: every(60, 'markMissed'),
     extendSeries: every(60, 'extendSeries'),
+    advanceEvents: every(60, 'advanceEvents'),
     payAllowances: every(60, 'payAllowances'),
     payInterest: every(60, 'payInterest'),
     payOutAutomatically: every(60, 'payOutAutomatically'),

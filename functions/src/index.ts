@@ -32,6 +32,7 @@ export const {
   recheckPurchases,
   markMissed,
   extendSeries,
+  advanceEvents,
   payAllowances,
   payInterest,
   payOutAutomatically,

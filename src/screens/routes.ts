@@ -45,6 +45,7 @@ export type Routes = {
   TripEditor: { trip: Trip } | undefined;
   TwoHomesEditor: ForMember;
 
+  EventEditor: { draft: CommandInput<'saveEvent'>; onlyDay?: Day };
   MemberWallet: ForMember;
   WalletEntry: ForMember & {
     kind: 'credit' | 'debit' | 'payout';

@@ -108,6 +108,12 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     },
     saveTwoHomes: { needs: 'assignChores', input: { ...forSam, from: today, awayDays: [3] } },
     deleteAbsence: { needs: 'assignChores', input: { absenceId: 'trip' } },
+    saveEvent: { needs: 'assignChores', input: { ...(await jo.saveEvent([sam])), title: 'Judo' } },
+    deleteEventDay: {
+      needs: 'assignChores',
+      input: { ...(await jo.saveEvent([sam], { repeat: 'daily' })), day: later },
+    },
+    deleteEvent: { needs: 'assignChores', input: await jo.saveEvent([sam]) },
     adjustWallet: { needs: 'editWallet', input: { ...forSam, ...price, reason: 'Gift' } },
     recordPayout: { needs: 'editWallet', input: { ...forSam, ...price } },
     markHandedOver: { needs: 'editWallet', input: { ...forSam, amount: '1.00' } },

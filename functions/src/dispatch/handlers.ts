@@ -16,6 +16,7 @@ import { addChores, saveChore } from '../chores/saveChore';
 import { takeBackTick, tickChore } from '../chores/tickChore';
 import { tickStep } from '../chores/tickStep';
 import type { CommandScope } from '../core/scope';
+import { deleteEvent, deleteEventDay, saveEvent } from '../events/events';
 import { addChild, createInvite } from '../family/admission';
 import { createBoardCode } from '../family/boards';
 import { leaveHousehold, removeMember } from '../family/departure';
@@ -85,6 +86,9 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   saveTwoHomes,
   deleteAbsence,
 
+  saveEvent,
+  deleteEvent,
+  deleteEventDay,
   adjustWallet,
   recordPayout,
   markHandedOver,

@@ -1,5 +1,6 @@
 import { extendSeries } from '../chores/extendSeries';
 import { markMissed } from '../chores/markMissed';
+import { advanceEvents } from '../events/storeEvent';
 import { expireChallenges } from '../premium/challenges';
 import { recheckPurchases } from '../premium/recheckPurchases';
 import { sendReminders } from '../reminders/sendReminders';
@@ -15,6 +16,7 @@ export const jobs = {
   finishFollowUps,
   markMissed,
   extendSeries,
+  advanceEvents,
   payAllowances,
   payInterest,
   payOutAutomatically,

@@ -7,6 +7,7 @@ import {
   allowanceDraftOf,
   chatDraftOf,
   choreDraftOf,
+  eventDraftOf,
   goalDraftOf,
   householdDraftOf,
   listDraftOf,
@@ -38,6 +39,10 @@ const storedDrafts: { [Name in EditName]: Loader<Name> } = {
   async saveChore({ transaction, household }, id) {
     const chore = await transaction.get(paths.chores(household.id), id);
     return chore && choreDraftOf(atPresentPrice(chore, household));
+  },
+  async saveEvent({ transaction, household }, id) {
+    const event = await transaction.get(paths.events(household.id), id);
+    return event && eventDraftOf(event);
   },
   async saveTrip({ household }, id) {
     const absence = household.absences.find((one) => one.id === id);

@@ -5,9 +5,10 @@ import type { Member } from '../../../domain/family/member';
 import { paths, type Identified, type Path } from '../../../domain/paths';
 import { forEachDue } from '../core/forEachDue';
 import { receiptsPath } from '../core/receipts';
-import { transact, type Run } from '../core/scope';
+import { transact, transactIn, type Run } from '../core/scope';
 import { digestOf } from '../core/secrets';
 import { pagesOf } from '../database/pages';
+import { takeOffEvent } from '../events/storeEvent';
 
 /** A chore that is left to nobody goes. If it is in someone else's history, only its notes do. */
 async function deleteChoreIfTheirs(
@@ -25,6 +26,18 @@ async function deleteChoreIfTheirs(
   } else {
     await chore.update({ notes: null });
   }
+}
+
+function eraseFromPastEvents(run: Run, householdId: string, memberId: string): Promise<void> {
+  const path = paths.events(householdId);
+  return forEachDue(
+    run.database.collection(path).where('memberIds', 'array-contains', memberId),
+    ({ id }) =>
+      transactIn(run, householdId, async (scope) => {
+        const event = await scope.transaction.get(path, id);
+        if (event) takeOffEvent(scope, event, memberId);
+      }),
+  );
 }
 
 function withReplaced(value: unknown, oldId: string, newId: string): unknown {
@@ -62,9 +75,10 @@ export async function eraseTraces(run: Run, { id: memberId, householdId }: Membe
   await forEachDue(run.database.collection(paths.chores(householdId)), (chore) =>
     deleteChoreIfTheirs(run, chore, memberId),
   );
+  await eraseFromPastEvents(run, householdId, memberId);
   // The same on a second try, so that a ledger entry still leads to its occurrence.
   const nobodysId = digestOf(`erased ${householdId} ${memberId}`).slice(0, 32);
-  for (const path of [paths.chores, paths.occurrences, paths.ledger, receiptsPath]) {
+  for (const path of [paths.chores, paths.occurrences, paths.events, paths.ledger, receiptsPath]) {
     await replaceIdIn(run, path(householdId), memberId, nobodysId);
   }
 }

@@ -9,6 +9,7 @@ import { dayAt } from '../../../domain/time/zones';
 import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
 import { startReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
+import { rescheduleEvents } from '../events/storeEvent';
 import { copyIntoLinks } from '../links/links';
 import { rescheduleChallenges } from '../premium/challenges';
 import { rescheduleAllowances } from '../wallet/allowances';
@@ -22,6 +23,7 @@ async function followTimeZone(scope: HouseholdScope, before: Household): Promise
   });
   startReplanning(scope, null);
   scheduleAutoPayout(scope, nextPayoutDay(before));
+  await rescheduleEvents(scope);
   await rescheduleAllowances(scope);
   await rescheduleChallenges(scope);
 }

@@ -1,0 +1,59 @@
+import isEqual from 'fast-deep-equal';
+import { without } from '../../../domain/collections';
+import type { EventRule, FamilyEvent } from '../../../domain/events/event';
+import { eventLookupsOf } from '../../../domain/events/eventDays';
+import { nextEventReminderAt } from '../../../domain/events/eventReminders';
+import { paths } from '../../../domain/paths';
+import { addDays } from '../../../domain/time/days';
+import { forEachDue } from '../core/forEachDue';
+import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+
+export function storeEvent(
+  scope: HouseholdScope,
+  rule: EventRule,
+  earlier: FamilyEvent | null,
+): void {
+  const { transaction, household, now } = scope;
+  const { timeZone } = household;
+  const next = nextEventReminderAt(rule, timeZone, now);
+  // A reminder that is due, or that quiet hours hold, stays. It is checked again as it is sent.
+  const waiting =
+    earlier && !isEqual(earlier.remindAt, nextEventReminderAt(earlier, timeZone, now))
+      ? earlier.remindAt
+      : null;
+  transaction.set(paths.events(household.id), {
+    ...rule,
+    ...eventLookupsOf(rule, todayIn(scope), timeZone),
+    remindAt: waiting && (next === null || waiting < next) ? waiting : next,
+  });
+}
+
+/** With those of the last two days, as a new time zone can turn today back. */
+export function recentEvents(scope: HouseholdScope): Promise<FamilyEvent[]> {
+  return scope.transaction.list(paths.events(scope.household.id), (query) =>
+    query.where('endsOn', '>=', addDays(todayIn(scope), -2)),
+  );
+}
+
+/** For a new time zone, in which events keep their time of day. */
+export async function rescheduleEvents(scope: HouseholdScope): Promise<void> {
+  for (const event of await recentEvents(scope)) storeEvent(scope, event, null);
+}
+
+export function advanceEvents(run: Run): Promise<void> {
+  const due = run.database.everywhere<FamilyEvent>('events').where('advanceAt', '<=', run.now);
+  return forEachDue(due, ({ id, householdId }) =>
+    transactIn(run, householdId, async (scope) => {
+      const event = await scope.transaction.get(paths.events(householdId), id);
+      if (event) storeEvent(scope, event, event);
+    }),
+  );
+}
+
+/** An event that is left to nobody goes, or it would turn into the whole family's. */
+export function takeOffEvent(scope: HouseholdScope, event: FamilyEvent, memberId: string): void {
+  if (!event.memberIds.includes(memberId)) return;
+  const memberIds = without(event.memberIds, memberId);
+  if (memberIds.length === 0) scope.transaction.delete(paths.events(event.householdId), event.id);
+  else storeEvent(scope, { ...event, memberIds }, event);
+}
