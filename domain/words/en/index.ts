@@ -5,6 +5,7 @@ import calendar from './calendar.json';
 import chats from './chats.json';
 import chores from './chores.json';
 import common from './common.json';
+import events from './events.json';
 import family from './family.json';
 import links from './links.json';
 import lists from './lists.json';
@@ -28,6 +29,7 @@ export const en = {
   chats,
   chores,
   common,
+  events,
   family,
   links,
   lists,

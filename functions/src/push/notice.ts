@@ -19,6 +19,7 @@ export type Wording =
   | ({ kind: 'amount' } & AmountWithUnit)
   | { kind: 'day'; day: Day; today: Day }
   | { kind: 'time'; time: Time }
+  | { kind: 'names'; names: string[] }
   | { kind: 'lines'; lines: Wording[] };
 
 /** A push before it is put into its recipient's words. */

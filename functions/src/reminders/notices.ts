@@ -1,41 +1,42 @@
-import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { Member } from '../../../domain/family/member';
-import type { Day } from '../../../domain/time/days';
-import { toChore, toToday } from '../push/destinations';
+import { toToday } from '../push/destinations';
 import { phrase, type Notice, type Wording } from '../push/notice';
+import type { Reminder } from './reminder';
 
 // A push holds 4 kB in all.
-const CHORES_LISTED = 5;
+const LINES_LISTED = 5;
 
-interface Reminder {
-  occurrence: Occurrence;
-  assignee: Member;
+export interface AddressedReminder {
+  reminder: Reminder;
+  /** The children for whom the recipient gets it. None if it is their own. */
+  children: Member[];
 }
 
-export function reminderNotice(reminders: Reminder[], recipient: Member, today: Day): Notice {
-  const label = ({ occurrence: { title }, assignee }: Reminder): Wording =>
-    assignee.id === recipient.id
-      ? title
-      : phrase('notices.choreOf', { name: assignee.displayName, title });
+function labelOf({ reminder: { title }, children }: AddressedReminder): Wording {
+  const names = children.map(({ displayName }) => displayName).sort();
+  return names.length > 0
+    ? phrase('notices.choreOf', { name: { kind: 'names', names }, title })
+    : title;
+}
 
+export function reminderNotice(reminders: AddressedReminder[], householdId: string): Notice {
   const [only] = reminders;
-  if (only && reminders.length === 1) {
-    const { dueDate, dueTime } = only.occurrence;
+  if (only && reminders.length === 1)
     return {
-      title: label(only),
-      body: phrase('notices.due', {
-        day: { kind: 'day', day: dueDate, today },
-        time: { kind: 'time', time: dueTime },
-      }),
-      destination: toChore(only.occurrence),
+      title: labelOf(only),
+      body: only.reminder.when,
+      destination: only.reminder.destination,
     };
-  }
-  const lines = reminders.slice(0, CHORES_LISTED).map(label);
+
+  const lines = reminders.slice(0, LINES_LISTED).map(labelOf);
   const unlisted = reminders.length - lines.length;
   if (unlisted > 0) lines.push(phrase('notices.andMore', { count: unlisted }));
+  const areChores = reminders.every(({ reminder }) => reminder.kind === 'chore');
   return {
-    title: phrase('notices.choresToDo', { count: reminders.length }),
+    title: phrase(areChores ? 'notices.choresToDo' : 'events.reminders', {
+      count: reminders.length,
+    }),
     body: { kind: 'lines', lines },
-    destination: toToday(recipient.householdId),
+    destination: toToday(householdId),
   };
 }

@@ -1,110 +1,115 @@
-import type { Occurrence } from '../../../domain/chores/occurrence';
-import { groupBy } from '../../../domain/collections';
-import { paths } from '../../../domain/paths';
-import { nextReminderAt, quietUntil } from '../../../domain/reminders/timing';
+import isEqual from 'fast-deep-equal';
+import { quietUntil } from '../../../domain/reminders/timing';
 import { after, MINUTE } from '../../../domain/time/durations';
 import { forEachDueGroup } from '../core/forEachDue';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { transact, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { matching } from '../database/documents';
 import { loadAudience, pushTo, remindedFor, type Recipient } from '../push/notify';
-import { reminderNotice } from './notices';
+import { reminderNotice, type AddressedReminder } from './notices';
+import type { Remindable, Reminder } from './reminder';
+import { reminderKinds } from './reminderKinds';
 
 const RETRY_AFTER = 5 * MINUTE;
 
-/** Puts back reminders that reached nobody, unless the work has been ticked or moved since. */
-function retryLater(scope: HouseholdScope, unsent: Occurrence[]): Promise<void> {
-  const path = paths.occurrences(scope.household.id);
-  const retryAt = after(scope.now, RETRY_AFTER);
-  return transactIn(scope, scope.household.id, async ({ transaction }) => {
-    for (const { id, dueAt } of unsent) {
-      const current = await transaction.get(path, id);
-      if (current?.status !== 'open' || current.dueAt.getTime() !== dueAt.getTime()) continue;
-      if (current.remindAt === null || current.remindAt > retryAt)
-        transaction.update(path, id, { remindAt: retryAt });
-    }
+function addressedTo(
+  recipient: Recipient,
+  due: Reminder[],
+  audience: Recipient[],
+): AddressedReminder[] {
+  return due.flatMap((reminder) => {
+    const reasons = audience.filter(
+      (member) => reminder.concerns(member) && remindedFor(member, audience).includes(recipient),
+    );
+    if (reasons.length === 0) return [];
+    return [{ reminder, children: reasons.includes(recipient) ? [] : reasons }];
   });
 }
 
 /** One message for each member, however many reminders fell due together. */
 async function deliver(
   scope: HouseholdScope,
-  due: Occurrence[],
+  due: Reminder[],
   audience: Recipient[],
 ): Promise<void> {
-  const reminders = due.flatMap((occurrence) => {
-    const assignee = audience.find(({ id }) => id === occurrence.assigneeId);
-    return assignee
-      ? remindedFor(assignee, audience).map((recipient) => ({ occurrence, assignee, recipient }))
-      : [];
-  });
-
   const outcomes = {
-    sent: new Set<Occurrence>(),
-    failed: new Set<Occurrence>(),
-    deadToken: new Set<Occurrence>(),
+    sent: new Set<Reminder>(),
+    failed: new Set<Reminder>(),
+    deadToken: new Set<Reminder>(),
   };
   await Promise.all(
-    [...groupBy(reminders, ({ recipient }) => recipient)].map(async ([recipient, theirs]) => {
+    audience.map(async (recipient) => {
+      const theirs = addressedTo(recipient, due, audience);
+      if (theirs.length === 0) return;
       for (const delivery of await pushTo(
         scope,
         recipient,
-        reminderNotice(theirs, recipient, todayIn(scope)),
-      )) {
-        for (const { occurrence } of theirs) outcomes[delivery].add(occurrence);
-      }
+        reminderNotice(theirs, scope.household.id),
+      ))
+        for (const { reminder } of theirs) outcomes[delivery].add(reminder);
     }),
   );
-  const unsent = [...outcomes.failed].filter((occurrence) => !outcomes.sent.has(occurrence));
-  if (unsent.length > 0) await retryLater(scope, unsent);
+
+  const unsent = [...outcomes.failed].filter((reminder) => !outcomes.sent.has(reminder));
+  if (unsent.length === 0) return;
+  await transact(scope, async ({ transaction, now }) => {
+    for (const reminder of unsent) await reminder.putBack(transaction, after(now, RETRY_AFTER));
+  });
 }
 
 /** Moves each reminder on before it is sent, so that a second run finds nothing to send. */
 async function remindHousehold(run: Run, householdId: string): Promise<void> {
   const { database, now } = run;
-  const path = paths.occurrences(householdId);
   // Asked for again, as one page of the job's query may hold only some of this household's.
-  const [found, audience] = await Promise.all([
-    database.list(path, (query) => query.where('remindAt', '<=', now)),
+  const [audience, ...found] = await Promise.all([
     loadAudience(database, householdId),
+    ...reminderKinds.map(async (kind) => {
+      const subjects = await database.list(kind.path(householdId), (query) =>
+        query.where('remindAt', '<=', now),
+      );
+      return { kind, ids: subjects.map(({ id }) => id) };
+    }),
   ]);
 
   await transactIn(run, householdId, async (scope) => {
     const { transaction, household } = scope;
-    const current = await transaction.getAll(
-      path,
-      found.map(({ id }) => id),
-    );
-    const due = current.filter(({ remindAt }) => remindAt !== null && remindAt <= now);
     const heldUntil = quietUntil(household, now);
-    for (const occurrence of due) {
-      transaction.update(path, occurrence.id, {
-        remindAt: heldUntil ?? nextReminderAt(occurrence, now),
-      });
+    const due: Reminder[] = [];
+    for (const { kind, ids } of found) {
+      const path = kind.path(householdId);
+      for (const subject of await transaction.getAll(path, ids)) {
+        if (subject.remindAt === null || subject.remindAt > now) continue;
+        transaction.update(path, subject.id, {
+          remindAt: heldUntil ?? kind.nextAt(scope, subject),
+        });
+        const reminder = kind.reminderOf(scope, subject);
+        if (reminder) due.push(reminder);
+      }
     }
     if (!heldUntil) transaction.afterCommit(() => deliver(scope, due, audience));
   });
 }
 
 /** When quiet hours change, what they were holding is looked at again by the next run. */
-export async function releaseHeldReminders({
-  transaction,
-  household,
-  now,
-}: HouseholdScope): Promise<void> {
+export async function releaseHeldReminders(scope: HouseholdScope): Promise<void> {
+  const { transaction, household, now } = scope;
   const heldUntil = quietUntil(household, now);
   if (heldUntil === null) return;
-  const path = paths.occurrences(household.id);
-  for (const occurrence of await transaction.list(path, (query) =>
-    query.where('remindAt', '==', heldUntil),
-  )) {
-    const isDueThenAnyway = nextReminderAt(occurrence, now)?.getTime() === heldUntil.getTime();
-    if (!isDueThenAnyway) transaction.update(path, occurrence.id, { remindAt: now });
+  for (const kind of reminderKinds) {
+    const path = kind.path(household.id);
+    for (const subject of await transaction.list(path, matching({ remindAt: heldUntil }))) {
+      const isDueThenAnyway = isEqual(kind.nextAt(scope, subject), heldUntil);
+      if (!isDueThenAnyway) transaction.update(path, subject.id, { remindAt: now });
+    }
   }
 }
 
-export function sendReminders(run: Run): Promise<void> {
-  return forEachDueGroup(
-    run.database.everywhere<Occurrence>('occurrences').where('remindAt', '<=', run.now),
-    ({ householdId }) => householdId,
-    (householdId) => remindHousehold(run, householdId),
-  );
+export async function sendReminders(run: Run): Promise<void> {
+  const remindThoseWithDue = (collection: string): Promise<void> =>
+    forEachDueGroup(
+      run.database.everywhere<Remindable>(collection).where('remindAt', '<=', run.now),
+      ({ householdId }) => householdId,
+      (householdId) => remindHousehold(run, householdId),
+    );
+  // A household that fails in the first round must not keep the second from running.
+  await remindThoseWithDue('occurrences').finally(() => remindThoseWithDue('events'));
 }
