@@ -1,14 +1,8 @@
-import { Person } from '../../dev/stage/person';
 import { renderFeed } from '../../functions/src/calendar/renderFeed';
-import { eventsIn } from '../support/calendar';
-import { parentAndChild, privateStage } from '../support/scenes';
+import { eventsIn, feedOf } from '../support/calendar';
+import { parentAndChild, privateStage, stepsNamed } from '../support/scenes';
 
 const stage = privateStage();
-
-async function feedOf(person: Person) {
-  const { url } = await person.send('getCalendarFeed', { memberId: person.id });
-  return (await renderFeed(stage.run, url))!;
-}
 
 test('a feed holds that member’s chores from 30 days back to 60 ahead', async () => {
   const { jo, sam } = await parentAndChild(stage);
@@ -55,4 +49,10 @@ test.each([
 
 test.each(['/', '/nonsense.ics', `/${'0'.repeat(48)}.ics`])('%s is no feed', async (path) => {
   expect(await renderFeed(stage.run, path)).toBeNull();
+});
+
+test('a routine is one event', async () => {
+  const jo = await stage.createHome();
+  await jo.saveChore([jo], { title: 'Bedtime', steps: stepsNamed('Bath', 'Story') });
+  expect(eventsIn(await feedOf(jo))).toMatchObject([{ summary: 'Bedtime' }]);
 });

@@ -1,17 +1,17 @@
-import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import ical, { type ICalEventData } from 'ical-generator';
 import { DAYS_AHEAD } from '../../../domain/chores/planning/plan';
+import { EVERYONE, isEventFor } from '../../../domain/events/event';
+import { eventDaysIn } from '../../../domain/events/eventDays';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
-import { after, MINUTE } from '../../../domain/time/durations';
 import { inPresentFormat } from '../../../domain/upgrade/format1';
 import { translatorFor, type Translate } from '../../../domain/words/translator';
 import { localeOf } from '../core/locale';
 import { todayIn, type Run } from '../core/scope';
+import { asText, choreEntry, eventEntry, listedStatuses } from './feedEntries';
 import { feedTokensPath, tokenInPath } from './feedTokens';
 
 const DAYS_BACK = 30;
-const EVENT_LENGTH = 15 * MINUTE;
 /** Each fetch reads every event, so calendars are asked to come back only four times a day. */
 const REFRESH_SECONDS = 6 * 60 * 60;
 
@@ -26,31 +26,6 @@ const UTC_ZONE = [
   'END:STANDARD',
   'END:VTIMEZONE',
 ];
-
-/** iCalendar text may hold no control character but a tab and an escaped line break. */
-function asText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
-}
-
-const listedStatuses = ['open', 'submitted', 'approved', 'missed', 'taken'] as const;
-
-function eventOf(occurrence: Occurrence, now: Date, t: Translate): ICalEventData | null {
-  const { householdId, choreId, plannedFor, title, dueAt } = occurrence;
-  const status = listedStatuses.find((listed) => listed === occurrence.status);
-  if (!status) return null;
-  // A one-off's event has always gone by this id, which calendars have stored.
-  const id = occurrence.kind === 'oneOff' ? `${choreId}_${plannedFor}` : occurrence.id;
-  return {
-    id: `${id}@${householdId}.chorelark`,
-    stamp: now,
-    start: dueAt,
-    end: after(dueAt, EVENT_LENGTH),
-    summary: asText(title),
-    description: t(`calendar.statuses.${status}`),
-    // A chore should not make anyone look busy.
-    transparency: ICalEventTransparency.TRANSPARENT,
-  };
-}
 
 function calendarText(memberName: string, events: ICalEventData[], t: Translate): string {
   const name = t('calendar.name', { name: asText(memberName).replace(/[\s\\;,]+/g, ' ') });
@@ -76,17 +51,33 @@ export async function renderFeed({ database, now }: Run, path: string): Promise<
   if (!household || !member?.active) return null;
 
   const today = todayIn({ household, now });
-  const occurrences = await database.list(paths.occurrences(household.id), (query) =>
-    query
-      .where('assigneeId', '==', member.id)
-      .where('status', 'in', listedStatuses)
-      .where('dueDate', '>=', addDays(today, -DAYS_BACK))
-      .where('dueDate', '<=', addDays(today, DAYS_AHEAD)),
-  );
+  const [from, through] = [addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)];
+  const [occurrences, events] = await Promise.all([
+    database.list(paths.occurrences(household.id), (query) =>
+      query
+        .where('assigneeId', '==', member.id)
+        .where('status', 'in', listedStatuses)
+        .where('dueDate', '>=', from)
+        .where('dueDate', '<=', through),
+    ),
+    database.list(paths.events(household.id), (query) =>
+      query
+        .where('audienceIds', 'array-contains-any', [member.id, EVERYONE])
+        .where('endsOn', '>=', from)
+        .where('dueDate', '<=', through)
+        .orderBy('endsOn'),
+    ),
+  ]);
+
   const t = translatorFor(localeOf(member));
+  const theirs = events.filter((event) => isEventFor(event, member.id));
+  const entries = [
+    ...occurrences.flatMap((occurrence) => choreEntry(inPresentFormat(occurrence), t) ?? []),
+    ...eventDaysIn(theirs, from, through).map((one) => eventEntry(one, household.timeZone)),
+  ];
   return calendarText(
     member.displayName,
-    occurrences.flatMap((occurrence) => eventOf(inPresentFormat(occurrence), now, t) ?? []),
+    entries.map((entry) => ({ ...entry, stamp: now })),
     t,
   );
 }

@@ -1,0 +1,50 @@
+import { ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import type { Occurrence } from '../../../domain/chores/occurrence';
+import { timesOf, type EventDay } from '../../../domain/events/eventDays';
+import { addDays, utcMidnight } from '../../../domain/time/days';
+import { after, MINUTE } from '../../../domain/time/durations';
+import type { Translate } from '../../../domain/words/translator';
+
+const CHORE_LENGTH = 15 * MINUTE;
+
+export const listedStatuses = ['open', 'submitted', 'approved', 'missed', 'taken'] as const;
+
+/** iCalendar text may hold no control character but a tab and an escaped line break. */
+export function asText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
+}
+
+export function choreEntry(occurrence: Occurrence, t: Translate): ICalEventData | null {
+  const { householdId, choreId, plannedFor, title, dueAt } = occurrence;
+  const status = listedStatuses.find((listed) => listed === occurrence.status);
+  if (!status) return null;
+  // A one-off has always gone by this id, which calendars have stored.
+  const id = occurrence.kind === 'oneOff' ? `${choreId}_${plannedFor}` : occurrence.id;
+  return {
+    id: `${id}@${householdId}.chorelark`,
+    start: dueAt,
+    end: after(dueAt, CHORE_LENGTH),
+    summary: asText(title),
+    description: t(`calendar.statuses.${status}`),
+    // A chore should not make anyone look busy.
+    transparency: ICalEventTransparency.TRANSPARENT,
+  };
+}
+
+/** Each day is an entry of its own. A repeat rule would pass over 29 February and short months. */
+export function eventEntry({ event, day }: EventDay, timeZone: string): ICalEventData {
+  const { id, householdId, title, place, notes, repeat, extraDays } = event;
+  const wholeDays = {
+    allDay: true,
+    start: utcMidnight(day),
+    end: utcMidnight(addDays(day, extraDays + 1)),
+    transparency: ICalEventTransparency.TRANSPARENT,
+  };
+  return {
+    id: `event_${repeat === 'none' ? id : `${id}_${day}`}@${householdId}.chorelark`,
+    ...(timesOf({ event, day }, timeZone) ?? wholeDays),
+    summary: asText(title),
+    location: asText(place ?? '') || null,
+    description: asText(notes ?? '') || null,
+  };
+}
