@@ -24,6 +24,7 @@ const serverLayers = [
   'export',
   'calendar',
   'events',
+  'dinners',
   'chores',
   'premium',
   'wallet',

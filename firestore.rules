@@ -105,7 +105,9 @@ service cloud.firestore {
       }
 
       match /{collection}/{documentId} {
-        allow read: if collection in ['members', 'rewards', 'lists'] && isMember(householdId);
+        allow read: if collection in ['members', 'rewards', 'lists', 'shoppingMemory', 'dinners', 'cookbooks']
+          && isMember(householdId);
+        allow read: if collection == 'dinners' && isBoard();
         allow read: if collection in ['wallets', 'allowances'] && isParent(householdId);
         allow get: if collection in ['wallets', 'allowances'] && isSelfOrParent(documentId);
         allow read: if collection in ['ledger', 'tallies', 'challenges', 'spendRequests']

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { chatCommands } from './chats/commands';
 import { choreCommands, type ChoreResults } from './chores/commands';
+import { dinnerCommands } from './dinners/commands';
 import type { Changes } from './edits/changes';
 import type { EditName } from './edits/editRules';
 import { eventCommands } from './events/commands';
@@ -17,6 +18,7 @@ export const commandSchemas = {
   ...familyCommands,
   ...choreCommands,
   ...eventCommands,
+  ...dinnerCommands,
   ...walletCommands,
   ...listCommands,
   ...chatCommands,

@@ -43,7 +43,7 @@ export function parseInput<Output>(
   return checked.output;
 }
 
-function trimmedText(limit: number): v.GenericSchema<string> {
+export function trimmedText(limit: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.transform(repaired),

@@ -16,6 +16,7 @@ export const limits = {
   comingEvents: 300,
   eventDays: 60,
   deletedDaysPerEvent: 500,
+  dishes: 100,
   rewards: 50,
   goalsPerChild: 10,
   waitingRequestsPerMember: 20,
@@ -41,6 +42,7 @@ export const textLimits = {
   title: 80,
   listItem: 120,
   reason: 200,
+  ingredients: 1000,
   message: 2000,
   notes: 2000,
 } as const;

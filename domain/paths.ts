@@ -3,6 +3,7 @@ import type { Chore } from './chores/chore';
 import type { Occurrence } from './chores/occurrence';
 import type { Tally } from './chores/tally';
 import type { Device } from './devices/device';
+import type { Cookbook, Dinner } from './dinners/dinner';
 import type { FamilyEvent } from './events/event';
 import type { Household, User } from './family/household';
 import type { Member } from './family/member';
@@ -35,6 +36,8 @@ export const paths = {
   occurrences: inHousehold<Occurrence>('occurrences'),
   tallies: inHousehold<Tally>('tallies'),
   events: inHousehold<FamilyEvent>('events'),
+  dinners: inHousehold<Dinner>('dinners'),
+  cookbooks: inHousehold<Cookbook>('cookbooks'),
   wallets: inHousehold<StoredWallet>('wallets'),
   ledger: inHousehold<LedgerEntry>('ledger'),
   allowances: inHousehold<Allowance>('allowances'),

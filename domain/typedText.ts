@@ -60,3 +60,13 @@ const FIRST_CHARACTER = new RegExp(`^(?:${FLAG}|.(?:${MARK_TONE_OR_TAG}|${JOINED
 export function firstCharacterOf(text: string): string {
   return FIRST_CHARACTER.exec(text)?.[0] ?? '';
 }
+
+/** For telling whether two texts mean the same, whatever their case, accents and spaces. */
+export function folded(text: string): string {
+  // Only the accents of Latin and Greek letters: in other scripts, a mark makes another letter.
+  return withoutInvisibles(text)
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/([A-ZΑ-Ω])[\u0300-\u036f]+/g, '$1')
+    .replace(/\s/g, '');
+}

@@ -114,6 +114,8 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
       input: { ...(await jo.saveEvent([sam], { repeat: 'daily' })), day: later },
     },
     deleteEvent: { needs: 'assignChores', input: await jo.saveEvent([sam]) },
+    saveDinner: { needs: 'manageLists', input: { day: today, title: 'Soup' } },
+    deleteDinner: { needs: 'manageLists', input: { day: today } },
     adjustWallet: { needs: 'editWallet', input: { ...forSam, ...price, reason: 'Gift' } },
     recordPayout: { needs: 'editWallet', input: { ...forSam, ...price } },
     markHandedOver: { needs: 'editWallet', input: { ...forSam, amount: '1.00' } },

@@ -16,6 +16,7 @@ import { addChores, saveChore } from '../chores/saveChore';
 import { takeBackTick, tickChore } from '../chores/tickChore';
 import { tickStep } from '../chores/tickStep';
 import type { CommandScope } from '../core/scope';
+import { deleteDinner, saveDinner } from '../dinners/dinners';
 import { deleteEvent, deleteEventDay, saveEvent } from '../events/events';
 import { addChild, createInvite } from '../family/admission';
 import { createBoardCode } from '../family/boards';
@@ -89,6 +90,9 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   saveEvent,
   deleteEvent,
   deleteEventDay,
+  saveDinner,
+  deleteDinner,
+
   adjustWallet,
   recordPayout,
   markHandedOver,
