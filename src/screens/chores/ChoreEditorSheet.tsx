@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { sharings } from '../../../domain/chores/chore';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
+import { repeats, simpleRepeats } from '../../../domain/schedule/schedule';
 import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
 import { AmountField } from '../../components/form/AmountField';
@@ -29,7 +30,7 @@ import {
 } from './choreValues';
 import { reminderText } from './choreWording';
 import { NextDatesPreview } from './NextDatesPreview';
-import { RepeatFields } from './RepeatFields';
+import { RepeatFields, type RepeatChoice } from './RepeatFields';
 import { StepsField } from './StepsField';
 
 const REMINDER_MINUTES = [0, 10, 30, 60, 120, 24 * 60];
@@ -92,6 +93,10 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
     approval.onChange(isNeeded);
   }
 
+  function followRepeat(repeat: RepeatChoice): void {
+    if (repeat === 'afterDone' && values.assigneeIds.length > 1) bind('sharing').onChange('turns');
+  }
+
   const reminderMinutes = [...new Set([...REMINDER_MINUTES, ...initial.reminderOffsetsMin])];
 
   return (
@@ -121,7 +126,12 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
         label={values.repeat === 'none' ? t('chores.dueDay') : t('chores.firstDay')}
       />
       <TimeField {...bind('dueTime')} label={t('chores.dueTime')} />
-      <RepeatFields form={form} showsAll={showsMore} />
+      <RepeatFields
+        form={form}
+        offered={showsMore ? repeats : simpleRepeats}
+        offersAnEnd={showsMore}
+        onPick={followRepeat}
+      />
       {values.repeat !== 'none' && <NextDatesPreview values={values} isNew={isNew} />}
       <Toggle
         onChange={chooseApproval}

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  repeats,
-  simpleRepeats,
-  weeksOfMonth,
-  type Repeat,
-} from '../../../domain/schedule/schedule';
+import { weeksOfMonth, type Repeat } from '../../../domain/schedule/schedule';
 import { addMonths, laterDay } from '../../../domain/time/days';
+import type { TextKey } from '../../../domain/words/catalogues';
 import { Choice, MultipleChoice, optionsOf, weekdayOptions } from '../../components/form/Choice';
 import { DayField } from '../../components/form/DateFields';
 import { TextField } from '../../components/form/TextField';
@@ -13,19 +9,29 @@ import { Toggle } from '../../components/form/Toggle';
 import { useFamily } from '../../context/FamilyContext';
 import type { Form } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
-import type { ChoreValues } from './choreValues';
+import { usualRepeatFields, type ScheduleValues } from './choreValues';
 import { weekOfMonthText } from './scheduleText';
 
-const countLabels: Partial<Record<Repeat, string>> = {
-  everyFewDays: t('chores.howManyDays'),
-  everyFewWeeks: t('chores.howManyWeeks'),
-  everyFewMonths: t('chores.howManyMonths'),
-  afterDone: t('chores.howManyDaysAfter'),
+const countLabels: Partial<Record<Repeat, TextKey>> = {
+  everyFewDays: 'chores.howManyDays',
+  everyFewWeeks: 'chores.howManyWeeks',
+  everyFewMonths: 'chores.howManyMonths',
+  afterDone: 'chores.howManyDaysAfter',
 };
 
 const repeatsOnWeekdays: Repeat[] = ['chosenDays', 'everyFewWeeks', 'monthlyByWeekday'];
 
-function LastDayFields({ form }: { form: Form<ChoreValues> }): ReactNode {
+/** `yearly` is every 12 months, under a name of its own. */
+export type RepeatChoice = Repeat | 'yearly';
+
+interface Props {
+  form: Pick<Form<ScheduleValues>, 'values' | 'bind'>;
+  offered: readonly RepeatChoice[];
+  offersAnEnd: boolean;
+  onPick?(repeat: RepeatChoice): void;
+}
+
+function LastDayFields({ form }: Pick<Props, 'form'>): ReactNode {
   const { today } = useFamily();
   const lastDay = form.bind('lastDay');
   const suggestion = addMonths(laterDay(today, form.values.dueDate), 1);
@@ -43,35 +49,32 @@ function LastDayFields({ form }: { form: Form<ChoreValues> }): ReactNode {
   );
 }
 
-export function RepeatFields({
-  form,
-  showsAll,
-}: {
-  form: Form<ChoreValues>;
-  showsAll: boolean;
-}): ReactNode {
+export function RepeatFields({ form, offered, offersAnEnd, onPick }: Props): ReactNode {
   const { household } = useFamily();
   const repeat = form.bind('repeat');
-  const countLabel = countLabels[repeat.value];
+  const isYearly =
+    offered.includes('yearly') &&
+    repeat.value === 'everyFewMonths' &&
+    form.values.repeatEvery === '12';
+  const countLabel = !isYearly && countLabels[repeat.value];
 
-  function pickRepeat(picked: Repeat): void {
-    repeat.onChange(picked);
-    if (picked === 'afterDone' && form.values.assigneeIds.length > 1)
-      form.bind('sharing').onChange('turns');
+  function pickRepeat(picked: RepeatChoice): void {
+    repeat.onChange(picked === 'yearly' ? 'everyFewMonths' : picked);
+    if (picked === 'yearly') form.bind('repeatEvery').onChange('12');
+    else if (isYearly) form.bind('repeatEvery').onChange(usualRepeatFields.repeatEvery);
+    onPick?.(picked);
   }
 
   return (
     <>
       <Choice
-        {...repeat}
+        value={isYearly ? 'yearly' : repeat.value}
         onChange={pickRepeat}
         label={t('chores.repeat')}
-        options={optionsOf<Repeat>(showsAll ? repeats : simpleRepeats, (one) =>
-          t(`chores.repeats.${one}`),
-        )}
+        options={optionsOf(offered, (one) => t(`chores.repeats.${one}`))}
       />
       {countLabel && (
-        <TextField {...form.bind('repeatEvery')} kind="wholeNumber" label={countLabel} />
+        <TextField {...form.bind('repeatEvery')} kind="wholeNumber" label={t(countLabel)} />
       )}
       {repeat.value === 'monthlyByWeekday' && (
         <MultipleChoice
@@ -87,7 +90,7 @@ export function RepeatFields({
           options={weekdayOptions(household.weekStart)}
         />
       )}
-      {showsAll && repeat.value !== 'none' && <LastDayFields form={form} />}
+      {offersAnEnd && repeat.value !== 'none' && <LastDayFields form={form} />}
     </>
   );
 }

@@ -7,11 +7,8 @@ import { timeAt, type Time } from '../../../domain/time/zones';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import type { Family } from '../../context/FamilyContext';
 
-/** The chore editor's fields: those of every kind of repeat, with text where text is typed. */
-export interface ChoreValues extends ChoreTerms {
-  choreId: string;
-  notes: string;
-  assigneeIds: string[];
+/** The fields of every kind of repeat, with text where text is typed. */
+export interface ScheduleValues {
   dueDate: Day;
   lastDay: Day | null;
   repeat: Repeat;
@@ -20,10 +17,16 @@ export interface ChoreValues extends ChoreTerms {
   repeatWeeks: WeekOfMonth[];
 }
 
+export interface ChoreValues extends Omit<ChoreTerms, 'priceVersion'>, ScheduleValues {
+  choreId: string;
+  notes: string;
+  assigneeIds: string[];
+}
+
 const USUAL_TIMES: Time[] = ['18:00', '20:00', '22:00'];
 const USUAL_REMINDER_MINUTES = 30;
 
-const usualRepeatFields = { repeatEvery: '2', repeatDays: [], repeatWeeks: [] };
+export const usualRepeatFields = { repeatEvery: '2', repeatDays: [], repeatWeeks: [] };
 
 export function valuesOfDraft(draft: CommandInput<'saveChore'>): ChoreValues {
   const values = { ...usualRepeatFields, ...draft };
