@@ -1,11 +1,12 @@
 import { TripEditorSheet } from '../screens/away/TripEditorSheet';
 import { TwoHomesEditorSheet } from '../screens/away/TwoHomesEditorSheet';
 import { ChatEditorSheet } from '../screens/chats/ChatEditorSheet';
-import { ChoreEditorSheet } from '../screens/chores/ChoreEditorSheet';
 import { GiveChoreSheet } from '../screens/chores/GiveChoreSheet';
 import { MoveChoreSheet } from '../screens/chores/MoveChoreSheet';
 import { ReviewChoreSheet } from '../screens/chores/ReviewChoreSheet';
 import { StartersSheet } from '../screens/chores/StartersSheet';
+import { ChoreOrEventSheet, EventEditorSheet } from '../screens/events/EventEditorSheet';
+import { EventSheet } from '../screens/events/EventSheet';
 import { AddChildSheet } from '../screens/family/AddChildSheet';
 import { BoardCodeSheet } from '../screens/family/BoardCodeSheet';
 import { InviteSheet } from '../screens/family/InviteSheet';
@@ -36,7 +37,9 @@ export const sheetOptions = {
 
 export const sheetRoutes = (
   <Group screenOptions={sheetOptions}>
-    <Route name="ChoreEditor" component={ChoreEditorSheet} />
+    <Route name="ChoreEditor" component={ChoreOrEventSheet} />
+    <Route name="Event" component={EventSheet} />
+    <Route name="EventEditor" component={EventEditorSheet} />
     <Route name="ReviewChore" component={ReviewChoreSheet} />
     <Route name="MoveChore" component={MoveChoreSheet} />
     <Route name="GiveChore" component={GiveChoreSheet} />

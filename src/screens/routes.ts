@@ -4,6 +4,7 @@ import type { Trip } from '../../domain/chores/absence';
 import type { ChoreReward } from '../../domain/chores/chore';
 import type { Verdict } from '../../domain/chores/commands';
 import type { CommandInput } from '../../domain/commands';
+import type { EventDay } from '../../domain/events/eventDays';
 import type { ListItem, ListType } from '../../domain/lists/list';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
@@ -33,7 +34,7 @@ export type Routes = {
   AllChores: undefined;
   ChoreDetail: { choreId: string; occurrenceId?: string; seenOn?: Day };
   ChoreEditor:
-    | { day: Day }
+    | { day: Day; title?: string; isEvent?: boolean }
     | { copyOf: CommandInput<'saveChore'> }
     | { draft: CommandInput<'saveChore'>; alwaysNeedsApproval: boolean };
   ReviewChore: { occurrenceId: string; verdict: Verdict; shownReward: ChoreReward };
@@ -45,6 +46,7 @@ export type Routes = {
   TripEditor: { trip: Trip } | undefined;
   TwoHomesEditor: ForMember;
 
+  Event: EventDay;
   EventEditor: { draft: CommandInput<'saveEvent'>; onlyDay?: Day };
   MemberWallet: ForMember;
   WalletEntry: ForMember & {

@@ -29,6 +29,7 @@ import {
   type ChoreValues,
 } from './choreValues';
 import { reminderText } from './choreWording';
+import { KindSwitch } from './KindSwitch';
 import { NextDatesPreview } from './NextDatesPreview';
 import { RepeatFields, type RepeatChoice } from './RepeatFields';
 import { StepsField } from './StepsField';
@@ -69,7 +70,7 @@ function useInitialValues(params: Routes['ChoreEditor']): ChoreValues {
   if ('draft' in params) return valuesOfDraft(params.draft);
   return 'copyOf' in params
     ? valuesOfCopy(newId, params.copyOf, family)
-    : valuesOfNewChore(newId, params.day, family, now);
+    : { ...valuesOfNewChore(newId, params.day, family, now), title: params.title ?? '' };
 }
 
 export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor'>): ReactNode {
@@ -101,6 +102,9 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
 
   return (
     <Sheet title={isNew ? t('chores.new') : t('chores.edit')} form={form}>
+      {'day' in params && values.steps.length === 0 && values.notes === '' && (
+        <KindSwitch kind="chore" title={values.title} />
+      )}
       <TextField
         {...bind('title')}
         autoFocus={isNew}
