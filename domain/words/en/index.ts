@@ -20,6 +20,7 @@ import settings from './settings.json';
 import spreadsheet from './spreadsheet.json';
 import today from './today.json';
 import wallet from './wallet.json';
+import week from './week.json';
 
 export const en = {
   accounts,
@@ -44,4 +45,5 @@ export const en = {
   spreadsheet,
   today,
   wallet,
+  week,
 };

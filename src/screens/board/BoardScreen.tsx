@@ -14,6 +14,7 @@ import { useHome } from '../../context/HomeContext';
 import { useBoardLists } from '../../hooks/board/useBoardLists';
 import { formatDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
+import { PlanStrip } from '../events/PlanStrip';
 import { BoardColumn } from './BoardColumn';
 import { FaceRow } from './FaceRow';
 import { NightShade } from './NightShade';
@@ -122,6 +123,7 @@ export function BoardScreen({
         className="flex-1 bg-page"
       >
         <Header isOffline={isOffline} isTablet={isTablet} />
+        <PlanStrip day={today} />
         <SetAsideNotice />
         {people.length === 0 ? (
           <EmptyState icon="people" title={t('board.emptyTitle')} text={t('board.emptyText')} />

@@ -22,6 +22,8 @@ import {
 import { useJustLeft } from '../../hooks/ui/useJustLeft';
 import { t } from '../../i18n/translate';
 import { ChoreRow } from '../chores/ChoreRow';
+import { PlanStrip } from '../events/PlanStrip';
+import { useOpenEvent } from '../events/useOpenEvent';
 import { AddChoreButton } from './AddChoreButton';
 import { ApprovalRow } from './ApprovalRow';
 import { ApprovalsHeading } from './ApprovalsHeading';
@@ -47,6 +49,7 @@ function useChosenDay(): [Day, (day: Day) => void] {
 
 export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   const { me, members, everyone, today } = useFamily();
   const [day, chooseDay] = useChosenDay();
   const [pickedId, setPickedId] = useState<string | null>(null);
@@ -127,6 +130,11 @@ export function TodayScreen(): ReactNode {
                 onPick={chooseDay}
               />
             )}
+            <PlanStrip
+              day={day}
+              onOpenEvent={openEvent}
+              onOpenDinner={() => navigation.navigate('Week', { day })}
+            />
           </>
         }
         footer={
