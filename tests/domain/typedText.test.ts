@@ -3,7 +3,7 @@ import { commandSchemas } from '../../domain/commands';
 import { codeInInviteLink, codeSchema } from '../../domain/family/codes';
 import { initialOf } from '../../domain/family/initial';
 import { checkInput, idSchema, parseInput, requiredText } from '../../domain/input';
-import { itemsInText } from '../../domain/lists/edits';
+import { folded } from '../../domain/typedText';
 
 test('an e-mail address loses its case and spaces', () => {
   expect(parseInput(emailSchema, ' Jo@Example.COM ')).toBe('jo@example.com');
@@ -57,11 +57,12 @@ test.each(['../other', 'a/b', '__id__', ''])('“%s” cannot be an id', (id) =>
   expect(() => parseInput(idSchema, id)).toThrow('invalidInput');
 });
 
-test('pasted lines become items, without bullets or blank lines', () => {
-  expect(itemsInText('- Milk\r\n\r\n • 2 eggs \n- [ ] Jam\n-18° peas')).toEqual([
-    'Milk',
-    '2 eggs',
-    'Jam',
-    '-18° peas',
-  ]);
+test.each([
+  ['Crème  fraîche ', 'creme fraiche', true],
+  ['Süßkartoffel', 'SUSSKARTOFFEL', true],
+  ['Ice cream', 'icecream', true],
+  ['パン', 'ハン', false],
+  ['Milk', 'Oat milk', false],
+])('that “%s” and “%s” mean the same is %s', (first, second, isTheSame) => {
+  expect(folded(first) === folded(second)).toBe(isTheSame);
 });
