@@ -9,6 +9,7 @@ import type { Household, User } from './family/household';
 import type { Member } from './family/member';
 import type { FamilyLink } from './links/link';
 import type { List, ListItem } from './lists/list';
+import type { ShoppingMemory } from './lists/shoppingMemory';
 import type { Challenge } from './premium/challenge';
 import type { DeviceToken } from './reminders/notification';
 import type { Allowance } from './wallet/allowance';
@@ -45,6 +46,7 @@ export const paths = {
   spendRequests: inHousehold<SpendRequest>('spendRequests'),
   challenges: inHousehold<Challenge>('challenges'),
   lists: inHousehold<List>('lists'),
+  shoppingMemory: inHousehold<ShoppingMemory>('shoppingMemory'),
   chatGroups: inHousehold<ChatGroup>('chatGroups'),
   devices: inHousehold<Device>('devices'),
   deviceTokens: inHousehold<DeviceToken>('deviceTokens'),

@@ -10,6 +10,7 @@ export type InputReason =
   | 'notAnEmoji'
   | 'notAPercentage'
   | 'emailInvalid'
+  | 'webLinkInvalid'
   | 'passwordTooShort'
   | 'signInCodeFormat'
   | 'codeFormat'

@@ -1,16 +1,13 @@
 import * as v from 'valibot';
 import { idSchema, requiredText, setOf } from '../input';
 import { limits, textLimits } from '../limits';
-import { cleanAmount, unitSchema } from '../wallet/typedAmount';
+import { priceSchema } from '../wallet/typedAmount';
+import { aisles } from './aisle';
 import { listTypes } from './list';
 import { isPosition } from './position';
+import { webLinkSchema } from './webLink';
 
 export const itemTextSchema = requiredText(textLimits.listItem);
-
-const targetSchema = v.pipe(
-  v.object({ amount: v.string(), unit: unitSchema }),
-  cleanAmount('amount', 'unit', 'aboveZero'),
-);
 
 const listFields = {
   listId: idSchema,
@@ -23,7 +20,11 @@ const itemFields = {
   itemId: idSchema,
   done: v.optional(v.boolean()),
   position: v.optional(v.pipe(v.string(), v.check(isPosition))),
-  target: v.nullish(targetSchema),
+  aisle: v.nullish(v.picklist(aisles)),
+  url: v.nullish(webLinkSchema),
+  target: v.nullish(priceSchema),
+  /** The household's, as the phone knew it when the price was set. */
+  priceVersion: v.optional(v.number()),
 };
 
 export const listCommands = {
@@ -35,7 +36,17 @@ export const listCommands = {
     sharedWithLinkId: v.nullish(idSchema, null),
   }),
   deleteList: v.object({ listId: idSchema }),
-  addListItem: v.object({ ...itemFields, text: itemTextSchema }),
+  addListItem: v.object({
+    ...itemFields,
+    text: itemTextSchema,
+    /** The deleted item that an Undo brings back. */
+    restoresId: v.optional(idSchema),
+  }),
   editListItem: v.object({ ...itemFields, text: v.optional(itemTextSchema) }),
-  deleteListItems: v.object({ ...listFields, itemIds: setOf(idSchema, limits.listItems) }),
+  deleteListItems: v.object({
+    ...listFields,
+    itemIds: setOf(idSchema, limits.listItems),
+    /** Spares those that someone has unticked meanwhile. */
+    onlyTicked: v.optional(v.boolean()),
+  }),
 };

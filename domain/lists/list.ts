@@ -2,6 +2,7 @@ import { isParent, may, type Member } from '../family/member';
 import { limits } from '../limits';
 import { Refusal } from '../refusal';
 import type { Amount, Unit } from '../wallet/amount';
+import type { Aisle } from './aisle';
 
 export const listTypes = ['shopping', 'task', 'wish'] as const;
 export type ListType = (typeof listTypes)[number];
@@ -18,6 +19,9 @@ export interface List {
   createdAt: Date;
 }
 
+/** All that is needed to show and edit a list's items. None of it ever changes. */
+export type ListIdentity = Pick<List, 'id' | 'householdId' | 'type'>;
+
 export interface ListItem {
   id: string;
   listId: string;
@@ -27,6 +31,13 @@ export interface ListItem {
   position: string;
   targetCost: Amount | null;
   targetUnit: Unit | null;
+  aisle?: Aisle | null;
+  /** A wish's web link. */
+  url?: string | null;
+  /** The text, folded, by which the server finds what is there already. */
+  textKey?: string;
+  /** The ids under which it was added again, as an offline phone goes on using its own. */
+  otherIds?: string[];
 }
 
 export function targetOf({
