@@ -1,5 +1,5 @@
 import type { CommandInput } from '../../../domain/commands';
-import { editedItem, newItem } from '../../../domain/lists/edits';
+import { addedAgain, editedItem, newItem, stillTicked } from '../../../domain/lists/edits';
 import {
   mayEditItems,
   requireRoomForItems,
@@ -7,26 +7,25 @@ import {
   type ListItem,
 } from '../../../domain/lists/list';
 import { paths, type Path } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
+import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
-import { requireActiveLink } from '../links/links';
-import { followWishEdit, followWishesDeleted } from './wishes';
-
-type ListAddress = Pick<CommandInput<'addListItem'>, 'listId' | 'listHouseholdId'>;
+import { matching } from '../database/documents';
+import { requireList, type ListAddress } from './requireList';
+import { recall, rememberItem } from './shopping';
+import {
+  followWishEdit,
+  followWishesDeleted,
+  followWishRestored,
+  withoutVoidPrice,
+} from './wishes';
 
 async function openList(
   scope: CommandScope,
-  { listId, listHouseholdId }: ListAddress,
+  address: ListAddress,
 ): Promise<{ list: List; items: Path<ListItem> }> {
-  const householdId = listHouseholdId ?? scope.household.id;
-  const list = await scope.transaction.get(paths.lists(householdId), listId);
-  if (!list) throw new Refusal('listGone');
-  if (householdId !== scope.household.id) {
-    if (list.sharedWithLinkId === null) throw new Refusal('listGone');
-    await requireActiveLink(scope, list.sharedWithLinkId);
-  }
+  const list = await requireList(scope, address);
   permit(mayEditItems(scope.caller, list));
-  return { list, items: paths.items(householdId, listId) };
+  return { list, items: paths.items(list.householdId, list.id) };
 }
 
 function changeCount({ transaction }: CommandScope, list: List, change: number): void {
@@ -41,14 +40,35 @@ export async function addListItem(
 ): Promise<void> {
   const { transaction } = scope;
   const { list, items } = await openList(scope, input);
-  if (await transaction.get(items, input.itemId)) return;
+  // An Undo has nothing to bring back if "Clear ticked" spared the item.
+  const ownIds = input.restoresId ? [input.itemId, input.restoresId] : [input.itemId];
+  if ((await transaction.getAll(items, ownIds)).length > 0) return;
+  const { sameItem, usualAisle } = await recall(transaction, list, input.text);
+  if (sameItem) return transaction.set(items, addedAgain(sameItem, input));
   requireRoomForItems(list.itemCount, 1);
 
   const [last] = input.position
     ? []
     : await transaction.list(items, (query) => query.orderBy('position', 'desc').limit(1));
-  transaction.set(items, newItem(input, last?.position ?? null));
+  const fields = withoutVoidPrice(scope, input);
+  const item = newItem({ ...fields, aisle: input.aisle ?? usualAisle }, last?.position ?? null);
+  transaction.set(items, item);
   changeCount(scope, list, 1);
+  await rememberItem(transaction, list, item);
+  if (input.restoresId) await followWishRestored(scope, list, input.restoresId, item);
+}
+
+async function findItem(
+  { transaction }: CommandScope,
+  items: Path<ListItem>,
+  itemId: string,
+): Promise<ListItem | undefined> {
+  const item = await transaction.get(items, itemId);
+  if (item) return item;
+  const [sameItem] = await transaction.list(items, (query) =>
+    query.where('otherIds', 'array-contains', itemId).limit(1),
+  );
+  return sameItem;
 }
 
 /** An edit of a deleted item does nothing: the delete wins. */
@@ -56,9 +76,15 @@ export async function editListItem(
   scope: CommandScope,
   edit: CommandInput<'editListItem'>,
 ): Promise<void> {
-  const { items } = await openList(scope, edit);
-  const item = await scope.transaction.get(items, edit.itemId);
-  if (item) scope.transaction.set(items, editedItem(item, edit));
+  const { list, items } = await openList(scope, edit);
+  const item = await findItem(scope, items, edit.itemId);
+  if (!item) return;
+  const recalled = edit.text ? await recall(scope.transaction, list, edit.text) : null;
+  const aisle = recalled?.usualAisle ?? item.aisle;
+  const edited = editedItem({ ...item, aisle }, withoutVoidPrice(scope, edit));
+  scope.transaction.set(items, edited);
+  if (edit.text !== undefined || edit.aisle !== undefined)
+    await rememberItem(scope.transaction, list, edited, item.text);
   await followWishEdit(scope, list, item, edited);
 }
 
@@ -67,8 +93,10 @@ export async function deleteListItems(
   input: CommandInput<'deleteListItems'>,
 ): Promise<void> {
   const { list, items } = await openList(scope, input);
-  const existing = await scope.transaction.getAll(items, input.itemIds);
-  for (const { id } of existing) scope.transaction.delete(items, id);
-  changeCount(scope, list, -existing.length);
+  const unwanted = input.onlyTicked
+    ? stillTicked(await scope.transaction.list(items, matching({ done: true })), input.itemIds)
+    : await scope.transaction.getAll(items, input.itemIds);
+  for (const { id } of unwanted) scope.transaction.delete(items, id);
+  changeCount(scope, list, -unwanted.length);
   await followWishesDeleted(scope, list, unwanted);
 }

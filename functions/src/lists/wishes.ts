@@ -1,3 +1,4 @@
+import type { CommandInput } from '../../../domain/commands';
 import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { repriced } from '../../../domain/wallet/goal';
 import type { CommandScope } from '../core/scope';
@@ -68,4 +69,13 @@ export async function followWishRestored(
   await changeWallet(scope, found.memberId, ({ goals }) => ({
     goals: goals.map((goal) => (goal.id === oldId ? { ...goal, id: wish.id } : goal)),
   }));
+}
+
+/** Leaves out a price that was on its way while a change of currency cleared the others. */
+export function withoutVoidPrice<Edit extends CommandInput<'editListItem'>>(
+  { household: { priceVersion = 0 } }: CommandScope,
+  edit: Edit,
+): Edit {
+  if (edit.target?.unit !== 'money' || edit.priceVersion === undefined) return edit;
+  return edit.priceVersion < priceVersion ? { ...edit, target: undefined } : edit;
 }

@@ -9,6 +9,7 @@ import { upgradeAccess } from './upgradeAccess';
 import { upgradeChallenges } from './upgradeChallenges';
 import { storedChoresPath, upgradeChore } from './upgradeChore';
 import { upgradeHandOver } from './upgradeHandOver';
+import { upgradeShopping } from './upgradeShopping';
 
 /** Converts one household from format 1. It is marked last, so one that is cut off is taken up again. */
 export async function upgradeHousehold(run: Run, householdId: string): Promise<void> {
@@ -26,6 +27,8 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
         await upgradeChore(database, { household, activeIds, now }, chore);
     },
   );
+
+  await upgradeShopping(run, householdId);
 
   await transactIn(run, householdId, async (scope) => {
     if (isUpgraded(scope.household)) return;

@@ -72,7 +72,9 @@ const DAMAGED = 'damaged';
 function upgradedCommand(stored: unknown, subjects: Map<string, string>): string {
   try {
     const command = v.parse(commandSchema, stored);
-    const input = parseCommand(command.name, command.input);
+    // Any price in it is older than the first change of currency that cleared prices.
+    const pricing = command.input.target ? { priceVersion: 0 } : {};
+    const input = parseCommand(command.name, { ...command.input, ...pricing });
     const { text, occurrenceId, itemId, itemIds } = command.input;
     const subject = text ?? subjects.get(occurrenceId ?? itemId ?? itemIds?.[0] ?? '') ?? '';
     const slot = occurrenceId === undefined ? null : keyOfOccurrence(occurrenceId);
