@@ -58,11 +58,3 @@ export function addedAgain(
 export function stillTicked(items: readonly ListItem[], itemIds: readonly string[]): ListItem[] {
   return items.filter((item) => item.done && itemIds.some((id) => isKnownAs(item, id)));
 }
-
-/** One item for each line of pasted text, without the bullets or boxes that notes apps add. */
-export function itemsInText(text: string): string[] {
-  return text
-    .split(/[\r\n\u2028]+/)
-    .map((line) => line.replace(/^\s*(?:[-*•◦☐]\s+)?(?:\[[ x]?\]\s+)?/i, '').trim())
-    .filter((line) => line !== '');
-}

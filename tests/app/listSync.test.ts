@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { positionAt } from '../../domain/lists/position';
 import { receiptsPath } from '../../functions/src/core/receipts';
 import { itemsSource } from '../../src/data/resources/lists';
@@ -37,7 +37,7 @@ test('two phones that edit one list through drops, restarts and lost replies end
   const property = fc.asyncProperty(
     fc.array(step, { minLength: 30, maxLength: 30 }),
     async (steps) => {
-      const listId = await jo.saveList({}, ['Bread']);
+      const listId = await jo.saveList({ type: 'task' }, ['Bread']);
       const source = itemsSource(householdId, listId);
       const receiptsBefore = (await storedIn(jo, receiptsPath)).length;
       const expectedIds = new Set((await itemsOf(jo, listId)).map(({ id }) => id));
@@ -46,15 +46,15 @@ test('two phones that edit one list through drops, restarts and lost replies end
 
       for (const { action, pick, ...rest } of steps) {
         const phone = phones[rest.phone];
-        const editor = phone.listEditor(householdId, listId);
-        const shown = () => phone.shownItems(householdId, listId);
+        const editor = phone.listEditor(householdId, listId, 'task');
+        const shown = () => phone.shownItems(householdId, listId, 'task');
         const item = shown()[pick % shown().length];
         const edits = {
           add: () => editor.add(`Item ${pick}`),
           tick: () => editor.edit(item, { done: !item.done }),
           rename: () => editor.edit(item, { text: `Name ${pick}` }),
           move: () => editor.edit(item, { position: positionAt(shown(), item.id, 0) }),
-          delete: () => editor.remove([item]),
+          delete: () => editor.remove(item),
         };
         if (action === 'drop') phone.goOffline();
         else if (action === 'reconnect') phone.goOnline();
@@ -103,4 +103,47 @@ test('an edit that is sent while its list is closed is still there when the list
   phone.goOffline();
   await phone.restart();
   expect(phone.shownItems(...list)).toMatchObject([{ text: 'Milk' }]);
+});
+
+describe('after two phones were offline', () => {
+  async function twoOfflinePhones(texts: string[]) {
+    const jo = await stage.createHome();
+    const list = [jo.householdId, await jo.saveList()] as const;
+    for (const text of texts)
+      await jo.send('addListItem', { listId: list[1], itemId: text, text, done: true });
+    const phones = [];
+    for (const person of [jo, await jo.invite('parent', 'Alex')]) {
+      const phone = await HeadlessPhone.of(person);
+      await phone.watch(itemsSource(...list));
+      phone.goOffline();
+      phones.push({
+        ...phone.listEditor(...list),
+        shown: () => phone.shownItems(...list),
+        async reconnect() {
+          phone.goOnline();
+          await phone.synced();
+        },
+      });
+    }
+    return { first: phones[0], second: phones[1] };
+  }
+
+  test('the milk that both added is one item, which takes the later phone’s tick', async () => {
+    const { first, second } = await twoOfflinePhones([]);
+    first.add('Milk');
+    second.add('milk');
+    second.edit(second.shown()[0], { done: true });
+    await first.reconnect();
+    await second.reconnect();
+    expect(second.shown()).toMatchObject([{ text: 'Milk', done: true }]);
+  });
+
+  test('Clear ticked spares what the other has unticked', async () => {
+    const { first, second } = await twoOfflinePhones(['Milk', 'Jam']);
+    second.clearTicked();
+    first.edit(first.shown()[0], { done: false });
+    await first.reconnect();
+    await second.reconnect();
+    expect(second.shown()).toMatchObject([{ text: 'Milk', done: false }]);
+  });
 });

@@ -4,8 +4,15 @@ import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { hasStep, isLastStep, withStep } from '../../../domain/chores/steps';
 import type { CommandInput } from '../../../domain/commands';
 import type { Member } from '../../../domain/family/member';
-import { editedItem, newItem } from '../../../domain/lists/edits';
-import type { ListItem } from '../../../domain/lists/list';
+import {
+  addedAgain,
+  editedItem,
+  findByText,
+  isKnownAs,
+  newItem,
+  stillTicked,
+} from '../../../domain/lists/edits';
+import type { List, ListItem, ListType } from '../../../domain/lists/list';
 import { inListOrder } from '../../../domain/lists/position';
 import type { QueuedCommand } from './queued';
 
@@ -77,30 +84,50 @@ export function withQueuedTicks(
   );
 }
 
+function withAdded(
+  items: readonly ListItem[],
+  input: CommandInput<'addListItem'>,
+  type: ListType,
+): readonly ListItem[] {
+  if (items.some((item) => isKnownAs(item, input.itemId) || item.id === input.restoresId))
+    return items;
+  const sameItem = type === 'shopping' && findByText(items, input.text);
+  if (!sameItem) return [...items, newItem(input, null)];
+  return items.map((item) => (item === sameItem ? addedAgain(item, input) : item));
+}
+
+function withListCommand(
+  items: readonly ListItem[],
+  { name, input }: QueuedCommand,
+  type: ListType,
+): readonly ListItem[] {
+  switch (name) {
+    case 'addListItem':
+      return withAdded(items, input, type);
+    case 'editListItem':
+      return items.map((item) => (isKnownAs(item, input.itemId) ? editedItem(item, input) : item));
+    case 'deleteListItems': {
+      const { itemIds, onlyTicked } = input;
+      const unwantedIds = new Set(
+        onlyTicked ? stillTicked(items, itemIds).map(({ id }) => id) : itemIds,
+      );
+      return items.filter(({ id }) => !unwantedIds.has(id));
+    }
+    case 'tickChore':
+    case 'tickStep':
+    case 'takeBackTick':
+      return items;
+  }
+}
+
 export function withQueuedEdits(
-  listId: string,
+  { id, type }: Pick<List, 'id' | 'type'>,
   stored: readonly ListItem[],
   commands: readonly QueuedCommand[],
 ): ListItem[] {
-  const items = new Map(stored.map((item) => [item.id, item]));
-  for (const { name, input } of commands) {
-    switch (name) {
-      case 'addListItem':
-        if (input.listId === listId && !items.has(input.itemId))
-          items.set(input.itemId, newItem(input, null));
-        break;
-      case 'editListItem': {
-        const item = items.get(input.itemId);
-        if (item?.listId === input.listId) items.set(item.id, editedItem(item, input));
-        break;
-      }
-      case 'deleteListItems':
-        if (input.listId === listId) input.itemIds.forEach((id) => items.delete(id));
-        break;
-      case 'tickChore':
-      case 'takeBackTick':
-        break;
-    }
-  }
-  return inListOrder([...items.values()]);
+  return inListOrder(
+    commands
+      .filter(({ input }) => 'listId' in input && input.listId === id)
+      .reduce((items, command) => withListCommand(items, command, type), stored),
+  );
 }

@@ -1,50 +1,69 @@
-import { useMemo } from 'react';
-import type { List, ListItem } from '../../../domain/lists/list';
+import { useCallback, useMemo } from 'react';
+import type { List, ListIdentity, ListItem } from '../../../domain/lists/list';
+import type { ListLayout } from '../../../domain/lists/sections';
+import type { RememberedItem } from '../../../domain/lists/shoppingMemory';
 import { useFamily } from '../../context/FamilyContext';
 import { useMemberData } from '../../context/MemberDataContext';
+import { usePhoneState } from '../../context/PhoneStateContext';
 import { useToaster } from '../../context/ToastContext';
 import { useLive, type Live, type LiveUnion } from '../../context/useLive';
+import { createListEditor, type AddedItem, type ListEditor } from '../../data/outbox/listEditor';
 import { withQueuedEdits } from '../../data/outbox/withQueued';
-import {
-  createListEditor,
-  itemsSource,
-  listSources,
-  type ListEditor,
-} from '../../data/resources/lists';
+import { itemsSource, listSources, rememberedItemsSource } from '../../data/resources/lists';
 import { t } from '../../i18n/translate';
 import { useAcrossLinks } from '../family/useLinks';
 import { useEnqueue, useQueuedCommands } from '../sync/useOutbox';
 
-export type { ListEditor };
+export type { AddedItem, ListEditor };
 
 export function useLists(): LiveUnion<List> {
   const { household } = useFamily();
   return useAcrossLinks((links) => listSources(household.id, links));
 }
 
-export function useListItems({ householdId, id: listId }: List, isWanted = true): Live<ListItem[]> {
-  const live = useLive(isWanted ? itemsSource(householdId, listId) : null);
+export function useListItems(
+  { id, householdId, type }: ListIdentity,
+  isWanted = true,
+): Live<ListItem[]> {
+  const live = useLive(isWanted ? itemsSource(householdId, id) : null);
   const commands = useQueuedCommands();
   const data = useMemo(
-    () => live.data && withQueuedEdits(listId, live.data, commands),
-    [listId, live.data, commands],
+    () => live.data && withQueuedEdits({ id, type }, live.data, commands),
+    [id, type, live.data, commands],
   );
   return { ...live, data };
 }
 
-/** Stays the same object while the items change, so that it redraws no row. */
-export function useListEditor(householdId: string, listId: string): ListEditor {
+/** What the viewer's own household has shopped for, whoever's list this is. */
+export function useRememberedItems(isWanted: boolean): RememberedItem[] {
+  const { household } = useFamily();
+  return useLive(isWanted ? rememberedItemsSource(household.id) : null).data ?? [];
+}
+
+export function useListLayout({ type }: ListIdentity): ListLayout {
+  const { groupsByAisle } = usePhoneState();
+  if (type !== 'shopping') return 'plain';
+  return groupsByAisle ? 'byAisle' : 'tickedLast';
+}
+
+export function useListEditors(): (list: ListIdentity) => ListEditor {
   const memberData = useMemberData();
   const enqueue = useEnqueue();
   const { tell } = useToaster();
-  return useMemo(
-    () =>
-      createListEditor(memberData, householdId, listId, enqueue, (items, undo) =>
+  return useCallback(
+    (list) =>
+      createListEditor(memberData, list, enqueue, (items, undo) =>
         tell(t('lists.deleted', { count: items.length, text: items[0]?.text }), {
           label: t('common.undo'),
           onPress: undo,
         }),
       ),
-    [memberData, householdId, listId, enqueue, tell],
+    [memberData, enqueue, tell],
   );
+}
+
+/** Stays the same object while the items change, so that it redraws no row. */
+export function useListEditor({ id, householdId, type }: ListIdentity): ListEditor {
+  const editorOf = useListEditors();
+  return useMemo(() => editorOf({ id, householdId, type }), [editorOf, id, householdId, type]);
 }

@@ -1,10 +1,12 @@
 import { Person } from '../../../dev/stage/person';
+import type { ListType } from '../../../domain/lists/list';
 import type { Reason } from '../../../domain/refusal';
 import type { Source } from '../../../src/data/live/source';
 import { openMemberData, type MemberData } from '../../../src/data/memberData';
+import { createListEditor } from '../../../src/data/outbox/listEditor';
 import type { Queueable } from '../../../src/data/outbox/queued';
 import { withQueuedEdits } from '../../../src/data/outbox/withQueued';
-import { createListEditor, itemsSource } from '../../../src/data/resources/lists';
+import { itemsSource } from '../../../src/data/resources/lists';
 import { eventually } from '../eventually';
 import { Device } from './device';
 import { Wire } from './wire';
@@ -32,13 +34,13 @@ export class HeadlessPhone extends Device {
     await eventually(() => expect(this.data.live.read(source).data).toBeDefined());
   }
 
-  listEditor(householdId: string, listId: string) {
-    return createListEditor(this.data, householdId, listId, this.enqueue, () => undefined);
+  listEditor(householdId: string, id: string, type: ListType = 'shopping') {
+    return createListEditor(this.data, { id, householdId, type }, this.enqueue, () => undefined);
   }
 
-  shownItems(householdId: string, listId: string) {
+  shownItems(householdId: string, listId: string, type: ListType = 'shopping') {
     return withQueuedEdits(
-      listId,
+      { id: listId, type },
       this.data.live.read(itemsSource(householdId, listId)).data!,
       this.data.outbox.commands,
     );
