@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
+import { useKeepShoppingFresh } from '../hooks/lists/useShoppingTarget';
 import { useUnfinishedPurchases } from '../hooks/premium/usePurchases';
 import { useForgetLostAccess } from '../hooks/sync/useForgetLostAccess';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
@@ -19,6 +20,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   useWaitingInvite();
   useUnfinishedPurchases();
   useForgetLostAccess();
+  useKeepShoppingFresh();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import type { List } from '../../../domain/lists/list';
 import type { appearances } from '../../theme/appearances';
 import type { Account } from '../server/auth';
 import { readWithSpare, writeWithSpare } from './seal';
@@ -16,6 +17,9 @@ export interface PhoneState {
   /** From an invite link, kept until its holder has signed up. */
   inviteCode: string | null;
   pushOffer: 'open' | 'accepted' | 'declined';
+  /** By the id of the household in which it was used. It may be a linked family's list. */
+  lastShoppingLists?: Record<string, Pick<List, 'id' | 'householdId'> | null>;
+  groupsByAisle?: boolean;
 }
 
 export async function loadPhoneState(storage: Storage): Promise<PhoneState> {
