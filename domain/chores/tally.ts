@@ -71,3 +71,8 @@ export function shareDone(occurrences: readonly Occurrence[]): number {
     .reduce((share, one) => share + 1 - stepsLeft(one).length / one.steps.length, 0);
   return total && (done + begun) / total;
 }
+
+/** As the week counts it. Today's chores can still be done, and extra jobs count against nobody. */
+export function wasLeftUndone(occurrence: Occurrence, today: Day): boolean {
+  return isUndone(occurrence) && !occurrence.isOptional && occurrence.dueDate < today;
+}

@@ -18,6 +18,7 @@ import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MemberWalletScreen } from '../screens/wallet/MemberWalletScreen';
 import { RewardsScreen } from '../screens/wallet/RewardsScreen';
+import { WeekScreen } from '../screens/week/WeekScreen';
 import { householdRoutes } from './householdRoutes';
 import { sheetRoutes } from './sheetRoutes';
 import { Route, Stack } from './Stack';
@@ -33,6 +34,7 @@ export function FamilyStack(): ReactNode {
         component={ChoreDetailScreen}
         getId={({ params }) => params.choreId}
       />
+      <Route name="Week" component={WeekScreen} />
       <Route name="Away" component={AwayScreen} />
       <Route name="MemberWallet" component={MemberWalletScreen} />
       <Route name="PayDay" component={PayDayScreen} />

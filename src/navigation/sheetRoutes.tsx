@@ -27,6 +27,7 @@ import { PreferencesSheet } from '../screens/settings/PreferencesSheet';
 import { AllowanceEditorSheet } from '../screens/wallet/AllowanceEditorSheet';
 import { RewardEditorSheet } from '../screens/wallet/RewardEditorSheet';
 import { WalletEntrySheet } from '../screens/wallet/WalletEntrySheet';
+import { DinnerSheet } from '../screens/week/DinnerSheet';
 import { Group, Route } from './Stack';
 
 export const sheetOptions = {
@@ -40,6 +41,7 @@ export const sheetRoutes = (
     <Route name="ChoreEditor" component={ChoreOrEventSheet} />
     <Route name="Event" component={EventSheet} />
     <Route name="EventEditor" component={EventEditorSheet} />
+    <Route name="Dinner" component={DinnerSheet} />
     <Route name="ReviewChore" component={ReviewChoreSheet} />
     <Route name="MoveChore" component={MoveChoreSheet} />
     <Route name="GiveChore" component={GiveChoreSheet} />

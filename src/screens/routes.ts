@@ -46,8 +46,11 @@ export type Routes = {
   TripEditor: { trip: Trip } | undefined;
   TwoHomesEditor: ForMember;
 
+  Week: { day: Day };
   Event: EventDay;
   EventEditor: { draft: CommandInput<'saveEvent'>; onlyDay?: Day };
+  Dinner: { day: Day; title?: string };
+
   MemberWallet: ForMember;
   WalletEntry: ForMember & {
     kind: 'credit' | 'debit' | 'payout';

@@ -7,9 +7,11 @@ import type { Day } from '../../../domain/time/days';
 import { useFamily } from '../../context/FamilyContext';
 import { useHome } from '../../context/HomeContext';
 import { useLive, type Live } from '../../context/useLive';
+import type { Source } from '../../data/live/source';
 import { withQueuedTicks, type ShownOccurrence } from '../../data/outbox/withQueued';
 import {
   daySource,
+  daysSource,
   occurrenceSource,
   stillToDoSource,
   submittedSource,
@@ -38,7 +40,15 @@ export function useQueuedTicks(): (occurrence: Occurrence) => ShownOccurrence {
 }
 
 export function useDay(day: Day): Live<ShownOccurrence[]> {
-  const live = useLive(daySource(useFamily().me, day));
+  return useShown(daySource(useFamily().me, day));
+}
+
+export function useDays(from: Day, through: Day): Live<ShownOccurrence[]> {
+  return useShown(daysSource(useFamily().me, from, through));
+}
+
+function useShown(source: Source<Occurrence[]>): Live<ShownOccurrence[]> {
+  const live = useLive(source);
   const show = useQueuedTicks();
   const data = useMemo(
     () => live.data && inDueOrder(live.data.map(show)).filter((one) => !hasLapsed(one)),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isChildProfile, maySwitchTo } from '../../../domain/family/member';
+import { isChildProfile, isParent, maySwitchTo } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -13,7 +13,7 @@ import { t } from '../../i18n/translate';
 
 export function TodayHeader(): ReactNode {
   const navigation = useNavigation();
-  const { me, household, members } = useFamily();
+  const { me, household, members, today } = useFamily();
   const { handedOverBy } = useAccount();
   const canHandOver = members.some((member) => maySwitchTo(me, handedOverBy, member));
   return (
@@ -25,7 +25,7 @@ export function TodayHeader(): ReactNode {
         onPress={() => navigation.navigate('Households')}
         className="flex-1 flex-row items-center gap-2"
       >
-        <Avatar member={me} size={40} />
+        {!isParent(me) && <Avatar member={me} size={40} />}
         <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
           {household.name}
         </Text>
@@ -38,6 +38,11 @@ export function TodayHeader(): ReactNode {
           onPress={() => navigation.navigate('SwitchProfile')}
         />
       )}
+      <IconButton
+        icon="date-range"
+        label={t('week.title')}
+        onPress={() => navigation.navigate('Week', { day: today })}
+      />
       <IconButton
         icon="format-list-bulleted"
         label={t('chores.all')}
