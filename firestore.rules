@@ -151,6 +151,10 @@ service cloud.firestore {
           allow read: if isBoard() && list().type == 'shopping';
         }
 
+        // A secret from children, and from the list's owner even if they are a parent.
+        match /claims/{itemId} {
+          allow read: if request.auth.uid != list().ownerMemberId
+            && (isParent(householdId) || isLinkedParent(householdId, list().sharedWithLinkId));
         }
       }
 

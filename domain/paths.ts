@@ -8,6 +8,7 @@ import type { FamilyEvent } from './events/event';
 import type { Household, User } from './family/household';
 import type { Member } from './family/member';
 import type { FamilyLink } from './links/link';
+import type { WishClaim } from './lists/claim';
 import type { List, ListItem } from './lists/list';
 import type { ShoppingMemory } from './lists/shoppingMemory';
 import type { Challenge } from './premium/challenge';
@@ -52,6 +53,8 @@ export const paths = {
   deviceTokens: inHousehold<DeviceToken>('deviceTokens'),
   items: (householdId: string, listId: string): Path<ListItem> =>
     `households/${householdId}/lists/${listId}/items`,
+  claims: (householdId: string, listId: string): Path<WishClaim> =>
+    `households/${householdId}/lists/${listId}/claims`,
   messages: (householdId: string, groupId: string): Path<Message> =>
     `households/${householdId}/chatGroups/${groupId}/messages`,
   readMarkers: (householdId: string, groupId: string): Path<ReadMarker> =>

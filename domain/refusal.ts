@@ -129,6 +129,7 @@ type WalletReason =
 type SharingReason =
   | 'listGone'
   | 'itemGone'
+  | 'wishClaimed'
   | 'freeListLimit'
   | 'listLimit'
   | 'itemLimit'

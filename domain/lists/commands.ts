@@ -49,4 +49,6 @@ export const listCommands = {
     /** Spares those that someone has unticked meanwhile. */
     onlyTicked: v.optional(v.boolean()),
   }),
+  claimWish: v.object({ ...listFields, itemId: idSchema }),
+  releaseWish: v.object({ ...listFields, itemId: idSchema }),
 };

@@ -55,8 +55,9 @@ type ListAccess = Pick<List, 'householdId' | 'type' | 'ownerMemberId'>;
 export function mayEditItems(member: Member, list: ListAccess): boolean {
   const isAtHome = list.householdId === member.householdId;
   if (isAtHome && list.ownerMemberId === member.id) return true;
-  const isForParents = !isAtHome || list.type === 'wish';
-  return may(member, 'manageLists') && (isParent(member) || !isForParents);
+  // A linked family only claims wishes, as the owner would see any change.
+  if (list.type === 'wish') return isAtHome && isParent(member) && may(member, 'manageLists');
+  return may(member, 'manageLists') && (isAtHome || isParent(member));
 }
 
 /** Whether this member may create, rename or delete the list. */

@@ -146,6 +146,8 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     saveList: { needs: 'manageLists', input: { listId, type: 'shopping', name: 'Renamed' } },
     addListItem: { needs: 'manageLists', input: { listId, itemId: 'milk', text: 'Milk' } },
     editListItem: { needs: 'manageLists', input: { ...wish, text: 'Red kite' } },
+    claimWish: { needs: 'parent', input: wish },
+    releaseWish: { needs: 'parent', input: wish },
     deleteListItems: { needs: 'manageLists', input: { listId, itemIds: ['milk'] } },
     deleteList: { needs: 'manageLists', input: { listId } },
     reportMessage: {

@@ -29,6 +29,7 @@ import { setNotification, updateProfile } from '../family/profile';
 import { setPermission, setRole, transferOwnership } from '../family/roles';
 import { updateHousehold } from '../family/updateHousehold';
 import { acceptLink, createLinkCode, requestLink, unlink } from '../links/links';
+import { claimWish, releaseWish } from '../lists/claims';
 import { addListItem, deleteListItems, editListItem } from '../lists/items';
 import { deleteList, saveList } from '../lists/lists';
 import { cancelChallenge, startChallenge } from '../premium/challenges';
@@ -117,6 +118,8 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   addListItem,
   editListItem,
   deleteListItems,
+  claimWish,
+  releaseWish,
 
   saveChatGroup,
   deleteChatGroup,
