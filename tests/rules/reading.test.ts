@@ -1,4 +1,13 @@
-import { HOME, household, linkedParents, parents, theChild, whoCan, whoCanRead } from './world';
+import {
+  documents,
+  HOME,
+  household,
+  linkedParents,
+  parents,
+  theChild,
+  whoCan,
+  whoCanRead,
+} from './world';
 
 test.each([
   ['owner', ['owner']],
@@ -17,20 +26,80 @@ test('work that was given away is still read by whoever had it', async () => {
 });
 
 test.each([
-  ['chores', 'involvedIds', 'array-contains'],
-  ['occurrences', 'assigneeId', '=='],
-] as const)('a child can ask for their own %s', async (name, field, operator) => {
+  ['chores', 'involvedIds', 'array-contains', []],
+  ['ledger', 'memberId', '==', []],
+  ['occurrences', 'assigneeId', '==', ['board']],
+  ['tallies', 'memberId', '==', ['board']],
+] as const)(
+  'a child can ask for their own %s, and a board if it shows them',
+  async (name, field, operator, boards) => {
+    const readers = await whoCan((client) =>
+      client.collection(`${HOME}/${name}`).where(field, operator, 'child').get(),
+    );
+    expect(readers).toEqual([...parents, ...theChild, ...boards]);
+  },
+);
+
+test.each([
+  ['occurrences', 'assigneeId'],
+  ['tallies', 'memberId'],
+])('a board cannot ask for the %s of someone who is not on it', async (name, field) => {
   const readers = await whoCan((client) =>
-    client.collection(`${HOME}/${name}`).where(field, operator, 'child').get(),
+    client.collection(`${HOME}/${name}`).where(field, '==', 'sibling').get(),
   );
-  expect(readers).toEqual([...parents, ...theChild]);
+  expect(readers).toEqual([...parents, 'sibling']);
+});
+
+test('of every path, a board reads only what it shows', async () => {
+  const readable = [];
+  for (const path of Object.keys(documents))
+    if ((await whoCanRead(path)).includes('board')) readable.push(path.replace(HOME, ''));
+  expect(readable).toEqual([
+    '',
+    '/members/child',
+    '/devices/board',
+    '/occurrences/one',
+    '/events/childs',
+    '/events/everyones',
+    '/dinners/one',
+    '/lists/shopping',
+    '/lists/shopping/items/milk',
+  ]);
+});
+
+test.each([
+  ['events/childs', [...parents, ...theChild, 'board']],
+  ['events/everyones', [...household, 'board']],
+  ['events/owners', parents],
+  ['dinners/one', [...household, 'board']],
+  ['cookbooks/family', household],
+])('%s is read by %j', async (path, readers) => {
+  expect(await whoCanRead(`${HOME}/${path}`)).toEqual(readers);
+});
+
+test('a child and their board can ask for their events together with everyone’s', async () => {
+  const readers = await whoCan((client) =>
+    client
+      .collection(`${HOME}/events`)
+      .where('audienceIds', 'array-contains-any', ['child', 'everyone'])
+      .get(),
+  );
+  expect(readers).toEqual([...parents, ...theChild, 'board']);
 });
 
 test('a device’s record is read by that device and the parents', async () => {
   expect(await whoCanRead(`${HOME}/devices/childs`)).toEqual([...parents, 'child']);
 });
 
-test.each(['', '/members/owner', '/rewards/one'])(
+test('the household is read by its active members and its board', async () => {
+  expect(await whoCanRead(HOME)).toEqual([...household, 'board']);
+});
+
+test('a child’s work is read by them, the parents and their board', async () => {
+  expect(await whoCanRead(`${HOME}/occurrences/one`)).toEqual([...parents, ...theChild, 'board']);
+});
+
+test.each(['/members/owner', '/rewards/one', '/shoppingMemory/items'])(
   'only active members read the household%s',
   async (path) => {
     expect(await whoCanRead(HOME + path)).toEqual(household);
@@ -39,7 +108,6 @@ test.each(['', '/members/owner', '/rewards/one'])(
 
 test.each([
   'chores/one',
-  'occurrences/one',
   'wallets/child',
   'allowances/child',
   'ledger/one',
@@ -53,6 +121,7 @@ test.each([
 test.each([
   'chores',
   'occurrences',
+  'events',
   'devices',
   'wallets',
   'allowances',
@@ -107,6 +176,46 @@ describe.each(['', '/items/milk'])('a list%s', (below) => {
       expect(await whoCanRead(`${HOME}/lists/${id}${below}`)).toEqual(household);
     },
   );
+});
+
+test.each(['', '/items/milk'])(
+  'a shopping list%s is read by its own household’s board alone',
+  async (below) => {
+    expect(await whoCanRead(`${HOME}/lists/shopping${below}`)).toEqual([
+      ...household,
+      'board',
+      ...linkedParents,
+    ]);
+  },
+);
+
+describe.each([
+  ['childsWishes', [...parents, ...linkedParents]],
+  ['ownersWishes', ['coParent', ...linkedParents]],
+  ['privateWishes', parents],
+  ['unlinkedWishes', parents],
+  ['deletedList', []],
+])('the claims on %s', (id, readers) => {
+  const claims = `${HOME}/lists/${id}/claims`;
+
+  test('are listed only by the adults who see the list and do not own it', async () => {
+    expect(await whoCan((client) => client.collection(claims).get())).toEqual(readers);
+  });
+
+  test.each(['milk', 'unclaimed'])('do not show anyone else whether %s has one', async (itemId) => {
+    expect(await whoCan((client) => client.doc(`${claims}/${itemId}`).get())).toEqual(readers);
+  });
+});
+
+test('nobody lists all claims', async () => {
+  expect(await whoCan((client) => client.collectionGroup('claims').get())).toEqual([]);
+});
+
+test('a board can ask for the shopping lists', async () => {
+  const readers = await whoCan((client) =>
+    client.collection(`${HOME}/lists`).where('type', '==', 'shopping').get(),
+  );
+  expect(readers).toEqual([...household, 'board']);
 });
 
 test('linked parents cannot ask for all lists', async () => {

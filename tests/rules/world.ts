@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import {
   initializeTestEnvironment,
   type RulesTestContext,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 export type Client = ReturnType<RulesTestContext['firestore']>;
 
@@ -25,6 +25,10 @@ const callers: Record<string, [string, object?] | null> = {
   childWithAttachedAddress: ['child', { email: 'child@example.com', email_verified: true }],
   // Has no chat permission.
   sibling: ['sibling', { deviceId: 'siblings' }],
+  // Has the child on it, and nobody else.
+  board: ['board', { deviceId: 'board', boardOf: 'home', handedOverBy: 'owner' }],
+  signedOutBoard: ['board', { deviceId: 'deleted', boardOf: 'home' }],
+  linkedBoard: ['linkedBoard', { deviceId: 'board', boardOf: 'linked' }],
   unknownRole: ['unknownRole'],
   removed: ['removed'],
   linkedParent: ['linkedParent'],
@@ -54,8 +58,8 @@ const chat = (id: string, linkId: string | null, memberIds: string[]) => ({
   [`${HOME}/chatGroups/${id}/messages/hello`]: { authorId: 'owner', text: 'Hello' },
   [`${HOME}/chatGroups/${id}/readMarkers/owner`]: { id: 'owner', readThrough: new Date(0) },
 });
-const list = (id: string, sharedWithLinkId: string | null) => ({
-  [`${HOME}/lists/${id}`]: { sharedWithLinkId },
+const list = (id: string, sharedWithLinkId: string | null, fields = {}) => ({
+  [`${HOME}/lists/${id}`]: { sharedWithLinkId, type: 'task', ...fields },
   [`${HOME}/lists/${id}/items/milk`]: { text: 'Milk' },
 });
 
@@ -72,6 +76,11 @@ export const documents: Record<string, object> = {
   [`${HOME}/devices/childs`]: { memberIds: ['child'] },
   [`${HOME}/devices/owners`]: { memberIds: ['child'] },
   [`${HOME}/devices/siblings`]: { memberIds: ['sibling'] },
+  [`${HOME}/devices/board`]: { memberIds: [], board: { memberIds: ['child'] } },
+  'households/linked/devices/board': {
+    memberIds: [],
+    board: { memberIds: ['linkedParent', 'child'] },
+  },
   [`${HOME}/members/removed`]: member('parent', { active: false }),
   'households/linked/members/linkedParent': member('owner'),
   'households/linked/members/mutedLinkedParent': member('parent', muted),
@@ -86,6 +95,11 @@ export const documents: Record<string, object> = {
   [`${HOME}/occurrences/one`]: { assigneeId: 'child', holderIds: ['child'], status: 'open' },
   [`${HOME}/occurrences/bike`]: { assigneeId: 'owner', holderIds: ['owner'] },
   [`${HOME}/occurrences/given`]: { assigneeId: 'sibling', holderIds: ['child', 'sibling'] },
+  [`${HOME}/events/childs`]: { audienceIds: ['child'] },
+  [`${HOME}/events/everyones`]: { audienceIds: ['everyone'] },
+  [`${HOME}/events/owners`]: { audienceIds: ['owner'] },
+  [`${HOME}/dinners/one`]: { title: 'Soup' },
+  [`${HOME}/cookbooks/family`]: { dishes: [] },
   [`${HOME}/rewards/one`]: { title: 'Film' },
   [`${HOME}/wallets/child`]: { money: '1.00' },
   [`${HOME}/allowances/child`]: { amount: '1.00' },
@@ -99,7 +113,15 @@ export const documents: Record<string, object> = {
     token: 'old',
     endpointId: 'phone',
   },
+  [`${HOME}/shoppingMemory/items`]: { items: [] },
+  ...list('childsWishes', 'active', { type: 'wish', ownerMemberId: 'child' }),
+  ...list('ownersWishes', 'active', { type: 'wish', ownerMemberId: 'owner' }),
+  ...list('privateWishes', null, { type: 'wish', ownerMemberId: 'child' }),
+  ...list('unlinkedWishes', 'deleted', { type: 'wish', ownerMemberId: 'child' }),
+  [`${HOME}/lists/childsWishes/claims/milk`]: { buyerId: 'owner' },
+  [`${HOME}/lists/ownersWishes/claims/milk`]: { buyerId: 'coParent' },
   ...list('private', null),
+  ...list('shopping', 'active', { type: 'shopping' }),
   ...list('shared', 'active'),
   ...list('pending', 'pending'),
   ...list('unlinked', 'deleted'),
