@@ -31,6 +31,7 @@ const serverLayers = [
   'wallet',
   'chats',
   'links',
+  'gifts',
   'reminders',
   'push',
   'core',

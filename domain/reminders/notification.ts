@@ -8,6 +8,7 @@ export const notificationKinds = [
   'reviews',
   'messages',
   'money',
+  'gifts',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
@@ -31,7 +32,7 @@ export function deviceTokenId(memberId: string, endpointId: string): string {
 
 /** Where a tap on a notification leads. Flat text, as FCM carries nothing else. */
 export const destinationSchema = v.variant('screen', [
-  v.object({ screen: v.picklist(['today', 'wallet']), householdId: idSchema }),
+  v.object({ screen: v.picklist(['today', 'wallet', 'lists']), householdId: idSchema }),
   v.object({ screen: v.literal('chore'), householdId: idSchema, occurrenceId: v.string() }),
   v.object({
     screen: v.literal('chat'),

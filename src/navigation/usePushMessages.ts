@@ -11,6 +11,8 @@ import type { PushMessage } from '../services/push';
 
 type Navigation = ScreenProps<'Tabs'>['navigation'];
 
+const tabs = { today: 'Today', wallet: 'Wallet', lists: 'Lists' } as const;
+
 function goTo(navigation: Navigation, destination: Destination): void {
   if (destination.screen === 'chore') {
     const { occurrenceId } = destination;
@@ -24,11 +26,7 @@ function goTo(navigation: Navigation, destination: Destination): void {
       groupId: destination.groupId,
     });
   } else {
-    navigation.navigate(
-      'Tabs',
-      { screen: destination.screen === 'wallet' ? 'Wallet' : 'Today' },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', { screen: tabs[destination.screen] }, { pop: true });
   }
 }
 

@@ -35,13 +35,20 @@ export async function livedInHome(stage: Stage) {
   await alex.send('createInvite', { role: 'child' });
   await stage.server.auth.createUser({ uid: sam.id });
   await nana.say('Hello', 'shared');
+  await sam.saveGoal(null);
+  await jo.send('saveDinner', { day: stage.today, title: 'Soup' });
+  await jo.saveList({}, ['Milk']);
 
   for (const person of [jo, alex, sam]) {
     const memberId = person.id;
     await givePhone(person);
     await person.send('setPin', { memberId, pin: '2468' });
     await person.send('getCalendarFeed', { memberId });
-    await person.saveList({ type: 'wish' }, ['A kite']);
+    await jo.saveEvent([person], { dueDate: '2026-06-01' });
+    await alex.saveEvent([person, jo], { repeat: 'weekly' });
+    const wish = { listId: await person.saveList({ type: 'wish' }), itemId: 'kite' };
+    await person.send('addListItem', { ...wish, text: 'A kite' });
+    await (person === alex ? jo : alex).send('claimWish', wish);
     await jo.send('startChallenge', {
       memberId,
       targetCount: 1,
@@ -56,6 +63,7 @@ export async function livedInHome(stage: Stage) {
       period: 'weekly',
       weekday: 1,
       dayOfMonth: 1,
+      nextPayday: stage.today,
     });
     await person.tick(await jo.saveChore([person], { repeat: 'monthly' }));
     await person.send('askForReward', { rewardId: 'film' });

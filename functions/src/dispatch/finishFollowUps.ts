@@ -8,9 +8,11 @@ import { forEachDue } from '../core/forEachDue';
 import type { Run } from '../core/scope';
 import { mailDelivery } from '../family/announceErasure';
 import { personErasure, signInRemoval } from '../family/personErasure';
+import { buyerChange } from '../gifts/claimUpkeep';
 import { unsharing } from '../links/unsharing';
 
 const followUps: FollowUp<unknown>[] = [
+  buyerChange,
   contentsRemoval,
   departureClearance,
   householdErasure,

@@ -6,9 +6,11 @@ import { permit } from '../../../domain/refusal';
 import { feedTokensPath, revokeFeed } from '../calendar/feedTokens';
 import { removeFromSharedChats } from '../chats/membership';
 import { codesPath } from '../core/codes';
+import { startFollowUp } from '../core/followUps';
 import { activeMembers, updateMember } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
+import { buyerChange } from '../gifts/claimUpkeep';
 import { isParentAcross, linksOf, removeLink } from '../links/links';
 import { devicesSetUpBy, endDevice } from './devices';
 
@@ -42,6 +44,7 @@ export async function revokeParentAccess(scope: HouseholdScope, parentId: string
   const { transaction, household } = scope;
   await transaction.deleteMatching(codesPath, { householdId: household.id, createdBy: parentId });
   await removeFromSharedChats(scope, parentId);
+  startFollowUp(scope, buyerChange, { householdId: household.id, memberId: parentId });
   for (const device of await devicesSetUpBy(scope, household.id, parentId))
     await endDevice(scope, device);
   for (const link of await linksHeldBy(scope, parentId)) removeLink(scope, link);

@@ -3,7 +3,8 @@ import { paths } from '../../../domain/paths';
 import { eraseChatIdentity } from '../chats/eraseChatIdentity';
 import { ignoreUnknownUser } from '../core/authUsers';
 import type { FollowUp } from '../core/followUps';
-import { transactIn, type Run } from '../core/scope';
+import { transact, transactIn, type Run } from '../core/scope';
+import { tellBuyersOfListEnd } from '../gifts/claimNews';
 import { announceErasure } from './announceErasure';
 import { eraseTraces } from './eraseTraces';
 
@@ -31,6 +32,7 @@ async function eraseMember(run: Run, member: Member): Promise<void> {
     .where(paths.lists(householdId), { ownerMemberId: memberId })
     .get();
   for (const list of wishLists.docs) {
+    await transact(run, (scope) => tellBuyersOfListEnd(scope, list.data(), memberId));
     await database.deleteBelow(paths.lists(householdId), list.id);
     await list.ref.delete();
   }

@@ -2,8 +2,10 @@ import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, looksAfter, mayChooseTodayLook } from '../../../domain/family/member';
 import { permit } from '../../../domain/refusal';
+import { startFollowUp } from '../core/followUps';
 import { requireMember, updateMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
+import { buyerChange } from '../gifts/claimUpkeep';
 
 export async function updateProfile(
   scope: CommandScope,
@@ -14,6 +16,7 @@ export async function updateProfile(
   if (profile.showsPictures !== Boolean(member.showsPictures))
     permit(mayChooseTodayLook(scope.caller, member));
   if (isParent(member) && profile.displayName !== member.displayName) {
+    startFollowUp(scope, buyerChange, { householdId: member.householdId, memberId });
   }
   updateMember(scope, memberId, profile);
 }

@@ -4,6 +4,7 @@ import type { FollowUp } from '../core/followUps';
 import { activeMembers } from '../core/members';
 import { transactIn } from '../core/scope';
 import { matching } from '../database/documents';
+import { releaseGuestClaims } from '../gifts/claimUpkeep';
 
 /** A family keeps what it owns. Clearing the marks also cuts the other side's open listeners. */
 export const unsharing: FollowUp<{ householdId: string; linkId: string }> = {
@@ -11,8 +12,9 @@ export const unsharing: FollowUp<{ householdId: string; linkId: string }> = {
   finish: (run, { householdId, linkId }) =>
     transactIn(run, householdId, async ({ transaction }) => {
       const lists = paths.lists(householdId);
-      for (const { id } of await transaction.list(lists, matching({ sharedWithLinkId: linkId }))) {
-        transaction.update(lists, id, { sharedWithLinkId: null });
+      for (const list of await transaction.list(lists, matching({ sharedWithLinkId: linkId }))) {
+        transaction.update(lists, list.id, { sharedWithLinkId: null });
+        await releaseGuestClaims(transaction, list);
       }
 
       const groups = paths.chatGroups(householdId);

@@ -8,6 +8,8 @@ import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { deleteWithContents } from '../core/followUps';
 import { requireMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
+import { tellBuyersOfListEnd } from '../gifts/claimNews';
+import { releaseGuestClaims } from '../gifts/claimUpkeep';
 import { requireActiveLink } from '../links/links';
 import { withdrawWishes } from './wishes';
 
@@ -50,6 +52,7 @@ export async function saveList(
   if (sharedWithLinkId !== list.sharedWithLinkId) {
     permit(isParent(caller));
     if (sharedWithLinkId !== null) await requireActiveLink(scope, sharedWithLinkId);
+    await releaseGuestClaims(transaction, list);
   }
   transaction.set(paths.lists(household.id), { ...list, name, sharedWithLinkId });
 }
@@ -63,5 +66,6 @@ export async function deleteList(
   if (!list) throw new Refusal('listGone');
   permit(mayEditList(scope.caller, list));
   await withdrawWishes(scope, list);
+  await tellBuyersOfListEnd(scope, list, scope.caller.id);
   deleteWithContents(scope, path, listId);
 }

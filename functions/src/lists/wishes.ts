@@ -2,6 +2,7 @@ import type { CommandInput } from '../../../domain/commands';
 import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { repriced } from '../../../domain/wallet/goal';
 import type { CommandScope } from '../core/scope';
+import { restoreClaim, suspendClaims, tellBuyerOfTick } from '../gifts/claimNews';
 import { findGoal, storeGoal } from '../wallet/goalStore';
 import { changeWallet } from '../wallet/ledger';
 import { withdrawRequests } from '../wallet/settleRequest';
@@ -40,6 +41,7 @@ export async function followWishEdit(
   const isTicked = after.done && !before.done;
   if (isRepriced || isTicked) await withdrawWishes(scope, list, [after.id]);
   if (isRepriced || after.text !== before.text) await updateGoal(scope, list, after);
+  if (after.done !== before.done) await tellBuyerOfTick(scope, after);
 }
 
 export async function followWishesDeleted(
@@ -53,6 +55,7 @@ export async function followWishesDeleted(
     list,
     wishes.map(({ id }) => id),
   );
+  await suspendClaims(scope, list, wishes);
 }
 
 /** A goal and a claim have their wish's id, and a wish comes back under a new one. */
@@ -63,6 +66,7 @@ export async function followWishRestored(
   wish: ListItem,
 ): Promise<void> {
   if (list.type !== 'wish') return;
+  await restoreClaim(scope, oldId, wish);
   const found = await findGoal(scope, oldId);
   if (found?.goal.wishListId !== list.id) return;
   await withdrawWishes(scope, list, [oldId]);

@@ -8,6 +8,7 @@ import { isZero, negated } from '../../../domain/wallet/amount';
 import { isFull } from '../../../domain/wallet/goal';
 import { isForReward, type SpendRequest } from '../../../domain/wallet/spending';
 import type { CommandScope } from '../core/scope';
+import { tellBuyerOfTick } from '../gifts/claimNews';
 import { notifyAfterCommit } from '../push/notify';
 import { requireFree, requireUnsaved, waitingRequests } from './balance';
 import { findGoal, removeGoal, requireEditableGoal } from './goalStore';
@@ -111,6 +112,7 @@ async function spend(
   });
   if (!wish) return;
   await changeWish(scope, wish, { done: true });
+  await tellBuyerOfTick(scope, { id: wish.itemId, listId: wish.listId, text: title, done: true });
 }
 
 export async function reviewRequest(

@@ -25,7 +25,9 @@ function KindToggle({ kind }: { kind: NotificationKind }): ReactNode {
 
 export function NotificationsScreen(): ReactNode {
   const { me } = useFamily();
-  const kinds = notificationKinds.filter((kind) => kind !== 'submissions' || may(me, 'approve'));
+  const kinds = notificationKinds
+    .filter((kind) => kind !== 'submissions' || may(me, 'approve'))
+    .filter((kind) => kind !== 'gifts' || isParent(me));
   return (
     <Screen title={t('reminders.title')}>
       <Scroll>
