@@ -1,8 +1,9 @@
 import { otherFamily, type FamilyLink } from '../../../domain/links/link';
-import type { List, ListItem } from '../../../domain/lists/list';
+import type { WishClaim } from '../../../domain/lists/claim';
+import type { List, ListIdentity, ListItem } from '../../../domain/lists/list';
 import { SHOPPING_MEMORY_ID, type RememberedItem } from '../../../domain/lists/shoppingMemory';
 import { paths } from '../../../domain/paths';
-import { forMembers } from '../live/access';
+import { forMembers, forParents } from '../live/access';
 import { documentSource, mapSource, querySource, type Source } from '../live/source';
 
 /** The household's own lists, then those that each linked family shares with it. */
@@ -29,4 +30,8 @@ export function rememberedItemsSource(householdId: string): Source<RememberedIte
     documentSource(paths.shoppingMemory(householdId), SHOPPING_MEMORY_ID, forMembers(householdId)),
     (memory) => memory?.items ?? [],
   );
+}
+
+export function claimsSource({ householdId, id }: ListIdentity): Source<WishClaim[]> {
+  return querySource({ path: paths.claims(householdId, id), access: forParents(householdId) });
 }

@@ -1,5 +1,5 @@
 import { isParent } from '../../../domain/family/member';
-import { otherFamily, type FamilyLink } from '../../../domain/links/link';
+import { joins, otherFamily, type FamilyLink } from '../../../domain/links/link';
 import type { PillProps } from '../../components/Pill';
 import { useFamily } from '../../context/FamilyContext';
 import { useLiveUnion, type LiveUnion } from '../../context/useLive';
@@ -36,4 +36,11 @@ export function useSharedPills(): (linkId: string | null) => PillProps[] {
     const text = link ? t('links.sharedWith', otherFamily(link, household.id)) : t('links.shared');
     return [{ tone: 'success', icon: 'link', text }];
   };
+}
+
+/** The currency of the viewer's household, or of a linked one. */
+export function useCurrencyOf(householdId: string): string | undefined {
+  const { household } = useFamily();
+  const link = useActiveLinks().find((one) => joins(one, householdId));
+  return householdId === household.id ? household.currency : link?.currencies?.[householdId];
 }

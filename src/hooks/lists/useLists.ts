@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { mayClaimWishes, type WishClaim } from '../../../domain/lists/claim';
 import type { List, ListIdentity, ListItem } from '../../../domain/lists/list';
 import type { ListLayout } from '../../../domain/lists/sections';
 import type { RememberedItem } from '../../../domain/lists/shoppingMemory';
@@ -9,7 +10,12 @@ import { useToaster } from '../../context/ToastContext';
 import { useLive, type Live, type LiveUnion } from '../../context/useLive';
 import { createListEditor, type AddedItem, type ListEditor } from '../../data/outbox/listEditor';
 import { withQueuedEdits } from '../../data/outbox/withQueued';
-import { itemsSource, listSources, rememberedItemsSource } from '../../data/resources/lists';
+import {
+  claimsSource,
+  itemsSource,
+  listSources,
+  rememberedItemsSource,
+} from '../../data/resources/lists';
 import { t } from '../../i18n/translate';
 import { useAcrossLinks } from '../family/useLinks';
 import { useEnqueue, useQueuedCommands } from '../sync/useOutbox';
@@ -66,4 +72,10 @@ export function useListEditors(): (list: ListIdentity) => ListEditor {
 export function useListEditor({ id, householdId, type }: ListIdentity): ListEditor {
   const editorOf = useListEditors();
   return useMemo(() => editorOf({ id, householdId, type }), [editorOf, id, householdId, type]);
+}
+
+/** Undefined until they have loaded, and always for those from whom they are a secret. */
+export function useWishClaims(list: List): WishClaim[] | undefined {
+  const { me } = useFamily();
+  return useLive(mayClaimWishes(me, list) ? claimsSource(list) : null).data;
 }
