@@ -5,7 +5,7 @@ import type { ChoreReward } from '../../domain/chores/chore';
 import type { Verdict } from '../../domain/chores/commands';
 import type { CommandInput } from '../../domain/commands';
 import type { EventDay } from '../../domain/events/eventDays';
-import type { ListItem, ListType } from '../../domain/lists/list';
+import type { ListIdentity, ListItem, ListType } from '../../domain/lists/list';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
 import type { Goal } from '../../domain/wallet/goal';
@@ -69,7 +69,7 @@ export type Routes = {
 
   List: ForList;
   ListEditor: { type: ListType } | { draft: CommandInput<'saveList'> };
-  ItemEditor: ForList & { item: ListItem; isWish: boolean };
+  ItemEditor: { list: ListIdentity; item: ListItem };
 
   Chat: { householdId: string; groupId: string };
   ChatEditor: { draft: CommandInput<'saveChatGroup'>; wasShared: boolean } | undefined;

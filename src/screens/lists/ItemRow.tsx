@@ -1,32 +1,39 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import type { List, ListItem } from '../../../domain/lists/list';
+import type { ListItem } from '../../../domain/lists/list';
+import type { ListLayout } from '../../../domain/lists/sections';
 import { Icon } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
 import { ROW_FRAME } from '../../components/Row';
 import { Swipe } from '../../components/Swipe';
 import { TickCircle } from '../../components/TickCircle';
 import { Touch } from '../../components/Touch';
-import type { ListEditor } from '../../hooks/lists/useLists';
+import type { AddedItem, ListEditor } from '../../hooks/lists/useLists';
 import { t } from '../../i18n/translate';
+import { aisleIcons } from './aisleIcons';
 import { StruckText } from './StruckText';
-import { WishProgress } from './WishProgress';
 
-interface Props extends Pick<List, 'householdId' | 'ownerMemberId'> {
+interface Props extends PropsWithChildren {
   item: ListItem;
+  layout: ListLayout;
+  /** Set for a moment after it was added. */
+  outcome?: AddedItem['outcome'];
   /** Null for someone who may only read the list. */
   editor: ListEditor | null;
   onOpen(item: ListItem): void;
 }
 
-const moveActions = [
-  { name: 'up', label: t('lists.moveUp') },
-  { name: 'down', label: t('lists.moveDown') },
-];
-
-export const ItemRow = memo(function ItemRow({ item, editor, onOpen, ...list }: Props): ReactNode {
-  const { id, text, done } = item;
+export const ItemRow = memo(function ItemRow({
+  item,
+  layout,
+  outcome,
+  editor,
+  onOpen,
+  children,
+}: Props): ReactNode {
+  const { id, text, done, aisle } = item;
   const startDrag = useReorderableDrag();
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(done ? 0.85 : 1) }));
 
@@ -36,15 +43,16 @@ export const ItemRow = memo(function ItemRow({ item, editor, onOpen, ...list }: 
         editor && {
           look: 'danger',
           label: t('common.delete'),
-          onPress: () => editor.remove([item]),
+          onPress: () => editor.remove(item),
         }
       }
     >
-      <View className={ROW_FRAME}>
+      <View className={outcome ? 'rounded-row border border-accent bg-tint' : ROW_FRAME}>
         <Animated.View style={[{ flexDirection: 'row' }, fade]}>
           <TickCircle
             label={text}
             isTicked={done}
+            icon={editor ? undefined : 'lock-outline'}
             onPress={editor ? () => editor.edit(item, { done: !done }) : undefined}
           />
           <Touch
@@ -52,17 +60,24 @@ export const ItemRow = memo(function ItemRow({ item, editor, onOpen, ...list }: 
             disabled={!editor}
             onPress={() => onOpen(item)}
             onLongPress={startDrag}
-            accessibilityActions={moveActions}
+            accessibilityActions={[
+              { name: 'up', label: t('lists.moveUp') },
+              { name: 'down', label: t('lists.moveDown') },
+            ]}
             onAccessibilityAction={({ nativeEvent }) =>
-              editor?.move(id, nativeEvent.actionName === 'up' ? -1 : 1)
+              editor?.move(id, nativeEvent.actionName === 'up' ? -1 : 1, layout)
             }
             className="flex-1 flex-row items-center gap-2 py-4 pr-3"
           >
             <StruckText text={text} isStruck={done} />
+            {outcome && outcome !== 'new' && (
+              <Pill tone="accent" text={t(`lists.outcomes.${outcome}`)} />
+            )}
+            {aisle && <Icon name={aisleIcons[aisle]} size={20} color={done ? 'soft' : 'accent'} />}
             {editor && <Icon name="drag-indicator" color="outline" />}
           </Touch>
         </Animated.View>
-        {item.targetCost !== null && <WishProgress item={item} {...list} />}
+        {children}
       </View>
     </Swipe>
   );
