@@ -14,7 +14,6 @@ import type { Reward } from '../../domain/wallet/spending';
 export type TabRoutes = Record<'Today' | 'Wallet' | 'Lists' | 'Chats' | 'Family', undefined>;
 
 type ForMember = { memberId: string };
-type ForList = { householdId: string; listId: string };
 
 export type Routes = {
   Welcome: undefined;
@@ -67,7 +66,7 @@ export type Routes = {
   Rewards: undefined;
   RewardEditor: { reward: Reward } | undefined;
 
-  List: ForList;
+  List: { householdId: string; listId: string; isNew?: boolean };
   ListEditor: { type: ListType } | { draft: CommandInput<'saveList'> };
   ItemEditor: { list: ListIdentity; item: ListItem };
 

@@ -13,7 +13,10 @@ import { t } from '../../i18n/translate';
 import { LinkField } from '../links/LinkField';
 import type { ScreenProps } from '../routes';
 
-export function ListEditorSheet({ route: { params } }: ScreenProps<'ListEditor'>): ReactNode {
+export function ListEditorSheet({
+  navigation,
+  route: { params },
+}: ScreenProps<'ListEditor'>): ReactNode {
   const { me, members } = useFamily();
   const deleteList = useCommand('deleteList');
   const newId = useNewId();
@@ -26,8 +29,16 @@ export function ListEditorSheet({ route: { params } }: ScreenProps<'ListEditor'>
     mayEditList(me, { householdId: me.householdId, type: 'wish', ownerMemberId: id }),
   );
 
+  function openList(): void {
+    navigation.replace('List', { householdId: me.householdId, listId: newId, isNew });
+  }
+
   return (
-    <Sheet title={isNew ? t('lists.new') : t('lists.edit')} form={form}>
+    <Sheet
+      title={isNew ? t('lists.new') : t('lists.edit')}
+      form={form}
+      onSaved={isNew ? openList : undefined}
+    >
       <TextField
         {...form.bind('name')}
         autoFocus={isNew}
@@ -41,7 +52,10 @@ export function ListEditorSheet({ route: { params } }: ScreenProps<'ListEditor'>
           options={memberOptions(owners)}
         />
       )}
-      <LinkField {...form.bind('sharedWithLinkId')} hint={t('lists.shareHint')} />
+      <LinkField
+        {...form.bind('sharedWithLinkId')}
+        hint={draft.type === 'wish' ? t('lists.shareWishesHint') : t('lists.shareHint')}
+      />
       {!isNew && (
         <DeleteButton
           label={t('lists.delete')}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { listDraftOf } from '../../../domain/edits/drafts';
 import { mayEditList } from '../../../domain/lists/list';
 import { IconButton } from '../../components/Button';
@@ -18,7 +18,10 @@ export function ListScreen({ navigation, route: { params } }: ScreenProps<'List'
   const list = lists.data?.find(
     ({ id, householdId }) => id === params.listId && householdId === params.householdId,
   );
-  useLeaveWhenGone(lists.isComplete && !list, t('problems.listGone'));
+  // The server's answer to a new list can come before the list itself.
+  const [isAwaited, setIsAwaited] = useState(Boolean(params.isNew));
+  if (isAwaited && list) setIsAwaited(false);
+  useLeaveWhenGone(lists.isComplete && !list && !isAwaited, t('problems.listGone'));
 
   return (
     <Screen
