@@ -6,6 +6,7 @@ import type { Verdict } from '../../domain/chores/commands';
 import type { CommandInput } from '../../domain/commands';
 import type { EventDay } from '../../domain/events/eventDays';
 import type { ListIdentity, ListItem, ListType } from '../../domain/lists/list';
+import type { Reason } from '../../domain/refusal';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
 import type { Goal } from '../../domain/wallet/goal';
@@ -96,7 +97,7 @@ export type Routes = {
   Preferences: undefined;
   Export: undefined;
 
-  Paywall: { explanation: string } | undefined;
+  Paywall: { reason: Reason; explanation: string } | undefined;
   Challenges: undefined;
   ChallengeEditor: undefined;
   Charts: undefined;

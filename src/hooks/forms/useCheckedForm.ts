@@ -79,7 +79,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
       return form.setError(details.field, { message });
     form.setError('root', { message });
     if (details && PAYWALL_REASONS.includes(details.reason))
-      navigation.navigate('Paywall', { explanation: message });
+      navigation.navigate('Paywall', { reason: details.reason, explanation: message });
     else if (!showsFailure) complain(error);
   }
 

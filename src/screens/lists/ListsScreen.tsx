@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { optionsOf } from '../../components/form/Choice';
 import type { IconName } from '../../components/Icon';
 import { Pending } from '../../components/Pending';
+import type { PillProps } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
@@ -40,11 +41,15 @@ function ListRow({ list }: { list: List }): ReactNode {
   const count = items
     ? t('lists.toGet', { count: items.filter(({ done }) => !done).length })
     : t('lists.itemCount', { count: list.itemCount });
+  const leftBehindPills: PillProps[] =
+    owner?.active === false
+      ? [{ tone: 'warning', icon: 'person-off', text: t('family.formerMember') }]
+      : [];
   return (
     <Row
       title={list.name}
       detail={owner ? `${owner.displayName} · ${count}` : count}
-      pills={sharedPills(list.sharedWithLinkId)}
+      pills={[...leftBehindPills, ...sharedPills(list.sharedWithLinkId)]}
       leading={owner ? <Avatar member={owner} /> : <Tile icon={icons[list.type]} />}
       onPress={() =>
         navigation.navigate('List', { householdId: list.householdId, listId: list.id })

@@ -14,6 +14,7 @@ import { useLeaveWhenGone } from '../../hooks/ui/useLeaveWhenGone';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { Checkout } from './Checkout';
+import { LeftBehindLists } from './LeftBehindLists';
 import { premiumStatusText } from './premiumStatusText';
 
 const benefits = ['chores', 'challenges', 'charts', 'preferences'] as const;
@@ -54,6 +55,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>): Re
     <Screen title={t('premium.title')}>
       <Scroll>
         {params && <Notice tone="warning" icon="lock" text={params.explanation} />}
+        {params?.reason === 'freeListLimit' && <LeftBehindLists />}
         <Gradient className="gap-2 rounded-hero p-5">
           <Text variant="heading" color="white">
             {t('premium.pitch')}
