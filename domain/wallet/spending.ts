@@ -1,4 +1,4 @@
-import { difference, sum, type Amount, type Unit, negated } from './amount';
+import { difference, sum, type Amount, type Unit } from './amount';
 import { savedIn, unsavedIn } from './goal';
 import type { Wallet } from './wallet';
 
@@ -61,19 +61,4 @@ export function partsOf(
     saved: savedIn(wallet, unit),
     held,
   };
-}
-
-/** The balance, less what this member's waiting requests would cost. */
-export function availableBalance(
-  wallet: Wallet,
-  requests: readonly SpendRequest[],
-  unit: Unit,
-): Amount {
-  const reserved = requests
-    .filter(
-      (request) =>
-        request.memberId === wallet.id && request.status === 'waiting' && request.unit === unit,
-    )
-    .map((request) => negated(request.amount, unit));
-  return sum([wallet[unit], ...reserved], unit);
 }
