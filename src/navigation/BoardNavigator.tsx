@@ -4,6 +4,7 @@ import { HomeProvider } from '../context/HomeContext';
 import { useBoardHome } from '../hooks/board/useBoardHome';
 import { BoardOpeningScreen } from '../screens/board/BoardOpeningScreen';
 import { BoardScreen } from '../screens/board/BoardScreen';
+import { BoardShoppingSheet } from '../screens/board/BoardShoppingSheet';
 import { LeaveBoardSheet } from '../screens/board/LeaveBoardSheet';
 import { sheetOptions } from './sheetRoutes';
 import { Route, Stack } from './Stack';
@@ -28,6 +29,7 @@ export function BoardNavigator({
             </ToastHost>
           )}
         </Route>
+        <Route name="BoardShopping" component={BoardShoppingSheet} options={sheetOptions} />
         <Route name="LeaveBoard" component={LeaveBoardSheet} options={sheetOptions} />
       </Stack>
     </HomeProvider>

@@ -88,6 +88,7 @@ export type Routes = {
   Boards: undefined;
   BoardCode: { memberIds: string[] };
   Board: undefined;
+  BoardShopping: { listId: string };
   LeaveBoard: undefined;
 
   Settings: undefined;
