@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { wipeChatRows } from '../data/chats/chatRows';
 import { watchAccount, type Account } from '../data/server/auth';
 import { wipeCaches } from '../data/storage/cache';
 import { usePhoneState } from './PhoneStateContext';
@@ -24,6 +25,7 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
         remember({ account: null, householdId: null });
         // Auth can end a sign-in by itself. Waiting ticks are then kept for that member's return.
         void wipeCaches(storage);
+        void wipeChatRows(storage);
       }),
     [backend, storage, remember],
   );

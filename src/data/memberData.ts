@@ -2,6 +2,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Refusal } from '../../domain/refusal';
 import type { ReportError } from '../services/errors';
 import type { Network } from '../services/network';
+import { LocalChats } from './chats/localChats';
 import { ListenerPool } from './live/listenerPool';
 import { catchUp } from './outbox/catchUp';
 import { Outbox } from './outbox/outbox';
@@ -16,6 +17,7 @@ import type { Storage } from './storage/storage';
 export interface MemberData {
   live: ListenerPool;
   outbox: Outbox;
+  chats: LocalChats;
   close(): void;
   /** Closes, and removes it all from the phone. */
   wipe(): Promise<void>;
@@ -62,6 +64,8 @@ export async function openMemberData(
     },
   });
 
+  const chats = await LocalChats.open(backend, storage, uid, announce);
+
   let wasOnline = true;
   const stopWatchingNetwork = network.watch((isOnline) => {
     if (isOnline === wasOnline) return;
@@ -79,14 +83,15 @@ export async function openMemberData(
   function close(): void {
     stopWatchingNetwork();
     outbox.close();
+    chats.close();
     live.close();
   }
 
   async function wipe(): Promise<void> {
     close();
     await cache.saved();
-    await Promise.all([outbox.wipe(), wipeCaches(storage)]);
+    await Promise.all([outbox.wipe(), chats.wipe(), wipeCaches(storage)]);
   }
 
-  return { live, outbox, close, wipe };
+  return { live, outbox, chats, close, wipe };
 }

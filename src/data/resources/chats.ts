@@ -61,7 +61,7 @@ const MESSAGE_TIMEOUT = 8 * SECOND;
 /** A transaction, as a plain write would queue offline. Sending the same id again adds nothing. */
 export async function sendMessage(
   { firestore }: Backend,
-  group: ChatGroup,
+  group: Pick<ChatGroup, 'id' | 'householdId'>,
   { id, authorId, text }: Omit<Message, 'sentAt'>,
 ): Promise<void> {
   const reference = doc(firestore, paths.messages(group.householdId, group.id), id);
