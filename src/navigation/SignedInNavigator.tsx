@@ -3,6 +3,7 @@ import { useAccount } from '../context/AccountContext';
 import { FamilyProvider } from '../context/FamilyContext';
 import { useMembership } from '../context/MembershipContext';
 import { useSignOutFromAfar } from '../hooks/account/useSignOutFromAfar';
+import { useForgetChatsOfFormerHomes } from '../hooks/chats/useChatUpkeep';
 import { useHousehold, useMembers } from '../hooks/family/useHouseholds';
 import { OpeningScreen } from '../screens/households/OpeningScreen';
 import { FamilyStack } from './FamilyStack';
@@ -16,6 +17,7 @@ export function SignedInNavigator(): ReactNode {
   const members = useMembers(householdId);
   const me = members.data?.find(({ id }) => id === uid);
   useSignOutFromAfar();
+  useForgetChatsOfFormerHomes();
 
   if (user.data === undefined) return <OpeningScreen live={user} />;
   if (householdId === null) return <Stack>{householdRoutes}</Stack>;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
+import { useChatUpkeep } from '../hooks/chats/useChatUpkeep';
 import { useKeepShoppingFresh } from '../hooks/lists/useShoppingTarget';
 import { useUnfinishedPurchases } from '../hooks/premium/usePurchases';
 import { useForgetLostAccess } from '../hooks/sync/useForgetLostAccess';
@@ -20,6 +21,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   useWaitingInvite();
   useUnfinishedPurchases();
   useForgetLostAccess();
+  useChatUpkeep();
   useKeepShoppingFresh();
 
   return (

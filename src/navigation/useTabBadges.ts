@@ -1,7 +1,8 @@
 import { isOwner, may } from '../../domain/family/member';
 import { awaitsAnswerFrom } from '../../domain/links/link';
 import { useFamily } from '../context/FamilyContext';
-import { useChatGroups, useUnreadGroups } from '../hooks/chats/useChatGroups';
+import { useChatGroups } from '../hooks/chats/useChatGroups';
+import { useUnreadGroups } from '../hooks/chats/useReadMarkers';
 import { useWaitingForApproval } from '../hooks/chores/useOccurrences';
 import { useLinks } from '../hooks/family/useLinks';
 import { useWaitingRequests } from '../hooks/wallet/useWallet';

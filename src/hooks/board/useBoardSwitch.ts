@@ -1,20 +1,23 @@
 import { Refusal } from '../../../domain/refusal';
+import { confirm } from '../../components/confirm';
 import { useMemberData } from '../../context/MemberDataContext';
 import { usePush } from '../../context/PushContext';
 import { useServices } from '../../context/ServicesContext';
 import type { AccountActions } from '../../data/resources/account';
+import { t } from '../../i18n/translate';
 import { useAccountActions } from '../account/useAccountActions';
+import { useUnsentMessageCount } from '../chats/useOutgoingMessages';
 
 /** Changes the sign-in, and leaves nothing of the earlier one on the device. */
 function useCleanSwitch(): (change: () => Promise<void>) => Promise<void> {
-  const { outbox } = useMemberData();
+  const { outbox, chats } = useMemberData();
   return async (change) => {
     await outbox.release();
     if (outbox.commands.some(({ isAnswered }) => !isAnswered))
       throw new Refusal('changesStillWaiting');
     await change();
     // The next sign-in clears the cache as it opens its own.
-    await outbox.wipe();
+    await Promise.all([outbox.wipe(), chats.wipe()]);
   };
 }
 
@@ -23,7 +26,14 @@ export function useOpenBoard(): AccountActions['openBoard'] {
   const { push } = useServices();
   const { registerAgain } = usePush();
   const switchCleanly = useCleanSwitch();
+  const count = useUnsentMessageCount();
+  const question = {
+    title: t('chats.discardUnsentTitle'),
+    message: t('chats.unsentWarning', { count }),
+    action: t('common.discard'),
+  };
   return async (input) => {
+    if (count > 0 && !(await confirm(question))) return;
     await switchCleanly(() => openBoard(input)).catch((error: unknown) => {
       // If only the reply was lost, the server has stopped this device's pushes already.
       registerAgain();

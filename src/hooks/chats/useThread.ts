@@ -1,77 +1,73 @@
-import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { isUnread, type ChatGroup, type Message } from '../../../domain/chats/chat';
+import { useEffect } from 'react';
+import type { ChatGroup, Message } from '../../../domain/chats/chat';
 import { messageTextSchema } from '../../../domain/chats/commands';
 import { parseInput } from '../../../domain/input';
+import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
+import { useMemberData } from '../../context/MemberDataContext';
 import { useIsOffline } from '../../context/MembershipContext';
-import { useServices } from '../../context/ServicesContext';
-import { useLive } from '../../context/useLive';
-import { markRead, messagesQuery, readMarkerSource, sendMessage } from '../../data/resources/chats';
+import { useToaster } from '../../context/ToastContext';
+import { addressOf, isAbout } from '../../data/chats/chatRows';
+import type { OutgoingMessage } from '../../data/chats/localChats';
+import { messagesQuery } from '../../data/resources/chats';
+import { t } from '../../i18n/translate';
 import { usePages, type Pages } from '../sync/usePages';
+import { useOutgoingMessages } from './useOutgoingMessages';
+import { useMarkRead } from './useReadMarkers';
 
 export interface ShownMessage extends Message {
   /** Absent once the message is in the thread that the server gives. */
-  delivery?: 'sending' | 'sent' | 'failed';
+  delivery?: OutgoingMessage['delivery'];
 }
 
 interface Thread {
   pages: Pages<Message>;
   /** Newest first. */
   messages: ShownMessage[];
+  /** Messages before the newest may not have reached the phone. */
+  mayHaveGap: boolean;
   send(text: string): void;
-  retry(message: Message): Promise<void>;
+  retry(messageId: string): void;
+  discard(messageId: string): void;
 }
 
-function useMarkRead(group: ChatGroup, newest: Message | undefined): void {
-  const { backend } = useServices();
-  const { me } = useFamily();
-  const marker = useLive(readMarkerSource(group, me.id)).data;
-  const isNews = newest && marker !== undefined && isUnread(newest, me.id, marker);
-  const seenThrough = useIsFocused() && isNews ? newest.sentAt.getTime() : null;
-
-  const mark = useEffectEvent((time: number) =>
-    markRead(backend, group, { id: me.id, readThrough: new Date(time) }),
-  );
-  useEffect(() => {
-    // A denial means that the member has just left the chat, and has no mark to clear.
-    if (seenThrough !== null) mark(seenThrough).catch(() => undefined);
-  }, [seenThrough]);
+/** The list of chats can hold a newer message than the thread did when the signal went. */
+function unloadedNewest({ lastMessage }: ChatGroup, { status, data }: Pages<Message>): Message[] {
+  if (status !== 'offline' || !lastMessage) return [];
+  return data?.some(({ sentAt }) => sentAt >= lastMessage.sentAt) ? [] : [lastMessage];
 }
 
 export function useThread(group: ChatGroup): Thread {
-  const { backend, now } = useServices();
+  const { chats } = useMemberData();
   const { me } = useFamily();
+  const { tell } = useToaster();
+  const now = useNow();
   const isOffline = useIsOffline();
   const pages = usePages(messagesQuery(group));
-  const [outgoing, setOutgoing] = useState<ShownMessage[]>([]);
-  const arrived = pages.data ?? [];
+  const unloaded = unloadedNewest(group, pages);
+  const arrived = [...unloaded, ...(pages.data ?? [])];
   useMarkRead(group, arrived[0]);
+  useEffect(() => chats.drop(pages.data?.map(({ id }) => id) ?? []), [chats, pages.data]);
 
-  async function deliver(message: Message): Promise<void> {
-    const mark = (delivery: ShownMessage['delivery']): void =>
-      setOutgoing((all) => all.map((one) => (one.id === message.id ? { ...one, delivery } : one)));
-    if (isOffline) return mark('failed');
-    mark('sending');
-    await sendMessage(backend, group, message).then(
-      () => mark('sent'),
-      () => mark('failed'),
-    );
-  }
+  const outgoing = useOutgoingMessages()
+    .filter((message) => isAbout(message, group) && !arrived.some(({ id }) => id === message.id))
+    .map((message) => ({ ...message, sentAt: now }))
+    .reverse();
 
-  function send(text: string): void {
-    const message = {
-      id: randomUUID(),
-      authorId: me.id,
-      text: parseInput(messageTextSchema, text),
-      sentAt: now(),
-    };
-    setOutgoing((all) => [message, ...all]);
-    void deliver(message);
-  }
-
-  const onTheirWay = outgoing.filter((message) => !arrived.some(({ id }) => id === message.id));
-  if (onTheirWay.length < outgoing.length) setOutgoing(onTheirWay);
-  return { pages, messages: [...onTheirWay, ...arrived], send, retry: deliver };
+  return {
+    pages,
+    messages: [...outgoing, ...arrived],
+    mayHaveGap: unloaded.length > 0,
+    send: (text) =>
+      chats.add({
+        ...addressOf(group, me),
+        id: randomUUID(),
+        authorId: me.id,
+        text: parseInput(messageTextSchema, text),
+        delivery: isOffline ? 'failed' : 'sending',
+      }),
+    retry: (messageId) => (isOffline ? tell(t('chats.stillOffline')) : chats.retry(messageId)),
+    discard: (messageId) => chats.drop([messageId]),
+  };
 }

@@ -4,17 +4,29 @@ import type { Message } from '../../../domain/chats/chat';
 import { Avatar, type Face } from '../../components/Avatar';
 import { Button, IconButton } from '../../components/Button';
 import { Gradient } from '../../components/Card';
+import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import type { ShownMessage } from '../../hooks/chats/useThread';
 import { t } from '../../i18n/translate';
 
+export function notSentPill(): PillProps {
+  return { tone: 'danger', icon: 'error-outline', text: t('chats.notSent') };
+}
+
 interface OwnProps {
   message: ShownMessage;
   time: string;
-  onRetry(): unknown;
+  /** Null for someone who may no longer write here. */
+  onRetry: (() => unknown) | null;
+  onDiscard(): unknown;
 }
 
-export function OwnBubble({ message: { text, delivery }, time, onRetry }: OwnProps): ReactNode {
+export function OwnBubble({
+  message: { text, delivery },
+  time,
+  onRetry,
+  onDiscard,
+}: OwnProps): ReactNode {
   return (
     <View className="items-end gap-1">
       <Gradient className="max-w-[82%] rounded-bubble rounded-br-md px-4 py-2.5">
@@ -28,7 +40,25 @@ export function OwnBubble({ message: { text, delivery }, time, onRetry }: OwnPro
         )}
       </Gradient>
       {delivery === 'failed' && (
-        <Button look="danger" icon="refresh" label={t('chats.retry')} onPress={onRetry} />
+        <View className="flex-row items-center gap-1">
+          <IconButton
+            look="quiet"
+            icon="delete-outline"
+            label={t('chats.discard')}
+            onPress={onDiscard}
+          />
+          {onRetry ? (
+            <Button
+              look="danger"
+              icon="refresh"
+              label={t('chats.retry')}
+              onPress={onRetry}
+              className="shrink"
+            />
+          ) : (
+            <Pill {...notSentPill()} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -39,7 +69,7 @@ interface OtherProps {
   time: string;
   /** Given for the first message of a run. */
   author: Face | null;
-  onReport: (() => unknown) | null;
+  onReport(): unknown;
 }
 
 export function OtherBubble({ message, time, author, onReport }: OtherProps): ReactNode {
@@ -57,14 +87,7 @@ export function OtherBubble({ message, time, author, onReport }: OtherProps): Re
           {time}
         </Text>
       </View>
-      {onReport && (
-        <IconButton
-          look="quiet"
-          icon="outlined-flag"
-          label={t('chats.report')}
-          onPress={onReport}
-        />
-      )}
+      <IconButton look="quiet" icon="outlined-flag" label={t('chats.report')} onPress={onReport} />
     </View>
   );
 }

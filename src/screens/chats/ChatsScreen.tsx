@@ -11,25 +11,32 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
-import { useAuthors, useChatGroups, useUnreadGroups } from '../../hooks/chats/useChatGroups';
+import { useAuthors, useChatGroups } from '../../hooks/chats/useChatGroups';
+import { useHasFailedMessage } from '../../hooks/chats/useOutgoingMessages';
+import { useUnreadGroups } from '../../hooks/chats/useReadMarkers';
 import { useSharedPills } from '../../hooks/family/useLinks';
 import { t } from '../../i18n/translate';
+import { notSentPill } from './Bubbles';
 import { chatName } from './chatName';
 import { ClosedChats } from './ClosedChats';
+import { closedText } from './closedText';
 
 function GroupRow({ group, isUnread }: { group: ChatGroup; isUnread: boolean }): ReactNode {
   const navigation = useNavigation();
   const { instantText } = useFamily();
   const authorOf = useAuthors(group);
   const sharedPills = useSharedPills();
+  const hasUnsent = useHasFailedMessage(group);
   const { lastMessage } = group;
+  const withoutMessage = group.isClosed ? closedText(group) : t('chats.noMessages');
   const preview = lastMessage
     ? `${authorOf(lastMessage.authorId).displayName}: ${lastMessage.text}`
-    : t(group.isClosed ? 'chats.closed' : 'chats.noMessages');
+    : withoutMessage;
   const pills: PillProps[] = [
     ...(isUnread
       ? [{ tone: 'danger', icon: 'mark-chat-unread', text: t('chats.unread') } as const]
       : []),
+    ...(hasUnsent ? [notSentPill()] : []),
     ...(lastMessage ? [{ text: instantText(lastMessage.sentAt) }] : []),
     ...sharedPills(group.linkId),
   ];

@@ -4,12 +4,13 @@ import type { ChatGroup, Message } from '../../../domain/chats/chat';
 import { may } from '../../../domain/family/member';
 import { dayAt, timeAt } from '../../../domain/time/zones';
 import { ClosedComposer, Composer } from '../../components/Composer';
-import { afterConfirming } from '../../components/confirm';
+import { afterConfirming, type Question } from '../../components/confirm';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { Pill, Pills } from '../../components/Pill';
 import { Scroll } from '../../components/Scroll';
 import { ShowOlder } from '../../components/ShowOlder';
+import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
 import { useAuthors } from '../../hooks/chats/useChatGroups';
@@ -19,21 +20,25 @@ import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { OtherBubble, OwnBubble } from './Bubbles';
+import { closedText } from './closedText';
 
-const reportQuestion = {
-  title: t('chats.reportTitle'),
-  message: t('chats.reportText'),
-  action: t('chats.reportAction'),
-};
+function reportQuestion(isFromOtherFamily: boolean): Question {
+  return {
+    title: t('chats.reportTitle'),
+    message: isFromOtherFamily ? t('chats.reportText') : t('chats.reportHomeText'),
+    action: t('chats.reportAction'),
+  };
+}
 
 interface LineProps {
   group: ChatGroup;
   message: ShownMessage;
   previous: Message | undefined;
-  onRetry(): unknown;
+  onRetry: (() => unknown) | null;
+  onDiscard(): unknown;
 }
 
-function MessageLine({ group, message, previous, onRetry }: LineProps): ReactNode {
+function MessageLine({ group, message, previous, onRetry, onDiscard }: LineProps): ReactNode {
   const { me, household, today, memberOf } = useFamily();
   const { tell } = useToaster();
   const authorOf = useAuthors(group);
@@ -62,13 +67,13 @@ function MessageLine({ group, message, previous, onRetry }: LineProps): ReactNod
         </View>
       )}
       {message.authorId === me.id ? (
-        <OwnBubble message={message} time={time} onRetry={onRetry} />
+        <OwnBubble message={message} time={time} onRetry={onRetry} onDiscard={onDiscard} />
       ) : (
         <OtherBubble
           message={message}
           time={time}
           author={startsRun ? authorOf(message.authorId) : null}
-          onReport={isFromOtherFamily ? afterConfirming(reportQuestion, report) : null}
+          onReport={afterConfirming(reportQuestion(isFromOtherFamily), report)}
         />
       )}
     </View>
@@ -77,8 +82,10 @@ function MessageLine({ group, message, previous, onRetry }: LineProps): ReactNod
 
 export function Thread({ group }: { group: ChatGroup }): ReactNode {
   const { me } = useFamily();
-  const { pages, messages, send, retry } = useThread(group);
   const sharedPills = useSharedPills();
+  const { pages, messages, mayHaveGap, send, retry, discard } = useThread(group);
+  const mayWrite = may(me, 'chat') && !group.isClosed;
+  const discardQuestion = { title: t('chats.discardTitle'), action: t('common.discard') };
 
   return (
     <>
@@ -105,28 +112,29 @@ export function Thread({ group }: { group: ChatGroup }): ReactNode {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: 20, paddingVertical: 8 }}
           ListFooterComponent={<ShowOlder pages={pages} />}
+          ListHeaderComponent={
+            mayHaveGap ? <Hint className="pt-3 text-center">{t('chats.mayHaveGap')}</Hint> : null
+          }
           renderItem={({ item, index }) => (
             <MessageLine
               group={group}
               message={item}
               previous={messages[index + 1]}
-              onRetry={() => retry(item)}
+              onRetry={mayWrite ? () => retry(item.id) : null}
+              onDiscard={afterConfirming(discardQuestion, () => discard(item.id))}
             />
           )}
         />
       )}
-      {may(me, 'chat') && !group.isClosed ? (
+      {mayWrite ? (
         <Composer
           label={t('chats.message')}
           button={{ icon: 'send', label: t('chats.send') }}
           returnKey="newline"
           onSubmit={send}
-          hasUnsentText={messages.some(
-            ({ delivery }) => delivery === 'failed' || delivery === 'sending',
-          )}
         />
       ) : (
-        <ClosedComposer text={t(group.isClosed ? 'chats.closed' : 'chats.readOnly')} />
+        <ClosedComposer text={group.isClosed ? closedText(group) : t('chats.readOnly')} />
       )}
     </>
   );

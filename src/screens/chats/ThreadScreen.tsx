@@ -7,7 +7,7 @@ import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { useFamily } from '../../context/FamilyContext';
-import { useChatGroups } from '../../hooks/chats/useChatGroups';
+import { findChat, useChatGroups } from '../../hooks/chats/useChatGroups';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { chatName } from './chatName';
@@ -16,9 +16,7 @@ import { Thread } from './Thread';
 export function ThreadScreen({ navigation, route: { params } }: ScreenProps<'Chat'>): ReactNode {
   const { me, members } = useFamily();
   const groups = useChatGroups();
-  const group = groups.data?.find(
-    ({ id, householdId }) => id === params.groupId && householdId === params.householdId,
-  );
+  const group = findChat(groups, params);
   // The screen stays, as a push can lead here a moment before a new chat has reached the phone.
   const absence = groups.isComplete ? (
     <BlockedState
