@@ -1,28 +1,15 @@
 import { FlatList } from 'react-native';
-import { Person } from '../../dev/stage/person';
 import { FAMILY_CHAT_ID, type Message } from '../../domain/chats/chat';
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
 import { sendMessage } from '../../src/data/resources/chats';
 import { eventually } from '../support/eventually';
+import { openChat, writeMessage } from '../support/phone/chat';
 import { Phone } from '../support/phone/phone';
 import { allow, linkedFamilies, parentAndChild, sharedStage, writeAll } from '../support/scenes';
 import { messagesOf, storedIn } from '../support/stored';
 
 const stage = sharedStage();
-
-async function openChat(person: Person, name = 'Everyone') {
-  const phone = await Phone.of(person);
-  await phone.press('Chats', name);
-  await phone.control('Back');
-  await phone.loaded();
-  return phone;
-}
-
-async function write(phone: Phone, text: string) {
-  await phone.fill({ Message: text });
-  await phone.press('Send');
-}
 
 test('a message in a new group is unread for its members until they open it', async () => {
   const { jo, sam } = await parentAndChild(stage);
@@ -30,7 +17,7 @@ test('a message in a new group is unread for its members until they open it', as
   await parents.press('Chats', 'New chat', 'Sam');
   await parents.fill({ Name: 'Surprise' });
   await parents.press('Save', 'Surprise');
-  await write(parents, 'Cake on Friday');
+  await writeMessage(parents, 'Cake on Friday');
 
   await childs.press('Chats');
   await childs.see('Jo: Cake on Friday');
@@ -47,10 +34,10 @@ test('offline a message is not queued, and a retry sends it', async () => {
   const phone = await openChat(jo);
   phone.goOffline();
   await phone.see(/^Offline/);
-  await write(phone, 'Hello');
+  await writeMessage(phone, 'Hello');
   await phone.see('Not sent – retry');
   phone.goOnline();
-  await write(phone, 'Second');
+  await writeMessage(phone, 'Second');
   await eventually(async () => expect(await messagesOf(jo)).toEqual(['Second']));
   await phone.press('Not sent – retry');
   await eventually(async () => expect((await messagesOf(jo)).sort()).toEqual(['Hello', 'Second']));
@@ -111,7 +98,7 @@ describe('in a shared chat, a linked parent', () => {
 
   test('writes a message', async () => {
     const { jo, phone } = await nanaInSharedChat();
-    await write(phone, 'Well!');
+    await writeMessage(phone, 'Well!');
     await eventually(async () => expect(await messagesOf(jo, 'shared')).toContain('Well!'));
   });
 
