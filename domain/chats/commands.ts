@@ -16,5 +16,6 @@ export const chatCommands = {
     addsNewLinkedParents: v.optional(v.boolean()),
   }),
   deleteChatGroup: v.object({ groupId: idSchema }),
+  leaveSharedChat: v.object({ chatHouseholdId: idSchema, groupId: idSchema }),
   reportMessage: v.object({ chatHouseholdId: idSchema, groupId: idSchema, messageId: idSchema }),
 };

@@ -1,6 +1,7 @@
 import { TripEditorSheet } from '../screens/away/TripEditorSheet';
 import { TwoHomesEditorSheet } from '../screens/away/TwoHomesEditorSheet';
 import { ChatEditorSheet } from '../screens/chats/ChatEditorSheet';
+import { ChatMembersSheet } from '../screens/chats/ChatMembersSheet';
 import { GiveChoreSheet } from '../screens/chores/GiveChoreSheet';
 import { MoveChoreSheet } from '../screens/chores/MoveChoreSheet';
 import { ReviewChoreSheet } from '../screens/chores/ReviewChoreSheet';
@@ -57,6 +58,7 @@ export const sheetRoutes = (
     <Route name="ListEditor" component={ListEditorSheet} />
     <Route name="ItemEditor" component={ItemEditorSheet} />
     <Route name="ChatEditor" component={ChatEditorSheet} />
+    <Route name="ChatMembers" component={ChatMembersSheet} />
     <Route name="ProfileEditor" component={ProfileEditorSheet} />
     <Route name="SetPin" component={SetPinSheet} />
     <Route name="PairingCode" component={PairingCodeSheet} />

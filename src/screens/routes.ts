@@ -72,6 +72,7 @@ export type Routes = {
   ItemEditor: { list: ListIdentity; item: ListItem };
 
   Chat: { householdId: string; groupId: string };
+  ChatMembers: Routes['Chat'];
   ChatEditor: { draft: CommandInput<'saveChatGroup'>; wasShared: boolean } | undefined;
 
   Member: ForMember;

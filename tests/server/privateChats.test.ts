@@ -114,3 +114,19 @@ describe('a parent who joins the linked family later', () => {
     expect((await chatOf(jo, 'shared')).memberIds).toContain(newcomer.id);
   });
 });
+
+test('a shared chat goes with its messages once everyone has left', async () => {
+  const { jo, nana, linkId } = await linkedFamilies(stage);
+  await jo.send('saveChatGroup', { groupId: 'shared', name: 'Shared', memberIds: [], linkId });
+  await jo.say('Bye', 'shared');
+  for (const parent of [jo, nana])
+    await parent.send('leaveSharedChat', { chatHouseholdId: jo.householdId, groupId: 'shared' });
+  expect(await chatOf(jo, 'shared')).toBeNull();
+  expect(await messagesOf(jo, 'shared')).toEqual([]);
+});
+
+test('nobody can leave the family chat', async () => {
+  const jo = await stage.createHome();
+  const chat = { chatHouseholdId: jo.householdId, groupId: FAMILY_CHAT_ID };
+  expect(await outcomeOf(jo.send('leaveSharedChat', chat))).toBe('notPermitted');
+});

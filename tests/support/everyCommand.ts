@@ -67,12 +67,8 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
   const parentIds = (await storedIn(jo, paths.members, { role: 'parent', active: true })).map(
     ({ id }) => id,
   );
-  await jo.send('saveChatGroup', {
-    groupId: 'shared',
-    name: 'Shared',
-    memberIds: parentIds,
-    linkId,
-  });
+  for (const groupId of ['shared', 'left'])
+    await jo.send('saveChatGroup', { groupId, name: 'Shared', memberIds: parentIds, linkId });
 
   return {
     tickChore: { needs: 'parent', input: sam.occurrence(choreId), by: sam },
@@ -160,6 +156,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     },
     saveChatGroup: { needs: 'parent', input: { groupId: 'new', name: 'New', memberIds: [sam.id] } },
     deleteChatGroup: { needs: 'parent', input: { groupId: 'shared' } },
+    leaveSharedChat: { needs: 'parent', input: { chatHouseholdId: householdId, groupId: 'left' } },
     createLinkCode: { needs: 'parent', input: {} },
     requestLink: { needs: 'parent', input: await uncle.send('createLinkCode', {}) },
     acceptLink: {

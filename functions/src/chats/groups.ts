@@ -1,4 +1,5 @@
-import { mayDeleteChat, mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import { isInChat, mayDeleteChat, mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
+import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, type Member } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
@@ -9,7 +10,7 @@ import { deleteWithContents } from '../core/followUps';
 import { activeMembers, requireMembers } from '../core/members';
 import type { CommandScope } from '../core/scope';
 import { requireActiveLink } from '../links/links';
-import { emptyGroup, withNames } from './membership';
+import { closeChatsWithoutParent, emptyGroup, withNames } from './membership';
 
 async function linkedParents(scope: CommandScope, linkId: string | null): Promise<Member[]> {
   if (linkId === null) return [];
@@ -63,4 +64,31 @@ export async function deleteChatGroup(
   if (!group) throw new Refusal('chatGone');
   permit(mayDeleteChat(scope.caller, group));
   deleteWithContents(scope, path, groupId);
+}
+
+/** A chat that the caller is in: their household's, or one from either side of a link. */
+export async function requireOwnOrSharedChat(
+  scope: CommandScope,
+  householdId: string,
+  groupId: string,
+): Promise<ChatGroup> {
+  const group = await scope.transaction.get(paths.chatGroups(householdId), groupId);
+  permit(group !== null && isInChat(scope.caller, group));
+  if (group.linkId === null) permit(householdId === scope.household.id);
+  else await requireActiveLink(scope, group.linkId);
+  return group;
+}
+
+export async function leaveSharedChat(
+  scope: CommandScope,
+  { chatHouseholdId, groupId }: CommandInput<'leaveSharedChat'>,
+): Promise<void> {
+  const { transaction, caller } = scope;
+  const { memberIds, linkId } = await requireOwnOrSharedChat(scope, chatHouseholdId, groupId);
+  permit(linkId !== null);
+  transaction.update(paths.chatGroups(chatHouseholdId), groupId, {
+    memberIds: without(memberIds, caller.id),
+  });
+  const household = await transaction.get(paths.households, chatHouseholdId);
+  if (household) await closeChatsWithoutParent({ ...scope, household });
 }

@@ -111,3 +111,21 @@ export function withNames(group: ChatGroup, members: Member[]): ChatGroup {
   };
   return { ...group, memberNames, namedIds: Object.keys(memberNames) };
 }
+
+/** Neither family can read the other's members, so each shared chat is given a parent's new name. */
+export async function renameInSharedChats(scope: HouseholdScope, parent: Member): Promise<void> {
+  const { transaction } = scope;
+  for (const link of await linksOf(scope)) {
+    for (const path of [link.householdAId, link.householdBId].map(paths.chatGroups)) {
+      for (const { id, memberNames } of await transaction.list(
+        path,
+        matching({ linkId: link.id }),
+      )) {
+        if (parent.id in memberNames)
+          transaction.update(path, id, {
+            memberNames: { ...memberNames, [parent.id]: parent.displayName },
+          });
+      }
+    }
+  }
+}

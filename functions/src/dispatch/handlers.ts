@@ -1,6 +1,6 @@
 import type { CommandInput, CommandName, CommandResult } from '../../../domain/commands';
 import { getCalendarFeed, resetCalendarFeed } from '../calendar/feedTokens';
-import { deleteChatGroup, saveChatGroup } from '../chats/groups';
+import { deleteChatGroup, leaveSharedChat, saveChatGroup } from '../chats/groups';
 import { reportMessage } from '../chats/reportMessage';
 import { deleteAbsence, saveTrip, saveTwoHomes } from '../chores/absences';
 import {
@@ -123,6 +123,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
 
   saveChatGroup,
   deleteChatGroup,
+  leaveSharedChat,
   reportMessage,
 
   createLinkCode,

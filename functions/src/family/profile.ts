@@ -2,6 +2,7 @@ import { without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, looksAfter, mayChooseTodayLook } from '../../../domain/family/member';
 import { permit } from '../../../domain/refusal';
+import { renameInSharedChats } from '../chats/membership';
 import { startFollowUp } from '../core/followUps';
 import { requireMember, updateMember } from '../core/members';
 import type { CommandScope } from '../core/scope';
@@ -17,6 +18,7 @@ export async function updateProfile(
     permit(mayChooseTodayLook(scope.caller, member));
   if (isParent(member) && profile.displayName !== member.displayName) {
     startFollowUp(scope, buyerChange, { householdId: member.householdId, memberId });
+    await renameInSharedChats(scope, { ...member, displayName: profile.displayName });
   }
   updateMember(scope, memberId, profile);
 }

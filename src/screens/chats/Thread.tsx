@@ -7,7 +7,7 @@ import { ClosedComposer, Composer } from '../../components/Composer';
 import { afterConfirming, type Question } from '../../components/confirm';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { Pill, Pills } from '../../components/Pill';
+import { Pill } from '../../components/Pill';
 import { Scroll } from '../../components/Scroll';
 import { ShowOlder } from '../../components/ShowOlder';
 import { Hint } from '../../components/Text';
@@ -15,12 +15,12 @@ import { useFamily } from '../../context/FamilyContext';
 import { useToaster } from '../../context/ToastContext';
 import { useAuthors } from '../../hooks/chats/useChatGroups';
 import { useThread, type ShownMessage } from '../../hooks/chats/useThread';
-import { useSharedPills } from '../../hooks/family/useLinks';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { OtherBubble, OwnBubble } from './Bubbles';
 import { closedText } from './closedText';
+import { SharedWith } from './SharedWith';
 
 function reportQuestion(isFromOtherFamily: boolean): Question {
   return {
@@ -82,16 +82,13 @@ function MessageLine({ group, message, previous, onRetry, onDiscard }: LineProps
 
 export function Thread({ group }: { group: ChatGroup }): ReactNode {
   const { me } = useFamily();
-  const sharedPills = useSharedPills();
   const { pages, messages, mayHaveGap, send, retry, discard } = useThread(group);
   const mayWrite = may(me, 'chat') && !group.isClosed;
   const discardQuestion = { title: t('chats.discardTitle'), action: t('common.discard') };
 
   return (
     <>
-      <View className="items-center px-5">
-        <Pills pills={sharedPills(group.linkId)} />
-      </View>
+      {group.linkId !== null && <SharedWith group={group} />}
       {messages.length === 0 ? (
         <Scroll>
           {pages.data ? (
