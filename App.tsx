@@ -5,7 +5,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './global.css';
 import { CheerHost } from './src/components/CheerHost';
 import { CrashGuard } from './src/components/CrashGuard';
-import { ToastHost } from './src/components/ToastHost';
 import { AccountProvider } from './src/context/AccountContext';
 import { CheerProvider } from './src/context/CheerContext';
 import { ClockProvider } from './src/context/ClockContext';
@@ -37,7 +36,6 @@ export function App({ services }: { services: Services }): ReactNode {
                         <CheerHost />
                       </CheerProvider>
                     </CrashGuard>
-                    <ToastHost />
                   </AccountProvider>
                 </ToastProvider>
               </ClockProvider>

@@ -1,12 +1,13 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '../context/MembershipContext';
 import { t } from '../i18n/translate';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { ToastHost, ToastRoom } from './ToastHost';
 import { useColumn } from './useColumn';
 
 interface Props extends PropsWithChildren {
@@ -57,18 +58,19 @@ function OfflineStrip(): ReactNode {
   );
 }
 
-/** The frame of a full screen: clear of the status bar and the keyboard. */
+/** The frame of a full screen: clear of the status bar and toasts. */
 export function Screen({ title, action, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const { gutter } = useColumn();
   const isOffline = useIsOffline();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View style={{ paddingTop: top }} className="flex-1 bg-page">
+    <ToastHost>
+      <View style={{ paddingTop: top, paddingHorizontal: gutter }} className="flex-1 bg-page">
+        <ToastRoom />
         {isOffline && <OfflineStrip />}
         {title !== undefined && <Header title={title} action={action} />}
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </ToastHost>
   );
 }

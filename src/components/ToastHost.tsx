@@ -1,83 +1,86 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { SECOND } from '../../domain/time/durations';
 import { useToaster, useToastMessage, type ToastMessage } from '../context/ToastContext';
-import { useAction } from '../hooks/ui/useAction';
-import { t } from '../i18n/translate';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touch } from './Touch';
+import { useIsInFront } from '../hooks/ui/useIsInFront';
+import { useIsTouched } from '../hooks/ui/useIsTouched';
+import { Toast } from './Toast';
+import { useColumn } from './useColumn';
 
 const SHOWN_FOR = 6 * SECOND;
+/** Its going moves the screen too, so a toast outstays its time until there is such a pause. */
+const PAUSE = 2 * SECOND;
+const GLIDE = 0.2 * SECOND;
 
-function Banner({ kind, text, action }: ToastMessage): ReactNode {
-  const { dismiss } = useToaster();
-  const { top } = useSafeAreaInsets();
-  const acting = useAction(() => {
-    dismiss();
-    action?.onPress();
-  });
-  const isProblem = kind === 'problem';
-  return (
-    <Animated.View
-      entering={FadeInUp.springify()}
-      style={{ position: 'absolute', top: top + 8, left: 20, right: 20 }}
-    >
-      <View
-        className={`flex-row items-center gap-2 rounded-field py-1.5 pl-4 pr-1 ${isProblem ? 'bg-badge' : 'bg-fill'}`}
-      >
-        <Icon name={isProblem ? 'error' : 'info'} color="white" />
-        <Text
-          role={isProblem ? 'alert' : 'status'}
-          variant="label"
-          color="white"
-          className="flex-1 py-1"
-        >
-          {text}
-        </Text>
-        {action && (
-          <Touch
-            label={action.label}
-            onPress={() => acting.run()}
-            className="justify-center rounded-button bg-veil px-3"
-          >
-            <Text variant="label" color="white">
-              {action.label}
-            </Text>
-          </Touch>
-        )}
-        <Touch
-          label={t('common.dismiss')}
-          onPress={dismiss}
-          className="items-center justify-center"
-        >
-          <Icon name="close" size={20} color="white" />
-        </Touch>
-      </View>
-    </Animated.View>
-  );
+const RoomContext = createContext(0);
+
+/** How much a frame has to keep free under the status bar. */
+export function useToastRoom(): number {
+  return useContext(RoomContext);
 }
 
-export function ToastHost(): ReactNode {
-  const message = useToastMessage();
-  const { dismiss } = useToaster();
+/** Keeps that much free, as the first thing in a frame. */
+export function ToastRoom(): ReactNode {
+  const room = useToastRoom();
+  const glide = useAnimatedStyle(() => ({ height: withTiming(room, { duration: GLIDE }) }));
+  return <Animated.View testID="toast room" style={glide} />;
+}
 
+function useDismissInTime(message: ToastMessage | null): void {
+  const { dismiss } = useToaster();
+  const shown = useRef<{ message: ToastMessage; until: number }>(null);
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(dismiss, SHOWN_FOR);
+    const now = performance.now();
+    if (shown.current?.message !== message) shown.current = { message, until: now + SHOWN_FOR };
+    const timer = setTimeout(dismiss, Math.max(shown.current.until - now, PAUSE));
     return () => clearTimeout(timer);
   }, [message, dismiss]);
+}
 
-  if (!message) return null;
-  if (Platform.OS !== 'ios') return <Banner {...message} />;
-  // iOS draws a sheet's route above everything else in the app.
+/**
+ * Shows the toast at the top of the screen that is in front, which makes room for it so that
+ * nothing is covered. That room never changes while a finger is on the screen.
+ */
+export function ToastHost({ children }: PropsWithChildren): ReactNode {
+  const message = useToastMessage();
+  const isInFront = useIsInFront();
+  const { top } = useSafeAreaInsets();
+  const side = useColumn().gutter + 20;
+  const [isTouched, touchProps] = useIsTouched();
+  const [height, setHeight] = useState(0);
+  const [room, setRoom] = useState(0);
+  const needed = message ? height : 0;
+  if (room !== needed && !isTouched) setRoom(needed);
+  useDismissInTime(isInFront && !isTouched ? message : null);
+
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      <Banner {...message} />
-    </FullWindowOverlay>
+    <RoomContext value={room}>
+      <View {...touchProps} className="flex-1">
+        {children}
+      </View>
+      {/* Cut to the room's height, so the toast slides in as the screen gives way. */}
+      <View style={{ top, left: side, right: side }} className="absolute overflow-hidden">
+        <ToastRoom />
+        {message && isInFront && (
+          <View
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+            className="absolute inset-x-0 bottom-0 pb-1 pt-2"
+          >
+            <Toast {...message} />
+          </View>
+        )}
+      </View>
+    </RoomContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ToastHost } from '../components/ToastHost';
+import { ToastHost, ToastRoom } from '../components/ToastHost';
 import { HomeProvider } from '../context/HomeContext';
 import { useBoardHome } from '../hooks/board/useBoardHome';
 import { BoardOpeningScreen } from '../screens/board/BoardOpeningScreen';
@@ -25,6 +25,7 @@ export function BoardNavigator({
         <Route name="Board">
           {() => (
             <ToastHost>
+              <ToastRoom />
               <BoardScreen people={data.everyone} isOffline={home.status === 'offline'} />
             </ToastHost>
           )}

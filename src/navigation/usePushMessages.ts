@@ -48,7 +48,9 @@ export function usePushMessages(navigation: Navigation): void {
   const { message, setMessage } = usePush();
   const { householdId, householdIds } = useMembership();
   const { remember } = usePhoneState();
-  const { tell } = useToaster();
+  const { showPush } = useToaster();
+  // It is not for whoever holds the phone next.
+  useEffect(() => () => showPush(null), [showPush]);
 
   const handle = useEffectEvent((received: PushMessage) => {
     const { title, body, destination, wasTapped } = received;
@@ -60,9 +62,12 @@ export function usePushMessages(navigation: Navigation): void {
     setMessage(null);
     if (destination.screen === 'chat' && isOpenChat(navigation, destination)) return;
     if (!wasTapped) {
-      tell(`${title}\n${body}`, {
-        label: t('common.open'),
-        onPress: () => setMessage({ ...received, wasTapped: true }),
+      showPush({
+        text: `${title}\n${body}`,
+        action: {
+          label: t('common.open'),
+          onPress: () => setMessage({ ...received, wasTapped: true }),
+        },
       });
     } else if (!isForOtherHousehold) {
       goTo(navigation, destination);
