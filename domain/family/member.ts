@@ -1,4 +1,5 @@
 import type { NotificationKind } from '../reminders/notification';
+import type { Locale } from '../words/locale';
 
 export type Role = 'owner' | 'parent' | 'child';
 
@@ -40,6 +41,8 @@ export interface Member {
   permissions: Permissions;
   active: boolean;
   hasPin: boolean;
+  /** Absent in format 1, until they next open the app. */
+  locale?: Locale;
   mutedNotifications: NotificationKind[];
   /** In whole seconds. Absent until the account is first signed out everywhere else. */
   signInsValidFrom?: number;

@@ -3,29 +3,15 @@ import { addDays, daysBetween, utcMidnight, type Day, type Weekday } from '../..
 import { dayAt, timeAt, type Time } from '../../domain/time/zones';
 import type { Amount, Unit } from '../../domain/wallet/amount';
 import { amountText } from '../../domain/words/amountText';
-import { locale, t } from './translate';
+import { tagOf } from '../../domain/words/locale';
+import { listOf } from '../../domain/words/translator';
+import { formatters, type Formatters } from './formatters';
+import { currentLocale, t } from './translate';
 
 const A_SUNDAY: Day = '2023-01-01';
 
-// Days and times arrive as the household's wall clock. Formatting in UTC leaves them as they are.
-function formatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-}
-
-const dayFormats = {
-  long: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
-  short: formatter({ weekday: 'short', day: 'numeric', month: 'short' }),
-  withYear: formatter({ day: 'numeric', month: 'short', year: 'numeric' }),
-  dayAndMonth: formatter({ day: 'numeric', month: 'short' }),
-  weekday: formatter({ weekday: 'long' }),
-  shortWeekday: formatter({ weekday: 'short' }),
-};
-const timeFormat = formatter({ hour: 'numeric', minute: '2-digit' });
-const numberFormat = new Intl.NumberFormat(locale);
-const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
-
-export function formatDay(day: Day, style: keyof typeof dayFormats): string {
-  return dayFormats[style].format(utcMidnight(day));
+export function formatDay(day: Day, style: keyof Formatters['days']): string {
+  return formatters().days[style].format(utcMidnight(day));
 }
 
 export function formatRelativeDay(day: Day, today: Day): string {
@@ -52,7 +38,7 @@ export function weekdaysFrom(weekStart: Weekday): Weekday[] {
 }
 
 export function formatTime(time: Time): string {
-  return timeFormat.format(new Date(`${A_SUNDAY}T${time}:00Z`));
+  return formatters().clock(time);
 }
 
 export function formatInstant(instant: Date, timeZone: string, today: Day): string {
@@ -60,13 +46,38 @@ export function formatInstant(instant: Date, timeZone: string, today: Day): stri
 }
 
 export function formatPercent(percent: number): string {
-  return percentFormat.format(percent / 100);
+  return formatters().percent.format(percent / 100);
 }
 
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  return formatters().number.format(value);
+}
+
+export function formatTwoPlaces(value: number): string {
+  return formatters().twoPlaces.format(value);
 }
 
 export function formatAmount(amount: Amount, unit: Unit, currency: string): string {
-  return amountText({ amount, unit, currency }, locale, formatNumber);
+  return amountText({ amount, unit, currency }, currentLocale(), formatNumber);
+}
+
+export function formatList(items: readonly string[]): string {
+  return listOf(items, t);
+}
+
+/** Hermes has no `Intl.DisplayNames`, so the name is cut out of an amount. */
+export function formatCurrencyName(currency: string): string {
+  const format = new Intl.NumberFormat(tagOf(currentLocale()), {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'name',
+  });
+  return format
+    .format(2)
+    .replace(/2([.,]0+)?/, '')
+    .trim();
+}
+
+export function withRegionsDecimalMark(number: string): string {
+  return formatNumber(0.5).includes(',') ? number.replace(/^(\d+)\.(\d\d?)$/, '$1,$2') : number;
 }

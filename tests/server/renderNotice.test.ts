@@ -1,9 +1,10 @@
+import { unknownLocale, type Language } from '../../domain/words/locale';
 import { phrase, type Wording } from '../../functions/src/push/notice';
 import { renderNotice } from '../../functions/src/push/renderNotice';
 
-function bodyIn(locale: string, body: Wording): string {
+function bodyIn(language: Language, body: Wording): string {
   const destination = { screen: 'today', householdId: 'home' } as const;
-  return renderNotice({ title: '', body, destination }, locale).body;
+  return renderNotice({ title: '', body, destination }, { ...unknownLocale, language }).body;
 }
 
 const tomorrow: Wording = { kind: 'day', day: '2027-02-06', today: '2027-02-05' };

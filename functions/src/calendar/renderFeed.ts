@@ -69,7 +69,7 @@ export async function renderFeed({ database, now }: Run, path: string): Promise<
     ),
   ]);
 
-  const t = translatorFor(localeOf(member));
+  const t = translatorFor(localeOf(member).language);
   const theirs = events.filter((event) => isEventFor(event, member.id));
   const entries = [
     ...occurrences.flatMap((occurrence) => choreEntry(inPresentFormat(occurrence), t) ?? []),

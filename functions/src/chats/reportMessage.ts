@@ -4,23 +4,20 @@ import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { HOUR } from '../../../domain/time/durations';
-import { translatorFor, type Translate } from '../../../domain/words/translator';
+import { DEFAULT_LANGUAGE } from '../../../domain/words/locale';
+import { translatorFor } from '../../../domain/words/translator';
 import { startFollowUp, type FollowUp } from '../core/followUps';
-import { localeOf } from '../core/locale';
 import { checkRateLimits } from '../core/rateLimit';
 import type { CommandScope } from '../core/scope';
-import type { Gateways } from '../gateways/gateways';
 import { requireActiveLink } from '../links/links';
 
-function translatorForSupport({ supportAddress }: Gateways): Translate {
-  return translatorFor(localeOf({ email: supportAddress }));
-}
+// A report is for our own support.
+const t = translatorFor(DEFAULT_LANGUAGE);
 
 /** A follow-up, so that a report outlasts a mail outage. */
 export const reportDelivery: FollowUp<{ text: string }> = {
   name: 'reportDelivery',
   finish({ gateways }, { text }) {
-    const t = translatorForSupport(gateways);
     return gateways.mailer.send({
       to: gateways.supportAddress,
       subject: t('mail.report.subject'),
@@ -48,7 +45,6 @@ export async function reportMessage(
     reason: 'reportLimit',
   });
   reports.count();
-  const t = translatorForSupport(gateways);
   const text = [
     t('mail.report.facts', {
       reporterId: caller.id,

@@ -1,8 +1,7 @@
 import type { Member } from '../../../domain/family/member';
-import { DEFAULT_LOCALE } from '../../../domain/words/translator';
+import { unknownLocale, type Locale } from '../../../domain/words/locale';
 
-/** Mail goes to an address, which need not be a member's. */
-type Addressee = Member | { email: string };
-
-/** The locale in which the server writes to someone. Nobody can choose one yet. */
-export const localeOf: (recipient: Addressee) => string = () => DEFAULT_LOCALE;
+/** The locale in which the server writes to someone. */
+export function localeOf({ locale }: Pick<Member, 'locale'>): Locale {
+  return locale ?? unknownLocale;
+}

@@ -66,9 +66,11 @@ export async function exportHistory(
   permit(isParent(caller));
 
   const members = await database.list(paths.members(householdId));
+  const locale = localeOf(caller);
   const lookup: Lookup = {
     household,
-    t: translatorFor(localeOf(caller)),
+    locale,
+    t: translatorFor(locale.language),
     nameOf: (memberId) => members.find(({ id }) => id === memberId)?.displayName ?? '',
   };
   if (kind === 'ledger') {

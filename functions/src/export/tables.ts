@@ -3,12 +3,14 @@ import { dayAt, timeAt } from '../../../domain/time/zones';
 import type { Unit } from '../../../domain/wallet/amount';
 import type { LedgerEntry } from '../../../domain/wallet/wallet';
 import type { Catalogue } from '../../../domain/words/catalogues';
+import type { Locale } from '../../../domain/words/locale';
 import type { Translate } from '../../../domain/words/translator';
 import type { HistoryRow } from './choreRows';
 
 export interface Lookup {
   household: Household;
-  /** In the language of the parent who exports. */
+  /** That of the parent who exports. */
+  locale: Locale;
   t: Translate;
   nameOf(memberId: string | null): string;
 }

@@ -1,19 +1,20 @@
 import type { Notification } from '../../../domain/reminders/notification';
 import { daysBetween } from '../../../domain/time/days';
 import { amountText } from '../../../domain/words/amountText';
-import { translatorFor } from '../../../domain/words/translator';
+import { clockFor, tagOf, type Locale } from '../../../domain/words/locale';
+import { listOf, translatorFor } from '../../../domain/words/translator';
 import type { Notice, Phrase, Wording } from './notice';
 
-function phraseText({ key, values }: Phrase, locale: string): string {
+function phraseText({ key, values }: Phrase, locale: Locale): string {
   const texts: Record<string, string | number> = {};
   for (const [name, value] of Object.entries(values)) {
     // A count stays a number, as it picks the form for one or for many.
     texts[name] = typeof value === 'number' ? value : textOf(value, locale);
   }
-  return translatorFor(locale)(key, texts);
+  return translatorFor(locale.language)(key, texts);
 }
 
-function textOf(wording: Wording, locale: string): string {
+function textOf(wording: Wording, locale: Locale): string {
   if (typeof wording === 'string') return wording;
   switch (wording.kind) {
     case 'phrase':
@@ -21,17 +22,19 @@ function textOf(wording: Wording, locale: string): string {
     case 'amount':
       return amountText(wording, locale);
     case 'day':
-      return new Intl.RelativeTimeFormat(locale, { numeric: 'auto' }).format(
+      return new Intl.RelativeTimeFormat(tagOf(locale), { numeric: 'auto' }).format(
         daysBetween(wording.today, wording.day),
         'day',
       );
     case 'time':
-      return wording.time;
+      return clockFor(locale)(wording.time);
+    case 'names':
+      return listOf(wording.names, translatorFor(locale.language));
     case 'lines':
       return wording.lines.map((line) => textOf(line, locale)).join('\n');
   }
 }
 
-export function renderNotice({ title, body, ...rest }: Notice, locale: string): Notification {
+export function renderNotice({ title, body, ...rest }: Notice, locale: Locale): Notification {
   return { title: textOf(title, locale), body: textOf(body, locale), ...rest };
 }

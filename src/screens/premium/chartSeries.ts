@@ -1,7 +1,7 @@
 import { completionRate, type WeekFigures } from '../../../domain/premium/charts';
 import type { Day } from '../../../domain/time/days';
 import { sum, type Amount, type Unit } from '../../../domain/wallet/amount';
-import { formatAmount, formatNumber, formatPercent } from '../../i18n/format';
+import { formatAmount, formatNumber, formatPercent, formatTwoPlaces } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
 export type Measure = 'completion' | Unit;
@@ -40,7 +40,7 @@ function earningsBar(amount: Amount, unit: Unit, currency: string): Omit<Bar, 'w
   const value = Number(amount);
   return {
     value,
-    label: Number.isInteger(value) ? formatNumber(value) : value.toFixed(2),
+    label: Number.isInteger(value) ? formatNumber(value) : formatTwoPlaces(value),
     spoken: formatAmount(amount, unit, currency),
   };
 }

@@ -1,7 +1,9 @@
 import * as Speech from 'expo-speech';
+import { currentLocale } from '../../i18n/translate';
 
 export async function readAloud(text: string): Promise<void> {
   // A second press would otherwise queue up behind the first.
   await Speech.stop();
-  Speech.speak(text);
+  // Without its region, as a phone has no voice for German as spoken in Britain.
+  Speech.speak(text, { language: currentLocale().language });
 }
