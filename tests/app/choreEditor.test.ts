@@ -59,7 +59,7 @@ test('a chore can come on the first and last Saturday of each month', async () =
     'Save',
     'All chores',
   );
-  await phone.see('First, Last Sat of the month');
+  await phone.see('Monthly, on the first Saturday and on the last Saturday');
 });
 
 test('tapping the chosen repeat again keeps its number', async () => {

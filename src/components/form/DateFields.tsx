@@ -3,9 +3,11 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { utcMidnight, type Day } from '../../../domain/time/days';
 import { dayAt, instantOf, timeAt, type Time } from '../../../domain/time/zones';
+import { tagOf } from '../../../domain/words/locale';
 import { useFamily } from '../../context/FamilyContext';
 import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { formatRelativeDay, formatTime } from '../../i18n/format';
+import { currentLocale } from '../../i18n/translate';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
@@ -18,7 +20,8 @@ const IS_INLINE = Platform.OS === 'ios';
 /** Android's dialog goes back to its first value whenever its props change, so it keeps its first. */
 function NativePicker(props: ComponentProps<typeof DateTimePicker>): ReactNode {
   const [firstProps] = useState(props);
-  return <DateTimePicker {...(IS_INLINE ? props : firstProps)} />;
+  // Only iOS heeds the locale. Android's dialog speaks the phone's language.
+  return <DateTimePicker locale={tagOf(currentLocale())} {...(IS_INLINE ? props : firstProps)} />;
 }
 
 export function DayField({ value, onChange, ...field }: FieldProps & Binding<Day>): ReactNode {

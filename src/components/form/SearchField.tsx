@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Binding } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
 import type { IconName } from '../Icon';
 import { Hint, Text } from '../Text';
 import { Touch } from '../Touch';
-import type { Option } from './Choice';
+import { optionsOf } from './Choice';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 import { TextField } from './TextField';
@@ -20,13 +20,17 @@ function simplified(text: string): string {
     .toLowerCase();
 }
 
+interface Choices {
+  values: readonly string[];
+  labelOf(value: string): string;
+}
+
 function Matches({
-  options,
+  values,
+  labelOf,
   onPick,
-}: {
-  options: Option<string>[];
-  onPick(value: string): void;
-}): ReactNode {
+}: Choices & { onPick(value: string): void }): ReactNode {
+  const options = useMemo(() => optionsOf(values, labelOf), [values, labelOf]);
   const [search, setSearch] = useState('');
   const wanted = simplified(search);
   const matches = options.filter(({ label }) => simplified(label).includes(wanted));
@@ -49,20 +53,20 @@ function Matches({
   );
 }
 
-interface Props extends FieldProps, Binding<string> {
+interface Props extends FieldProps, Binding<string>, Choices {
   icon: IconName;
-  options: Option<string>[];
 }
 
 /** One choice among too many to show at once. */
-export function SearchField({ value, onChange, options, ...field }: Props): ReactNode {
+export function SearchField({ value, onChange, values, labelOf, ...field }: Props): ReactNode {
   return (
     <PickerField
       {...field}
-      text={options.find((option) => option.value === value)?.label ?? value}
+      text={labelOf(value)}
       renderPicker={(close) => (
         <Matches
-          options={options}
+          values={values}
+          labelOf={labelOf}
           onPick={(picked) => {
             onChange(picked);
             close();

@@ -3,6 +3,7 @@ import { useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../context/ThemeContext';
 import type { Binding } from '../../hooks/forms/useCheckedForm';
+import { withRegionsDecimalMark } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { bodyFont } from '../../theme/fonts';
 import { IconButton } from '../Button';
@@ -17,6 +18,7 @@ const kinds = {
   paragraph: { multiline: true, textAlignVertical: 'top' },
   name: { autoCapitalize: 'words', autoCorrect: false },
   search: { ...exact, inputMode: 'search' },
+  webLink: { ...exact, inputMode: 'url' },
   email: { ...exact, inputMode: 'email', autoComplete: 'email' },
   password: { ...exact, secureTextEntry: true, autoComplete: 'current-password' },
   newPassword: { ...exact, secureTextEntry: true, autoComplete: 'new-password' },
@@ -49,7 +51,15 @@ export function TextField({
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
   const { ink, soft } = usePalette();
   const [isRevealed, setIsRevealed] = useState(false);
+  const [lastTyped, setLastTyped] = useState<string>();
   const traits: TextInputProps = kinds[kind];
+  // A stored number is shown as the region writes it. What is typed stays as it is.
+  const shown = kind === 'decimal' && value !== lastTyped ? withRegionsDecimalMark(value) : value;
+
+  function type(text: string): void {
+    setLastTyped(text);
+    onChange(text);
+  }
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -58,8 +68,8 @@ export function TextField({
           {...traits}
           {...props}
           aria-label={label}
-          value={value}
-          onChangeText={onChange}
+          value={shown}
+          onChangeText={type}
           onSubmitEditing={onSubmit}
           secureTextEntry={traits.secureTextEntry && !isRevealed}
           placeholderTextColor={soft}

@@ -14,6 +14,7 @@ import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useHouseholds, useMembers } from '../../hooks/family/useHouseholds';
 import { useCommandIn } from '../../hooks/sync/useCommand';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { transferQuestion } from '../family/transferQuestion';
 
@@ -56,7 +57,10 @@ export function DeleteAccountScreen(): ReactNode {
     title: t('accounts.deleteQuestion'),
     message:
       owned.length > 0
-        ? t('accounts.deleteWithHouseholds', { names: owned.map(({ name }) => name).join(', ') })
+        ? t('accounts.deleteWithHouseholds', {
+            count: owned.length,
+            names: formatList(owned.map(({ name }) => name)),
+          })
         : t('common.cannotUndo'),
     action: t('common.delete'),
   };

@@ -5,15 +5,14 @@ import { useToaster } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { t } from '../../i18n/translate';
 
-const question = {
-  title: t('accounts.signOutElsewhereTitle'),
-  message: t('accounts.signOutElsewhereText'),
-  action: t('accounts.signOut'),
-};
-
 export function SignOutElsewhereRow(): ReactNode {
   const { signOutElsewhere } = useAccountActions();
   const { tell } = useToaster();
+  const question = {
+    title: t('accounts.signOutElsewhereTitle'),
+    message: t('accounts.signOutElsewhereText'),
+    action: t('accounts.signOut'),
+  };
 
   async function signOutAndTell(): Promise<void> {
     await signOutElsewhere();

@@ -3,6 +3,7 @@ import { asPlaced } from '../../../domain/chores/chore';
 import { sortBy } from '../../../domain/collections';
 import { isParent, may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
+import { folded } from '../../../domain/typedText';
 import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
@@ -13,6 +14,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
 import { useActiveChores } from '../../hooks/chores/useChores';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { chorePills } from './choreWording';
@@ -43,7 +45,7 @@ export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): React
       }
     >
       <ScrollList
-        items={mine && sortBy(mine, ({ title }) => title.toLowerCase())}
+        items={mine && sortBy(mine, ({ title }) => folded(title))}
         header={
           showsLimit && (
             <SectionLabel
@@ -61,7 +63,7 @@ export function AllChoresScreen({ navigation }: ScreenProps<'AllChores'>): React
         renderItem={(chore) => (
           <Row
             title={chore.title}
-            detail={chore.assigneeIds.map(nameOf).join(', ')}
+            detail={formatList(chore.assigneeIds.map(nameOf))}
             pills={chorePills(chore, family)}
             leading={<Tile icon="task-alt" picture={chore.picture} />}
             onPress={() => navigation.navigate('ChoreDetail', { choreId: chore.id })}

@@ -6,6 +6,7 @@ import { Pills, type PillProps } from '../../components/Pill';
 import { Hint, Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { chorePills, reminderText } from './choreWording';
 
@@ -34,7 +35,7 @@ export function ChoreSummary({ chore, showsSteps }: Props): ReactNode {
           <Hint>
             {chore.archived
               ? t('chores.archived')
-              : chore.assigneeIds.map(family.nameOf).join(', ')}
+              : formatList(chore.assigneeIds.map(family.nameOf))}
           </Hint>
         </View>
       </View>

@@ -11,7 +11,7 @@ import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useChore } from '../../hooks/chores/useChores';
 import { useNextDates } from '../../hooks/chores/useNextDates';
-import { formatRelativeDay } from '../../i18n/format';
+import { formatList, formatRelativeDay } from '../../i18n/format';
 import type { ChoreValues } from './choreValues';
 import { nextDatesTitle } from './scheduleText';
 
@@ -20,7 +20,7 @@ function Dates({ chore, stored }: { chore: Chore; stored: Chore | null }): React
   const { dates } = useNextDates(chore, stored);
   const lines = dates.flatMap(({ day, occurrences }) => {
     const names = occurrences.filter(isUndone).map(({ assigneeId }) => nameOf(assigneeId));
-    return names.length === 0 ? [] : `${formatRelativeDay(day, today)} · ${names.join(', ')}`;
+    return names.length === 0 ? [] : `${formatRelativeDay(day, today)} · ${formatList(names)}`;
   });
   if (lines.length === 0) return null;
 

@@ -6,6 +6,7 @@ import { Pills } from '../../components/Pill';
 import { Tile } from '../../components/Tile';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { valuesOfShare, type Share } from './starterShares';
 
@@ -27,7 +28,7 @@ export function StarterToggle({ shares, showsNames, isPicked, onToggle }: Props)
   const { title, picture, repeat, steps } = first.starter;
   const isRoutine = steps.length > 0;
   const hasIt = wanted.length === 0;
-  const namesIn = ({ childIds }: Share): string => childIds.map(family.nameOf).join(', ');
+  const namesIn = ({ childIds }: Share): string => formatList(childIds.map(family.nameOf));
   const { rewardAmount, rewardUnit, dueDate } =
     first.joins ?? valuesOfShare('', first, family, now);
   const terms = [

@@ -1,19 +1,26 @@
 import { weeksOfMonth, type Schedule, type WeekOfMonth } from '../../../domain/schedule/schedule';
 import type { Weekday } from '../../../domain/time/days';
-import type { Family } from '../../context/FamilyContext';
-import { formatDay, formatRelativeDay, formatWeekday, weekdaysFrom } from '../../i18n/format';
+import type { Home } from '../../context/HomeContext';
+import {
+  formatDay,
+  formatList,
+  formatRelativeDay,
+  formatWeekday,
+  weekdaysFrom,
+} from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
 export function weekOfMonthText(week: WeekOfMonth): string {
   return t(`chores.weeksOfMonth.${week}`);
 }
 
-export function scheduleText(schedule: Schedule, { today, household }: Family): string {
-  const named = (days: Weekday[]): string =>
-    weekdaysFrom(household.weekStart)
-      .filter((weekday) => days.includes(weekday))
-      .map((weekday) => formatWeekday(weekday, 'shortWeekday'))
-      .join(', ');
+export function scheduleText(schedule: Schedule, { today, household }: Home): string {
+  const named = (days: Weekday[], style: 'weekday' | 'shortWeekday' = 'shortWeekday'): string =>
+    formatList(
+      weekdaysFrom(household.weekStart)
+        .filter((weekday) => days.includes(weekday))
+        .map((weekday) => formatWeekday(weekday, style)),
+    );
 
   switch (schedule.repeat) {
     case 'none':
@@ -38,11 +45,11 @@ export function scheduleText(schedule: Schedule, { today, household }: Family): 
         ? t('chores.everyYear')
         : t('chores.everyMonths', { count: schedule.repeatEvery });
     case 'monthlyByWeekday': {
-      const weeks = weeksOfMonth
+      const weekday = named(schedule.repeatDays, 'weekday');
+      const days = weeksOfMonth
         .filter((week) => schedule.repeatWeeks.includes(week))
-        .map(weekOfMonthText)
-        .join(', ');
-      return t('chores.weekdaysOfMonth', { weeks, days: named(schedule.repeatDays) });
+        .map((week) => t(`chores.nthWeekday.${week}`, { weekday }));
+      return t('chores.weekdaysOfMonth', { days: formatList(days) });
     }
     case 'afterDone':
       return t('chores.daysAfterDone', { count: schedule.repeatEvery });

@@ -17,7 +17,8 @@ import { groupBy, omit } from '../../../domain/collections';
 import type { Member } from '../../../domain/family/member';
 import { addDays } from '../../../domain/time/days';
 import { timeAt } from '../../../domain/time/zones';
-import { type Translate } from '../../../domain/words/translator';
+import { languages } from '../../../domain/words/locale';
+import { translatorFor, type Translate } from '../../../domain/words/translator';
 import type { Family } from '../../context/FamilyContext';
 import { t } from '../../i18n/translate';
 import { valuesOfNewChore, type ChoreValues } from './choreValues';
@@ -68,7 +69,8 @@ export function sharesOf(
   editor: Member,
 ): Share[] {
   const shareOf = (word: (t: Translate) => WordedStarter, group: AgedChild[]): Share => {
-    const wordings = [word(t)];
+    // It may have been picked in another language, such as the other parent's.
+    const wordings = languages.map((language) => word(translatorFor(language)));
     const namesakes = chores.filter((one) => wordings.some((worded) => hasTitleOf(one, worded)));
     return {
       starter: word(t),

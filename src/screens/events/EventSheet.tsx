@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
-import { formatDay } from '../../i18n/format';
+import { formatDay, formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { scheduleText } from '../chores/scheduleText';
 import type { ScreenProps } from '../routes';
@@ -62,7 +62,7 @@ export function EventSheet({ route: { params } }: ScreenProps<'Event'>): ReactNo
   const family = useFamily();
   const { event } = params;
   const names = peopleOf(event, family).map(({ displayName }) => displayName);
-  const pills: PillProps[] = [{ icon: 'people', text: names.join(', ') || t('events.everyone') }];
+  const pills: PillProps[] = [{ icon: 'people', text: formatList(names) || t('events.everyone') }];
   if (event.repeat !== 'none') pills.push({ icon: 'repeat', text: scheduleText(event, family) });
   if (event.reminderMinutes !== null)
     pills.push({ icon: 'notifications', text: eventReminderText(event.reminderMinutes) });

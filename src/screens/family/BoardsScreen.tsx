@@ -19,13 +19,14 @@ import { useOpenBoard } from '../../hooks/board/useBoardSwitch';
 import { useBoards } from '../../hooks/family/useDevices';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useCommand } from '../../hooks/sync/useCommand';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 
 function BoardRow({ device: { id, board, setUpBy, setUpAt } }: { device: Device }): ReactNode {
   const { nameOf, instantText } = useFamily();
   const signOutDevice = useCommand('signOutDevice');
-  const title = t('board.named', { names: (board?.memberIds.map(nameOf) ?? []).join(', ') });
+  const title = t('board.named', { names: formatList(board?.memberIds.map(nameOf) ?? []) });
   const question = {
     title: t('board.signOutTitle'),
     message: t('board.signOutText'),

@@ -2,6 +2,7 @@ import { isParent, type Member } from '../../../domain/family/member';
 import { confirm, type afterConfirming } from '../../components/confirm';
 import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
 /**
@@ -25,7 +26,10 @@ export function useDepartureQuestion(member: Member): typeof afterConfirming {
     return affected
       .filter(([, names]) => names.length > 0)
       .map(([kind, names]) =>
-        t(`family.goesWithParent.${kind}`, { parent: member.displayName, names: names.join(', ') }),
+        t(`family.goesWithParent.${kind}`, {
+          parent: member.displayName,
+          names: formatList(names),
+        }),
       );
   }
 

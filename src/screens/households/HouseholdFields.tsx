@@ -7,13 +7,12 @@ import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice'
 import { SearchField } from '../../components/form/SearchField';
 import { TextField } from '../../components/form/TextField';
 import type { Form } from '../../hooks/forms/useCheckedForm';
+import { formatCurrencyName } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
-const currencyOptions = optionsOf(
-  [...currencyNames.keys()],
-  (code) => `${code} · ${currencyNames.get(code)}`,
-);
-const timeZoneOptions = optionsOf(timeZoneNames, (name) => name.replace(/_/g, ' '));
+const currencyCodes = [...currencyNames.keys()];
+const currencyLabel = (code: string): string => `${code} · ${formatCurrencyName(code)}`;
+export const timeZoneLabel = (name: string): string => name.replace(/_/g, ' ');
 
 interface Props extends Pick<Form<HouseholdSettings>, 'bind'> {
   belowRewardMode?: ReactNode;

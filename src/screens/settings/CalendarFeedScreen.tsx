@@ -22,16 +22,15 @@ function subscriptionUrl(feedUrl: string): string {
     : `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcal)}`;
 }
 
-const resetQuestion = {
-  title: t('reminders.resetTitle'),
-  message: t('reminders.resetText'),
-  action: t('reminders.reset'),
-};
-
 function FeedCard({ member }: { member: Member }): ReactNode {
   const getCalendarFeed = useCommand('getCalendarFeed');
   const resetCalendarFeed = useCommand('resetCalendarFeed');
   const [feed, setFeed] = useState<{ url: string }>();
+  const resetQuestion = {
+    title: t('reminders.resetTitle'),
+    message: t('reminders.resetText'),
+    action: t('reminders.reset'),
+  };
   const forMember = { memberId: member.id };
 
   return (

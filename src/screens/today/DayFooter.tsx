@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { Row } from '../../components/Row';
 import { useFamily } from '../../context/FamilyContext';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { Shortcuts } from './Shortcuts';
 
@@ -61,7 +62,7 @@ export function DayFooter({ day, count, live, isBehind, onAddChore }: Props): Re
       {away.length > 0 && (
         <Notice
           icon="luggage"
-          text={t('today.away', { names: away.map(({ displayName }) => displayName).join(', ') })}
+          text={t('today.away', { names: formatList(away.map(({ displayName }) => displayName)) })}
         />
       )}
       {members.length === 1 && (

@@ -9,14 +9,13 @@ import { Touch } from '../../components/Touch';
 import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n/translate';
 
-const shortcuts = [
-  { route: 'Challenges', icon: 'emoji-events', label: t('premium.challenges') },
-  { route: 'Charts', icon: 'insights', label: t('premium.charts') },
-] as const;
-
 export function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   const { hasPremium } = useFamily();
+  const shortcuts = [
+    { route: 'Challenges', icon: 'emoji-events', label: t('premium.challenges') },
+    { route: 'Charts', icon: 'insights', label: t('premium.charts') },
+  ] as const;
   const lock = hasPremium ? undefined : t('premium.name');
   return (
     <View className="flex-row flex-wrap gap-3 pt-2">

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Amount } from '../../../domain/wallet/amount';
 import type { TextKey } from '../../../domain/words/catalogues';
+import { languages } from '../../../domain/words/locale';
+import { translatorFor } from '../../../domain/words/translator';
 import { Choice } from '../../components/form/Choice';
 import { Text } from '../../components/Text';
 import { useRewards } from '../../hooks/wallet/useWallet';
@@ -23,7 +25,9 @@ export function RewardIdeas({
 }): ReactNode {
   const { data: rewards = [] } = useRewards();
   const titles = rewards.map((reward) => reward.title);
-  const isOffered = (key: TextKey): boolean => titles.includes(t(key));
+  // It may have been picked in another language, such as the other parent's.
+  const isOffered = (key: TextKey): boolean =>
+    languages.some((language) => titles.includes(translatorFor(language)(key)));
   const ideas = rewardIdeas
     .filter(({ name }) => !isOffered(`wallet.rewardIdeas.${name}`))
     .map((idea) => ({ ...idea, title: t(`wallet.rewardIdeas.${idea.name}`) }));

@@ -12,7 +12,7 @@ import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import type { Plans } from '../../hooks/plans/usePlans';
-import { formatDay } from '../../i18n/format';
+import { formatDay, formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { peopleOf, timeOn, USUAL_EVENT_PICTURE } from '../events/eventWording';
 import { useOpenEvent } from '../events/useOpenEvent';
@@ -66,7 +66,7 @@ export function DayCard({ day, events, dinners, occurrences }: Props): ReactNode
         key={`${id} ${one.day}`}
         picture={picture ?? USUAL_EVENT_PICTURE}
         title={title}
-        detail={[timeOn(day, one), names.join(', '), place].filter(Boolean).join(' · ')}
+        detail={[timeOn(day, one), formatList(names), place].filter(Boolean).join(' · ')}
         onPress={() => openEvent(one)}
       />
     );
