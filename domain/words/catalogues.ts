@@ -1,7 +1,8 @@
+import { de } from './de';
 import { en } from './en';
 
 /** By language. */
-export const catalogues = { en };
+export const catalogues = { en, de };
 
 export type Catalogue = typeof en;
 
