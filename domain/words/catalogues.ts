@@ -1,8 +1,9 @@
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 
 /** By language. */
-export const catalogues = { en, de };
+export const catalogues = { en, de, es };
 
 export type Catalogue = typeof en;
 
