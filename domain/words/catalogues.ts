@@ -1,9 +1,10 @@
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
+import { fr } from './fr';
 
 /** By language. */
-export const catalogues = { en, de, es };
+export const catalogues = { en, de, es, fr };
 
 export type Catalogue = typeof en;
 
