@@ -8,6 +8,7 @@ import { paths } from '../../domain/paths';
 import type { PlanId } from '../../domain/premium/purchase';
 import type { Day } from '../../domain/time/days';
 import type { Unit } from '../../domain/wallet/amount';
+import type { Locale } from '../../domain/words/locale';
 import { announceMessage } from '../../functions/src/chats/announceMessage';
 import type { Run, SignIn } from '../../functions/src/core/scope';
 import { runCommand } from '../../functions/src/dispatch/runCommand';
@@ -19,6 +20,8 @@ import { Stage, type HomeOptions } from './stage';
 
 export const CHILD_PIN = '1234';
 export const HOME_ZONE = 'Europe/London';
+
+const locale: Locale = { language: 'en', isChosen: false, region: 'GB', uses24HourClock: true };
 
 /** Someone in one household, acting through the server's own handlers. */
 export class Person {
@@ -66,7 +69,7 @@ export class Person {
       weekStart: 1,
       timeZone: HOME_ZONE,
     };
-    await owner.call(createHousehold, { ...usual, ...options });
+    await owner.call(createHousehold, { ...usual, locale, ...options });
     return owner;
   }
 
@@ -86,6 +89,7 @@ export class Person {
       setUpAt: stage.now,
       endpointId: null,
       memberIds: [childId],
+      board: null,
     };
     await stage.database.collection(paths.devices(householdId)).doc(device.id).set(device);
     return new Person(stage, childId, null, householdId, device.id);
@@ -96,6 +100,7 @@ export class Person {
     await guest.call(joinHousehold, {
       ...(await this.send('createInvite', { role })),
       displayName,
+      locale,
     });
     return new Person(this.stage, guest.id, guest.email, this.householdId);
   }

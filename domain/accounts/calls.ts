@@ -4,6 +4,7 @@ import { displayNameSchema, householdSettingsSchema } from '../family/commands';
 import { because, idSchema, noInput, setOf, someMembersSchema } from '../input';
 import { limits } from '../limits';
 import { withoutInvisibles } from '../typedText';
+import { localeSchema, unknownLocale } from '../words/locale';
 
 export const emailSchema = v.pipe(
   v.string(),
@@ -26,9 +27,12 @@ export const newPasswordSchema = v.pipe(
 /** The app's installation. */
 const endpointId = v.nullish(idSchema, null);
 
+/** What the app is showing. */
+const locale = v.nullish(localeSchema, unknownLocale);
+
 /** Callables for someone who is not, or not only, acting as a member of one household. */
 export const accountCalls = {
-  requestSignInCode: v.object({ email: emailSchema }),
+  requestSignInCode: v.object({ email: emailSchema, locale }),
   confirmSignInCode: v.object({
     email: emailSchema,
     code: signInCodeSchema,
@@ -43,8 +47,9 @@ export const accountCalls = {
     // The App Store takes nothing but a UUID as the account that a purchase is for.
     householdId: v.pipe(v.string(), v.uuid(), v.toLowerCase()),
     displayName: displayNameSchema,
+    locale,
   }),
-  joinHousehold: v.object({ code: codeSchema, displayName: displayNameSchema }),
+  joinHousehold: v.object({ code: codeSchema, displayName: displayNameSchema, locale }),
   switchProfile: v.object({
     householdId: idSchema,
     memberId: idSchema,

@@ -10,6 +10,7 @@ import {
 import { textLimits } from '../limits';
 import { pictureSchema } from '../pictures';
 import { currencySchema } from '../wallet/currencies';
+import { languageSchema, localeSchema } from '../words/locale';
 import { pinSchema } from './codes';
 import { rewardModes } from './household';
 import { avatarColors, permissionNames } from './member';
@@ -46,6 +47,7 @@ export const familyCommands = {
     face: pictureSchema,
     showsPictures: v.optional(v.boolean(), false),
   }),
+  setLanguage: v.object({ ...v.partial(localeSchema).entries, language: languageSchema }),
   setRole: v.object({ memberId: idSchema, role: v.picklist(grantableRoles) }),
   setPermission: v.object({
     memberId: idSchema,

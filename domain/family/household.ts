@@ -1,6 +1,7 @@
 import type { Absence } from '../chores/absence';
 import type { Day, Weekday } from '../time/days';
 import type { Time } from '../time/zones';
+import type { Locale } from '../words/locale';
 import type { CurrencyState } from './currency';
 
 export const rewardModes = ['points', 'money', 'both'] as const;
@@ -38,6 +39,7 @@ export interface User {
   householdIds: string[];
   /** As on each of the account's member documents. */
   signInsValidFrom?: number;
+  locale?: Locale;
   createdAt: Date;
 }
 

@@ -165,6 +165,7 @@ export async function everyCommand(jo: Person, sam: Person): Promise<Samples> {
     },
     unlink: { needs: 'parent', input: { linkId } },
     setNotification: { needs: 'member', input: { kind: 'messages', isOn: false } },
+    setLanguage: { needs: 'member', input: { language: 'de' } },
     getCalendarFeed: { needs: 'parent', input: forSam },
     resetCalendarFeed: { needs: 'parent', input: forSam },
     createInvite: { needs: 'parent', input: { role: 'parent' } },

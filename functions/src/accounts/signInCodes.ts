@@ -1,11 +1,10 @@
 import { logger } from 'firebase-functions/logger';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { parseInput } from '../../../domain/input';
-import type { Path } from '../../../domain/paths';
+import { paths, type Path } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import { after, DAY, HOUR, MINUTE } from '../../../domain/time/durations';
 import { translatorFor } from '../../../domain/words/translator';
-import { localeOf } from '../core/locale';
 import { checkRateLimits, uncount, type RateLimit } from '../core/rateLimit';
 import { transact, type Run, type TransactionScope } from '../core/scope';
 import {
@@ -16,6 +15,7 @@ import {
   type HashedSecret,
 } from '../core/secrets';
 import { CountedRefusal } from '../database/database';
+import { matching } from '../database/documents';
 
 const LIFETIME_MINUTES = 10;
 const WRONG_TRIES_PER_CODE = 5;
@@ -49,15 +49,16 @@ function guessLimits(email: string, network: string): RateLimit[] {
   ];
 }
 
-/** Never looks at accounts, so the reply cannot tell whether the address has one. */
+/** Takes the same steps for every address, so the reply cannot tell whether it has an account. */
 export async function requestSignInCode(run: Run, data: unknown, network: string): Promise<void> {
-  const { email } = parseInput(accountCalls.requestSignInCode, data);
+  const { email, locale } = parseInput(accountCalls.requestSignInCode, data);
   const rateLimits = sendLimits(email, network);
   await transact(run, async (scope) => (await checkRateLimits(scope, ...rateLimits)).count());
 
   const code = randomText('0123456789', 6);
   const hashed = await hashSecret(code);
-  const t = translatorFor(localeOf({ email }));
+  const [account] = await run.database.list(paths.users, matching({ email }));
+  const t = translatorFor((account?.locale ?? locale).language);
   const text = t('mail.signIn.text', { code, minutes: LIFETIME_MINUTES });
   try {
     await run.gateways.mailer.send({ to: email, subject: t('mail.signIn.subject'), text });

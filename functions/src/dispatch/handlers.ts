@@ -25,7 +25,7 @@ import { signOutDevice, signOutPhones } from '../family/devices';
 import { createPairingCode } from '../family/pairing';
 import { previewDeparture } from '../family/parentAccess';
 import { setPin } from '../family/pins';
-import { setNotification, updateProfile } from '../family/profile';
+import { setLanguage, setNotification, updateProfile } from '../family/profile';
 import { setPermission, setRole, transferOwnership } from '../family/roles';
 import { updateHousehold } from '../family/updateHousehold';
 import { acceptLink, createLinkCode, requestLink, unlink } from '../links/links';
@@ -63,6 +63,7 @@ export const handlers: { [Name in CommandName]: Handler<Name> } = {
   signOutDevice,
   signOutPhones,
   updateProfile,
+  setLanguage,
   setRole,
   setPermission,
   previewDeparture,

@@ -14,9 +14,11 @@ import { parseInput } from '../../../domain/input';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
+import type { Locale } from '../../../domain/words/locale';
 import { addToFamilyChat } from '../chats/membership';
 import { requireConfirmedEmail } from '../core/authUsers';
 import { checkCode, findCode, issueCode, markCodeUsed } from '../core/codes';
+import { localeOf } from '../core/locale';
 import { activeMembers, requireMember } from '../core/members';
 import {
   transact,
@@ -33,6 +35,7 @@ interface Newcomer extends Pick<
 > {
   /** Null for a child profile. */
   email: string | null;
+  locale: Locale;
 }
 
 function leastUsedColor(members: Member[]): AvatarColor {
@@ -43,12 +46,16 @@ function leastUsedColor(members: Member[]): AvatarColor {
 
 async function addHouseholdToUser(
   { transaction, household, now }: HouseholdScope,
-  { id, email }: Newcomer,
+  { id, email, locale }: Newcomer,
 ): Promise<User> {
   const existing = await transaction.get(paths.users, id);
   const user = existing ?? newUser(id, email, now);
   requireRoom(user.householdIds.length, limits.householdsPerAccount, 'householdLimit');
-  transaction.set(paths.users, { ...user, householdIds: [...user.householdIds, household.id] });
+  transaction.set(paths.users, {
+    ...user,
+    locale,
+    householdIds: [...user.householdIds, household.id],
+  });
   return user;
 }
 
@@ -72,6 +79,7 @@ export async function admitMember(scope: HouseholdScope, newcomer: Newcomer): Pr
     permissions,
     active: true,
     hasPin: false,
+    locale: newcomer.locale,
     mutedNotifications: [],
     ...(signInsValidFrom && { signInsValidFrom }),
     invitedBy,
@@ -91,6 +99,7 @@ export async function addChild(
     role: 'child',
     permissions: permissionsFrom(scope.caller, 'child'),
     email: null,
+    locale: localeOf(scope.caller),
   });
   await storePin(scope, memberId, pin);
   return { memberId };
@@ -129,6 +138,7 @@ export async function joinHousehold(
         id: uid,
         email,
         displayName: input.displayName,
+        locale: input.locale,
         role: code.role,
         permissions,
         invitedBy: inviter.id,

@@ -12,7 +12,10 @@ import { admitMember } from './admission';
 
 export async function createHousehold(run: Run, data: unknown, signIn: SignIn): Promise<void> {
   const { uid } = signIn;
-  const { householdId, displayName, ...settings } = parseInput(accountCalls.createHousehold, data);
+  const { householdId, displayName, locale, ...settings } = parseInput(
+    accountCalls.createHousehold,
+    data,
+  );
   const email = await requireConfirmedEmail(run, signIn);
 
   await transact(run, async (scope) => {
@@ -37,7 +40,14 @@ export async function createHousehold(run: Run, data: unknown, signIn: SignIn): 
     scope.transaction.set(paths.households, household);
     await admitMember(
       { ...scope, household },
-      { id: uid, email, displayName, role: 'owner', permissions: defaultPermissions('owner') },
+      {
+        id: uid,
+        email,
+        displayName,
+        locale,
+        role: 'owner',
+        permissions: defaultPermissions('owner'),
+      },
     );
   });
 }
