@@ -10,6 +10,7 @@ import { loadCaller } from '../core/caller';
 import { localeOf } from '../core/locale';
 import type { Run, SignIn } from '../core/scope';
 import { choreRowsOf } from './choreRows';
+import { csvDialectOf } from './csvDialect';
 import { choreTable, ledgerTable, type Lookup, type Table } from './tables';
 
 const DOCUMENTS_PER_PAGE = 1000;
@@ -44,6 +45,7 @@ async function exportPage<
     .map((row) => table.map(({ cellOf }) => cellOf(row, lookup)));
   const headings = table.map(({ heading }) => lookup.t(`spreadsheet.headings.${heading}`));
   const csv = stringify(isFirstPage ? [headings, ...records] : records, {
+    ...csvDialectOf(lookup.locale),
     // Without the mark, Excel misreads every letter outside ASCII.
     bom: isFirstPage,
     record_delimiter: 'windows',
