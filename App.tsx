@@ -8,6 +8,7 @@ import { CrashGuard } from './src/components/CrashGuard';
 import { AccountProvider } from './src/context/AccountContext';
 import { CheerProvider } from './src/context/CheerContext';
 import { ClockProvider } from './src/context/ClockContext';
+import { LocaleProvider } from './src/context/LocaleContext';
 import { PhoneStateProvider } from './src/context/PhoneStateContext';
 import { ServicesContext, type Services } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
@@ -24,24 +25,26 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <PhoneStateProvider>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <ThemeProvider>
-              <ClockProvider>
-                <ToastProvider>
-                  <AccountProvider>
-                    <CrashGuard>
-                      <CheerProvider>
-                        <AppNavigator />
-                        <CheerHost />
-                      </CheerProvider>
-                    </CrashGuard>
-                  </AccountProvider>
-                </ToastProvider>
-              </ClockProvider>
-            </ThemeProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <LocaleProvider>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <ClockProvider>
+                  <ToastProvider>
+                    <AccountProvider>
+                      <CrashGuard>
+                        <CheerProvider>
+                          <AppNavigator />
+                          <CheerHost />
+                        </CheerProvider>
+                      </CrashGuard>
+                    </AccountProvider>
+                  </ToastProvider>
+                </ClockProvider>
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </LocaleProvider>
       </PhoneStateProvider>
     </ServicesContext>
   );

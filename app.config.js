@@ -38,7 +38,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'de', 'es', 'fr'] }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

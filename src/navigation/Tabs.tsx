@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useLanguageInStep } from '../hooks/account/useLanguage';
 import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
 import { useChatUpkeep } from '../hooks/chats/useChatUpkeep';
 import { useKeepShoppingFresh } from '../hooks/lists/useShoppingTarget';
@@ -22,6 +23,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   useUnfinishedPurchases();
   useForgetLostAccess();
   useChatUpkeep();
+  useLanguageInStep();
   useKeepShoppingFresh();
 
   return (

@@ -5,6 +5,7 @@ import { paths } from '../../domain/paths';
 import { addDays } from '../../domain/time/days';
 import { before } from '../../domain/time/durations';
 import { endOfDay } from '../../domain/time/zones';
+import { translatorFor } from '../../domain/words/translator';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
@@ -130,4 +131,15 @@ test('every screen still opens after a chore’s only assignee is removed', asyn
   await phone.see('Former member');
   await phone.press('Today', 'Show 1 finished', 'Feed the cat');
   await phone.see('Finished or deleted');
+});
+
+test('the date picker speaks the chosen language', async () => {
+  const { jo } = await parentAndChild(stage);
+  const de = translatorFor('de');
+  const phone = await Phone.of(jo);
+  await jo.send('setLanguage', { language: 'de' });
+  await phone.press(de('chores.add'), de('chores.dueDay'));
+  await eventually(() =>
+    expect(phone.screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe('de-GB'),
+  );
 });

@@ -1,4 +1,5 @@
 import type { AccountCallDraft } from '../../../domain/accounts/calls';
+import { currentLocale } from '../../i18n/translate';
 import {
   signInWithPassword,
   signOut,
@@ -43,7 +44,8 @@ export function createAccountActions(backend: Backend, endpointId: string): Acco
   return {
     signUp: (credentials) => signUp(backend, credentials),
     signIn: (credentials) => signInWithPassword(backend, credentials),
-    requestCode: (email) => callAccount(backend, 'requestSignInCode', { email }),
+    requestCode: (email) =>
+      callAccount(backend, 'requestSignInCode', { email, locale: currentLocale() }),
     signInWithCode: (input) => signInThrough('confirmSignInCode', input),
     pairPhone: (input) => signInThrough('pairPhone', { ...input, endpointId }),
     switchProfile: (input) => signInThrough('switchProfile', { ...input, endpointId }),
@@ -51,8 +53,10 @@ export function createAccountActions(backend: Backend, endpointId: string): Acco
     pairBoard: (input) => signInThrough('pairBoard', { ...input, endpointId }),
     signOutElsewhere: () => signInThrough('signOutElsewhere', {}),
     cancelSignIn: () => signOut(backend),
-    createHousehold: (input) => callAccount(backend, 'createHousehold', input),
-    joinHousehold: (input) => callAccount(backend, 'joinHousehold', input),
+    createHousehold: (input) =>
+      callAccount(backend, 'createHousehold', { ...input, locale: currentLocale() }),
+    joinHousehold: (input) =>
+      callAccount(backend, 'joinHousehold', { ...input, locale: currentLocale() }),
     deleteAccount: (input) => callAccount(backend, 'deleteAccount', input),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { List } from '../../../domain/lists/list';
+import type { Language } from '../../../domain/words/locale';
 import type { appearances } from '../../theme/appearances';
 import type { Account } from '../server/auth';
 import { readWithSpare, writeWithSpare } from './seal';
@@ -20,6 +21,8 @@ export interface PhoneState {
   /** By the id of the household in which it was used. It may be a linked family's list. */
   lastShoppingLists?: Record<string, Pick<List, 'id' | 'householdId'> | null>;
   groupsByAisle?: boolean;
+  /** That of whoever was last signed in, which a board keeps. Without one, the phone's. */
+  chosenLanguage?: Language | null;
 }
 
 export async function loadPhoneState(storage: Storage): Promise<PhoneState> {

@@ -16,6 +16,7 @@ import { appearances } from '../../theme/appearances';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { SignOutElsewhereRow } from '../accounts/SignOutElsewhereRow';
 import type { ScreenProps } from '../routes';
+import { LanguageChoice } from './LanguageChoice';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -59,6 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             label={t('settings.appearance')}
             options={optionsOf(appearances, (one) => t(`settings.appearances.${one}`))}
           />
+          <LanguageChoice />
         </Card>
         <Row
           icon="notifications"

@@ -9,10 +9,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP' }],
-  getCalendars: () => [{ firstWeekday: 2, timeZone: 'Europe/London' }],
-}));
+jest.mock('expo-localization', () => require('./localization'));
 
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
