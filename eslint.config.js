@@ -78,6 +78,31 @@ const missingInHermes = [
   ].map((property) => ({ object: 'Intl', property, message })),
 ];
 
+const hasWords = '/[A-Za-z]{2}/';
+const isForReading =
+  '/^(aria-label|aria-valuetext|accessibilityHint|action|consequence|detail|hint|label|message|placeholder|question|spokenLabel|submitLabel|text|title)$/';
+const words = `:matches(Literal[raw=/^['"].*[A-Za-z]{2}/], TemplateLiteral:has(> TemplateElement[value.raw=${hasWords}]))`;
+const placesForWords = [
+  'JSXElement > JSXExpressionContainer',
+  `JSXAttribute[name.name=${isForReading}]`,
+  `JSXAttribute[name.name=${isForReading}] > JSXExpressionContainer`,
+  `Property[key.name=${isForReading}]`,
+  'CallExpression[callee.name=/^(tell|announce|cheer)$/]',
+];
+const untranslatedText = [
+  ...[
+    `JSXText[value=${hasWords}]`,
+    ...placesForWords.flatMap((place) => [
+      `${place} > ${words}`,
+      `${place} > :matches(ConditionalExpression, LogicalExpression) > ${words}`,
+    ]),
+  ].map((selector) => ({ selector, message: 'Put this text in the catalogues of domain/words.' })),
+  {
+    selector: 'CallExpression[callee.name="t"]:not(:function CallExpression)',
+    message: 'Translate while drawing, as the language can change.',
+  },
+];
+
 module.exports = defineConfig(
   globalIgnores(['**/lib', '**/.expo', 'dist', 'ios', 'android']),
   expo,
@@ -113,7 +138,16 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-globals': ['error', '__DEV__', { name: 'crypto', message }],
       'no-restricted-properties': ['error', ...missingInHermes],
-      'no-restricted-syntax': ['error', { selector: 'Property[key.name="signDisplay"]', message }],
+      'no-restricted-syntax': [
+        'error',
+        ...untranslatedText,
+        { selector: 'Property[key.name="signDisplay"]', message },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'React Native draws text only inside <Text>, even a space.',
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+/* eslint-disable no-restricted-syntax -- `title` and `label` hold classes here, and no text. */
 const variants = {
   hero: 'font-heavy text-[32px]',
   title: 'font-heavy text-[23px]',
@@ -12,6 +13,7 @@ const variants = {
   tag: 'font-heavy text-[12px]',
   section: 'font-heavy text-[12px] uppercase tracking-[1.2px]',
 };
+/* eslint-enable no-restricted-syntax */
 
 const colors = {
   ink: 'text-ink',
