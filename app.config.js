@@ -38,6 +38,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'de', 'es', 'fr'] }],
     '@react-native-community/datetimepicker',
     [
