@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './global.css';
 import { CheerHost } from './src/components/CheerHost';
@@ -28,20 +29,22 @@ export function App({ services }: { services: Services }): ReactNode {
         <LocaleProvider>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <ThemeProvider>
-                <ClockProvider>
-                  <ToastProvider>
-                    <AccountProvider>
-                      <CrashGuard>
-                        <CheerProvider>
-                          <AppNavigator />
-                          <CheerHost />
-                        </CheerProvider>
-                      </CrashGuard>
-                    </AccountProvider>
-                  </ToastProvider>
-                </ClockProvider>
-              </ThemeProvider>
+              <KeyboardProvider>
+                <ThemeProvider>
+                  <ClockProvider>
+                    <ToastProvider>
+                      <AccountProvider>
+                        <CrashGuard>
+                          <CheerProvider>
+                            <AppNavigator />
+                            <CheerHost />
+                          </CheerProvider>
+                        </CrashGuard>
+                      </AccountProvider>
+                    </ToastProvider>
+                  </ClockProvider>
+                </ThemeProvider>
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </LocaleProvider>

@@ -6,10 +6,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, ScrollView, View, type ViewStyle } from 'react-native';
+import { FlatList, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Identified } from '../../domain/paths';
-import { useFocusedFieldInView } from '../hooks/ui/useFocusedFieldInView';
+import { ROOM_BELOW_FIELD } from '../hooks/ui/useFocusedFieldInView';
 import { useColumn } from './useColumn';
 
 export const TAB_BAR_HEIGHT = 72;
@@ -30,17 +31,19 @@ function useScrollStyles(): Record<'frame' | 'content', ViewStyle> {
   };
 }
 
-/** A screen's scrolling body. */
+/** A screen's scrolling body, which keeps the focused field above the keyboard. */
 export function Scroll({ children }: PropsWithChildren): ReactNode {
   const { frame, content } = useScrollStyles();
   return (
-    <ScrollView
-      ref={useFocusedFieldInView()}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
-    >
-      {children}
-    </ScrollView>
+    <View style={frame} className="flex-1">
+      <KeyboardAwareScrollView
+        bottomOffset={ROOM_BELOW_FIELD}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { may } from '../../domain/family/member';
 import { Icon, type IconName } from '../components/Icon';
 import { TAB_BAR_HEIGHT, useBottomGap } from '../components/Scroll';
@@ -23,19 +24,6 @@ const icons: Record<TabName, IconName> = {
   Chats: 'chat-bubble',
   Family: 'people',
 };
-
-function useIsKeyboardUp(): boolean {
-  const [isUp, setIsUp] = useState(false);
-  useEffect(() => {
-    const moment = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${moment}Show`, () => setIsUp(true)),
-      Keyboard.addListener(`keyboard${moment}Hide`, () => setIsUp(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isUp;
-}
 
 interface TabProps {
   name: TabName;
@@ -83,7 +71,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { gutter } = useColumn();
   const { me } = useFamily();
   const hasAddButton = state.routeNames[state.index] === 'Today' && may(me, 'assignChores');
-  if (useIsKeyboardUp()) return null;
+  const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible);
+  if (isKeyboardUp) return null;
   return (
     <View
       role="tablist"

@@ -1,26 +1,28 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type RefObject } from 'react';
-import { Keyboard, Platform, TextInput, type ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef, type RefObject } from 'react';
+import { TextInput, type ScrollView, type View } from 'react-native';
 
-/** The header above the scroll view, and room for a hint or an error below the field. */
-const CLEARANCE = 110;
+/** For the hint or the error beneath a field. */
+export const ROOM_BELOW_FIELD = 48;
 
-/** A ref for a scroll view that then brings the focused field above the keyboard. */
-export function useFocusedFieldInView(): RefObject<ScrollView | null> {
+interface FieldInView {
+  scroller: RefObject<ScrollView | null>;
+  content: RefObject<View | null>;
+  onLayout(): void;
+}
+
+/** A tall sheet shrinks to clear the keyboard, which can leave the focused field below its edge. */
+export function useFocusedFieldInView(): FieldInView {
   const scroller = useRef<ScrollView>(null);
-  const { top } = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
+  const content = useRef<View>(null);
 
-  useEffect(() => {
-    // Android does this by itself.
-    if (Platform.OS !== 'ios') return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const field = TextInput.State.currentlyFocusedInput();
-      if (field && navigation?.isFocused())
-        scroller.current?.scrollResponderScrollNativeHandleToKeyboard(field, top + CLEARANCE, true);
-    });
-    return () => subscription.remove();
-  }, [navigation, top]);
-  return scroller;
+  function onLayout(): void {
+    const field = TextInput.State.currentlyFocusedInput();
+    const frame = scroller.current?.getNativeScrollRef()?.getBoundingClientRect();
+    if (!field || !frame || !content.current?.contains(field)) return;
+    const hidden = field.getBoundingClientRect().bottom + ROOM_BELOW_FIELD - frame.bottom;
+    const scrolled = frame.top - content.current.getBoundingClientRect().top;
+    if (hidden > 0) scroller.current?.scrollTo({ y: scrolled + hidden, animated: false });
+  }
+
+  return { scroller, content, onLayout };
 }
