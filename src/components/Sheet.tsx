@@ -1,4 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetHandle,
+  BottomSheetScrollView,
+  type BottomSheetHandleProps,
+} from '@gorhom/bottom-sheet';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   createContext,
@@ -13,12 +17,18 @@ import { Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../context/ThemeContext';
+import { useRequired } from '../context/useRequired';
 import type { FormStatus } from '../hooks/forms/useCheckedForm';
-import { useDiscardGuard } from '../hooks/ui/useDiscardGuard';
 import { useFocusedFieldInView } from '../hooks/ui/useFocusedFieldInView';
+import { useSlideOut } from '../hooks/ui/useSlideOut';
 import { t } from '../i18n/translate';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
+import { ToastHost, useToastRoom } from './ToastHost';
+import { useColumn } from './useColumn';
+
+/** Enough for a toast of two lines, so that the sheet seldom has to move for one. */
+const HEADROOM = 68;
 
 interface SheetControls {
   /** Closes this many screens, the sheet included, without asking about what was typed. */
@@ -37,10 +47,14 @@ interface Props extends PropsWithChildren {
   onSaved?(): void;
 }
 
-function SheetHeader({ title, form, submitLabel }: Props): ReactNode {
+/** The header cannot take props: the sheet would remount a handle that is made anew for them. */
+const HeaderContext = createContext<Props | null>(null);
+
+function SheetHeader(): ReactNode {
+  const { title, form, submitLabel } = useRequired(HeaderContext);
   const navigation = useNavigation();
   return (
-    <View className="gap-1 bg-card px-5 pb-3">
+    <View className="gap-1 px-5 pb-3">
       <View className="flex-row items-center gap-3">
         <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
         <Text
@@ -56,7 +70,7 @@ function SheetHeader({ title, form, submitLabel }: Props): ReactNode {
           <Button
             label={submitLabel ?? t('common.save')}
             onPress={form.submit}
-            isBusy={form.isSubmitting}
+            isBusy={form.isSubmitting || form.isSaved}
           />
         )}
       </View>
@@ -69,18 +83,56 @@ function SheetHeader({ title, form, submitLabel }: Props): ReactNode {
   );
 }
 
+/** Holds the header, as Android drops taps on a sticky one in a view that has been scrolled. */
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <>
+      <BottomSheetHandle {...props} />
+      <SheetHeader />
+    </>
+  );
+}
+
+function Panel({
+  hasUnsavedText,
+  children,
+}: {
+  hasUnsavedText: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const slideOut = useSlideOut(hasUnsavedText);
+  const { top } = useSafeAreaInsets();
+  const toastRoom = useToastRoom();
+  const { gutter } = useColumn();
+  const { card, outline } = usePalette();
+  return (
+    <BottomSheet
+      {...slideOut}
+      // Left accessible, the whole sheet would be a single element to a screen reader.
+      accessible={false}
+      topInset={top + Math.max(HEADROOM, toastRoom)}
+      enablePanDownToClose={!hasUnsavedText}
+      keyboardBlurBehavior="restore"
+      style={{ marginHorizontal: gutter }}
+      backgroundStyle={{ backgroundColor: card, borderRadius: 32 }}
+      handleComponent={Handle}
+      handleIndicatorStyle={{ backgroundColor: outline }}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
 /** The frame of a route that slides up over the screen behind it, so Android's back closes it. */
 export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
   const navigation = useNavigation();
-  const { top, bottom } = useSafeAreaInsets();
-  const { card, outline } = usePalette();
-  const scroller = useFocusedFieldInView();
+  const { bottom } = useSafeAreaInsets();
+  const { scroller, content, onLayout } = useFocusedFieldInView();
   const { isDirty = false, isSaved = false } = header.form ?? {};
   const [screensToLeave, setScreensToLeave] = useState<number | null>(null);
   const controls = useMemo(() => ({ leave: setScreensToLeave }), []);
   const isFinished = isSaved || screensToLeave !== null;
   const shouldClose = useIsFocused() && isFinished;
-  useDiscardGuard(isDirty && !isFinished);
 
   const close = useEffectEvent(
     onSaved ?? (() => navigation.dispatch(StackActions.pop(screensToLeave ?? 1))),
@@ -91,32 +143,30 @@ export function Sheet({ children, onSaved, ...header }: Props): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <Pressable
-        accessible={false}
-        onPress={navigation.goBack}
-        className="absolute inset-0 bg-scrim"
-      />
-      <BottomSheet
-        // Left accessible, the whole sheet would be a single element to a screen reader.
-        accessible={false}
-        topInset={top + 12}
-        enablePanDownToClose={!isDirty}
-        onClose={navigation.goBack}
-        keyboardBlurBehavior="restore"
-        backgroundStyle={{ backgroundColor: card, borderRadius: 32 }}
-        handleIndicatorStyle={{ backgroundColor: outline }}
-      >
-        <BottomSheetScrollView
-          ref={scroller}
-          stickyHeaderIndices={[0]}
-          keyboardShouldPersistTaps="handled"
-        >
-          <SheetHeader {...header} />
-          <View style={{ paddingBottom: bottom + 24 }} className="gap-4 px-5 pt-1">
-            <SheetContext value={controls}>{children}</SheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <ToastHost>
+        <Pressable
+          accessible={false}
+          onPress={navigation.goBack}
+          className="absolute inset-0 bg-scrim"
+        />
+        <HeaderContext value={header}>
+          <Panel hasUnsavedText={isDirty && !isFinished}>
+            <BottomSheetScrollView
+              ref={scroller}
+              onLayout={onLayout}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View
+                ref={content}
+                style={{ paddingBottom: bottom + 24 }}
+                className="gap-4 px-5 pt-1"
+              >
+                <SheetContext value={controls}>{children}</SheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </Panel>
+        </HeaderContext>
+      </ToastHost>
     </GestureHandlerRootView>
   );
 }

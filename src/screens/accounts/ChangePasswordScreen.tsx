@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import { useToaster } from '../../context/ToastContext';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
+import { useStillOpen } from '../../hooks/ui/useStillOpen';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
 import { AccountFrame } from './AccountFrame';
@@ -13,6 +14,7 @@ import { CodeForm } from './CodeForm';
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { requestCode } = useAccountActions();
   const { tell } = useToaster();
+  const isStillOpen = useStillOpen();
   const email = useAccount().email ?? '';
   const [isSent, setIsSent] = useState(false);
 
@@ -23,7 +25,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   function finish(): void {
     tell(t('accounts.passwordChanged'));
-    navigation.goBack();
+    if (isStillOpen()) navigation.goBack();
   }
 
   return (
