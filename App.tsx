@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -17,6 +18,9 @@ import { ToastProvider } from './src/context/ToastContext';
 import { useUprightPhone } from './src/hooks/ui/useUprightPhone';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { fontFiles } from './src/theme/fonts';
+
+// Nothing draws until the fonts and what the phone has stored are read. `SplashEnd` lifts it.
+void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   useUprightPhone();

@@ -5,6 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
 import { BlockedState } from './EmptyState';
+import { SplashEnd } from './SplashEnd';
 import { Hint } from './Text';
 
 function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
@@ -16,6 +17,7 @@ function Apology({ error, resetErrorBoundary }: FallbackProps): ReactNode {
         </Hint>
         <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
       </BlockedState>
+      <SplashEnd />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { SplashEnd } from '../components/SplashEnd';
 import { useOptionalAccount } from '../context/AccountContext';
 import { MemberDataProvider } from '../context/MemberDataContext';
 import { MembershipProvider } from '../context/MembershipContext';
@@ -45,6 +46,8 @@ export function AppNavigator(): ReactNode {
           </PushProvider>
         </MembershipProvider>
       )}
+      {/* The splash never waits for the server: the opening screen does, and can say why. */}
+      <SplashEnd />
     </MemberDataProvider>
   );
 }

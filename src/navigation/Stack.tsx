@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { SplashEnd } from '../components/SplashEnd';
 import { useLocale } from '../context/LocaleContext';
 import { usePalette } from '../context/ThemeContext';
 import type { Routes } from '../screens/routes';
@@ -24,6 +25,7 @@ export function Stack({ children }: PropsWithChildren): ReactNode {
       >
         {children}
       </Navigator>
+      <SplashEnd />
     </NavigationContainer>
   );
 }
