@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isTimeZone } from '../../domain/time/zones';
 import { ToastHost, ToastRoom } from '../components/ToastHost';
 import { HomeProvider } from '../context/HomeContext';
 import { useBoardHome } from '../hooks/board/useBoardHome';
@@ -6,6 +7,7 @@ import { BoardOpeningScreen } from '../screens/board/BoardOpeningScreen';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { BoardShoppingSheet } from '../screens/board/BoardShoppingSheet';
 import { LeaveBoardSheet } from '../screens/board/LeaveBoardSheet';
+import { UnknownZone } from '../screens/households/UnknownZone';
 import { sheetOptions } from './sheetRoutes';
 import { Route, Stack } from './Stack';
 
@@ -19,6 +21,13 @@ export function BoardNavigator({
   const home = useBoardHome(householdId, deviceId);
   const { data } = home;
   if (!data) return <BoardOpeningScreen live={home} />;
+  if (!isTimeZone(data.household.timeZone)) {
+    return (
+      <Stack>
+        <Route name="UnknownZone">{() => <UnknownZone household={data.household} />}</Route>
+      </Stack>
+    );
+  }
   return (
     <HomeProvider {...data}>
       <Stack>

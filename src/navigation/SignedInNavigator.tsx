@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isTimeZone } from '../../domain/time/zones';
 import { useAccount } from '../context/AccountContext';
 import { FamilyProvider } from '../context/FamilyContext';
 import { useMembership } from '../context/MembershipContext';
@@ -9,6 +10,7 @@ import { OpeningScreen } from '../screens/households/OpeningScreen';
 import { FamilyStack } from './FamilyStack';
 import { householdRoutes } from './householdRoutes';
 import { Stack } from './Stack';
+import { UnknownZoneStack } from './UnknownZoneStack';
 
 export function SignedInNavigator(): ReactNode {
   const { uid } = useAccount();
@@ -25,7 +27,7 @@ export function SignedInNavigator(): ReactNode {
   if (!members.data || !me) return <OpeningScreen live={members} />;
   return (
     <FamilyProvider key={householdId} household={household.data} me={me} everyone={members.data}>
-      <FamilyStack />
+      {isTimeZone(household.data.timeZone) ? <FamilyStack /> : <UnknownZoneStack />}
     </FamilyProvider>
   );
 }

@@ -26,6 +26,7 @@ export type Routes = {
   DeleteAccount: undefined;
 
   Households: undefined;
+  UnknownZone: undefined;
   CreateHousehold: undefined;
   JoinHousehold: { code: string } | undefined;
 

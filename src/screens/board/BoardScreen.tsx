@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
 import { Text } from '../../components/Text';
+import { WrongClockNotice } from '../../components/WrongClockNotice';
 import { useNow } from '../../context/ClockContext';
 import { useHome } from '../../context/HomeContext';
 import { useBoardLists } from '../../hooks/board/useBoardLists';
@@ -124,6 +125,7 @@ export function BoardScreen({
       >
         <Header isOffline={isOffline} isTablet={isTablet} />
         <PlanStrip day={today} />
+        <WrongClockNotice />
         <SetAsideNotice />
         {people.length === 0 ? (
           <EmptyState icon="people" title={t('board.emptyTitle')} text={t('board.emptyText')} />

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SetAsideNotice } from '../../components/SetAsideNotice';
+import { WrongClockNotice } from '../../components/WrongClockNotice';
 import { useNow } from '../../context/ClockContext';
 import { useFamily } from '../../context/FamilyContext';
 import { useOnForeground } from '../../context/useOnAppState';
@@ -121,6 +122,7 @@ export function TodayScreen(): ReactNode {
             <GreetingCard onlyId={onlyId} onPick={setPickedId} />
             <ChallengeWins />
             <SetAsideNotice />
+            <WrongClockNotice />
             <PushBanner hasChores={Boolean(live.data?.length)} />
             {!showsPictures && (
               <DayStrip
