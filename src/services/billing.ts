@@ -17,6 +17,6 @@ export interface Billing {
   restore(): Promise<StorePurchase[]>;
   /** Gives purchases that were never finished, and those that complete later, as after Ask to Buy. */
   onUnfinished(listener: (purchase: StorePurchase) => void): () => void;
-  /** Tells the store that the server has accepted the purchase. */
+  /** Tells the store that the server has accepted the purchase, or found that it has ended. */
   finish(purchase: StorePurchase): Promise<void>;
 }

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isOwner } from '../../../domain/family/member';
 import type { PlanId } from '../../../domain/premium/purchase';
-import { Refusal } from '../../../domain/refusal';
+import { isRefusal, Refusal } from '../../../domain/refusal';
 import { useFamily } from '../../context/FamilyContext';
-import { useIsOffline } from '../../context/MembershipContext';
+import { useIsOffline, useMembership } from '../../context/MembershipContext';
 import { useServices, type Services } from '../../context/ServicesContext';
 import { useLive, type Live } from '../../context/useLive';
 import { noHousehold } from '../../data/live/access';
@@ -24,7 +24,9 @@ async function deliver(
     await verifyPurchase(backend, { householdId, platform, receipt: purchase.receipt });
     await billing.finish(purchase);
   } catch (error) {
-    void reportError({ kind: 'purchaseUndelivered', error });
+    // Nothing is left to deliver, and the App Store would offer it again in place of a new purchase.
+    if (isRefusal(error, 'purchaseEnded')) await billing.finish(purchase);
+    else void reportError({ kind: 'purchaseUndelivered', error });
     throw error;
   }
 }
@@ -33,14 +35,19 @@ async function deliver(
 export function useUnfinishedPurchases(): void {
   const services = useServices();
   const { me, household } = useFamily();
+  const { householdIds } = useMembership();
+  // A purchase for a household that has since been left or deleted is offered to this one.
+  const householdFor = useEffectEvent(({ accountToken }: StorePurchase) =>
+    householdIds.includes(accountToken) ? accountToken : household.id,
+  );
   const shouldDeliver = !useIsOffline() && isOwner(me);
   useEffect(() => {
     if (!shouldDeliver) return;
     return services.billing.onUnfinished((purchase) => {
       // One that fails stays unfinished, and comes again at the next start or reconnection.
-      deliver(services, purchase.accountToken || household.id, purchase).catch(() => undefined);
+      deliver(services, householdFor(purchase), purchase).catch(() => undefined);
     });
-  }, [shouldDeliver, services, household.id]);
+  }, [shouldDeliver, services]);
 }
 
 export function usePlans(): Live<Plan[]> {
