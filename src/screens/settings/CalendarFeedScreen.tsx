@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Linking, Platform, View } from 'react-native';
+import { Linking, Platform, Share, View } from 'react-native';
 import { looksAfter, type Member } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -14,12 +14,21 @@ import { useFamily } from '../../context/FamilyContext';
 import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
 
-/** Android has no app for `webcal:` links. Google Calendar's page subscribes there. */
-function subscriptionUrl(feedUrl: string): string {
-  const webcal = feedUrl.replace(/^https?:/, 'webcal:');
-  return Platform.OS === 'ios'
-    ? webcal
-    : `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcal)}`;
+/** Android has no app for `webcal:` links, so there the link has to get to a computer. */
+function SubscribeButton({ url }: { url: string }): ReactNode {
+  return Platform.OS === 'android' ? (
+    <Button
+      label={t('common.share')}
+      onPress={() => Share.share({ message: url })}
+      className="grow"
+    />
+  ) : (
+    <Button
+      label={t('reminders.subscribe')}
+      onPress={() => Linking.openURL(url.replace(/^https?:/, 'webcal:'))}
+      className="grow"
+    />
+  );
 }
 
 function FeedCard({ member }: { member: Member }): ReactNode {
@@ -45,11 +54,7 @@ function FeedCard({ member }: { member: Member }): ReactNode {
         <>
           <Hint selectable>{feed.url}</Hint>
           <View className="flex-row flex-wrap gap-2">
-            <Button
-              label={t('reminders.subscribe')}
-              onPress={() => Linking.openURL(subscriptionUrl(feed.url))}
-              className="grow"
-            />
+            <SubscribeButton url={feed.url} />
             <CopyButton label={t('reminders.copy')} text={feed.url} />
             <Button
               look="danger"
@@ -80,6 +85,9 @@ export function CalendarFeedScreen(): ReactNode {
     <Screen title={t('reminders.feed')}>
       <Scroll>
         <Notice icon="calendar-month" text={t('reminders.feedText')} />
+        {Platform.OS === 'android' && (
+          <Notice icon="info-outline" text={t('reminders.feedOnAndroid')} />
+        )}
         {members
           .filter((member) => looksAfter(me, member))
           .map((member) => (
