@@ -1,4 +1,4 @@
-const { nodeProject, phoneProject } = require('./tests/support/jestProjects');
+const { androidProject, nodeProject, phoneProject } = require('./tests/support/jestProjects');
 
 module.exports = {
   testTimeout: 90_000,
@@ -13,6 +13,11 @@ module.exports = {
       ...phoneProject,
       displayName: 'phone',
       testMatch: ['<rootDir>/tests/{app,acceptance}/**/*.test.ts?(x)'],
+    },
+    {
+      ...androidProject,
+      displayName: 'android',
+      testMatch: ['<rootDir>/tests/{android/*,acceptance/spec}.test.ts'],
     },
   ],
 };

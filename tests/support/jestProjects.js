@@ -34,9 +34,18 @@ const phoneProject = {
   ],
 };
 
+const androidProject = {
+  ...phoneProject,
+  preset: 'jest-expo/android',
+  setupFilesAfterEnv: [
+    ...phoneProject.setupFilesAfterEnv,
+    '<rootDir>/tests/support/phone/setUpAndroid.ts',
+  ],
+};
+
 // Expo's own fetch needs its native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // No household in the tests lives here, so any use of the machine's zone shows.
 process.env.TZ = 'Asia/Tokyo';
 
-module.exports = { nodeProject, phoneProject };
+module.exports = { androidProject, nodeProject, phoneProject };
