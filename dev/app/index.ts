@@ -37,6 +37,7 @@ const services: Services = {
   pages: {
     privacyUrl: 'https://chorelark.example/privacy',
     termsUrl: 'https://chorelark.example/terms',
+    supportEmail: 'support@chorelark.example',
   },
   reportError: createErrorReporter(backend, 'dev'),
   now: () => new Date(),

@@ -1,6 +1,7 @@
 export interface Pages {
   privacyUrl: string;
   termsUrl: string;
+  supportEmail: string;
 }
 
 interface BuildSettings {
@@ -27,6 +28,7 @@ export function readBuildSettings(): BuildSettings {
     pages: {
       privacyUrl: required('EXPO_PUBLIC_PRIVACY_URL', process.env.EXPO_PUBLIC_PRIVACY_URL),
       termsUrl: required('EXPO_PUBLIC_TERMS_URL', process.env.EXPO_PUBLIC_TERMS_URL),
+      supportEmail: required('EXPO_PUBLIC_SUPPORT_EMAIL', process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
     },
   };
 }

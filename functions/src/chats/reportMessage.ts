@@ -1,4 +1,3 @@
-import { isInChat } from '../../../domain/chats/chat';
 import type { CommandInput } from '../../../domain/commands';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
@@ -9,7 +8,7 @@ import { translatorFor } from '../../../domain/words/translator';
 import { startFollowUp, type FollowUp } from '../core/followUps';
 import { checkRateLimits } from '../core/rateLimit';
 import type { CommandScope } from '../core/scope';
-import { requireActiveLink } from '../links/links';
+import { requireOwnOrSharedChat } from './groups';
 
 // A report is for our own support.
 const t = translatorFor(DEFAULT_LANGUAGE);
@@ -30,13 +29,12 @@ export async function reportMessage(
   scope: CommandScope,
   { chatHouseholdId, groupId, messageId }: CommandInput<'reportMessage'>,
 ): Promise<void> {
-  const { transaction, household, caller, gateways } = scope;
-  const group = await transaction.get(paths.chatGroups(chatHouseholdId), groupId);
-  permit(group !== null && group.linkId !== null && isInChat(caller, group));
-  await requireActiveLink(scope, group.linkId);
+  const { transaction, household, caller } = scope;
+  await requireOwnOrSharedChat(scope, chatHouseholdId, groupId);
   const messages = paths.messages(chatHouseholdId, groupId);
   const message = await transaction.get(messages, messageId);
   if (!message) throw new Refusal('chatGone');
+  permit(message.authorId !== caller.id);
 
   const reports = await checkRateLimits(scope, {
     who: caller.id,

@@ -21,6 +21,8 @@ export interface PhoneState {
   /** By the id of the household in which it was used. It may be a linked family's list. */
   lastShoppingLists?: Record<string, Pick<List, 'id' | 'householdId'> | null>;
   groupsByAisle?: boolean;
+  /** The children who have read the chats' safety reminder on this phone. */
+  safetyReadBy?: string[];
   /** That of whoever was last signed in, which a board keeps. Without one, the phone's. */
   chosenLanguage?: Language | null;
 }

@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { accountCalls } from '../../../domain/accounts/calls';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
+import { LegalLinks } from '../../components/LegalLinks';
+import { Hint } from '../../components/Text';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { t } from '../../i18n/translate';
@@ -40,6 +43,11 @@ export function CodeSignInScreen({ route: { params } }: ScreenProps<'CodeSignIn'
       ) : (
         <CodeForm email={sentTo} resetsPassword={params.resetsPassword} />
       )}
+      {/* A code makes an account for an address that has none. */}
+      <View>
+        <Hint className="text-center">{t('accounts.acceptsTerms')}</Hint>
+        <LegalLinks />
+      </View>
     </AccountFrame>
   );
 }

@@ -68,6 +68,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             hint={isNew ? t('accounts.passwordHint') : undefined}
             onSubmit={form.submit}
           />
+          {isNew && <Hint>{t('accounts.acceptsTerms')}</Hint>}
           <SubmitButton form={form} label={isNew ? t('accounts.signUp') : t('accounts.signIn')} />
           <Button
             look="secondary"

@@ -20,6 +20,7 @@ import { formatRelativeDay, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { OtherBubble, OwnBubble } from './Bubbles';
 import { closedText } from './closedText';
+import { SafetyGate } from './SafetyGate';
 import { SharedWith } from './SharedWith';
 
 function reportQuestion(isFromOtherFamily: boolean): Question {
@@ -124,12 +125,14 @@ export function Thread({ group }: { group: ChatGroup }): ReactNode {
         />
       )}
       {mayWrite ? (
-        <Composer
-          label={t('chats.message')}
-          button={{ icon: 'send', label: t('chats.send') }}
-          returnKey="newline"
-          onSubmit={send}
-        />
+        <SafetyGate>
+          <Composer
+            label={t('chats.message')}
+            button={{ icon: 'send', label: t('chats.send') }}
+            returnKey="newline"
+            onSubmit={send}
+          />
+        </SafetyGate>
       ) : (
         <ClosedComposer text={group.isClosed ? closedText(group) : t('chats.readOnly')} />
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { isParent } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +12,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useAccount } from '../../context/AccountContext';
 import { useFamily } from '../../context/FamilyContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
+import { useServices } from '../../context/ServicesContext';
 import { t } from '../../i18n/translate';
 import { appearances } from '../../theme/appearances';
 import { SignOutButton } from '../accounts/SignOutButton';
@@ -22,6 +24,7 @@ import { SubscriptionRow } from './SubscriptionRow';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { me, household, hasPremium } = useFamily();
   const { email } = useAccount();
+  const { supportEmail } = useServices().pages;
   const { appearance, remember } = usePhoneState();
 
   return (
@@ -81,6 +84,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         )}
         {email !== null && <SignOutElsewhereRow />}
+        <Row
+          icon="mail"
+          title={t('settings.support')}
+          detail={supportEmail}
+          // A child is not led out of the app.
+          onPress={isParent(me) ? () => Linking.openURL(`mailto:${supportEmail}`) : undefined}
+        />
         <SignOutButton />
         {email !== null && (
           <Button

@@ -85,6 +85,7 @@ export class Device {
       pages: {
         privacyUrl: 'https://chorelark.example/privacy',
         termsUrl: 'https://chorelark.example/terms',
+        supportEmail: 'support@chorelark.example',
       },
       reportError: async (mishap) => void this.mishaps.push(mishap),
       now: () => new Date(this.time ?? Date.now()),
