@@ -1,8 +1,9 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { createFunctions } from './createFunctions';
 import { createRealGateways } from './gateways/createRealGateways';
+import { vendors } from './gateways/vendors';
 import { lazyServer } from './lazyServer';
-import { readSettings, secrets } from './settings';
+import { secrets } from './settings';
 
 setGlobalOptions({ region: 'us-central1', memory: '512MiB', secrets: Object.values(secrets) });
 
@@ -37,4 +38,4 @@ export const {
   payInterest,
   payOutAutomatically,
   expireChallenges,
-} = createFunctions(lazyServer(() => createRealGateways(readSettings())));
+} = createFunctions(lazyServer(() => createRealGateways(vendors)));

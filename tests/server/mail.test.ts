@@ -1,7 +1,5 @@
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { createSmtpMailer } from '../../functions/src/gateways/mail';
-import { listenOnLoopback } from '../support/loopbackServer';
+import { smtpServer } from '../support/outside/smtpServer';
 
 const mail = {
   to: 'jo@example.com',
@@ -9,31 +7,13 @@ const mail = {
   text: 'Your Chorelark code is 123456',
 };
 
-async function smtpServer(refusal?: Error) {
-  const received: { to: string[]; message: string }[] = [];
-  const { server } = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, done) {
-      received.push({
-        to: envelope.rcptTo.map(({ address }) => address),
-        message: await text(stream),
-      });
-      done(refusal);
-    },
-  });
-  return {
-    received,
-    mailer: createSmtpMailer(
-      `smtp://127.0.0.1:${await listenOnLoopback(server)}`,
-      'Chorelark <hello@chorelark.example>',
-    ),
-  };
+async function mailerOnLoopback(refusal?: Error) {
+  const { url, received } = await smtpServer(refusal);
+  return { received, mailer: createSmtpMailer(url, 'Chorelark <hello@chorelark.example>') };
 }
 
 test('a mail goes by SMTP to its one recipient, as plain text', async () => {
-  const { mailer, received } = await smtpServer();
+  const { mailer, received } = await mailerOnLoopback();
   await mailer.send(mail);
   expect(received).toEqual([
     {
@@ -44,6 +24,6 @@ test('a mail goes by SMTP to its one recipient, as plain text', async () => {
 });
 
 test('a mail that the server refuses is an error', async () => {
-  const { mailer } = await smtpServer(new Error('Mailbox full'));
+  const { mailer } = await mailerOnLoopback(new Error('Mailbox full'));
   await expect(mailer.send(mail)).rejects.toThrow('Mailbox full');
 });

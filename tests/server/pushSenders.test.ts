@@ -1,10 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { createSecureServer } from 'node:http2';
-import { json } from 'node:stream/consumers';
-import { generate } from 'selfsigned';
 import { createApnsSender } from '../../functions/src/gateways/apns';
 import { createFcmSender } from '../../functions/src/gateways/fcm';
-import { jsonServer, listenOnLoopback } from '../support/loopbackServer';
+import { jsonServer } from '../support/loopbackServer';
+import { apnsServer } from '../support/outside/apnsServer';
 
 const destination = { screen: 'today', householdId: 'home' } as const;
 const notification = { title: 'Feed the cat', body: 'Due today', destination, tag: 'about-sam' };
@@ -66,23 +64,10 @@ describe('APNs', () => {
   });
 
   async function sendThrough(status: number, reason?: string) {
-    const certificate = await generate([{ name: 'commonName', value: 'localhost' }], {
-      keyType: 'ec',
-      algorithm: 'sha256',
-    });
-    const requests: { headers: object; body: unknown }[] = [];
-    const server = createSecureServer(
-      { key: certificate.private, cert: certificate.cert },
-      async (request, response) => {
-        requests.push({ headers: request.headers, body: await json(request) });
-        response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
-      },
-    );
-    const port = await listenOnLoopback(server);
+    const { connection, requests } = await apnsServer(status, reason);
     const sender = createApnsSender('com.chorelark.app', {
       address: '127.0.0.1',
-      port,
-      rejectUnauthorized: false,
+      ...connection,
       token: { key, keyId: 'key', teamId: 'team' },
     });
     return { delivery: await sender.send('abc123', notification).finally(sender.close), requests };
