@@ -85,11 +85,14 @@ export function createFunctions(getServer: () => Server) {
     }),
 
     announceMessage: onDocumentCreated(
-      'households/{householdId}/chatGroups/{groupId}/messages/{messageId}',
+      {
+        document: 'households/{householdId}/chatGroups/{groupId}/messages/{messageId}',
+        retry: true,
+      },
       ({ params }) => announceMessage(startRun(), params),
     ),
     claimDeviceToken: onDocumentWritten(
-      'households/{householdId}/deviceTokens/{tokenId}',
+      { document: 'households/{householdId}/deviceTokens/{tokenId}', retry: true },
       ({ params }) => claimDeviceToken(startRun(), params),
     ),
 

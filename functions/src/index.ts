@@ -5,7 +5,13 @@ import { vendors } from './gateways/vendors';
 import { lazyServer } from './lazyServer';
 import { secrets } from './settings';
 
-setGlobalOptions({ region: 'us-central1', memory: '512MiB', secrets: Object.values(secrets) });
+setGlobalOptions({
+  region: 'us-central1',
+  memory: '512MiB',
+  // Without a limit, this many functions ask for more processors than a new project may have.
+  maxInstances: 10,
+  secrets: Object.values(secrets),
+});
 
 export const {
   requestSignInCode,

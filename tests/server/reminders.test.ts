@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions/logger';
 import { paths } from '../../domain/paths';
 import { standardPreferences } from '../../domain/premium/preferences';
 import { race } from '../support/outcomes';
@@ -91,6 +92,11 @@ test('a member who turned reminders off gets none', async () => {
 });
 
 describe('a dead token', () => {
+  let log: string[];
+  beforeEach(() => {
+    log = captureServerLog();
+  });
+
   async function childWithDeadToken() {
     const { sam } = await childWithPhone();
     await givePhone(sam, 'dead');
@@ -101,6 +107,13 @@ describe('a dead token', () => {
     };
     return sam;
   }
+
+  test('is logged, without the token', async () => {
+    const { householdId } = await childWithDeadToken();
+    await remindAt('17:00');
+    expect(log).toEqual(['A push token was dropped as bad']);
+    expect(logger.warn).toHaveBeenCalledWith(log[0], { householdId, platform: 'ios' });
+  });
 
   test('is deleted', async () => {
     const sam = await childWithDeadToken();

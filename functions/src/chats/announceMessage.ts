@@ -1,9 +1,13 @@
 import { isInChat, type ChatGroup, type Message } from '../../../domain/chats/chat';
 import { paths } from '../../../domain/paths';
+import { after, MINUTE } from '../../../domain/time/durations';
 import { receiptsPath, writeReceipt } from '../core/receipts';
 import { transactIn, type Run } from '../core/scope';
 import { hears, loadAudience, pushTo } from '../push/notify';
 import { messageNotice } from './notices';
+
+/** A trigger that fails is retried for a day, long after its message has stopped being news. */
+const PUSH_WITHIN = 15 * MINUTE;
 
 interface MessageAddress {
   householdId: string;
@@ -53,6 +57,7 @@ export function announceMessage(
     const isNewest = group.lastMessage === null || group.lastMessage.sentAt <= message.sentAt;
     if (isNewest && !group.isClosed)
       transaction.update(paths.chatGroups(householdId), groupId, { lastMessage: message });
-    transaction.afterCommit(() => pushToGroup(run, group, message));
+    if (run.now < after(message.sentAt, PUSH_WITHIN))
+      transaction.afterCommit(() => pushToGroup(run, group, message));
   });
 }

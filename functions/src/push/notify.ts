@@ -58,8 +58,11 @@ async function pushToDevice(
 ): Promise<Delivery> {
   try {
     const delivery = await gateways.pushSenders[device.platform].send(device.token, notification);
-    if (delivery === 'deadToken')
+    if (delivery === 'deadToken') {
       await database.collection(paths.deviceTokens(householdId)).doc(device.id).delete();
+      // The only sign of a wrong APNS_HOST, under which Apple calls every token bad.
+      logger.warn('A push token was dropped as bad', { householdId, platform: device.platform });
+    }
     return delivery;
   } catch (error) {
     logger.warn('A push was not sent', error);
