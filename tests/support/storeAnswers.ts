@@ -8,9 +8,11 @@ export interface Truth {
   state: 'active' | 'cancelled' | 'grace' | 'expired' | 'refunded' | 'otherApp' | 'down';
   until: string;
   householdId: string;
+  firstReceipt?: string;
 }
 
-export function appleAnswer({ state, until, householdId }: Truth): [number, object?] {
+export function appleAnswer(truth: Truth): [number, object?] {
+  const { state, until, householdId, firstReceipt = '1000' } = truth;
   if (state === 'down') return [503];
   const status = { active: 1, cancelled: 1, otherApp: 1, expired: 2, grace: 4, refunded: 5 }[state];
   const transaction = {
@@ -24,7 +26,7 @@ export function appleAnswer({ state, until, householdId }: Truth): [number, obje
   };
   const latest = {
     status,
-    originalTransactionId: '1000',
+    originalTransactionId: firstReceipt,
     signedTransactionInfo: new UnsecuredJWT(transaction).encode(),
     signedRenewalInfo: new UnsecuredJWT(renewal).encode(),
   };

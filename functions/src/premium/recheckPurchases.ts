@@ -3,7 +3,10 @@ import { forEachDue } from '../core/forEachDue';
 import { transactIn, type Run } from '../core/scope';
 import { ended, purchasesPath, recordPurchase, type Purchase } from './purchases';
 
-async function recheck(run: Run, { id, householdId, platform, receipt }: Purchase): Promise<void> {
+export async function recheckPurchase(
+  run: Run,
+  { id, householdId, platform, receipt }: Purchase,
+): Promise<void> {
   const subscription = await run.gateways.stores[platform]
     .lookUp(receipt)
     .catch((error: unknown) => {
@@ -29,6 +32,6 @@ async function recheck(run: Run, { id, householdId, platform, receipt }: Purchas
 export function recheckPurchases(run: Run): Promise<void> {
   return forEachDue(
     run.database.collection(purchasesPath).where('recheckAt', '<=', run.now),
-    (purchase) => recheck(run, purchase),
+    (purchase) => recheckPurchase(run, purchase),
   );
 }
