@@ -1,9 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 import { usePalette } from '../context/ThemeContext';
+import { fontFiles } from '../theme/fonts';
+import glyphs from '../theme/iconGlyphs.json';
 import type { ColorName } from '../theme/palette';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+const MaterialIcons = createIconSet(glyphs, 'ChorelarkIcons', fontFiles.ChorelarkIcons);
+
+/** For another of Material's icons, write its name and run `npm run icons:font`. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
