@@ -3,8 +3,9 @@ import { instantOf } from '../../domain/time/zones';
 import { HOME_ZONE, Person } from '../stage/person';
 import { Stage } from '../stage/stage';
 import { liveThrough } from './liveThrough';
-import { PARENT_PIN, demoEmails } from './logins';
+import { demoEmails, PARENT_PIN } from './logins';
 import { seedChores } from './seedChores';
+import { seedPlans } from './seedPlans';
 import { seedSharing } from './seedSharing';
 import { seedSpending } from './seedSpending';
 
@@ -36,10 +37,13 @@ export async function seedDemoFamily(stage: Stage): Promise<DemoFamily> {
 
   for (const parent of [jo, alex])
     await parent.send('setPin', { memberId: parent.id, pin: PARENT_PIN });
+  await jo.send('updateProfile', { memberId: sam.id, face: '🦊' });
+  await jo.send('updateProfile', { memberId: mia.id, face: '🐰' });
   await jo.buyPremium();
   await seedChores(family, firstDay, today);
   await liveThrough(family, firstDay, today);
   stage.setTime(null);
+  await seedPlans(family);
   await seedSpending(family);
   await seedSharing(family);
   return family;

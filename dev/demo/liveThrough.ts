@@ -6,6 +6,7 @@ import { digestOf } from '../../functions/src/core/secrets';
 import { matching } from '../../functions/src/database/documents';
 import { HOME_ZONE, Person } from '../stage/person';
 import type { DemoFamily } from './demoFamily';
+import { seedRoutines } from './seedChores';
 
 /** The same on every run, and rarer as the weeks go by. */
 function isForgotten({ title, dueDate }: Occurrence, firstDay: Day): boolean {
@@ -40,11 +41,15 @@ export async function liveThrough(family: DemoFamily, firstDay: Day, today: Day)
       unit: 'money',
     });
   const eventsByDaysAgo: Record<number, () => Promise<unknown>> = {
+    45: () => jo.credit(sam, '20'),
+    44: () => sam.saveGoal('15', { title: 'A big bike', picture: '🚲', sharePercent: 25 }),
+    43: () => jo.send('setInterest', { memberId: sam.id, percent: '2.5' }),
     30: () => challenge(mia, 5, 10),
     21: () => jo.send('recordPayout', { memberId: mia.id, unit: 'money', amount: '8' }),
     12: () => jo.credit(sam, '5'),
     5: () => challenge(sam, 20, 9),
     3: () => challenge(mia, 12, 13),
+    1: () => seedRoutines(family),
   };
 
   for (let day = firstDay; day < today; day = addDays(day, 1)) {
@@ -66,7 +71,9 @@ export async function liveThrough(family: DemoFamily, firstDay: Day, today: Day)
     paths.occurrences(jo.householdId),
     matching({ dueDate: today }),
   );
-  for (const { id, dueTime } of todays) {
-    if (dueTime <= '12:00') await jo.send('tickChore', { occurrenceId: id });
+  for (const { id: occurrenceId, steps } of todays.filter(({ dueTime }) => dueTime <= '12:00')) {
+    if (steps.length === 0) await jo.send('tickChore', { occurrenceId });
+    for (const step of steps.slice(0, Math.ceil(steps.length / 2)))
+      await jo.send('tickStep', { occurrenceId, stepId: step.id, done: true });
   }
 }

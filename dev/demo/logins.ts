@@ -15,4 +15,5 @@ Test logins (the password is "${PASSWORD}")
   ${demoEmails.coParent}   Alex, the co-parent
   ${demoEmails.grandparent}   Nana, of a linked household on the free plan
 PINs: ${CHILD_PIN} for Sam and Mia, ${PARENT_PIN} for Jo and Alex
+The board: sign in as Jo, then Family, Family board, Use as family board
 `;

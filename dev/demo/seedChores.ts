@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { routineFor } from '../../domain/chores/starterRoutines';
+import { starterTerms } from '../../domain/chores/starters';
 import { addDays, type Day } from '../../domain/time/days';
+import { translatorFor } from '../../domain/words/translator';
 import type { DemoFamily } from './demoFamily';
 
 export async function seedChores(
@@ -106,4 +109,19 @@ export async function seedChores(
     weekday: 6,
     dayOfMonth: 1,
   });
+}
+
+export async function seedRoutines({ jo, sam, mia }: DemoFamily): Promise<void> {
+  for (const [child, age] of [
+    [sam, '3to5'],
+    [mia, '9to12'],
+  ] as const) {
+    for (const name of ['morning', 'bedtime'] as const) {
+      const routine = routineFor(name, age, translatorFor('en'));
+      await jo.saveChore([child], {
+        ...routine,
+        ...starterTerms(routine, { rewardMode: 'both', approvalByDefault: true }),
+      });
+    }
+  }
 }

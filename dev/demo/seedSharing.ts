@@ -1,22 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { MINUTE, before } from '../../domain/time/durations';
+import { before, MINUTE } from '../../domain/time/durations';
 import { Person } from '../stage/person';
 import type { DemoFamily } from './demoFamily';
+import { seedLists } from './seedLists';
 
-export async function seedSharing({ jo, alex, sam, mia, nana }: DemoFamily): Promise<void> {
+export async function seedSharing(family: DemoFamily): Promise<void> {
+  const { jo, alex, sam, mia, nana } = family;
   const { stage } = jo;
   const linkId = await jo.linkWith(nana);
-  const listId = await jo.saveList({ name: 'Groceries' }, ['Milk', 'Bananas', 'Cat food', 'Pasta']);
-  await jo.send('addListItem', { listId, itemId: randomUUID(), text: 'Bread', done: true });
-  await jo.saveList({ name: 'Sunday lunch', sharedWithLinkId: linkId }, [
-    'Potatoes',
-    'Apples for the crumble',
-  ]);
-  await alex.saveList({ type: 'task', name: 'Packing for the coast' }, [
-    'Wellies',
-    'Bucket and spade',
-    'Card games',
-  ]);
+  await seedLists(family, linkId);
   await jo.send('saveChatGroup', {
     groupId: 'grown-ups',
     name: 'Grown-ups',
