@@ -3,14 +3,21 @@ import { mkdtempSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Locator, Page } from 'playwright-core';
 import serveFiles from 'sirv';
 import { SECOND } from '../../domain/time/durations';
+import { dayAt, instantOf } from '../../domain/time/zones';
+import { translatorFor } from '../../domain/words/translator';
 import { launchChromium } from '../chromium';
 import { seedDemoFamily } from '../demo/demoFamily';
+import { HOME_ZONE } from '../stage/person';
 import { PASSWORD, Stage } from '../stage/stage';
+import { seedBoardFamily } from './boardFamily';
 import { seedCrowdedFamily } from './crowdedFamily';
-import { tourEmails, tours, type Step, type Tour } from './tours';
+import { cutTextOn } from './cutText';
+import { inEnglish, language, locale } from './inEnglish';
+import { seedLargeFamily } from './largeFamily';
+import { leaveBoard, tourEmails, tours, type Step, type Tour } from './tours';
 
 // Pictures of every screen on a small phone. `SCREENS` is a pattern for the names that are wanted.
 
@@ -20,20 +27,36 @@ const wanted = new RegExp(process.env.SCREENS ?? '');
 async function settle(page: Page): Promise<void> {
   await page.locator('[role=button]:visible').first().waitFor();
   await page.waitForTimeout(250);
-  await page
-    .locator('[aria-label=Loading]:visible, [aria-busy=true]:visible')
-    .first()
-    .waitFor({ state: 'detached' });
+  const loading = translatorFor(language)('common.loading');
+  const pending = page.locator(`[aria-label="${loading}"]:visible, [aria-busy=true]:visible`);
+  while ((await pending.count()) > 0) {
+    await pending.first().waitFor({ state: 'detached' });
+    await page.waitForTimeout(250);
+  }
+}
+
+/** The last match is in the topmost sheet. */
+async function controlLabelled(page: Page, selector: string, start: string): Promise<Locator> {
+  const controls = page.locator(`${selector}[aria-label]:visible`);
+  for (let tries = 0; tries < 60; tries += 1) {
+    const labels = await controls.evaluateAll((elements) =>
+      elements.map(({ ariaLabel }) => ariaLabel ?? ''),
+    );
+    const found = labels.findLast((label) =>
+      inEnglish(label).some((text) => text.startsWith(start)),
+    );
+    if (found) return controls.and(page.getByLabel(found, { exact: true })).last();
+    await page.waitForTimeout(250);
+  }
+  throw new Error(`No control is labelled “${start}”`);
 }
 
 async function follow(page: Page, steps: Step[]): Promise<void> {
   await page.goto(`http://127.0.0.1:${PORT}`);
   await settle(page);
   for (const step of steps) {
-    // The last match is in the topmost sheet.
-    if (typeof step === 'string')
-      await page.locator(`[role][aria-label^="${step}"]:visible`).last().click();
-    else await page.locator(`input[aria-label^="${step[0]}"]:visible`).last().fill(step[1]);
+    if (typeof step === 'string') await (await controlLabelled(page, '[role]', step)).click();
+    else await (await controlLabelled(page, ':is(input, textarea)', step[0])).fill(step[1]);
     await settle(page);
   }
   await page.waitForTimeout(700);
@@ -42,7 +65,7 @@ async function follow(page: Page, steps: Step[]): Promise<void> {
 async function takeTour(
   browser: Browser,
   tourName: string,
-  { entry, stops, viewport = { width: 360, height: 640 } }: Tour,
+  { entry, stops, time, viewport = { width: 360, height: 640 } }: Tour,
   colorScheme: 'light' | 'dark',
 ): Promise<void> {
   const pictures = Object.entries(stops)
@@ -53,11 +76,15 @@ async function takeTour(
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 2,
-    locale: 'en-GB',
+    locale,
     colorScheme,
   });
   page.setDefaultTimeout(15 * SECOND);
   page.on('pageerror', (error) => console.error(`${tourName}: ${error.message}`));
+  // With only loopback a browser says that it is offline, and screens would not show as loading.
+  await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: true })");
+  if (time)
+    await page.clock.setSystemTime(instantOf(dayAt(new Date(), HOME_ZONE), time, HOME_ZONE));
   await follow(page, entry);
   for (const { name, steps } of pictures) {
     await follow(page, steps).catch((error: Error) => {
@@ -65,7 +92,10 @@ async function takeTour(
       process.exitCode = 1;
     });
     await page.screenshot({ path: `dev/screenshots/output/${name}.png` });
+    for (const text of new Set(await cutTextOn(page))) console.log(`${name}: “${text}” is cut`);
   }
+  // A household has room for only so many boards.
+  if (tourName.startsWith('board')) await follow(page, leaveBoard);
   await page.close();
 }
 
@@ -82,6 +112,8 @@ async function takeScreenshots(): Promise<void> {
   const stage = new Stage();
   await seedDemoFamily(stage);
   await seedCrowdedFamily(stage, tourEmails.crowded);
+  await seedLargeFamily(stage, tourEmails.large);
+  await seedBoardFamily(stage, tourEmails.board);
   await stage.createHome({ email: tourEmails.empty });
   await stage.createAccount(tourEmails.newcomer);
   await stage.server.auth.createUser({ email: tourEmails.unconfirmed, password: PASSWORD });
