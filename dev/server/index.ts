@@ -4,6 +4,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { jobs, type JobName } from '../../functions/src/dispatch/jobs';
 import { lazyServer } from '../../functions/src/lazyServer';
 import { createStandIns, readInbox } from './standIns';
+import { triggerInProcess } from './triggerInProcess';
 
 const getServer = lazyServer(createStandIns);
 
@@ -28,6 +29,7 @@ export const {
   calendarFeed,
   announceMessage,
   claimDeviceToken,
+  runFollowUp,
 } = createFunctions(getServer);
 
 const jobRequestSchema = v.object({
@@ -46,7 +48,7 @@ export const runJob = onRequest(async (request, response) => {
   const parsed = v.safeParse(jobRequestSchema, request.query);
   if (!parsed.success) return void response.status(400).json({ error: v.summarize(parsed.issues) });
   const { name, now = new Date() } = parsed.output;
-  await jobs[name]({ ...getServer(), now });
+  await jobs[name]({ ...getServer(), handToTrigger: triggerInProcess, now });
   response.json({ name, now });
 });
 

@@ -12,6 +12,7 @@ import { jobs, type JobName } from '../../functions/src/dispatch/jobs';
 import { PROJECT_ID } from '../emulators';
 import type { Inbox } from '../inbox';
 import { createStandIns, readInbox } from '../server/standIns';
+import { triggerInProcess } from '../server/triggerInProcess';
 import { HOME_ZONE, Person } from './person';
 
 export const PASSWORD = 'chorelark';
@@ -35,7 +36,12 @@ export class Stage {
     const httpAgent = new Agent({ keepAlive: false });
     this.app = initializeApp({ projectId, httpAgent }, randomUUID());
     const database = new Database(getFirestore(this.app));
-    this.server = { database, auth: getAuth(this.app), gateways: createStandIns(database) };
+    this.server = {
+      database,
+      auth: getAuth(this.app),
+      gateways: createStandIns(database),
+      handToTrigger: triggerInProcess,
+    };
   }
 
   get database(): Database {

@@ -15,6 +15,7 @@ import { renderFeed } from './calendar/renderFeed';
 import { announceMessage } from './chats/announceMessage';
 import type { Run, Server, SignIn } from './core/scope';
 import { networkAddressOf, rethrowForApp, signInOf } from './dispatch/callable';
+import { runFollowUp } from './dispatch/finishFollowUps';
 import { jobs, type JobName } from './dispatch/jobs';
 import { runCommand } from './dispatch/runCommand';
 import { exportHistory } from './export/exportHistory';
@@ -95,9 +96,14 @@ export function createFunctions(getServer: () => Server) {
       { document: 'households/{householdId}/deviceTokens/{tokenId}', retry: true },
       ({ params }) => claimDeviceToken(startRun(), params),
     ),
+    // Not retried by Cloud Functions, as `finishFollowUps` does that.
+    runFollowUp: onDocumentCreated(
+      { document: 'followUps/{id}', timeoutSeconds: 540 },
+      ({ data }) => data && runFollowUp(startRun(), data),
+    ),
 
     sendReminders: every(1, 'sendReminders'),
-    finishFollowUps: every(5, 'finishFollowUps'),
+    finishFollowUps: every(1, 'finishFollowUps'),
     upgradeData: every(10, 'upgradeData'),
     recheckPurchases: every(15, 'recheckPurchases'),
     markMissed: every(60, 'markMissed'),

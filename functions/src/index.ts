@@ -33,6 +33,7 @@ export const {
   calendarFeed,
   announceMessage,
   claimDeviceToken,
+  runFollowUp,
   sendReminders,
   finishFollowUps,
   upgradeData,

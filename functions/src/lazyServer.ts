@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { storeForTrigger } from './core/followUps';
 import type { Server } from './core/scope';
 import { Database } from './database/database';
 import type { Gateways } from './gateways/gateways';
@@ -12,7 +13,12 @@ export function lazyServer(createGateways: (database: Database) => Gateways): ()
   return () => {
     if (server) return server;
     const database = new Database(getFirestore(app));
-    server = { database, auth: getAuth(app), gateways: createGateways(database) };
+    server = {
+      database,
+      auth: getAuth(app),
+      gateways: createGateways(database),
+      handToTrigger: storeForTrigger,
+    };
     return server;
   };
 }

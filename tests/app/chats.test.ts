@@ -107,8 +107,10 @@ describe('in a shared chat, a linked parent', () => {
     await phone.press('Report message');
     await phone.answer('Report');
     await phone.see('Reported. Thank you.');
-    expect((await stage.inbox()).mail).toContainEqual(
-      expect.objectContaining({ text: expect.stringContaining(messageId) }),
+    await eventually(async () =>
+      expect((await stage.inbox()).mail).toContainEqual(
+        expect.objectContaining({ text: expect.stringContaining(messageId) }),
+      ),
     );
   });
 });

@@ -33,8 +33,10 @@ describe('reporting a message at home', () => {
     await phone.press('Report message');
     expect(await phone.answer('Report')).not.toContain('unlink');
     await phone.see('Reported. Thank you.');
-    expect((await stage.inbox()).mail).toContainEqual(
-      expect.objectContaining({ text: expect.stringContaining(messageId) }),
+    await eventually(async () =>
+      expect((await stage.inbox()).mail).toContainEqual(
+        expect.objectContaining({ text: expect.stringContaining(messageId) }),
+      ),
     );
   });
 

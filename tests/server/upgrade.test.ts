@@ -1,8 +1,10 @@
 import type { Person } from '../../dev/stage/person';
 import { inHousehold, paths } from '../../domain/paths';
+import { after, MINUTE } from '../../domain/time/durations';
 import { upgradeHousehold } from '../../functions/src/upgrade/upgradeHousehold';
 import { outcomeOf, race } from '../support/outcomes';
 import { givePhone, privateStage, writeAll } from '../support/scenes';
+import { captureServerLog } from '../support/serverLog';
 import { balanceOf, diaryOf, householdOf, pushesTo, storedIn } from '../support/stored';
 import { changeOccurrence, format1Family, upgradedFamily } from '../support/upgradeScenes';
 
@@ -183,9 +185,12 @@ describe('before the job has come to a household', () => {
     await stage.database.firestore
       .doc('followUps/departure')
       .set({ name: 'departureClearance', input: { householdId, memberId }, retryAt: stage.now });
-    await expect(stage.runJob('finishFollowUps')).rejects.toThrow();
+    const log = captureServerLog();
+    await stage.runJob('finishFollowUps');
+    expect(log).toEqual(['A task after a commit failed']);
 
     await stage.runJob('upgradeData');
+    stage.setTime(after(stage.now, 5 * MINUTE));
     await stage.runJob('finishFollowUps');
     expect(await diaryOf(mia, 'water-plants')).toEqual(['2027-01-06 Mia approved']);
   });

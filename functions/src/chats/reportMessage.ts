@@ -5,7 +5,7 @@ import { permit, Refusal } from '../../../domain/refusal';
 import { HOUR } from '../../../domain/time/durations';
 import { DEFAULT_LANGUAGE } from '../../../domain/words/locale';
 import { translatorFor } from '../../../domain/words/translator';
-import { startFollowUp, type FollowUp } from '../core/followUps';
+import { queueFollowUp, type FollowUp } from '../core/followUps';
 import { checkRateLimits } from '../core/rateLimit';
 import type { CommandScope } from '../core/scope';
 import { requireOwnOrSharedChat } from './groups';
@@ -54,5 +54,5 @@ export async function reportMessage(
     '',
     ...message.text.split(/\r\n?|\n/).map((line) => `> ${line}`),
   ].join('\n');
-  startFollowUp(scope, reportDelivery, { text });
+  queueFollowUp(scope, reportDelivery, { text });
 }

@@ -3,7 +3,7 @@ import { undoneStatuses, type Occurrence } from '../../../domain/chores/occurren
 import type { Household } from '../../../domain/family/household';
 import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
-import { startFollowUp, type FollowUp } from '../core/followUps';
+import { queueFollowUp, startFollowUp, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
 import type { Narrowing } from '../database/documents';
@@ -36,7 +36,9 @@ export const replanning: FollowUp<{ householdId: string; memberId: string | null
     await forEachDue(affected, ({ id }) =>
       transactIn(run, householdId, async (scope) => {
         const chore = await scope.transaction.get(chores, id);
-        if (chore && !chore.archived) await planChore(scope, chore);
+        if (!chore || chore.archived) return;
+        // Another replanning may have come to it since the query.
+        if (chore.planVersion < scope.household.planVersion) await planChore(scope, chore);
       }),
     );
   },
@@ -49,6 +51,12 @@ function outdatePlans({ transaction, household }: HouseholdScope): void {
 export function startReplanning(scope: HouseholdScope, memberId: string | null): void {
   outdatePlans(scope);
   startFollowUp(scope, replanning, { householdId: scope.household.id, memberId });
+}
+
+/** For a new time zone. It changes when work is due and not whose it is, so no reply need wait. */
+export function queueReplanning(scope: HouseholdScope): void {
+  outdatePlans(scope);
+  queueFollowUp(scope, replanning, { householdId: scope.household.id, memberId: null });
 }
 
 /** Changes work that planning no longer reaches, page by page. */

@@ -8,11 +8,14 @@ import { dayAt } from '../../../domain/time/zones';
 import type { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
 import type { Gateways } from '../gateways/gateways';
+import type { FollowUpRecord } from './followUps';
 
 export interface Server {
   database: Database;
   auth: Auth;
   gateways: Gateways;
+  /** Sees to it that a queued follow-up runs, if the transaction commits. */
+  handToTrigger: (scope: TransactionScope, record: FollowUpRecord) => void;
 }
 
 /** One request, or one run of a job. Nothing below the entry points reads the clock. */

@@ -6,7 +6,7 @@ import { Refusal } from '../../../domain/refusal';
 import { SECOND } from '../../../domain/time/durations';
 import { converter, matching, type Narrowing } from './documents';
 import { pagesOf } from './pages';
-import { Transaction } from './transaction';
+import { Transaction, type Task } from './transaction';
 
 /** A refusal whose transaction still commits, so that a wrong guess is counted. */
 export class CountedRefusal extends Refusal {}
@@ -14,7 +14,7 @@ export class CountedRefusal extends Refusal {}
 /** The app gives up after 15 seconds. What takes longer is a follow-up, and a job finishes it. */
 const LONGEST_WAIT = 10 * SECOND;
 
-async function runInTurn(tasks: Transaction['tasksAfterCommit']): Promise<void> {
+async function runInTurn(tasks: Task[]): Promise<void> {
   for (const task of tasks) {
     // The change is made, so the caller must not be told that it failed.
     await task().catch((error: unknown) => logger.error('A task after a commit failed', error));
@@ -65,18 +65,20 @@ export class Database {
   }
 
   async transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const { outcome, tasks } = await this.firestore.runTransaction(async (inner) => {
+    const { outcome, transaction } = await this.firestore.runTransaction(async (inner) => {
       const transaction = new Transaction(this.firestore, inner);
       const outcome = await work(transaction).catch((error: unknown) => {
         if (error instanceof CountedRefusal) return error;
         throw error;
       });
       transaction.flushWrites();
-      return { outcome, tasks: transaction.tasksAfterCommit };
+      return { outcome, transaction };
     });
     if (outcome instanceof CountedRefusal) throw outcome;
+    const tasks = transaction.tasksBeforeReply;
     if (tasks.length > 0)
       await Promise.race([runInTurn(tasks), sleep(LONGEST_WAIT, undefined, { ref: false })]);
+    await runInTurn(transaction.tasksAfterCommit);
     return outcome;
   }
 }

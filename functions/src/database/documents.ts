@@ -1,4 +1,5 @@
 import {
+  GrpcStatus,
   Timestamp,
   type DocumentData,
   type FirestoreDataConverter,
@@ -23,4 +24,16 @@ export function matching<Document>(fields: Partial<NoInfer<Document>>): Narrowin
       (narrowed, [field, value]) => narrowed.where(field, '==', value),
       query,
     );
+}
+
+/** Waits for a write that names a `lastUpdateTime`. False if its document has changed or gone since. */
+export async function isUncontested(write: Promise<unknown>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    const { code } = error as { code?: GrpcStatus };
+    if (code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.NOT_FOUND) return false;
+    throw error;
+  }
 }

@@ -7,13 +7,15 @@ import type { Identified, Path } from '../../../domain/paths';
 import { converter, matching, type Narrowing } from './documents';
 
 export type DocumentKey = [path: string, id: string];
+export type Task = () => Promise<unknown>;
 
 /**
  * Firestore wants all reads before the first write. This holds writes back until the end, and
  * remembers what was read and written, so that steps from different areas can follow one another.
  */
 export class Transaction {
-  readonly tasksAfterCommit: (() => Promise<unknown>)[] = [];
+  readonly tasksBeforeReply: Task[] = [];
+  readonly tasksAfterCommit: Task[] = [];
   private readonly known = new Map<string, unknown>();
   /** Updates of documents that have not been read, to lay over them if they are. */
   private readonly blindUpdates = new Map<string, object>();
@@ -108,9 +110,14 @@ export class Transaction {
     for (const { id } of await this.list(path, matching(fields))) this.delete(path, id);
   }
 
-  /** For mail, push and Auth calls, which must not repeat when the transaction does. */
-  afterCommit(task: () => Promise<unknown>): void {
+  /** For what must not repeat when the transaction does. */
+  afterCommit(task: Task): void {
     this.tasksAfterCommit.push(task);
+  }
+
+  /** The same, for work that may take longer than a caller will wait. */
+  beforeReply(task: Task): void {
+    this.tasksBeforeReply.push(task);
   }
 
   flushWrites(): void {

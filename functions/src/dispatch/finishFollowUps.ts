@@ -1,11 +1,18 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { householdErasure } from '../accounts/householdErasure';
 import { reportDelivery } from '../chats/reportMessage';
 import { pastAbsenceClearance } from '../chores/absences';
 import { priceClearance } from '../chores/priceClearance';
 import { departureClearance, replanning } from '../chores/replanning';
-import { contentsRemoval, finishFollowUp, followUpsPath, type FollowUp } from '../core/followUps';
-import { forEachDue } from '../core/forEachDue';
-import type { Run } from '../core/scope';
+import {
+  contentsRemoval,
+  finishQueued,
+  followUpsPath,
+  queueAgain,
+  type FollowUp,
+} from '../core/followUps';
+import { transact, type Run } from '../core/scope';
+import { pagesOf } from '../database/pages';
 import { mailDelivery } from '../family/announceErasure';
 import { personErasure, signInRemoval } from '../family/personErasure';
 import { buyerChange } from '../gifts/claimUpkeep';
@@ -26,14 +33,19 @@ const followUps: FollowUp<unknown>[] = [
   unsharing,
 ];
 
-/** Picks up the large changes that were cut off halfway. */
-export function finishFollowUps(run: Run): Promise<void> {
-  return forEachDue(
-    run.database.collection(followUpsPath).where('retryAt', '<=', run.now),
-    async (record) => {
-      const followUp = followUps.find(({ name }) => name === record.name);
-      if (!followUp) throw new Error(`Unknown follow-up: ${record.name}`);
-      await finishFollowUp(run, followUp, record);
-    },
-  );
+/** Runs when a follow-up is recorded. */
+export function runFollowUp(run: Run, created: QueryDocumentSnapshot): Promise<void> {
+  return finishQueued(run, created, followUps);
+}
+
+/** Gives the trigger another go at those that failed, were cut off or never reached it. */
+export async function finishFollowUps(run: Run): Promise<void> {
+  // All are read, as an index on `retryAt` would hold the collection to 500 writes a second.
+  for await (const page of pagesOf(run.database.collection(followUpsPath))) {
+    const dueIds = page.filter((one) => one.data().retryAt <= run.now).map(({ id }) => id);
+    await transact(run, async (scope) => {
+      for (const record of await scope.transaction.getAll(followUpsPath, dueIds))
+        if (record.retryAt <= run.now) queueAgain(scope, record);
+    });
+  }
 }

@@ -2,7 +2,7 @@ import type { Household } from '../../../domain/family/household';
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { shownUnits, type Wallet } from '../../../domain/wallet/wallet';
-import { startFollowUp, type FollowUp } from '../core/followUps';
+import { queueFollowUp, type FollowUp } from '../core/followUps';
 import { localeOf } from '../core/locale';
 import { activeMembers } from '../core/members';
 import type { HouseholdScope } from '../core/scope';
@@ -39,6 +39,6 @@ export async function announceErasure(scope: HouseholdScope, child: Member): Pro
   for (const parent of (await activeMembers(transaction, household.id)).filter(isParent)) {
     const to = (await transaction.get(paths.users, parent.id))?.email;
     const { title, body } = renderNotice(notice, localeOf(parent));
-    if (to) startFollowUp(scope, mailDelivery, { to, subject: title, text: `${title}\n\n${body}` });
+    if (to) queueFollowUp(scope, mailDelivery, { to, subject: title, text: `${title}\n\n${body}` });
   }
 }

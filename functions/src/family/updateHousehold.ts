@@ -7,7 +7,7 @@ import { permit } from '../../../domain/refusal';
 import { laterDay } from '../../../domain/time/days';
 import { dayAt } from '../../../domain/time/zones';
 import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
-import { startReplanning } from '../chores/replanning';
+import { queueReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
 import { rescheduleEvents } from '../events/storeEvent';
 import { copyIntoLinks } from '../links/links';
@@ -21,7 +21,7 @@ async function followTimeZone(scope: HouseholdScope, before: Household): Promise
   scope.transaction.update(paths.households, before.id, {
     dayBeforeZoneChange: laterDay(dayThen, before.dayBeforeZoneChange ?? dayThen),
   });
-  startReplanning(scope, null);
+  queueReplanning(scope);
   scheduleAutoPayout(scope, nextPayoutDay(before));
   await rescheduleEvents(scope);
   await rescheduleAllowances(scope);
