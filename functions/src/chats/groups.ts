@@ -29,7 +29,7 @@ async function newGroup(
     ...emptyGroup(scope, groupId, name),
     linkId,
     wasShared: linkId !== null,
-    memberIds: [scope.caller, ...(await linkedParents(scope, linkId))].map(({ id }) => id),
+    memberIds: [scope.caller.id],
   };
 }
 
@@ -39,14 +39,16 @@ export async function saveChatGroup(
 ): Promise<void> {
   const { transaction, household, caller } = scope;
   const path = paths.chatGroups(household.id);
-  const earlier = (await transaction.get(path, input.groupId)) ?? (await newGroup(scope, input));
+  const stored = await transaction.get(path, input.groupId);
+  const earlier = stored ?? (await newGroup(scope, input));
   permit(mayEditChat(caller, earlier));
 
   const ours = await requireMembers(scope, [...new Set([caller.id, ...input.memberIds])]);
   if (earlier.wasShared && !ours.every(isParent))
     throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
+  const admitsAllOfTheirs = stored === null || input.addsNewLinkedParents;
   const theirs = (await linkedParents(scope, earlier.linkId)).filter(
-    ({ id }) => input.addsNewLinkedParents || earlier.memberIds.includes(id),
+    ({ id }) => admitsAllOfTheirs || earlier.memberIds.includes(id),
   );
 
   const members = [...theirs, ...ours];
