@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { union } from '../collections';
 import { because } from '../input';
 import { lettersAndDigitsOf, plainlyTyped } from '../typedText';
 
@@ -36,7 +37,7 @@ function codesInMessage(message: string): string[] {
     words.filter((word) => word === word.toUpperCase()),
   ];
   const likeliest = likeliestFirst.find((found) => found.length > 0) ?? [];
-  return [...new Set(likeliest.map(asCode))];
+  return union(likeliest.map(asCode));
 }
 
 function codesIn(text: string): string[] {

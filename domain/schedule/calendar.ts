@@ -1,3 +1,4 @@
+import { union } from '../collections';
 import {
   addDays,
   addMonths,
@@ -50,9 +51,9 @@ function weekdaysOfMonth(month: Day, weeks: WeekOfMonth[], weekdays: Weekday[]):
     week === -1 ? addDays(addMonths(month, 1), -7) : addDays(month, 7 * (week - 1)),
   );
   // The fourth Friday is often the last one too.
-  return [
-    ...new Set(firstDays.flatMap((day) => weekdays.map((weekday) => nextWeekday(day, weekday)))),
-  ].sort();
+  return union(
+    ...firstDays.map((day) => weekdays.map((weekday) => nextWeekday(day, weekday))),
+  ).sort();
 }
 
 function periodOf(calendar: Calendar): Period {

@@ -1,5 +1,5 @@
 import { isInChat, mayDeleteChat, mayEditChat, type ChatGroup } from '../../../domain/chats/chat';
-import { without } from '../../../domain/collections';
+import { union, without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent, type Member } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
@@ -43,7 +43,7 @@ export async function saveChatGroup(
   const earlier = stored ?? (await newGroup(scope, input));
   permit(mayEditChat(caller, earlier));
 
-  const ours = await requireMembers(scope, [...new Set([caller.id, ...input.memberIds])]);
+  const ours = await requireMembers(scope, union([caller.id], input.memberIds));
   if (earlier.wasShared && !ours.every(isParent))
     throw new Refusal('sharedChatParentsOnly', { field: 'memberIds' });
   const admitsAllOfTheirs = stored === null || input.addsNewLinkedParents;
@@ -52,7 +52,7 @@ export async function saveChatGroup(
   );
 
   const members = [...theirs, ...ours];
-  const memberIds = [...new Set(members.map(({ id }) => id))];
+  const memberIds = union(members.map(({ id }) => id));
   const group = { ...earlier, name: input.name, memberIds };
   transaction.set(path, group.linkId === null ? group : withNames(group, members));
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { sharings } from '../../../domain/chores/chore';
+import { union } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { isParent } from '../../../domain/family/member';
 import { repeats, simpleRepeats } from '../../../domain/schedule/schedule';
@@ -98,7 +99,7 @@ export function ChoreEditorSheet({ route: { params } }: ScreenProps<'ChoreEditor
     if (repeat === 'afterDone' && values.assigneeIds.length > 1) bind('sharing').onChange('turns');
   }
 
-  const reminderMinutes = [...new Set([...REMINDER_MINUTES, ...initial.reminderOffsetsMin])];
+  const reminderMinutes = union(REMINDER_MINUTES, initial.reminderOffsetsMin);
 
   return (
     <Sheet title={isNew ? t('chores.new') : t('chores.edit')} form={form}>
