@@ -1,13 +1,13 @@
-import { data as currencies } from 'currency-codes';
+import { codes } from 'currency-codes';
 import * as v from 'valibot';
 import { because } from '../input';
 
-/** ISO 4217 codes with their English names. Hermes cannot list or name them itself. */
-export const currencyNames = new Map(currencies.map(({ code, currency }) => [code, currency]));
+/** Those of ISO 4217, which Hermes cannot list itself. */
+export const currencyCodes = codes();
 
 export const currencySchema = v.pipe(
   v.string(),
   v.trim(),
   v.toUpperCase(),
-  v.check((code) => currencyNames.has(code), because('currencyUnknown')),
+  v.check((code) => currencyCodes.includes(code), because('currencyUnknown')),
 );

@@ -4,7 +4,7 @@ import { limits } from '../limits';
 import type { InputReason } from '../refusal';
 import { plainlyTyped, withoutThousandsMarks } from '../typedText';
 import { toAmount, units, type Amount, type Unit } from './amount';
-import { currencyNames } from './currencies';
+import { currencyCodes } from './currencies';
 
 export type AmountRange = 'aboveZero' | 'zeroOrMore' | 'notZero';
 type Reading = { amount: Amount } | { problem: InputReason };
@@ -31,7 +31,7 @@ const DASH_FOR_NO_FRACTION = /(\d[.,])--?$/;
 
 function withoutCurrency(text: string): string {
   const withoutCode = text.replace(/^[a-z]{3}|[a-z]{3}$/i, (letters) =>
-    currencyNames.has(letters.toUpperCase()) ? '' : letters,
+    currencyCodes.includes(letters.toUpperCase()) ? '' : letters,
   );
   return withoutCode.replace(SIGN_AT_AN_END, '$1').trim();
 }

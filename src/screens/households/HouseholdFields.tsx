@@ -2,7 +2,7 @@ import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import type { ReactNode } from 'react';
 import type { HouseholdSettings } from '../../../domain/family/commands';
 import { rewardModes } from '../../../domain/family/household';
-import { currencyNames } from '../../../domain/wallet/currencies';
+import { currencyCodes } from '../../../domain/wallet/currencies';
 import { Choice, optionsOf, weekdayOptions } from '../../components/form/Choice';
 import { SearchField } from '../../components/form/SearchField';
 import { TextField } from '../../components/form/TextField';
@@ -10,7 +10,6 @@ import type { Form } from '../../hooks/forms/useCheckedForm';
 import { formatCurrencyName } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
-const currencyCodes = [...currencyNames.keys()];
 const currencyLabel = (code: string): string => `${code} · ${formatCurrencyName(code)}`;
 export const timeZoneLabel = (name: string): string => name.replace(/_/g, ' ');
 
