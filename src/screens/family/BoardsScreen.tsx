@@ -5,11 +5,9 @@ import type { Device } from '../../../domain/devices/device';
 import { isParent } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { afterConfirming } from '../../components/confirm';
 import { memberOptions, MultipleChoice } from '../../components/form/Choice';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -18,34 +16,20 @@ import { useFamily } from '../../context/FamilyContext';
 import { useOpenBoard } from '../../hooks/board/useBoardSwitch';
 import { useBoards } from '../../hooks/family/useDevices';
 import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
-import { useCommand } from '../../hooks/sync/useCommand';
 import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { ScreenProps } from '../routes';
+import { DeviceRow } from './DeviceRow';
 
-function BoardRow({ device: { id, board, setUpBy, setUpAt } }: { device: Device }): ReactNode {
-  const { nameOf, instantText } = useFamily();
-  const signOutDevice = useCommand('signOutDevice');
-  const title = t('board.named', { names: formatList(board?.memberIds.map(nameOf) ?? []) });
-  const question = {
-    title: t('board.signOutTitle'),
-    message: t('board.signOutText'),
-    action: t('accounts.signOut'),
-  };
+function BoardRow({ device }: { device: Device }): ReactNode {
+  const { nameOf } = useFamily();
   return (
-    <Row
+    <DeviceRow
+      device={device}
       icon="tablet"
-      title={title}
-      detail={t('family.setUpBy', { parent: nameOf(setUpBy), time: instantText(setUpAt) })}
-    >
-      <Button
-        look="danger"
-        label={t('accounts.signOut')}
-        spokenLabel={t('family.signOutNamed', { title })}
-        onPress={afterConfirming(question, () => signOutDevice({ deviceId: id }))}
-        className="mt-1 self-start"
-      />
-    </Row>
+      title={t('board.named', { names: formatList(device.board?.memberIds.map(nameOf) ?? []) })}
+      signOutQuestion={{ title: t('board.signOutTitle'), message: t('board.signOutText') }}
+    />
   );
 }
 

@@ -4,41 +4,27 @@ import { sortBy } from '../../../domain/collections';
 import type { Device } from '../../../domain/devices/device';
 import type { Member } from '../../../domain/family/member';
 import { Button } from '../../components/Button';
-import { afterConfirming } from '../../components/confirm';
 import { Pending } from '../../components/Pending';
-import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Hint } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
 import { useDevices } from '../../hooks/family/useDevices';
-import { useCommand } from '../../hooks/sync/useCommand';
 import { t } from '../../i18n/translate';
+import { DeviceRow } from './DeviceRow';
 
-function DeviceRow({ device, member }: { device: Device; member: Member }): ReactNode {
-  const { nameOf, instantText } = useFamily();
-  const signOutDevice = useCommand('signOutDevice');
+function PhoneRow({ device, member }: { device: Device; member: Member }): ReactNode {
+  const { nameOf } = useFamily();
   const names = { name: member.displayName, parent: nameOf(device.setUpBy) };
-  const title = t(`family.deviceKinds.${device.kind}`, names);
-  const question = {
-    title: t('family.signOutDeviceTitle'),
-    message: t('family.signOutDeviceText', names),
-    action: t('accounts.signOut'),
-  };
-
   return (
-    <Row
+    <DeviceRow
+      device={device}
       icon={device.kind === 'paired' ? 'smartphone' : 'switch-account'}
-      title={title}
-      detail={t('family.setUpBy', { ...names, time: instantText(device.setUpAt) })}
-    >
-      <Button
-        look="danger"
-        label={t('accounts.signOut')}
-        spokenLabel={t('family.signOutNamed', { title })}
-        onPress={afterConfirming(question, () => signOutDevice({ deviceId: device.id }))}
-        className="mt-1 self-start"
-      />
-    </Row>
+      title={t(`family.deviceKinds.${device.kind}`, names)}
+      signOutQuestion={{
+        title: t('family.signOutDeviceTitle'),
+        message: t('family.signOutDeviceText', names),
+      }}
+    />
   );
 }
 
@@ -53,7 +39,7 @@ export function DeviceList({ member }: { member: Member }): ReactNode {
       {!devices.data && <Pending live={devices} />}
       {devices.data?.length === 0 && <Hint className="px-1">{t('family.noPhones')}</Hint>}
       {sortBy(devices.data ?? [], ({ setUpAt }) => setUpAt).map((device) => (
-        <DeviceRow key={device.id} device={device} member={member} />
+        <PhoneRow key={device.id} device={device} member={member} />
       ))}
       <Button
         look="secondary"
