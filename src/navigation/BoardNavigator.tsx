@@ -3,10 +3,10 @@ import { isTimeZone } from '../../domain/time/zones';
 import { ToastHost, ToastRoom } from '../components/ToastHost';
 import { HomeProvider } from '../context/HomeContext';
 import { useBoardHome } from '../hooks/board/useBoardHome';
-import { BoardOpeningScreen } from '../screens/board/BoardOpeningScreen';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { BoardShoppingSheet } from '../screens/board/BoardShoppingSheet';
 import { LeaveBoardSheet } from '../screens/board/LeaveBoardSheet';
+import { Opening } from '../screens/households/Opening';
 import { UnknownZone } from '../screens/households/UnknownZone';
 import { sheetOptions } from './sheetRoutes';
 import { Route, Stack } from './Stack';
@@ -20,7 +20,7 @@ export function BoardNavigator({
 }): ReactNode {
   const home = useBoardHome(householdId, deviceId);
   const { data } = home;
-  if (!data) return <BoardOpeningScreen live={home} />;
+  if (!data) return <Opening live={home} />;
   if (!isTimeZone(data.household.timeZone)) {
     return (
       <Stack>

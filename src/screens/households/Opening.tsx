@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Pending } from '../../components/Pending';
@@ -6,7 +6,11 @@ import { Screen } from '../../components/Screen';
 import { Scroll } from '../../components/Scroll';
 import { SignOutButton } from '../accounts/SignOutButton';
 
-export function BoardOpeningScreen({ live }: ComponentProps<typeof Pending>): ReactNode {
+/** Shown until a phone or a board has a household's basics. Its children are the ways on. */
+export function Opening({
+  live,
+  children,
+}: PropsWithChildren<ComponentProps<typeof Pending>>): ReactNode {
   return (
     <Screen>
       <Scroll>
@@ -14,7 +18,12 @@ export function BoardOpeningScreen({ live }: ComponentProps<typeof Pending>): Re
           <Logo />
         </View>
         <Pending live={live} />
-        {live.status !== 'loading' && <SignOutButton />}
+        {live.status !== 'loading' && (
+          <>
+            {children}
+            <SignOutButton />
+          </>
+        )}
       </Scroll>
     </Screen>
   );
