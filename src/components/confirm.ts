@@ -28,6 +28,10 @@ export function confirm({ title, message, action, isHarmless }: Question): Promi
   });
 }
 
+export function deleteQuestion(name: string, message: string): Question {
+  return { title: t('common.deleteNamed', { name }), message, action: t('common.delete') };
+}
+
 /** A press handler that asks first. */
 export function afterConfirming(question: Question, work: () => unknown): () => Promise<void> {
   return async () => {

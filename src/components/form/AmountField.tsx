@@ -17,6 +17,11 @@ interface Props {
   hint?: string;
 }
 
+/** Such as “Price (GBP)”. */
+export function labelWithUnit(label: string, unit: Unit, currency: string): string {
+  return t('wallet.amountIn', { label, unit: unit === 'money' ? currency : t('wallet.inPoints') });
+}
+
 export function AmountField({ label, amount, unit, offered, ...props }: Props): ReactNode {
   const { household } = useFamily();
   // Something that was priced before the reward mode changed keeps its unit.
@@ -24,17 +29,13 @@ export function AmountField({ label, amount, unit, offered, ...props }: Props): 
   const choices = units.filter(
     (one) => one === firstUnit || (offered ?? unitsOf(household.rewardMode)).includes(one),
   );
-  const isMoney = unit.value === 'money';
   return (
     <>
       <TextField
         {...props}
         {...amount}
-        kind={isMoney ? 'decimal' : 'wholeNumber'}
-        label={t('wallet.amountIn', {
-          label,
-          unit: isMoney ? household.currency : t('wallet.inPoints'),
-        })}
+        kind={unit.value === 'money' ? 'decimal' : 'wholeNumber'}
+        label={labelWithUnit(label, unit.value, household.currency)}
       />
       {choices.length > 1 && (
         <Choice

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ChatGroup } from '../../../domain/chats/chat';
 import { IconButton } from '../../components/Button';
-import { afterConfirming } from '../../components/confirm';
+import { afterConfirming, deleteQuestion } from '../../components/confirm';
 import { Row } from '../../components/Row';
 import { useClosedGroups } from '../../hooks/chats/useChatGroups';
 import { useCommand } from '../../hooks/sync/useCommand';
@@ -9,11 +9,7 @@ import { t } from '../../i18n/translate';
 
 function ClosedChatRow({ group: { id: groupId, name } }: { group: ChatGroup }): ReactNode {
   const deleteChatGroup = useCommand('deleteChatGroup');
-  const question = {
-    title: t('common.deleteNamed', { name }),
-    message: t('chats.deleteText'),
-    action: t('common.delete'),
-  };
+  const question = deleteQuestion(name, t('chats.deleteText'));
 
   return (
     <Row

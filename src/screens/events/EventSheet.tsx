@@ -16,7 +16,7 @@ import { formatDay, formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { scheduleText } from '../chores/scheduleText';
 import type { ScreenProps } from '../routes';
-import { eventReminderText, peopleOf, USUAL_EVENT_PICTURE, wholeSpanOf } from './eventWording';
+import { eventReminderText, namesOn, USUAL_EVENT_PICTURE, wholeSpanOf } from './eventWording';
 
 function EventButtons({ event, day }: EventDay): ReactNode {
   const navigation = useNavigation<ScreenProps<'Event'>['navigation']>();
@@ -61,7 +61,7 @@ function EventButtons({ event, day }: EventDay): ReactNode {
 export function EventSheet({ route: { params } }: ScreenProps<'Event'>): ReactNode {
   const family = useFamily();
   const { event } = params;
-  const names = peopleOf(event, family).map(({ displayName }) => displayName);
+  const names = namesOn(event, family);
   const pills: PillProps[] = [{ icon: 'people', text: formatList(names) || t('events.everyone') }];
   if (event.repeat !== 'none') pills.push({ icon: 'repeat', text: scheduleText(event, family) });
   if (event.reminderMinutes !== null)

@@ -7,7 +7,7 @@ import { Touch } from '../../components/Touch';
 import { useHome } from '../../context/HomeContext';
 import { useComingPlans, usePlansBetween } from '../../hooks/plans/usePlans';
 import { t } from '../../i18n/translate';
-import { peopleOf, timeOn, USUAL_EVENT_PICTURE } from './eventWording';
+import { DINNER_PICTURE, namesOn, timeOn, USUAL_EVENT_PICTURE } from './eventWording';
 
 interface ChipProps {
   picture: string;
@@ -68,15 +68,17 @@ export function PlanStrip({ day, onOpenEvent, onOpenDinner }: Props): ReactNode 
           key={`${one.event.id} ${one.day}`}
           picture={one.event.picture ?? USUAL_EVENT_PICTURE}
           title={one.event.title}
-          detail={[
-            timeOn(day, one),
-            ...peopleOf(one.event, home).map(({ displayName }) => displayName),
-          ].join(' · ')}
+          detail={[timeOn(day, one), ...namesOn(one.event, home)].join(' · ')}
           onPress={onOpenEvent && (() => onOpenEvent(one))}
         />
       ))}
       {dinner && (
-        <Chip picture="🍽️" title={dinner.title} detail={t('week.dinner')} onPress={onOpenDinner} />
+        <Chip
+          picture={DINNER_PICTURE}
+          title={dinner.title}
+          detail={t('week.dinner')}
+          onPress={onOpenDinner}
+        />
       )}
     </ScrollView>
   );

@@ -1,6 +1,5 @@
 import type { EventRule } from '../../../domain/events/event';
 import { lastDayOf, type EventDay } from '../../../domain/events/eventDays';
-import type { Member } from '../../../domain/family/member';
 import { addDays, type Day } from '../../../domain/time/days';
 import type { Time } from '../../../domain/time/zones';
 import type { Home } from '../../context/HomeContext';
@@ -9,6 +8,7 @@ import { t } from '../../i18n/translate';
 import { reminderText } from '../chores/choreWording';
 
 export const USUAL_EVENT_PICTURE = '📅';
+export const DINNER_PICTURE = '🍽️';
 
 /** Its times, as far as they concern the day on show. */
 export function timeOn(shownDay: Day, eventDay: EventDay): string {
@@ -31,8 +31,8 @@ export function wholeSpanOf({ event, day }: EventDay): string {
 }
 
 /** None for the whole family's. A board leaves out those whom it does not know. */
-export function peopleOf({ memberIds }: EventRule, { memberOf }: Home): Member[] {
-  return memberIds.flatMap((id) => memberOf(id) ?? []);
+export function namesOn({ memberIds }: EventRule, { memberOf }: Home): string[] {
+  return memberIds.flatMap((id) => memberOf(id)?.displayName ?? []);
 }
 
 export function eventReminderText(minutes: number | null): string {

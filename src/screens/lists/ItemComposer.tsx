@@ -7,6 +7,7 @@ import { isZero, type Unit } from '../../../domain/wallet/amount';
 import { blankAsZero, cleanAmount, unitSchema } from '../../../domain/wallet/typedAmount';
 import { mainUnit } from '../../../domain/wallet/wallet';
 import { Composer } from '../../components/Composer';
+import { labelWithUnit } from '../../components/form/AmountField';
 import { ItemSuggestions } from '../../components/ItemSuggestions';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../context/FamilyContext';
@@ -29,10 +30,7 @@ const typedPriceSchema = v.pipe(
 function PriceInput({ unit, value, onChange }: Binding<string> & { unit: Unit }): ReactNode {
   const { household } = useFamily();
   const { ink, soft } = usePalette();
-  const label = t('wallet.amountIn', {
-    label: t('wallet.price'),
-    unit: unit === 'money' ? household.currency : t('wallet.inPoints'),
-  });
+  const label = labelWithUnit(t('wallet.price'), unit, household.currency);
   return (
     <View className="flex-row items-center gap-3 rounded-bubble border border-shade bg-tint pl-4">
       <Text variant="label" aria-hidden>

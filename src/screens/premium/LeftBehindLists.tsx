@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { mayEditList, type List } from '../../../domain/lists/list';
 import { Button } from '../../components/Button';
-import { afterConfirming } from '../../components/confirm';
+import { afterConfirming, deleteQuestion } from '../../components/confirm';
 import { Notice } from '../../components/Notice';
 import { useFamily } from '../../context/FamilyContext';
 import { useLists } from '../../hooks/lists/useLists';
@@ -21,12 +21,7 @@ export function LeftBehindLists(): ReactNode {
   );
 
   function deleting({ id, name }: List): () => Promise<void> {
-    const question = {
-      title: t('common.deleteNamed', { name }),
-      message: t('lists.deleteText'),
-      action: t('common.delete'),
-    };
-    return afterConfirming(question, async () => {
+    return afterConfirming(deleteQuestion(name, t('lists.deleteText')), async () => {
       await deleteList({ listId: id });
       if (isStillOpen()) navigation.goBack();
     });

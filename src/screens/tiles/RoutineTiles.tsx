@@ -1,7 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { isLastStep, stepsLeft, type Step } from '../../../domain/chores/steps';
+import { isLastStep, isStepDone, type Step } from '../../../domain/chores/steps';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,6 +9,7 @@ import { Touch } from '../../components/Touch';
 import { useHome } from '../../context/HomeContext';
 import { useTicking } from '../../hooks/chores/useTicking';
 import { t } from '../../i18n/translate';
+import { stepCounts } from '../chores/choreWording';
 import type { WorkProps } from './ChoreTile';
 import { PictureTile } from './PictureTile';
 import { StateBadge } from './StateBadge';
@@ -54,8 +55,7 @@ export const RoutineTiles = memo(function RoutineTiles({
   });
 
   const state = tileStateOf(occurrence);
-  const left = stepsLeft(occurrence);
-  const progress = t('today.doneOf', { done: steps.length - left.length, total: steps.length });
+  const progress = t('today.doneOf', stepCounts(occurrence));
   const revert = undo ?? takeBack;
   return (
     <>
@@ -100,7 +100,7 @@ export const RoutineTiles = memo(function RoutineTiles({
             {...step}
             name={name}
             size={size}
-            isTicked={!left.includes(step)}
+            isTicked={isStepDone(occurrence, step.id)}
             onChange={setStep && changeStep}
           />
         ))}

@@ -14,7 +14,7 @@ import { useFamily } from '../../context/FamilyContext';
 import type { Plans } from '../../hooks/plans/usePlans';
 import { formatDay, formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import { peopleOf, timeOn, USUAL_EVENT_PICTURE } from '../events/eventWording';
+import { namesOn, timeOn, USUAL_EVENT_PICTURE } from '../events/eventWording';
 import { useOpenEvent } from '../events/useOpenEvent';
 import { DinnerLine } from './DinnerLine';
 import { MemberLine } from './MemberLine';
@@ -60,7 +60,7 @@ export function DayCard({ day, events, dinners, occurrences }: Props): ReactNode
 
   function renderEvent(one: EventDay): ReactNode {
     const { id, title, picture, place } = one.event;
-    const names = peopleOf(one.event, family).map(({ displayName }) => displayName);
+    const names = namesOn(one.event, family);
     return (
       <PlanLine
         key={`${id} ${one.day}`}

@@ -9,6 +9,7 @@ import { useToaster } from '../../context/ToastContext';
 import { useShoppingTarget } from '../../hooks/lists/useShoppingTarget';
 import { useDishes } from '../../hooks/plans/usePlans';
 import { t } from '../../i18n/translate';
+import { DINNER_PICTURE } from '../events/eventWording';
 import { PlanLine } from './PlanLine';
 
 export function DinnerLine({ day, title }: Dinner): ReactNode {
@@ -27,7 +28,7 @@ export function DinnerLine({ day, title }: Dinner): ReactNode {
   return (
     <View className="flex-row items-center gap-2">
       <PlanLine
-        picture="🍽️"
+        picture={DINNER_PICTURE}
         title={title}
         detail={t('week.dinner')}
         onPress={canEdit ? () => navigation.navigate('Dinner', { day, title }) : undefined}
