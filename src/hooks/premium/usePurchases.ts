@@ -50,7 +50,7 @@ export function useUnfinishedPurchases(): void {
   }, [shouldDeliver, services]);
 }
 
-export function usePlans(): Live<Plan[]> {
+export function useStorePlans(): Live<Plan[]> {
   const { billing } = useServices();
   return useLive(oneTimeSource('store plans', noHousehold, () => billing.getPlans()));
 }

@@ -7,12 +7,12 @@ import { LegalLinks } from '../../components/LegalLinks';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { Hint } from '../../components/Text';
-import { useCheckout, usePlans } from '../../hooks/premium/usePurchases';
+import { useCheckout, useStorePlans } from '../../hooks/premium/usePurchases';
 import { t } from '../../i18n/translate';
 
 /** The plans and the buy button, which only the owner sees. */
 export function Checkout(): ReactNode {
-  const plans = usePlans();
+  const plans = useStorePlans();
   const { report, buy, restore } = useCheckout();
   const [chosenId, setChosenId] = useState<PlanId>();
   // Prices from the cache may be out of date, so they are not offered.
