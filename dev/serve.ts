@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../domain/time/durations';
 import { jobs } from '../functions/src/dispatch/jobs';
-import { seedDemoFamily } from './demo/demoFamily';
 import { loginsText } from './demo/logins';
+import { seedDemoFamily } from './demo/seedDemoFamily';
 import { functionUrl } from './emulators';
 import { Stage } from './stage/stage';
 

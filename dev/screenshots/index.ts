@@ -9,7 +9,7 @@ import { SECOND } from '../../domain/time/durations';
 import { dayAt, instantOf } from '../../domain/time/zones';
 import { translatorFor } from '../../domain/words/translator';
 import { launchChromium } from '../chromium';
-import { seedDemoFamily } from '../demo/demoFamily';
+import { seedDemoFamily } from '../demo/seedDemoFamily';
 import { HOME_ZONE } from '../stage/person';
 import { PASSWORD, Stage } from '../stage/stage';
 import { seedBoardFamily } from './boardFamily';
