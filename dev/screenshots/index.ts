@@ -17,7 +17,9 @@ import { seedCrowdedFamily } from './crowdedFamily';
 import { cutTextOn } from './cutText';
 import { inEnglish, language, locale } from './inEnglish';
 import { seedLargeFamily } from './largeFamily';
-import { leaveBoard, tourEmails, tours, type Step, type Tour } from './tours';
+import { leaveBoard } from './tours/boardTours';
+import { tourEmails, type Step, type Tour } from './tours/tour';
+import { tours } from './tours/tours';
 
 // Pictures of every screen on a small phone. `SCREENS` is a pattern for the names that are wanted.
 
