@@ -1,24 +1,15 @@
-import { Person } from '../../dev/stage/person';
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
 import { outcomeOf, race } from '../support/outcomes';
-import { correct, parentAndChild, parentAndTwoChildren, privateStage } from '../support/scenes';
-import { balanceOf, itemsOf, ledgerOf, savingsOf, storedIn } from '../support/stored';
+import { payOut, samWith } from '../support/savingScenes';
+import { parentAndChild, privateStage } from '../support/scenes';
+import { balanceOf, ledgerOf, savingsOf, storedIn } from '../support/stored';
 
 const stage = privateStage();
 
-async function samWith(amount: string) {
-  const family = await parentAndTwoChildren(stage);
-  await family.jo.credit(family.sam, amount);
-  return family;
-}
-
-const payOut = (parent: Person, child: Person, amount: string) =>
-  outcomeOf(parent.send('recordPayout', { memberId: child.id, unit: 'money', amount }));
-
 describe('with 40.00 of 60.00 put aside for a bike of 50.00', () => {
   async function saving() {
-    const family = await samWith('60');
+    const family = await samWith(stage, '60');
     return { ...family, bike: await family.sam.saveGoal('40') };
   }
 
@@ -135,7 +126,7 @@ test('an eleventh goal is refused', async () => {
 
 describe('a full goal that is asked for', () => {
   async function asked() {
-    const family = await samWith('60');
+    const family = await samWith(stage, '60');
     const bike = await family.sam.saveGoal('50');
     return { ...family, bike, request: await family.sam.send('askForGoal', bike) };
   }
@@ -176,123 +167,5 @@ describe('a full goal that is asked for', () => {
     const { jo, sam, bike } = await asked();
     await jo.send('deleteGoal', bike);
     expect(await storedIn(sam, paths.spendRequests)).toMatchObject([{ status: 'withdrawn' }]);
-  });
-});
-
-describe('a goal that takes half of all income', () => {
-  async function sharing(fields = {}) {
-    const family = await parentAndChild(stage);
-    await family.sam.saveGoal(null, { sharePercent: 50, ...fields });
-    return family;
-  }
-
-  test('takes it from a reward and from a gift', async () => {
-    const { jo, sam } = await sharing();
-    await sam.tick(await jo.saveChore([sam]));
-    await jo.credit(sam, '10');
-    expect(await savingsOf(sam)).toEqual(['Bike 5.50']);
-  });
-
-  test('stops when it is full', async () => {
-    const { jo, sam } = await sharing();
-    await jo.credit(sam, '500');
-    expect(await savingsOf(sam)).toEqual(['Bike 50.00']);
-  });
-
-  test('takes every second single point', async () => {
-    const { jo, sam } = await sharing({ unit: 'points' });
-    for (const points of ['1', '1', '1']) await jo.credit(sam, points, 'points');
-    expect(await savingsOf(sam)).toEqual(['Bike 1']);
-  });
-
-  test('lets a debt be paid first', async () => {
-    const { jo, sam } = await sharing();
-    await jo.credit(sam, '-8');
-    await jo.credit(sam, '10');
-    expect(await savingsOf(sam)).toEqual(['Bike 2.00']);
-  });
-
-  test('takes nothing from a payout that is reversed', async () => {
-    const { jo, sam } = await sharing();
-    await jo.credit(sam, '10');
-    await payOut(jo, sam, '5');
-    await correct(jo, sam, { kind: 'payout' });
-    expect(await savingsOf(sam)).toEqual(['Bike 5.00']);
-  });
-
-  test('gives way to the next goal that takes a share', async () => {
-    const { jo, sam } = await sharing();
-    await sam.saveGoal(null, { title: 'Kite', sharePercent: 10 });
-    await jo.credit(sam, '10');
-    expect(await savingsOf(sam)).toEqual(['Bike 0.00', 'Kite 1.00']);
-  });
-});
-
-describe('a full goal that was made from a wish', () => {
-  const wish = { listId: 'wishes', itemId: 'kite' };
-
-  async function savedUp() {
-    const { jo, sam } = await samWith('8');
-    await sam.saveList({ listId: 'wishes', type: 'wish' });
-    await sam.send('addListItem', {
-      ...wish,
-      text: 'Kite',
-      target: { amount: '8', unit: 'money' },
-    });
-    await sam.send('saveForWish', wish);
-    await sam.send('putAside', { goalId: 'kite', amount: '8' });
-    return { jo, sam };
-  }
-
-  test('is not made twice', async () => {
-    const { sam } = await savedUp();
-    await sam.send('saveForWish', wish);
-    expect(await savingsOf(sam)).toEqual(['Kite 8.00']);
-  });
-
-  test('shares one request with the wish', async () => {
-    const { sam } = await savedUp();
-    await sam.send('askForWish', wish);
-    expect(await outcomeOf(sam.send('askForGoal', { goalId: 'kite' }))).toBe('alreadyRequested');
-  });
-
-  test('ticks the wish when it is granted', async () => {
-    const { jo, sam } = await savedUp();
-    const request = await sam.send('askForGoal', { goalId: 'kite' });
-    await jo.send('reviewRequest', { ...request, verdict: 'approve' });
-    expect(await itemsOf(sam, 'wishes')).toMatchObject([{ done: true }]);
-  });
-
-  test('follows the wish’s name and price', async () => {
-    const { jo, sam } = await savedUp();
-    await jo.send('editListItem', {
-      ...wish,
-      text: 'Small kite',
-      target: { amount: '6', unit: 'money' },
-    });
-    expect(await savingsOf(sam)).toEqual(['Small kite 6.00']);
-  });
-
-  test('passes a new price on to the wish', async () => {
-    const { sam } = await savedUp();
-    await sam.send('saveGoal', { goalId: 'kite', amount: '12' });
-    expect(await itemsOf(sam, 'wishes')).toMatchObject([{ targetCost: '12.00' }]);
-  });
-
-  test.each<[string, (parent: Person) => Promise<void>]>([
-    ['tick', (parent) => parent.send('editListItem', { ...wish, done: true })],
-    ['delete', (parent) => parent.send('deleteListItems', { ...wish, itemIds: ['kite'] })],
-  ])('stays asked for when a second %s of the wish arrives late', async (_name, change) => {
-    const { jo, sam } = await savedUp();
-    await change(jo);
-    await sam.send('askForGoal', { goalId: 'kite' });
-    await change(jo);
-    expect(await storedIn(sam, paths.spendRequests)).toMatchObject([{ status: 'waiting' }]);
-  });
-
-  test('keeps its savings when the wish is deleted', async () => {
-    const { jo, sam } = await savedUp();
-    await jo.send('deleteListItems', { ...wish, itemIds: ['kite'] });
-    expect(await savingsOf(sam)).toEqual(['Kite 8.00']);
   });
 });
