@@ -41,7 +41,10 @@ export interface ChoreRecord {
   createdByChild: boolean;
   /** Its maker, and everyone who was ever given its work. */
   involvedIds: string[];
-  /** The household's when the chore was made, so that changing it moves no fortnight. */
+  /**
+   * The household's when the chore was made. Every second weekend from Saturday 6 February is the
+   * 6th, 7th, 20th and 21st. Were weeks to start on Sunday, it would be the 6th, 14th and 20th.
+   */
   weekStart: Weekday;
   dueAt: Date;
   /** Finished or deleted. Either way it no longer counts towards the limit. */
@@ -117,7 +120,10 @@ export function placementsOf(occurrences: readonly Occurrence[]): Placement[] {
     .map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate }));
 }
 
-/** The chore as it stands, where that is not what its form says. */
+/**
+ * The chore as it stands. A one-off that was set for Sam on 1 February, and then given to Mia and
+ * moved to the 3rd, is listed as Mia's on the 3rd.
+ */
 export function asPlaced(chore: Chore): Chore {
   const { placements } = chore;
   if (placements.length === 0) return chore;

@@ -12,6 +12,10 @@ export const DAYS_OF_GRACE = 7;
 /** How long an offline phone has in which to deliver a tick for withdrawn work. */
 const WITHDRAWN_KEPT_FOR = 90 * DAY;
 
+/**
+ * When Still to do lists it. A weekly chore that is left undone on Monday 1 February is there from
+ * the 2nd to the 7th. If it is ticked, and sent back on the 3rd, it is there until the 10th.
+ */
 function toDoSpan(occurrence: Occurrence, timeZone: string): [from: Day, through: Day] | null {
   const { dueDate, carriedThrough, rejections, isOptional } = occurrence;
   const rejection = rejections.at(-1);

@@ -38,11 +38,20 @@ export interface Slot {
   kind: 'oneOff' | 'calendar' | 'afterDone';
   plannedFor: string;
   plannedDay: Day;
-  /** The first day on which it can be ticked. Null if it always can. */
+  /**
+   * The first day on which it can be ticked. Null if it always can. A weekly chore that is due on
+   * Monday 8 February opens on Tuesday the 2nd.
+   */
   opensOn: Day | null;
-  /** The last day on which it is still worth doing. Null once it has been given up. */
+  /**
+   * The last day on which it is still worth doing. Null once it has been given up. A weekly chore
+   * that is due on Monday 1 February is carried through Sunday the 7th.
+   */
   carriedThrough: Day | null;
-  /** For a turn: everyone who has had one up to here, with whoever has waited longest first. */
+  /**
+   * For a turn: everyone who has had one up to here, with whoever has waited longest first. After
+   * Sam on 1 February, Mia on the 2nd and Sam on the 3rd, it is Mia, Sam.
+   */
   queueAfter: string[] | null;
 }
 

@@ -48,7 +48,7 @@ export function isLastStep(occurrence: Occurrence, { stepId, by }: DoneStep): bo
   return stepsLeft(occurrence, by).every(({ id }) => id === stepId);
 }
 
-/** The same, of a routine that is finished. */
+/** Whether this is the step that finished a routine that is now done. */
 export function wasLastStep(occurrence: Occurrence, step: DoneStep): boolean {
   return isLastStep({ ...occurrence, status: 'open' }, step);
 }
@@ -64,7 +64,10 @@ export function withStep(occurrence: Occurrence, step: DoneStep, done: boolean):
   return { ...occurrence, doneSteps: done ? [...others, step] : others };
 }
 
-/** Of one person's routines, the one that lies open: Morning at breakfast, and not yet Bedtime. */
+/**
+ * Of one person's routines, the one that lies open. With Morning at 08:00 and Bedtime at 19:00,
+ * that is Morning from 05:00 until it is done, and Bedtime from 16:00 even if it is not.
+ */
 export function routineDueNext<Work extends Occurrence>(
   occurrences: readonly Work[],
   now: Date,

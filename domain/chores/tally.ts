@@ -57,7 +57,7 @@ export function streakWithToday(daysBeforeToday: number, todays: readonly Occurr
   return daysBeforeToday + (done > 0 && done === total ? 1 : 0);
 }
 
-/** The same for a day that is over, which does break it. */
+/** A day that is over breaks a streak if anything was left undone. */
 export function streakAfterDay(daysBefore: number, occurrences: readonly Occurrence[]): number {
   const { done, total } = progressOf(occurrences);
   return done < total ? 0 : streakWithToday(daysBefore, occurrences);

@@ -38,7 +38,7 @@ function memberChangesBetween(before: string[], after: string[]): MemberChanges 
   };
 }
 
-/** Two parents' removals must not add up to a choice of nobody. */
+/** If Jo takes Sam off an event while Alex takes Mia off, it must not become the whole family's. */
 function withMemberChanges(field: string, stored: string[], changes: unknown): string[] {
   const { added, removed } = parseInput(memberChangesSchema, changes);
   const ids = [...stored.filter((id) => !removed.includes(id) && !added.includes(id)), ...added];

@@ -10,7 +10,7 @@ export interface EventRecord {
   householdId: string;
   createdBy: string;
   createdByChild: boolean;
-  /** The household's when the event was made, so that changing it moves no fortnight. */
+  /** The household's when the event was made, for the same reason as a chore's. */
   weekStart: Weekday;
   /** The starts that were deleted from a series. */
   skippedDays: Day[];
@@ -24,7 +24,10 @@ export interface EventLookups {
   audienceIds: string[];
   /** It has no day after this one. */
   endsOn: Day;
-  /** The first start that is not over yet. A job moves it on at `advanceAt`. */
+  /**
+   * The first start that is not over yet. A job moves it on at `advanceAt`. For a weekly camp from
+   * Friday 5 to Sunday 7 February, it is the 5th until Sunday ends, and then the 12th.
+   */
   nextDay: Day | null;
   advanceAt: Date | null;
   isOver: boolean;

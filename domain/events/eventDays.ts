@@ -54,7 +54,7 @@ export function timesOf(
   if (event.startTime === null || event.endTime === null) return null;
   const start = instantOf(day, event.startTime, timeZone);
   const end = instantOf(addDays(day, event.extraDays), event.endTime, timeZone);
-  // A start that a clock change skips moves forward, and can pass the end.
+  // London skips from 01:00 to 02:00 on 28 March 2027, so 01:30 to 02:15 would start at 02:30.
   return { start, end: end > start ? end : start };
 }
 

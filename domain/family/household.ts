@@ -16,7 +16,10 @@ export interface Household extends CurrencyState {
   rewardMode: RewardMode;
   weekStart: Weekday;
   timeZone: string;
-  /** The day that it was before the zone last changed. A new zone can turn today back. */
+  /**
+   * The day that it was before the zone last changed. Going from Sydney to London early on 2
+   * February turns today back to the 1st, and what opened on the 2nd has to stay open.
+   */
   dayBeforeZoneChange: Day | null;
   createdAt: Date;
   absences: Absence[];

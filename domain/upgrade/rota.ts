@@ -10,8 +10,9 @@ interface Rota {
 }
 
 /**
- * Format 1 dealt turns by the calendar, so who has waited longest need not be who is shown next.
- * Each queue is therefore read off the turns that follow it, and only the last off those before.
+ * Format 1 dealt turns by the calendar, so who has waited longest need not be who is shown next:
+ * with Sam away on 3 February, Mia could have the 2nd, 3rd and 4th. Each queue is therefore read
+ * off the turns that follow it, and only the last off those before.
  */
 export function storedRota({ chore, occurrences, household, now }: Upgrading): Rota {
   const turns = sortBy(

@@ -34,7 +34,7 @@ export function useBoardDay(member: Member): Live<BoardDay> {
   const dueOn = (day: Day): ShownOccurrence[] =>
     known.filter((one) => one.dueDate === day && !hasLapsed(one));
   const todays = dueOn(today);
-  // Offline, the server has yet to take ticked work off this list.
+  // A chore of 1 February that is ticked offline on the 3rd shows as done until that day ends.
   const isCurrent = (one: ShownOccurrence): boolean =>
     one.completedAt ? dayAt(one.completedAt, household.timeZone) === today : isUndone(one);
   const streak = range(daysOffline).reduce(
