@@ -3,7 +3,7 @@ import type { Day } from '../time/days';
 /** A household's currency, and what its changes have left behind. Most have never made one. */
 export interface CurrencyState {
   currency: string;
-  /** Oldest first, each with the day on which it was given up. */
+  /** Oldest first. After a change from yen to pounds on 3 February, yen has `endedOn` the 3rd. */
   formerCurrencies?: { currency: string; endedOn: Day }[];
   /** Goes up with each change that clears the prices. A price that was set before it is void. */
   priceVersion?: number;
@@ -14,7 +14,10 @@ export function currencyOn({ currency, formerCurrencies = [] }: CurrencyState, d
   return formerCurrencies.find(({ endedOn }) => day < endedOn)?.currency ?? currency;
 }
 
-/** One that is given up on the day that it came has no day of its own, and is not kept. */
+/**
+ * After yen to pounds and pounds to euros, both on 3 February, no day was in pounds: only yen is
+ * kept.
+ */
 export function withCurrencyEnded(
   { currency, formerCurrencies = [] }: CurrencyState,
   day: Day,

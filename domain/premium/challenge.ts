@@ -35,6 +35,8 @@ export function countsTowards(
 ): boolean {
   if (challenge.status !== 'active') return false;
   if (assigneeId !== challenge.memberId || completedAt === null) return false;
+  // If it ends on Sunday 7 February, Sunday's chore counts if it arrives on Monday. Monday's does
+  // not.
   const deadline = dueDate <= challenge.lastDay ? closesAt(challenge) : challenge.endsAt;
   return challenge.startsAt <= completedAt && completedAt < deadline;
 }

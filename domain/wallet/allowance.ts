@@ -48,7 +48,7 @@ export function firstUnpaidPayday(
 ): Day {
   const firstUnpaidDay = paidThrough === null ? from : addDays(paidThrough, 1);
   if (period === 'weekly') return nextWeekday(laterDay(from, firstUnpaidDay), weekday);
-  // A month of which a weekly allowance has paid only the start is still to pay.
+  // After a weekly one has paid through Sunday 7 February, a monthly one can still pay February.
   return nextDayOfMonth(laterDay(from, startOfMonth(firstUnpaidDay)), dayOfMonth);
 }
 
@@ -68,6 +68,7 @@ export function paydayChoice(rhythm: Rhythm, stored: Allowance | null, today: Da
   const terms = { ...rhythm, paidThrough: stored?.paidThrough ?? null };
   const first = firstUnpaidPayday(terms, today);
   const second = firstUnpaidPayday(terms, addDays(first, 1));
+  // A parent who picked Saturday 13 February over the 6th keeps that through a later edit.
   const wasPutOff = stored?.period === rhythm.period && stored.nextPayday === second;
   return { coming: [first, second], usual: first === today || wasPutOff ? second : first };
 }

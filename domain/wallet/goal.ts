@@ -27,7 +27,10 @@ export interface Goal {
   saved: Amount;
   /** How much of all income goes here by itself. Above zero for one goal at most. */
   sharePercent: number;
-  /** What is left of earlier shares, below a penny or a point, so that half of 1 and 1 is 1. */
+  /**
+   * What is left of earlier shares, below a penny or a point. At 50%, a point on Monday saves
+   * nothing and carries 0.5, and a point on Tuesday then saves 1.
+   */
   shareCarried: string;
 }
 

@@ -41,7 +41,10 @@ function savedThroughout(wallet: Wallet, month: Day): LowestSaved {
   return { month, money: savedIn(wallet, 'money'), points: savedIn(wallet, 'points') };
 }
 
-/** This month's lowest. In a month in which the wallet has not changed, that is what it holds. */
+/**
+ * This month's lowest. In a month in which the wallet has not changed, that is what it holds. With
+ * 40.00 saved on 1 February, and 10.00 taken out on the 3rd and put back, it is 30.00.
+ */
 export function lowestSavedOn(wallet: Wallet, today: Day): LowestSaved {
   const present = savedThroughout(wallet, startOfMonth(today));
   const { lowestSaved: lowest } = wallet;
@@ -63,7 +66,10 @@ export function interestOn(lowest: LowestSaved, percent: string): InterestPaymen
     .filter(({ amount }) => isPositive(amount));
 }
 
-/** For each month that has ended since the wallet last changed. */
+/**
+ * For each month that has ended since the wallet last changed. If that was on 20 January, then on 1
+ * March January's and February's are due.
+ */
 export function interestDue(wallet: Wallet, today: Day): InterestPayment[] {
   const payments: InterestPayment[] = [];
   let lowest = wallet.lowestSaved;

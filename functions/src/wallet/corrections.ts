@@ -60,6 +60,8 @@ export async function followCorrection(
   }
 
   const { handedOverAt } = await loadWallet(scope, memberId);
+  // Reversing the payout of 6 February lowers what is to hand over, unless it was handed over
+  // since.
   const isStillOwed =
     isAutoPayout(origin) && (handedOverAt === null || origin.createdAt > handedOverAt);
   if (isStillOwed) await addToHandOver(scope, memberId, negated(amount, unit));

@@ -19,7 +19,7 @@ export function payInterest(run: Run): Promise<void> {
   const due = run.database
     .everywhere<{ id: string; householdId: string }>('wallets')
     .where('interestAt', '<=', run.now);
-  // Any change to a wallet pays its interest and starts its new month, even an empty one.
+  // Even a change of nothing pays a wallet's interest, and starts its new month.
   return forEachDue(due, ({ id, householdId }) =>
     transactIn(run, householdId, (scope) => changeWallet(scope, id, () => ({}))),
   );

@@ -47,7 +47,10 @@ function book(scope: HouseholdScope, before: Wallet, entry: NewEntry): Wallet {
   return wallet;
 }
 
-/** Pays any interest that is due, so that a change on the 1st cannot reach back into last month. */
+/**
+ * Pays any interest that is due. A child who empties a goal on 1 March, before the job has run,
+ * still gets February's.
+ */
 export async function loadWallet(scope: HouseholdScope, memberId: string): Promise<Wallet> {
   const today = todayIn(scope);
   const stored = {
