@@ -1,4 +1,7 @@
-/** Past any of these the server refuses, and the message names the limit. */
+/**
+ * Past most of these the server refuses, and the message names the limit. Of phones, push tokens,
+ * remembered items and dishes, the oldest gives way.
+ */
 export const limits = {
   members: 20,
   householdsPerAccount: 10,

@@ -7,5 +7,5 @@ export const fontFiles = {
   'Nunito-ExtraBold': require('../../assets/fonts/Nunito-ExtraBold.ttf'),
 } satisfies Record<string, FontSource>;
 
-/** For inputs and charts, which take no classes. */
+/** For text inputs, which take no classes. */
 export const bodyFont = { fontFamily: 'Nunito-SemiBold', fontSize: 16 } satisfies TextStyle;
