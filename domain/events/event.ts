@@ -35,6 +35,9 @@ export interface EventLookups {
 
 export type FamilyEvent = EventRule & EventLookups & { remindAt: Date | null };
 
-export function isEventFor({ memberIds }: EventTerms, memberId: string): boolean {
+export function isEventFor(
+  { memberIds }: Pick<EventTerms, 'memberIds'>,
+  memberId: string,
+): boolean {
   return memberIds.length === 0 || memberIds.includes(memberId);
 }

@@ -1,4 +1,3 @@
-import type { Day } from '../time/days';
 import { after, before, MINUTE } from '../time/durations';
 import { dayAt, instantOf } from '../time/zones';
 import type { EventRule } from './event';
@@ -8,11 +7,9 @@ import { eventDaysFrom, timesOf, type EventDay } from './eventDays';
 const ALL_DAY_TIME = '09:00';
 const STALE_AFTER = 15 * MINUTE;
 
-function* remindersOf(
-  event: EventRule,
-  timeZone: string,
-  now: Date,
-): Generator<EventDay & { at: Date }> {
+type EventReminder = EventDay & { at: Date };
+
+function* remindersOf(event: EventRule, timeZone: string, now: Date): Generator<EventReminder> {
   const { reminderMinutes, startTime } = event;
   if (reminderMinutes === null) return;
   for (const one of eventDaysFrom(event, dayAt(now, timeZone)))
@@ -27,14 +24,18 @@ export function nextEventReminderAt(event: EventRule, timeZone: string, now: Dat
   return null;
 }
 
-/** The start that a reminder sent now is about. Null if the event has begun, or moved meanwhile. */
-export function dayToRemindOf(event: EventRule, timeZone: string, now: Date): Day | null {
-  let latest: EventDay | null = null;
+/** The latest reminder whose time has come. Null if the event has begun, or moved meanwhile. */
+export function latestEventReminder(
+  event: EventRule,
+  timeZone: string,
+  now: Date,
+): EventReminder | null {
+  let latest: EventReminder | null = null;
   for (const reminder of remindersOf(event, timeZone, now)) {
     if (reminder.at > now) break;
     latest = reminder;
   }
   if (!latest || latest.day < dayAt(now, timeZone)) return null;
   const times = timesOf(latest, timeZone);
-  return times && now > after(times.start, STALE_AFTER) ? null : latest.day;
+  return times && now > after(times.start, STALE_AFTER) ? null : latest;
 }

@@ -14,6 +14,15 @@ export function nextReminderAt({ dueAt, reminderOffsetsMin }: Remindable, now: D
   return ahead.length === 0 ? null : before(dueAt, Math.max(...ahead) * MINUTE);
 }
 
+/** The latest reminder whose time has come. */
+export function latestReminderAt(
+  { dueAt, reminderOffsetsMin }: Remindable,
+  now: Date,
+): Date | null {
+  const passed = reminderOffsetsMin.filter((minutes) => before(dueAt, minutes * MINUTE) <= now);
+  return passed.length === 0 ? null : before(dueAt, Math.min(...passed) * MINUTE);
+}
+
 type QuietHours = Pick<Household, 'quietStart' | 'quietEnd' | 'timeZone'>;
 
 /** When the present quiet hours end, or null if it is not quiet now. */

@@ -169,7 +169,7 @@ test('a parent nudges a child, once', async () => {
   await phone.see('Nudge sent');
   await phone.press('Nudge');
   await phone.see('One nudge an hour is enough. Try again in 60 minutes.');
-  expect(await pushesTo(sam)).toHaveLength(1);
+  await eventually(async () => expect(await pushesTo(sam)).toHaveLength(1));
 });
 
 test('a child takes back a tick that is only submitted', async () => {

@@ -8,6 +8,7 @@ import type { HouseholdScope } from '../core/scope';
 import { signInRemoval } from '../family/personErasure';
 import { linksOf, removeLink } from '../links/links';
 import { purchasesPath } from '../premium/purchases';
+import { dropWaitingPushes } from '../push/delivery';
 
 export const householdErasure: FollowUp<{ householdId: string; profileIds: string[] }> = {
   name: 'householdErasure',
@@ -15,6 +16,7 @@ export const householdErasure: FollowUp<{ householdId: string; profileIds: strin
     const { database } = run;
     for (const uid of profileIds) await signInRemoval.finish(run, { uid });
     await database.deleteAll(database.where(purchasesPath, { householdId }));
+    await dropWaitingPushes(run, householdId);
     // The household's document goes last, or someone could create it anew over what is left.
     await database.deleteBelow(paths.households, householdId);
     await database.collection(paths.households).doc(householdId).delete();

@@ -1,9 +1,12 @@
 import { isInChat, type ChatGroup, type Message } from '../../../domain/chats/chat';
+import { latestById } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { after, MINUTE } from '../../../domain/time/durations';
+import { activeMembers } from '../core/members';
 import { receiptsPath, writeReceipt } from '../core/receipts';
-import { transactIn, type Run } from '../core/scope';
-import { hears, loadAudience, pushTo } from '../push/notify';
+import { transact, type Run } from '../core/scope';
+import { thoseWhoWant } from '../push/audience';
+import { pushFollowUp, pushNow, type Push } from '../push/delivery';
 import { messageNotice } from './notices';
 
 /** A trigger that fails is retried for a day, long after its message has stopped being news. */
@@ -15,34 +18,41 @@ interface MessageAddress {
   messageId: string;
 }
 
-async function pushToGroup(run: Run, group: ChatGroup, message: Message): Promise<void> {
-  const link =
-    group.linkId === null ? null : await run.database.get(paths.familyLinks, group.linkId);
+async function composePushes(
+  { database, now }: Run,
+  group: ChatGroup,
+  message: Message,
+): Promise<Push[]> {
+  if (now >= after(message.sentAt, PUSH_WITHIN)) return [];
+  const link = group.linkId === null ? null : await database.get(paths.familyLinks, group.linkId);
   const householdIds = link ? [link.householdAId, link.householdBId] : [group.householdId];
-  const audience = (
-    await Promise.all(householdIds.map((id) => loadAudience(run.database, id)))
-  ).flat();
-  const author = audience.find(({ id }) => id === message.authorId);
-  if (!author) return;
+  const members = (await Promise.all(householdIds.map((id) => activeMembers(database, id)))).flat();
+  const author = members.find(({ id }) => id === message.authorId);
+  if (!author) return [];
 
-  const listeners = audience.filter(
-    (member) => member.id !== author.id && isInChat(member, group) && hears(member, 'messages'),
-  );
+  const others = members.filter((member) => member.id !== author.id && isInChat(member, group));
+  const listeners = await thoseWhoWant(database, 'messages', others);
   // A parent who is in both linked households is told once.
-  const recipients = new Map(listeners.map((listener) => [listener.id, listener])).values();
-  await Promise.all(
-    [...recipients].map((recipient) =>
-      pushTo(run, recipient, messageNotice(group, message, author, recipient)),
-    ),
+  return latestById(listeners.filter(({ pushTokens }) => pushTokens.length > 0)).map(
+    (recipient) => ({ recipient, notice: messageNotice(group, message, author, recipient) }),
   );
 }
 
+export const messagePush = pushFollowUp(
+  'messagePush',
+  async (run, { householdId, groupId, messageId }: MessageAddress) => {
+    const [group, message] = await Promise.all([
+      run.database.get(paths.chatGroups(householdId), groupId),
+      run.database.get(paths.messages(householdId, groupId), messageId),
+    ]);
+    return group && message ? composePushes(run, group, message) : [];
+  },
+);
+
 /** Runs when a message is written: shows it in the list of chats, and tells the group. */
-export function announceMessage(
-  run: Run,
-  { householdId, groupId, messageId }: MessageAddress,
-): Promise<void> {
-  return transactIn(run, householdId, async (scope) => {
+export function announceMessage(run: Run, address: MessageAddress): Promise<void> {
+  const { householdId, groupId, messageId } = address;
+  return transact(run, async (scope) => {
     const { transaction } = scope;
     // A trigger may fire twice.
     const receiptId = `message_${groupId}_${messageId}`;
@@ -53,11 +63,12 @@ export function announceMessage(
     ]);
     if (!group || !message || receipt) return;
 
-    writeReceipt(scope, { id: receiptId, callerId: message.authorId, result: null });
+    writeReceipt(scope, householdId, { id: receiptId, callerId: message.authorId, result: null });
     const isNewest = group.lastMessage === null || group.lastMessage.sentAt <= message.sentAt;
     if (isNewest && !group.isClosed)
       transaction.update(paths.chatGroups(householdId), groupId, { lastMessage: message });
-    if (run.now < after(message.sentAt, PUSH_WITHIN))
-      transaction.afterCommit(() => pushToGroup(run, group, message));
+    transaction.afterCommit(() =>
+      pushNow(run, messagePush, address, composePushes(run, group, message)),
+    );
   });
 }

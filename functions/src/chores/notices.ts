@@ -14,15 +14,23 @@ export function nudgeNotice(occurrence: Occurrence, parent: Member, assignee: Me
   };
 }
 
+export interface Submission extends Pick<
+  Occurrence,
+  'id' | 'householdId' | 'assigneeId' | 'title'
+> {
+  doerName: string;
+}
+
 /** Each child has one of these on a parent's phone, which counts all that waits. */
-export function submissionNotice(latest: Occurrence, doer: Member, waitingCount: number): Notice {
-  const values = { name: doer.displayName, title: latest.title, count: Math.max(1, waitingCount) };
+export function submissionNotice(latest: Submission, waitingCount: number): Notice {
+  const { householdId, assigneeId, doerName, title } = latest;
+  const values = { name: doerName, title, count: waitingCount };
   return {
     title: phrase('notices.finished', values),
     body: phrase('notices.waitingForApproval', { ...values, others: waitingCount - 1 }),
-    destination: waitingCount > 1 ? toToday(doer.householdId) : toChore(latest),
+    destination: waitingCount > 1 ? toToday(householdId) : toChore(latest),
     // APNs takes 64 bytes.
-    tag: digestOf(`submissions ${doer.householdId} ${doer.id}`),
+    tag: digestOf(`submissions ${householdId} ${assigneeId}`),
   };
 }
 

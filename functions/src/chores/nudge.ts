@@ -5,10 +5,34 @@ import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { quietUntil } from '../../../domain/reminders/timing';
 import { after, HOUR, minutesUntil } from '../../../domain/time/durations';
+import { queueFollowUp } from '../core/followUps';
 import type { CommandScope } from '../core/scope';
-import { loadAudience, pushTo, remindedFor } from '../push/notify';
+import { loadReminded, membersOf, remindedFor } from '../push/audience';
+import { pushFollowUp, type News } from '../push/delivery';
+import type { Notice } from '../push/notice';
 import { nudgeNotice } from './notices';
 import { requireChore, requireOccurrence } from './occurrences';
+
+interface Nudge extends News {
+  occurrenceId: string;
+  assigneeId: string;
+  notice: Notice;
+}
+
+export const nudgePush = pushFollowUp(
+  'nudgePush',
+  async ({ database, now }, { householdId, occurrenceId, assigneeId, notice }: Nudge) => {
+    const [household, occurrence, assignees] = await Promise.all([
+      database.get(paths.households, householdId),
+      database.get(paths.occurrences(householdId), occurrenceId),
+      membersOf(database, householdId, { who: 'member', id: assigneeId }),
+    ]);
+    if (!household || quietUntil(household, now)) return [];
+    if (occurrence?.assigneeId !== assigneeId || !isUndone(occurrence)) return [];
+    const recipients = remindedFor(assigneeId, await loadReminded(database, assignees));
+    return recipients.map((recipient) => ({ recipient, notice }));
+  },
+);
 
 export async function nudge(
   scope: CommandScope,
@@ -25,14 +49,15 @@ export async function nudge(
   const minutes = chore.nudgedAt ? minutesUntil(after(chore.nudgedAt, HOUR), now) : 0;
   if (minutes > 0) throw new Refusal('nudgedRecently', { minutes });
 
-  const audience = await loadAudience(transaction, household.id);
-  const assignee = audience.find(({ id }) => id === occurrence.assigneeId);
-  const recipients = assignee ? remindedFor(assignee, audience) : [];
-  if (!assignee || recipients.length === 0) throw new Refusal('nobodyToNudge');
+  const { assigneeId } = occurrence;
+  const [assignee] = await membersOf(transaction, household.id, { who: 'member', id: assigneeId });
+  if (
+    !assignee ||
+    remindedFor(assigneeId, await loadReminded(transaction, [assignee])).length === 0
+  )
+    throw new Refusal('nobodyToNudge');
 
   transaction.update(paths.chores(household.id), chore.id, { nudgedAt: now });
   const notice = nudgeNotice(occurrence, caller, assignee);
-  transaction.afterCommit(() =>
-    Promise.all(recipients.map((recipient) => pushTo(scope, recipient, notice))),
-  );
+  queueFollowUp(scope, nudgePush, { householdId: household.id, occurrenceId, assigneeId, notice });
 }

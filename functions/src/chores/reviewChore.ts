@@ -10,7 +10,7 @@ import { permit, Refusal } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import type { DocumentKey } from '../database/transaction';
 import type { Notice } from '../push/notice';
-import { notifyAfterCommit } from '../push/notify';
+import { fact, notifyAfterCommit, type Fact } from '../push/notify';
 import { changeStatus } from './changeStatus';
 import { approvalNotice, rejectionNotice } from './notices';
 import { requireOccurrence, writeOccurrence } from './occurrences';
@@ -39,15 +39,17 @@ async function reject(
   const status = isWithdrawn(planned) ? 'ended' : planned.status;
   const shown = { ...planned, status, reviewedBy: scope.caller.id, note };
   if (!isEqual(shown, planned)) writeOccurrence(scope, shown);
-  return planned;
+  return shown;
 }
 
-function tellDoer(scope: CommandScope, doerId: string, notice: Notice): void {
-  notifyAfterCommit(scope, {
-    kind: 'reviews',
-    isFor: ({ id }) => id === doerId && id !== scope.caller.id,
-    notice,
-  });
+function tellDoer(
+  scope: CommandScope,
+  id: string,
+  notice: Notice,
+  onlyWhile: Fact | null = null,
+): void {
+  if (id !== scope.caller.id)
+    notifyAfterCommit(scope, { kind: 'reviews', to: { who: 'member', id }, notice, onlyWhile });
 }
 
 export async function reviewChore(
@@ -59,11 +61,14 @@ export async function reviewChore(
   if (occurrence.status !== 'submitted') throw new Refusal('alreadyReviewed');
 
   const doerId = occurrence.assigneeId;
-  const notice =
-    verdict === 'approve'
-      ? approvalNotice([await approve(scope, occurrence, shownReward, note)], scope.household)
-      : rejectionNotice(await reject(scope, occurrence, note), note);
-  tellDoer(scope, doerId, notice);
+  if (verdict === 'approve') {
+    const reviewed = await approve(scope, occurrence, shownReward, note);
+    return tellDoer(scope, doerId, approvalNotice([reviewed], scope.household));
+  }
+  const sentBack = await reject(scope, occurrence, note);
+  const { householdId, status, assigneeId } = sentBack;
+  const isUnchanged = fact(paths.occurrences(householdId), occurrenceId, { status, assigneeId });
+  tellDoer(scope, doerId, rejectionNotice(sentBack, note), isUnchanged);
 }
 
 /** Passes over any that no longer wait, as when the other parent was quicker. */

@@ -9,16 +9,16 @@ import {
   type Occurrence,
 } from '../../../domain/chores/occurrence';
 import type { CommandInput, CommandResult } from '../../../domain/commands';
-import { isParent, may, type Member } from '../../../domain/family/member';
+import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
 import { laterDay } from '../../../domain/time/days';
+import { queueFollowUp } from '../core/followUps';
 import { requireMember } from '../core/members';
 import { todayIn, type CommandScope } from '../core/scope';
-import { notify } from '../push/notify';
 import { changeStatus } from './changeStatus';
-import { submissionNotice } from './notices';
 import { requireChore, rivalsOf, trackedOccurrences } from './occurrences';
+import { submissionPush } from './submissionPush';
 
 /** Format 1 gave a one-off a new id when it moved, and a phone may still hold a tick for the old. */
 async function findOccurrence(scope: CommandScope, occurrenceId: string): Promise<Occurrence> {
@@ -61,17 +61,15 @@ export async function requireTickable(scope: CommandScope, occurrence: Occurrenc
 }
 
 function announceSubmission(scope: CommandScope, occurrence: Occurrence, doer: Member): void {
-  const { database, household, caller } = scope;
-  scope.transaction.afterCommit(async () => {
-    const waiting = await database
-      .where(paths.occurrences(household.id), { assigneeId: doer.id, status: 'submitted' })
-      .count()
-      .get();
-    await notify(scope, {
-      kind: 'submissions',
-      isFor: (member) => may(member, 'approve') && member.id !== caller.id,
-      notice: submissionNotice(occurrence, doer, waiting.data().count),
-    });
+  const { id, householdId, assigneeId, title } = occurrence;
+  queueFollowUp(scope, submissionPush, {
+    id,
+    householdId,
+    assigneeId,
+    title,
+    doerName: doer.displayName,
+    tickedBy: scope.caller.id,
+    tickedAt: scope.now,
   });
 }
 

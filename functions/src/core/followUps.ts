@@ -13,10 +13,18 @@ export interface FollowUp<Input> {
   name: string;
   /** If a part is left for the next try, gives the input for that. */
   finish(run: Run, input: Input): Promise<Input | void>;
+  /** For work that goes stale, and is then dropped. */
+  expiryOf?(input: Input, now: Date): Expiry;
+}
+
+interface Expiry {
+  deleteAt: Date;
+  /** An erasure in this household drops it sooner. */
+  householdId: string;
 }
 
 /** Version 1.0.0 stored none of the optional fields. */
-export interface FollowUpRecord {
+export interface FollowUpRecord extends Partial<Expiry> {
   id: string;
   name: string;
   input: unknown;
@@ -37,7 +45,8 @@ function begun(tries: number, now: Date): Pick<FollowUpRecord, 'isQueued' | 'ret
 }
 
 function newRecord<Input>({ now }: Run, followUp: FollowUp<Input>, input: Input): FollowUpRecord {
-  return { id: randomUUID(), name: followUp.name, input, ...begun(1, now) };
+  const expiry = followUp.expiryOf?.(input, now);
+  return { id: randomUUID(), name: followUp.name, input, ...begun(1, now), ...expiry };
 }
 
 async function finishRecorded(
@@ -74,6 +83,16 @@ export function queueFollowUp<Input>(
   scope.handToTrigger(scope, { ...newRecord(scope, followUp, input), isQueued: true, tries: 0 });
 }
 
+/** Records work whose first try needed no record, and has failed. */
+export async function retryLater<Input>(
+  run: Run,
+  followUp: FollowUp<Input>,
+  input: Input,
+): Promise<void> {
+  const record = newRecord(run, followUp, input);
+  await run.database.collection(followUpsPath).doc(record.id).set(record);
+}
+
 /** Under a new id, as only a new document fires the trigger. */
 export function queueAgain(scope: TransactionScope, record: FollowUpRecord): void {
   const { retryAt } = begun(1, scope.now);
@@ -91,8 +110,10 @@ export async function finishQueued(
   followUps: FollowUp<unknown>[],
 ): Promise<void> {
   const { ref, updateTime: lastUpdateTime } = created;
-  const { name, input, isQueued, tries = 1 } = converter<FollowUpRecord>().fromFirestore(created);
+  const record = converter<FollowUpRecord>().fromFirestore(created);
+  const { name, input, isQueued, deleteAt, tries = 1 } = record;
   if (!isQueued) return;
+  if (deleteAt && deleteAt <= run.now) return void (await ref.delete());
   if (!(await isUncontested(ref.update(begun(tries + 1, run.now), { lastUpdateTime })))) return;
 
   const followUp = followUps.find((one) => one.name === name);

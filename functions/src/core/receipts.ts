@@ -1,6 +1,6 @@
 import { inHousehold } from '../../../domain/paths';
 import { after, DAY } from '../../../domain/time/durations';
-import type { HouseholdScope } from './scope';
+import type { TransactionScope } from './scope';
 
 const RECEIPT_LIFETIME = 90 * DAY;
 
@@ -15,10 +15,11 @@ export interface Receipt {
 export const receiptsPath = inHousehold<Receipt>('receipts');
 
 export function writeReceipt(
-  { transaction, household, now }: HouseholdScope,
+  { transaction, now }: TransactionScope,
+  householdId: string,
   receipt: Omit<Receipt, 'deleteAt'>,
 ): void {
-  transaction.set(receiptsPath(household.id), {
+  transaction.set(receiptsPath(householdId), {
     ...receipt,
     deleteAt: after(now, RECEIPT_LIFETIME),
   });

@@ -48,14 +48,14 @@ export function transact<Result>(
 }
 
 /** Does nothing if the household has been deleted meanwhile. */
-export function transactIn(
+export function transactIn<Result = void>(
   run: Run,
   householdId: string,
-  work: (scope: HouseholdScope) => Promise<void>,
-): Promise<void> {
+  work: (scope: HouseholdScope) => Promise<Result>,
+): Promise<Result | undefined> {
   return transact(run, async (scope) => {
     const household = await scope.transaction.get(paths.households, householdId);
-    if (household) await work({ ...scope, household });
+    return household ? work({ ...scope, household }) : undefined;
   });
 }
 

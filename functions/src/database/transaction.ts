@@ -1,5 +1,6 @@
 import type {
   Firestore,
+  QueryDocumentSnapshot,
   Transaction as FirestoreTransaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
@@ -84,6 +85,14 @@ export class Transaction {
     if (known) this.known.set(key, { ...known, ...changes });
     else this.blindUpdates.set(key, { ...this.blindUpdates.get(key), ...changes });
     this.writes.push(() => this.inner.update(this.firestore.doc(key), changes as object));
+  }
+
+  /** Spares reading again what was read outside. The commit fails if that has changed since. */
+  updateIfUnchanged<Document>(
+    { ref, updateTime: lastUpdateTime }: QueryDocumentSnapshot<Document>,
+    changes: Partial<NoInfer<Document>>,
+  ): void {
+    this.writes.push(() => this.inner.update(ref, changes as object, { lastUpdateTime }));
   }
 
   /** Writes without reading, as increments need. `get` does not see the result. */

@@ -1,9 +1,12 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { householdErasure } from '../accounts/householdErasure';
+import { messagePush } from '../chats/announceMessage';
 import { reportDelivery } from '../chats/reportMessage';
 import { pastAbsenceClearance } from '../chores/absences';
+import { nudgePush } from '../chores/nudge';
 import { priceClearance } from '../chores/priceClearance';
 import { departureClearance, replanning } from '../chores/replanning';
+import { submissionPush } from '../chores/submissionPush';
 import {
   contentsRemoval,
   finishQueued,
@@ -17,18 +20,25 @@ import { mailDelivery } from '../family/announceErasure';
 import { personErasure, signInRemoval } from '../family/personErasure';
 import { buyerChange } from '../gifts/claimUpkeep';
 import { unsharing } from '../links/unsharing';
+import { announcementPush } from '../push/notify';
+import { reminderPush } from '../reminders/reminderPush';
 
 const followUps: FollowUp<unknown>[] = [
+  announcementPush,
   buyerChange,
   contentsRemoval,
   departureClearance,
   householdErasure,
   mailDelivery,
+  messagePush,
+  nudgePush,
   personErasure,
   priceClearance,
+  reminderPush,
   replanning,
   reportDelivery,
   signInRemoval,
+  submissionPush,
   pastAbsenceClearance,
   unsharing,
 ];

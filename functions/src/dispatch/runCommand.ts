@@ -51,7 +51,7 @@ export async function runCommand(run: Run, data: unknown, signIn: SignIn): Promi
 
     const input = parseCommand(name, await wholeInput(scope, name, sent));
     const result = (await handle(name, scope, input)) ?? {};
-    writeReceipt(scope, { id: receiptId, callerId: signIn.uid, result });
+    writeReceipt(scope, householdId, { id: receiptId, callerId: signIn.uid, result });
     return result;
   });
   if (outcome !== NOT_UPGRADED) return outcome;

@@ -34,7 +34,7 @@ function erasureNotice(child: Member, wallet: Wallet, household: Household): Not
 export async function announceErasure(scope: HouseholdScope, child: Member): Promise<void> {
   const { transaction, household } = scope;
   const notice = erasureNotice(child, await loadWallet(scope, child.id), household);
-  notifyAfterCommit(scope, { kind: 'money', isFor: isParent, notice });
+  notifyAfterCommit(scope, { kind: 'money', to: { who: 'parents' }, notice });
 
   for (const parent of (await activeMembers(transaction, household.id)).filter(isParent)) {
     const to = (await transaction.get(paths.users, parent.id))?.email;

@@ -5,6 +5,7 @@ import { ignoreUnknownUser } from '../core/authUsers';
 import type { FollowUp } from '../core/followUps';
 import { transact, transactIn, type Run } from '../core/scope';
 import { tellBuyersOfListEnd } from '../gifts/claimNews';
+import { dropWaitingPushes } from '../push/delivery';
 import { announceErasure } from './announceErasure';
 import { eraseTraces } from './eraseTraces';
 
@@ -20,6 +21,7 @@ export const signInRemoval: FollowUp<{ uid: string }> = {
 async function eraseMember(run: Run, member: Member): Promise<void> {
   const { database } = run;
   const { id: memberId, householdId } = member;
+  await dropWaitingPushes(run, householdId);
   await database.deleteAll(
     database.where(paths.occurrences(householdId), { assigneeId: memberId }),
   );

@@ -1,11 +1,10 @@
-import { isParent } from '../../../domain/family/member';
 import type { WishClaim } from '../../../domain/lists/claim';
 import type { List, ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { after, DAY } from '../../../domain/time/durations';
 import type { CommandScope, TransactionScope } from '../core/scope';
 import { phrase } from '../push/notice';
-import { notifyAfterCommit } from '../push/notify';
+import { fact, notifyAfterCommit, type Fact } from '../push/notify';
 
 const KEPT_AFTER_DELETE = 30 * DAY;
 
@@ -14,12 +13,14 @@ interface News {
   wishText: string;
   /** Whoever caused it needs no telling. */
   causedBy: string;
+  /** Null if it cannot be undone. */
+  onlyWhile: Fact | null;
 }
 
 async function tellBuyer(
   scope: TransactionScope,
   { id, buyerId, buyerHouseholdId }: WishClaim,
-  { kind, wishText, causedBy }: News,
+  { kind, wishText, causedBy, onlyWhile }: News,
 ): Promise<void> {
   const household = await scope.transaction.get(paths.households, buyerHouseholdId);
   if (!household || buyerId === causedBy) return;
@@ -27,7 +28,8 @@ async function tellBuyer(
     { ...scope, household },
     {
       kind: 'gifts',
-      isFor: (member) => member.id === buyerId && isParent(member),
+      to: { who: 'parent', id: buyerId },
+      onlyWhile,
       notice: {
         title: wishText,
         body: phrase(`notices.wishNews.${kind}`),
@@ -48,6 +50,7 @@ export async function tellBuyerOfTick(
     kind: done ? 'bought' : 'back',
     wishText: text,
     causedBy: scope.caller.id,
+    onlyWhile: fact(paths.items(scope.household.id, listId), id, { done }),
   });
 }
 
@@ -67,7 +70,12 @@ export async function suspendClaims(
       deleteAt: after(now, KEPT_AFTER_DELETE),
     });
     if (!wish.done)
-      await tellBuyer(scope, claim, { kind: 'deleted', wishText: wish.text, causedBy: caller.id });
+      await tellBuyer(scope, claim, {
+        kind: 'deleted',
+        wishText: wish.text,
+        causedBy: caller.id,
+        onlyWhile: fact(claims, claim.id, { deletedWish: wish.text }),
+      });
   }
 }
 
@@ -83,7 +91,12 @@ export async function restoreClaim(
   transaction.delete(claims, oldId);
   transaction.set(claims, { ...claim, id: wish.id, deletedWish: null, deleteAt: null });
   if (!wish.done)
-    await tellBuyer(scope, claim, { kind: 'back', wishText: wish.text, causedBy: caller.id });
+    await tellBuyer(scope, claim, {
+      kind: 'back',
+      wishText: wish.text,
+      causedBy: caller.id,
+      onlyWhile: fact(claims, wish.id, { deletedWish: null }),
+    });
 }
 
 /** For a list that is about to be deleted with all that it holds. */
@@ -97,6 +110,11 @@ export async function tellBuyersOfListEnd(
   for (const claim of await transaction.list(paths.claims(list.householdId, list.id))) {
     const wish = await transaction.get(paths.items(list.householdId, list.id), claim.id);
     if (wish && !wish.done)
-      await tellBuyer(scope, claim, { kind: 'deleted', wishText: wish.text, causedBy });
+      await tellBuyer(scope, claim, {
+        kind: 'deleted',
+        wishText: wish.text,
+        causedBy,
+        onlyWhile: null,
+      });
   }
 }

@@ -2,7 +2,7 @@ import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { Household } from '../../../domain/family/household';
 import type { Destination } from '../../../domain/reminders/notification';
 
-export function toChore({ id, householdId }: Occurrence): Destination {
+export function toChore({ id, householdId }: Pick<Occurrence, 'id' | 'householdId'>): Destination {
   return { screen: 'chore', householdId, occurrenceId: id };
 }
 

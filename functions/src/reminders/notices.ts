@@ -31,7 +31,7 @@ export function reminderNotice(reminders: AddressedReminder[], householdId: stri
   const lines = reminders.slice(0, LINES_LISTED).map(labelOf);
   const unlisted = reminders.length - lines.length;
   if (unlisted > 0) lines.push(phrase('notices.andMore', { count: unlisted }));
-  const areChores = reminders.every(({ reminder }) => reminder.kind === 'chore');
+  const areChores = reminders.every(({ reminder }) => reminder.key.kind === 'chore');
   return {
     title: phrase(areChores ? 'notices.choresToDo' : 'events.reminders', {
       count: reminders.length,

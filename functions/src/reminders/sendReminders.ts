@@ -1,92 +1,49 @@
 import isEqual from 'fast-deep-equal';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { quietUntil } from '../../../domain/reminders/timing';
-import { after, MINUTE } from '../../../domain/time/durations';
 import { forEachDueGroup } from '../core/forEachDue';
-import { transact, transactIn, type HouseholdScope, type Run } from '../core/scope';
-import { matching } from '../database/documents';
-import { loadAudience, pushTo, remindedFor, type Recipient } from '../push/notify';
-import { reminderNotice, type AddressedReminder } from './notices';
-import type { Remindable, Reminder } from './reminder';
+import { transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { isUncontested, matching } from '../database/documents';
+import type { Remindable, Reminder, ReminderKind } from './reminder';
 import { reminderKinds } from './reminderKinds';
+import { pushReminders } from './reminderPush';
 
-const RETRY_AFTER = 5 * MINUTE;
-
-function addressedTo(
-  recipient: Recipient,
-  due: Reminder[],
-  audience: Recipient[],
-): AddressedReminder[] {
-  return due.flatMap((reminder) => {
-    const reasons = audience.filter(
-      (member) => reminder.concerns(member) && remindedFor(member, audience).includes(recipient),
-    );
-    if (reasons.length === 0) return [];
-    return [{ reminder, children: reasons.includes(recipient) ? [] : reasons }];
-  });
+interface Found {
+  kind: ReminderKind<Remindable>;
+  snapshot: QueryDocumentSnapshot<Remindable>;
 }
 
-/** One message for each member, however many reminders fell due together. */
-async function deliver(
-  scope: HouseholdScope,
-  due: Reminder[],
-  audience: Recipient[],
-): Promise<void> {
-  const outcomes = {
-    sent: new Set<Reminder>(),
-    failed: new Set<Reminder>(),
-    deadToken: new Set<Reminder>(),
-  };
-  await Promise.all(
-    audience.map(async (recipient) => {
-      const theirs = addressedTo(recipient, due, audience);
-      if (theirs.length === 0) return;
-      for (const delivery of await pushTo(
-        scope,
-        recipient,
-        reminderNotice(theirs, scope.household.id),
-      ))
-        for (const { reminder } of theirs) outcomes[delivery].add(reminder);
+/** Asked for again, as one page of the job's query may hold only some of this household's. */
+async function findDueIn({ database, now }: Run, householdId: string): Promise<Found[]> {
+  const found = await Promise.all(
+    Object.values(reminderKinds).map(async (kind) => {
+      const due = database.collection(kind.path(householdId)).where('remindAt', '<=', now);
+      return (await due.get()).docs.map((snapshot) => ({ kind, snapshot }));
     }),
   );
+  return found.flat();
+}
 
-  const unsent = [...outcomes.failed].filter((reminder) => !outcomes.sent.has(reminder));
-  if (unsent.length === 0) return;
-  await transact(scope, async ({ transaction, now }) => {
-    for (const reminder of unsent) await reminder.putBack(transaction, after(now, RETRY_AFTER));
-  });
+/** Gives the reminder if it is to be sent now. */
+function moveOn(scope: HouseholdScope, { kind, snapshot }: Found): Reminder | null {
+  const { transaction, household, now } = scope;
+  const subject = snapshot.data();
+  const reminder = kind.reminderOf(scope, subject);
+  const heldUntil = reminder && quietUntil(household, now);
+  transaction.updateIfUnchanged(snapshot, { remindAt: heldUntil ?? kind.nextAt(scope, subject) });
+  return heldUntil ? null : reminder;
 }
 
 /** Moves each reminder on before it is sent, so that a second run finds nothing to send. */
-async function remindHousehold(run: Run, householdId: string): Promise<void> {
-  const { database, now } = run;
-  // Asked for again, as one page of the job's query may hold only some of this household's.
-  const [audience, ...found] = await Promise.all([
-    loadAudience(database, householdId),
-    ...reminderKinds.map(async (kind) => {
-      const subjects = await database.list(kind.path(householdId), (query) =>
-        query.where('remindAt', '<=', now),
-      );
-      return { kind, ids: subjects.map(({ id }) => id) };
-    }),
-  ]);
-
-  await transactIn(run, householdId, async (scope) => {
-    const { transaction, household } = scope;
-    const heldUntil = quietUntil(household, now);
-    const due: Reminder[] = [];
-    for (const { kind, ids } of found) {
-      const path = kind.path(householdId);
-      for (const subject of await transaction.getAll(path, ids)) {
-        if (subject.remindAt === null || subject.remindAt > now) continue;
-        transaction.update(path, subject.id, {
-          remindAt: heldUntil ?? kind.nextAt(scope, subject),
-        });
-        const reminder = kind.reminderOf(scope, subject);
-        if (reminder) due.push(reminder);
-      }
-    }
-    if (!heldUntil) transaction.afterCommit(() => deliver(scope, due, audience));
-  });
+async function takeDueReminders(run: Run, householdId: string): Promise<Reminder[]> {
+  const found = await findDueIn(run, householdId);
+  if (found.length === 0) return [];
+  const taking = transactIn(run, householdId, async (scope) =>
+    found.flatMap((one) => moveOn(scope, one) ?? []),
+  );
+  // A tick, an edit or another run came in between.
+  if (!(await isUncontested(taking))) return takeDueReminders(run, householdId);
+  return (await taking) ?? [];
 }
 
 /** When quiet hours change, what they were holding is looked at again by the next run. */
@@ -94,7 +51,7 @@ export async function releaseHeldReminders(scope: HouseholdScope): Promise<void>
   const { transaction, household, now } = scope;
   const heldUntil = quietUntil(household, now);
   if (heldUntil === null) return;
-  for (const kind of reminderKinds) {
+  for (const kind of Object.values(reminderKinds)) {
     const path = kind.path(household.id);
     for (const subject of await transaction.list(path, matching({ remindAt: heldUntil }))) {
       const isDueThenAnyway = isEqual(kind.nextAt(scope, subject), heldUntil);
@@ -108,7 +65,8 @@ export async function sendReminders(run: Run): Promise<void> {
     forEachDueGroup(
       run.database.everywhere<Remindable>(collection).where('remindAt', '<=', run.now),
       ({ householdId }) => householdId,
-      (householdId) => remindHousehold(run, householdId),
+      async (householdId) =>
+        pushReminders(run, householdId, await takeDueReminders(run, householdId)),
     );
   // A household that fails in the first round must not keep the second from running.
   await remindThoseWithDue('occurrences').finally(() => remindThoseWithDue('events'));

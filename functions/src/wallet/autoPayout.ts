@@ -1,5 +1,5 @@
 import { isPremium } from '../../../domain/family/household';
-import { isOwner, isParent, type Member } from '../../../domain/family/member';
+import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { quietUntil } from '../../../domain/reminders/timing';
 import type { Day } from '../../../domain/time/days';
@@ -53,7 +53,7 @@ async function payChildrenOut(scope: HouseholdScope): Promise<void> {
   }
   if (payouts.length === 0) return;
   const notice = autoPayoutNotice(payouts, household);
-  notifyAfterCommit(scope, { kind: 'money', isFor: isOwner, notice });
+  notifyAfterCommit(scope, { kind: 'money', to: { who: 'parent', id: household.ownerId }, notice });
 }
 
 async function payOutIfDue(scope: HouseholdScope): Promise<void> {

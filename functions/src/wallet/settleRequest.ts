@@ -18,11 +18,12 @@ export async function settleRequest(
   const { transaction, household, caller } = scope;
   const { id, memberId, title } = request;
   transaction.update(paths.spendRequests(household.id), id, { status });
-  notifyAfterCommit(scope, {
-    kind: 'money',
-    isFor: (member) => member.id === memberId && member.id !== caller.id,
-    notice: requestOutcomeNotice(request, status, household),
-  });
+  if (memberId !== caller.id)
+    notifyAfterCommit(scope, {
+      kind: 'money',
+      to: { who: 'member', id: memberId },
+      notice: requestOutcomeNotice(request, status, household),
+    });
   if (status === 'approved') return;
   await changeWallet(scope, memberId, ({ news }) => ({
     news: [...news, { id, title, status }].slice(-NEWS_KEPT),

@@ -9,7 +9,7 @@ import { isFull } from '../../../domain/wallet/goal';
 import { isForReward, type SpendRequest } from '../../../domain/wallet/spending';
 import type { CommandScope } from '../core/scope';
 import { tellBuyerOfTick } from '../gifts/claimNews';
-import { notifyAfterCommit } from '../push/notify';
+import { fact, notifyAfterCommit } from '../push/notify';
 import { requireFree, requireUnsaved, waitingRequests } from './balance';
 import { findGoal, removeGoal, requireEditableGoal } from './goalStore';
 import { appendLedgerEntry, changeWallet } from './ledger';
@@ -43,8 +43,9 @@ async function ask(
   }));
   notifyAfterCommit(scope, {
     kind: 'money',
-    isFor: (member) => may(member, 'editWallet') && member.id !== caller.id,
+    to: { who: 'parents', permission: 'editWallet', exceptId: caller.id },
     notice: requestNotice(request, caller, household),
+    onlyWhile: fact(paths.spendRequests(household.id), request.id, { status: 'waiting' }),
   });
   return { requestId: request.id };
 }
