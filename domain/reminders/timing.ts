@@ -1,7 +1,9 @@
 import type { Household } from '../family/household';
 import { addDays } from '../time/days';
-import { MINUTE, before } from '../time/durations';
+import { HOUR, MINUTE, after, before } from '../time/durations';
 import { dayAt, instantOf, timeAt } from '../time/zones';
+
+const STALE_AFTER = 3 * HOUR;
 
 interface Remindable {
   dueAt: Date;
@@ -23,7 +25,7 @@ export function latestReminderAt(
   return passed.length === 0 ? null : before(dueAt, Math.min(...passed) * MINUTE);
 }
 
-type QuietHours = Pick<Household, 'quietStart' | 'quietEnd' | 'timeZone'>;
+export type QuietHours = Pick<Household, 'quietStart' | 'quietEnd' | 'timeZone'>;
 
 /** When the present quiet hours end, or null if it is not quiet now. */
 export function quietUntil({ quietStart, quietEnd, timeZone }: QuietHours, now: Date): Date | null {
@@ -37,4 +39,20 @@ export function quietUntil({ quietStart, quietEnd, timeZone }: QuietHours, now: 
   const end = instantOf(addDays(dayAt(now, timeZone), endsToday ? 0 : 1), quietEnd, timeZone);
   // In the hour that a clock change repeats, the end may have passed already.
   return end > now ? end : null;
+}
+
+/** Quiet hours do not count: held from 21:30 until 07:00, a reminder is stale after 10:00. */
+export function isStale(dueSince: Date, quietHours: QuietHours, now: Date): boolean {
+  return now > after(quietUntil(quietHours, dueSince) ?? dueSince, STALE_AFTER);
+}
+
+/** Through an edit, a reminder stays if it is due or quiet hours hold it. It is checked as it is sent. */
+export function keepingWaiting(
+  earlier: Date | null,
+  next: Date | null,
+  quietHours: QuietHours,
+  now: Date,
+): Date | null {
+  if (earlier === null || earlier > (quietUntil(quietHours, now) ?? now)) return next;
+  return next !== null && next < earlier ? next : earlier;
 }

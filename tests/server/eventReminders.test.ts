@@ -92,6 +92,17 @@ test('one that they hold outlasts a change of that day alone', async () => {
   expect(await pushesTo(jo)).toEqual(['Sam: Match / Starts today at 17:00']);
 });
 
+test('one that they hold outlasts a new time zone, and comes when they end there', async () => {
+  const { jo } = await football({ dueDate: '2027-02-02', reminderMinutes: 24 * 60 });
+  await keepQuiet(jo, '16:00', '20:00');
+  await runAt('2027-02-01T17:00Z');
+  await jo.send('updateHousehold', { timeZone: 'Europe/Paris' });
+  await runAt('2027-02-01T18:59Z');
+  expect(await pushesTo(jo)).toEqual([]);
+  await runAt('2027-02-01T19:00Z');
+  expect(await pushesTo(jo)).toEqual(['Sam: Football / Starts tomorrow at 17:00']);
+});
+
 test('one that they hold until the event is under way is dropped', async () => {
   const { jo } = await football();
   await keepQuiet(jo, '15:00', '17:30');

@@ -5,6 +5,7 @@ import { race } from '../support/outcomes';
 import { familyOfFour, givePhone, parentAndChild, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
 import { pushesTo, storedIn } from '../support/stored';
+import { withLateTriggers } from '../support/triggers';
 
 const stage = privateStage();
 
@@ -56,6 +57,28 @@ test('after two hours down, a member gets one late message', async () => {
   await jo.saveChore([sam], { title: 'Homework', reminderOffsetsMin: [30] });
   await remindAt('18:45', '18:46');
   expect(await pushesTo(sam)).toEqual(['2 chores to do / Feed the cat\nHomework']);
+});
+
+test('after a night down, the evening’s reminders are dropped', async () => {
+  const { sam } = await childWithPhone();
+  await remindAt('2027-02-02T03:00Z');
+  expect(await pushesTo(sam)).toEqual([]);
+});
+
+test('an outage that passed the day-before reminder by does not cost the next one', async () => {
+  const { jo, sam } = await childWithPhone([]);
+  await jo.saveChore([sam], { dueDate: '2027-02-02', reminderOffsetsMin: [24 * 60, 10] });
+  await remindAt('2027-02-02T17:55Z');
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+});
+
+test('a chore that is not yet replanned is reminded of by the new time zone', async () => {
+  const { jo, sam } = await childWithPhone([24 * 60, 10]);
+  await withLateTriggers(stage, () => jo.send('updateHousehold', { timeZone: 'America/New_York' }));
+  await remindAt('17:50');
+  expect(await pushesTo(sam)).toEqual([]);
+  await remindAt('22:50');
+  expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
 });
 
 test.each(['tickChore', 'deleteOccurrence'] as const)('%s cancels the reminders', async (name) => {
@@ -161,6 +184,41 @@ describe('with quiet hours from 21:00 to 07:00', () => {
     await sam.tick(choreIds[0], '2027-02-01');
     await remindAt('2027-02-02T07:00Z');
     expect(await pushesTo(sam)).toEqual([]);
+  });
+
+  test('one that the job did not come to all night still arrives at seven', async () => {
+    const { sam } = await quietHome('21:30');
+    await remindAt('2027-02-02T07:00Z');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due yesterday at 21:30']);
+  });
+
+  test.each(['21:15', '21:45', '22:15'])(
+    'a held reminder arrives once, though at 22:00 its chore moves from 21:30 to %s',
+    async (dueTime) => {
+      const { jo, sam, choreIds } = await quietHome('21:30');
+      await remindAt('21:30', '22:00');
+      await jo.send('saveChore', { choreId: choreIds[0], dueTime });
+      await remindAt('22:15', '2027-02-02T07:00Z', '2027-02-02T07:01Z');
+      expect(await pushesTo(sam)).toEqual([`Feed the cat / Due yesterday at ${dueTime}`]);
+    },
+  );
+
+  test('a held reminder whose chore is put off until tomorrow evening comes only then', async () => {
+    const { jo, sam, choreIds } = await quietHome('21:30');
+    await remindAt('21:30');
+    await jo.send('saveChore', { choreId: choreIds[0], dueDate: '2027-02-02', dueTime: '18:00' });
+    await remindAt('2027-02-02T07:00Z');
+    expect(await pushesTo(sam)).toEqual([]);
+    await remindAt('2027-02-02T18:00Z');
+    expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
+  });
+
+  test('in a new time zone, a held reminder arrives at that zone’s seven', async () => {
+    const { jo, sam } = await quietHome('21:30');
+    await remindAt('21:30');
+    await jo.send('updateHousehold', { timeZone: 'Europe/Paris' });
+    await remindAt('21:31', '2027-02-02T06:00Z');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due yesterday at 21:30']);
   });
 
   test('turning them off releases what they held', async () => {

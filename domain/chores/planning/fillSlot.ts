@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Household } from '../../family/household';
-import { nextReminderAt } from '../../reminders/timing';
+import { keepingWaiting, latestReminderAt, nextReminderAt } from '../../reminders/timing';
 import { nextScheduledDay } from '../../schedule/calendar';
 import { addDays, earlierDay, laterDay, type Day } from '../../time/days';
 import { after } from '../../time/durations';
@@ -109,6 +109,17 @@ function keepSettled(planning: Planning, slot: WantedSlot, earlier: Occurrence):
   return { ...occurrence, title, picture, ...rewardOf(terms), priceVersion };
 }
 
+/** At 22:00, in quiet hours, a chore moves from 21:30 to 21:45: its held reminder still comes. */
+function movedReminderAt(
+  { household, now }: Planning,
+  earlier: Occurrence,
+  moved: Pick<Occurrence, 'dueAt' | 'reminderOffsetsMin'>,
+): Date | null {
+  const next = nextReminderAt(moved, now);
+  if (latestReminderAt(moved, now) === null) return next;
+  return keepingWaiting(earlier.remindAt, next, household, now);
+}
+
 /** Works out whose a wanted occurrence is, on which day, and on what terms. */
 export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurrence): Occurrence {
   if (isSettled(earlier)) return keepSettled(planning, slot, earlier);
@@ -138,6 +149,8 @@ export function fillSlot(planning: Planning, slot: WantedSlot, earlier: Occurren
     carriedThrough: carriedThrough(chore, occurrence, dueDate),
     status: earlier.status === 'missed' && isStillLate ? 'missed' : 'open',
     wasMissed: earlier.wasMissed && isStillLate,
-    remindAt: keepsReminder ? earlier.remindAt : nextReminderAt({ ...terms, dueAt }, now),
+    remindAt: keepsReminder
+      ? earlier.remindAt
+      : movedReminderAt(planning, earlier, { ...terms, dueAt }),
   };
 }

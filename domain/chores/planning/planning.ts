@@ -1,5 +1,6 @@
 import { sortBy, without } from '../../collections';
 import type { Household } from '../../family/household';
+import type { QuietHours } from '../../reminders/timing';
 import type { Day } from '../../time/days';
 import { instantOf, type Time } from '../../time/zones';
 import { isAway } from '../absence';
@@ -9,7 +10,7 @@ import { isSettled, isUndone, isWithdrawn, type Occurrence, type Slot } from '..
 export interface Planning {
   /** Its `assigneeIds` are all active members. */
   chore: Chore;
-  household: Pick<Household, 'timeZone' | 'dayBeforeZoneChange' | 'absences'>;
+  household: QuietHours & Pick<Household, 'dayBeforeZoneChange' | 'absences'>;
   /** Those involved in the chore who are still members. */
   activeIds: readonly string[];
   /** The days in which a calendar repeat gets occurrences. */

@@ -1,9 +1,9 @@
-import isEqual from 'fast-deep-equal';
 import { without } from '../../../domain/collections';
 import type { EventRule, FamilyEvent } from '../../../domain/events/event';
 import { eventLookupsOf } from '../../../domain/events/eventDays';
 import { nextEventReminderAt } from '../../../domain/events/eventReminders';
 import { paths } from '../../../domain/paths';
+import { keepingWaiting } from '../../../domain/reminders/timing';
 import { addDays } from '../../../domain/time/days';
 import { forEachDue } from '../core/forEachDue';
 import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
@@ -16,15 +16,10 @@ export function storeEvent(
   const { transaction, household, now } = scope;
   const { timeZone } = household;
   const next = nextEventReminderAt(rule, timeZone, now);
-  // A reminder that is due, or that quiet hours hold, stays. It is checked again as it is sent.
-  const waiting =
-    earlier && !isEqual(earlier.remindAt, nextEventReminderAt(earlier, timeZone, now))
-      ? earlier.remindAt
-      : null;
   transaction.set(paths.events(household.id), {
     ...rule,
     ...eventLookupsOf(rule, todayIn(scope), timeZone),
-    remindAt: waiting && (next === null || waiting < next) ? waiting : next,
+    remindAt: keepingWaiting(earlier?.remindAt ?? null, next, household, now),
   });
 }
 
@@ -37,7 +32,7 @@ export function recentEvents(scope: HouseholdScope): Promise<FamilyEvent[]> {
 
 /** For a new time zone, in which events keep their time of day. */
 export async function rescheduleEvents(scope: HouseholdScope): Promise<void> {
-  for (const event of await recentEvents(scope)) storeEvent(scope, event, null);
+  for (const event of await recentEvents(scope)) storeEvent(scope, event, event);
 }
 
 export function advanceEvents(run: Run): Promise<void> {

@@ -12,6 +12,7 @@ import type { CommandScope, HouseholdScope } from '../core/scope';
 import { rescheduleEvents } from '../events/storeEvent';
 import { copyIntoLinks } from '../links/links';
 import { rescheduleChallenges } from '../premium/challenges';
+import { releaseHeldReminders } from '../reminders/sendReminders';
 import { rescheduleAllowances } from '../wallet/allowances';
 import { scheduleAutoPayout } from '../wallet/autoPayout';
 import { leaveCurrency } from './leaveCurrency';
@@ -21,6 +22,8 @@ async function followTimeZone(scope: HouseholdScope, before: Household): Promise
   scope.transaction.update(paths.households, before.id, {
     dayBeforeZoneChange: laterDay(dayThen, before.dayBeforeZoneChange ?? dayThen),
   });
+  // Quiet hours end at another moment now.
+  await releaseHeldReminders({ ...scope, household: before });
   queueReplanning(scope);
   scheduleAutoPayout(scope, nextPayoutDay(before));
   await rescheduleEvents(scope);

@@ -1,20 +1,33 @@
+import isEqual from 'fast-deep-equal';
 import type { Occurrence } from '../../../domain/chores/occurrence';
 import type { FamilyEvent } from '../../../domain/events/event';
 import { latestEventReminder, nextEventReminderAt } from '../../../domain/events/eventReminders';
 import { paths } from '../../../domain/paths';
 import { latestReminderAt, nextReminderAt } from '../../../domain/reminders/timing';
-import { todayIn } from '../core/scope';
+import { instantOf } from '../../../domain/time/zones';
+import { todayIn, type HouseholdScope } from '../core/scope';
 import { toChore, toToday } from '../push/destinations';
 import { phrase } from '../push/notice';
 import type { Remindable, ReminderKey, ReminderKind } from './reminder';
 
+/** By the wall clock, as the stored instant is the former zone's until replanning comes to it. */
+function inPresentZone({ household }: HouseholdScope, occurrence: Occurrence): Occurrence {
+  const { dueDate, dueTime } = occurrence;
+  return { ...occurrence, dueAt: instantOf(dueDate, dueTime, household.timeZone) };
+}
+
+function isDueByFormerZone(scope: HouseholdScope, occurrence: Occurrence): boolean {
+  const isReplanned = isEqual(occurrence.dueAt, inPresentZone(scope, occurrence).dueAt);
+  return !isReplanned && isEqual(occurrence.remindAt, latestReminderAt(occurrence, scope.now));
+}
+
 const chores: ReminderKind<Occurrence> = {
   path: paths.occurrences,
-  nextAt: ({ now }, occurrence) => nextReminderAt(occurrence, now),
+  nextAt: (scope, occurrence) => nextReminderAt(inPresentZone(scope, occurrence), scope.now),
   reminderOf(scope, occurrence) {
     const { id, title, status, assigneeId, dueDate, dueTime } = occurrence;
-    const at = latestReminderAt(occurrence, scope.now);
-    if (at === null || status !== 'open') return null;
+    const at = latestReminderAt(inPresentZone(scope, occurrence), scope.now);
+    if (at === null || status !== 'open' || isDueByFormerZone(scope, occurrence)) return null;
     return {
       key: { kind: 'chore', id, at },
       title,

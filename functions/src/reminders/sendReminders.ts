@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { quietUntil } from '../../../domain/reminders/timing';
+import { isStale, quietUntil } from '../../../domain/reminders/timing';
 import { forEachDueGroup } from '../core/forEachDue';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { isUncontested, matching } from '../database/documents';
@@ -24,11 +24,23 @@ async function findDueIn({ database, now }: Run, householdId: string): Promise<F
   return found.flat();
 }
 
+function freshReminderOf(
+  scope: HouseholdScope,
+  kind: ReminderKind<Remindable>,
+  subject: Remindable,
+): Reminder | null {
+  const reminder = kind.reminderOf(scope, subject);
+  if (!reminder || !subject.remindAt) return null;
+  // The stored time is later if it was held, and earlier if an outage has passed several by.
+  const dueSince = subject.remindAt > reminder.key.at ? subject.remindAt : reminder.key.at;
+  return isStale(dueSince, scope.household, scope.now) ? null : reminder;
+}
+
 /** Gives the reminder if it is to be sent now. */
 function moveOn(scope: HouseholdScope, { kind, snapshot }: Found): Reminder | null {
   const { transaction, household, now } = scope;
   const subject = snapshot.data();
-  const reminder = kind.reminderOf(scope, subject);
+  const reminder = freshReminderOf(scope, kind, subject);
   const heldUntil = reminder && quietUntil(household, now);
   transaction.updateIfUnchanged(snapshot, { remindAt: heldUntil ?? kind.nextAt(scope, subject) });
   return heldUntil ? null : reminder;
