@@ -3,8 +3,8 @@ import { planOccurrences } from '../../../domain/chores/planning/plan';
 import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
-import { forEachDue } from '../core/forEachDue';
-import { transactIn, type HouseholdScope, type Run } from '../core/scope';
+import type { HouseholdScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 import { trackedOccurrences } from './occurrences';
 import { planningFrom, storePlan } from './planChore';
 
@@ -18,9 +18,10 @@ async function extend(scope: HouseholdScope, choreId: string): Promise<void> {
 }
 
 /** Keeps each series 60 days ahead, and archives those that have ended. */
-export function extendSeries(run: Run): Promise<void> {
-  const due = run.database.everywhere<Chore>('chores').where('extendAt', '<=', run.now);
-  return forEachDue(due, ({ id, householdId }) =>
-    transactIn(run, householdId, (scope) => extend(scope, id)),
-  );
-}
+export const extendSeries = spreadJob({
+  name: 'extendSeries',
+  findDue: ({ database, now }) => [
+    database.everywhere<Chore>('chores').where('extendAt', '<=', now),
+  ],
+  work: eachInATransaction(extend),
+});

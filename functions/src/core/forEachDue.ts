@@ -8,31 +8,40 @@ const GROUPS_AT_ONCE = 10;
 type AfterPage = (lastId: string) => Promise<unknown>;
 
 /**
- * Works through a query page by page, a group of documents at a time. A group that fails stops no
- * other. Its work is still due on the next run, and this run ends in an error.
+ * Works page by page, a group of documents at a time. A group that fails stops no other. Its work
+ * is still due on the next run, and this run ends in an error.
  */
-export async function forEachDueGroup<Document>(
+export async function forEachGroup<Document>(
+  pages: AsyncIterable<Document[]> | Document[][],
+  keyOf: (document: Document) => string,
+  work: (key: string, documents: Document[]) => Promise<void>,
+): Promise<void> {
+  const limit = pLimit(GROUPS_AT_ONCE);
+  const failures: unknown[] = [];
+  for await (const page of pages) {
+    await Promise.all(
+      [...groupBy(page, keyOf)].map(([key, documents]) =>
+        limit(work, key, documents).catch((error: unknown) => failures.push(error)),
+      ),
+    );
+  }
+  if (failures.length > 0)
+    throw new AggregateError(failures, `${failures.length} pieces of work failed`);
+}
+
+export function forEachDueGroup<Document>(
   query: Query<Document>,
   keyOf: (document: Document) => string,
   work: (key: string, documents: Document[]) => Promise<void>,
   afterPage?: AfterPage,
 ): Promise<void> {
-  const limit = pLimit(GROUPS_AT_ONCE);
-  const failures: unknown[] = [];
-  for await (const page of pagesOf(query)) {
-    const groups = groupBy(
-      page.map((snapshot) => snapshot.data()),
-      keyOf,
-    );
-    await Promise.all(
-      [...groups].map(([key, documents]) =>
-        limit(work, key, documents).catch((error: unknown) => failures.push(error)),
-      ),
-    );
-    for (const { id } of page.slice(-1)) await afterPage?.(id);
+  async function* pages(): AsyncGenerator<Document[]> {
+    for await (const page of pagesOf(query)) {
+      yield page.map((snapshot) => snapshot.data());
+      for (const { id } of page.slice(-1)) await afterPage?.(id);
+    }
   }
-  if (failures.length > 0)
-    throw new AggregateError(failures, `${failures.length} pieces of work failed`);
+  return forEachGroup(pages(), keyOf, work);
 }
 
 /** Households go side by side, and one household's documents in turn, so as not to share locks. */

@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 
 export async function* pagesOf<Document>(
   query: Query<Document>,

@@ -3,6 +3,8 @@ import { householdErasure } from '../accounts/householdErasure';
 import { messagePush } from '../chats/announceMessage';
 import { reportDelivery } from '../chats/reportMessage';
 import { pastAbsenceClearance } from '../chores/absences';
+import { extendSeries } from '../chores/extendSeries';
+import { markMissed } from '../chores/markMissed';
 import { nudgePush } from '../chores/nudge';
 import { priceClearance } from '../chores/priceClearance';
 import { departureClearance, replanning } from '../chores/replanning';
@@ -16,12 +18,29 @@ import {
 } from '../core/followUps';
 import { transact, type Run } from '../core/scope';
 import { pagesOf } from '../database/pages';
+import { advanceEvents } from '../events/storeEvent';
 import { mailDelivery } from '../family/announceErasure';
 import { personErasure, signInRemoval } from '../family/personErasure';
 import { buyerChange } from '../gifts/claimUpkeep';
 import { unsharing } from '../links/unsharing';
+import { expireChallenges } from '../premium/challenges';
 import { announcementPush } from '../push/notify';
 import { reminderPush } from '../reminders/reminderPush';
+import { sendReminders } from '../reminders/sendReminders';
+import { payAllowances } from '../wallet/allowances';
+import { payOutAutomatically } from '../wallet/autoPayout';
+import { payInterest } from '../wallet/interest';
+
+const spreadJobs = [
+  advanceEvents,
+  expireChallenges,
+  extendSeries,
+  markMissed,
+  payAllowances,
+  payInterest,
+  payOutAutomatically,
+  sendReminders,
+];
 
 const followUps: FollowUp<unknown>[] = [
   announcementPush,
@@ -41,6 +60,7 @@ const followUps: FollowUp<unknown>[] = [
   submissionPush,
   pastAbsenceClearance,
   unsharing,
+  ...spreadJobs.map(({ followUp }) => followUp),
 ];
 
 /** Runs when a follow-up is recorded. */

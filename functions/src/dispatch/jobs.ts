@@ -12,15 +12,15 @@ import { finishFollowUps } from './finishFollowUps';
 
 /** Each queries only the work that is due across all households, and is safe to run twice. */
 export const jobs = {
-  sendReminders,
+  sendReminders: sendReminders.start,
   finishFollowUps,
-  markMissed,
-  extendSeries,
-  advanceEvents,
-  payAllowances,
-  payInterest,
-  payOutAutomatically,
-  expireChallenges,
+  markMissed: markMissed.start,
+  extendSeries: extendSeries.start,
+  advanceEvents: advanceEvents.start,
+  payAllowances: payAllowances.start,
+  payInterest: payInterest.start,
+  payOutAutomatically: payOutAutomatically.start,
+  expireChallenges: expireChallenges.start,
   recheckPurchases,
   upgradeData,
 };

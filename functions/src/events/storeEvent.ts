@@ -5,8 +5,8 @@ import { nextEventReminderAt } from '../../../domain/events/eventReminders';
 import { paths } from '../../../domain/paths';
 import { keepingWaiting } from '../../../domain/reminders/timing';
 import { addDays } from '../../../domain/time/days';
-import { forEachDue } from '../core/forEachDue';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { todayIn, type HouseholdScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 
 export function storeEvent(
   scope: HouseholdScope,
@@ -35,15 +35,16 @@ export async function rescheduleEvents(scope: HouseholdScope): Promise<void> {
   for (const event of await recentEvents(scope)) storeEvent(scope, event, event);
 }
 
-export function advanceEvents(run: Run): Promise<void> {
-  const due = run.database.everywhere<FamilyEvent>('events').where('advanceAt', '<=', run.now);
-  return forEachDue(due, ({ id, householdId }) =>
-    transactIn(run, householdId, async (scope) => {
-      const event = await scope.transaction.get(paths.events(householdId), id);
-      if (event) storeEvent(scope, event, event);
-    }),
-  );
-}
+export const advanceEvents = spreadJob({
+  name: 'advanceEvents',
+  findDue: ({ database, now }) => [
+    database.everywhere<FamilyEvent>('events').where('advanceAt', '<=', now),
+  ],
+  work: eachInATransaction(async (scope, id) => {
+    const event = await scope.transaction.get(paths.events(scope.household.id), id);
+    if (event) storeEvent(scope, event, event);
+  }),
+});
 
 /** An event that is left to nobody goes, or it would turn into the whole family's. */
 export function takeOffEvent(scope: HouseholdScope, event: FamilyEvent, memberId: string): void {

@@ -14,15 +14,9 @@ import {
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { before } from '../../../domain/time/durations';
 import { endOfDay } from '../../../domain/time/zones';
-import { forEachDue } from '../core/forEachDue';
 import { requireMember } from '../core/members';
-import {
-  todayIn,
-  transactIn,
-  type CommandScope,
-  type HouseholdScope,
-  type Run,
-} from '../core/scope';
+import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 import { matching } from '../database/documents';
 import { appendLedgerEntry } from '../wallet/ledger';
 import { requirePremium } from './requirePremium';
@@ -111,22 +105,27 @@ export async function rescheduleChallenges({
   }
 }
 
-export function expireChallenges(run: Run): Promise<void> {
-  const due = run.database
-    .everywhere<Challenge>('challenges')
-    .where('status', '==', 'active')
-    .where('endsAt', '<=', before(run.now, LATE_TICKS_WAIT));
-  return forEachDue(due, ({ id, householdId }) =>
-    transactIn(run, householdId, async (scope) => {
-      const challenge = await scope.transaction.get(paths.challenges(householdId), id);
-      if (challenge?.status !== 'active' || closesAt(challenge) > run.now) return;
-      const submitted = await scope.transaction.list(
-        paths.occurrences(householdId),
-        matching({ assigneeId: challenge.memberId, status: 'submitted' }),
-      );
-      const awaitsReview = submitted.some((occurrence) => countsTowards(challenge, occurrence));
-      if (!awaitsReview)
-        scope.transaction.update(paths.challenges(householdId), id, { status: 'expired' });
-    }),
+async function expireIfOver(
+  { transaction, household, now }: HouseholdScope,
+  id: string,
+): Promise<void> {
+  const challenge = await transaction.get(paths.challenges(household.id), id);
+  if (challenge?.status !== 'active' || closesAt(challenge) > now) return;
+  const submitted = await transaction.list(
+    paths.occurrences(household.id),
+    matching({ assigneeId: challenge.memberId, status: 'submitted' }),
   );
+  const awaitsReview = submitted.some((occurrence) => countsTowards(challenge, occurrence));
+  if (!awaitsReview) transaction.update(paths.challenges(household.id), id, { status: 'expired' });
 }
+
+export const expireChallenges = spreadJob({
+  name: 'expireChallenges',
+  findDue: ({ database, now }) => [
+    database
+      .everywhere<Challenge>('challenges')
+      .where('status', '==', 'active')
+      .where('endsAt', '<=', before(now, LATE_TICKS_WAIT)),
+  ],
+  work: eachInATransaction(expireIfOver),
+});

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { isStale, quietUntil } from '../../../domain/reminders/timing';
-import { forEachDueGroup } from '../core/forEachDue';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { forEachHousehold, spreadJob } from '../core/spreadJob';
 import { isUncontested, matching } from '../database/documents';
 import type { Remindable, Reminder, ReminderKind } from './reminder';
 import { reminderKinds } from './reminderKinds';
@@ -72,14 +72,17 @@ export async function releaseHeldReminders(scope: HouseholdScope): Promise<void>
   }
 }
 
-export async function sendReminders(run: Run): Promise<void> {
-  const remindThoseWithDue = (collection: string): Promise<void> =>
-    forEachDueGroup(
-      run.database.everywhere<Remindable>(collection).where('remindAt', '<=', run.now),
-      ({ householdId }) => householdId,
-      async (householdId) =>
-        pushReminders(run, householdId, await takeDueReminders(run, householdId)),
-    );
-  // A household that fails in the first round must not keep the second from running.
-  await remindThoseWithDue('occurrences').finally(() => remindThoseWithDue('events'));
-}
+export const sendReminders = spreadJob({
+  name: 'sendReminders',
+  findDue: ({ database, now }) =>
+    ['events', 'occurrences'].map((name) =>
+      database.everywhere<Remindable>(name).where('remindAt', '<=', now),
+    ),
+  async work(run, share) {
+    // The next household does not wait for this one's pushes, however slow their service is.
+    const sending: Promise<void>[] = [];
+    await forEachHousehold(share, async (householdId) => {
+      sending.push(pushReminders(run, householdId, await takeDueReminders(run, householdId)));
+    }).finally(() => Promise.all(sending));
+  },
+});

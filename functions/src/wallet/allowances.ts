@@ -10,15 +10,9 @@ import {
   paydayChoice,
   type Allowance,
 } from '../../../domain/wallet/allowance';
-import { forEachDue } from '../core/forEachDue';
 import { requireMember } from '../core/members';
-import {
-  todayIn,
-  transactIn,
-  type CommandScope,
-  type HouseholdScope,
-  type Run,
-} from '../core/scope';
+import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 import { appendLedgerEntry } from './ledger';
 
 function store(
@@ -91,11 +85,10 @@ export async function rescheduleAllowances(scope: HouseholdScope): Promise<void>
     store(scope, allowance);
 }
 
-export function payAllowances(run: Run): Promise<void> {
-  const due = run.database.everywhere<Allowance>('allowances').where('payAt', '<=', run.now);
-  return forEachDue(due, ({ id, householdId }) =>
-    transactIn(run, householdId, async (scope) => {
-      await payDueAllowance(scope, id);
-    }),
-  );
-}
+export const payAllowances = spreadJob({
+  name: 'payAllowances',
+  findDue: ({ database, now }) => [
+    database.everywhere<Allowance>('allowances').where('payAt', '<=', now),
+  ],
+  work: eachInATransaction(payDueAllowance),
+});

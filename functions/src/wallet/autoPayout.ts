@@ -7,9 +7,9 @@ import { instantOf } from '../../../domain/time/zones';
 import { isPositive, negated, type Amount } from '../../../domain/wallet/amount';
 import { firstPayoutDay } from '../../../domain/wallet/autoPayout';
 import { autoPayoutId } from '../../../domain/wallet/wallet';
-import { forEachDue } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
-import { todayIn, transactIn, type HouseholdScope, type Run } from '../core/scope';
+import { todayIn, type HouseholdScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 import { notifyAfterCommit } from '../push/notify';
 import { payDueAllowance } from './allowances';
 import { loadFree } from './balance';
@@ -67,7 +67,10 @@ async function payOutIfDue(scope: HouseholdScope): Promise<void> {
   scheduleAutoPayout(scope, firstPayoutDay(todayIn(scope), autoPayoutDay));
 }
 
-export function payOutAutomatically(run: Run): Promise<void> {
-  const due = run.database.collection(paths.households).where('autoPayoutAt', '<=', run.now);
-  return forEachDue(due, ({ id }) => transactIn(run, id, payOutIfDue));
-}
+export const payOutAutomatically = spreadJob({
+  name: 'payOutAutomatically',
+  findDue: ({ database, now }) => [
+    database.collection(paths.households).where('autoPayoutAt', '<=', now),
+  ],
+  work: eachInATransaction(payOutIfDue),
+});

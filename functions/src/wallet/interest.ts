@@ -1,8 +1,8 @@
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
 import { permit } from '../../../domain/refusal';
-import { forEachDue } from '../core/forEachDue';
-import { transactIn, type CommandScope, type Run } from '../core/scope';
+import type { CommandScope } from '../core/scope';
+import { eachInATransaction, spreadJob } from '../core/spreadJob';
 import { requireChild } from './checks';
 import { changeWallet } from './ledger';
 
@@ -15,12 +15,13 @@ export async function setInterest(
   await changeWallet(scope, memberId, () => ({ interestPercent: percent }));
 }
 
-export function payInterest(run: Run): Promise<void> {
-  const due = run.database
-    .everywhere<{ id: string; householdId: string }>('wallets')
-    .where('interestAt', '<=', run.now);
+export const payInterest = spreadJob({
+  name: 'payInterest',
+  findDue: ({ database, now }) => [
+    database
+      .everywhere<{ id: string; householdId: string }>('wallets')
+      .where('interestAt', '<=', now),
+  ],
   // Even a change of nothing pays a wallet's interest, and starts its new month.
-  return forEachDue(due, ({ id, householdId }) =>
-    transactIn(run, householdId, (scope) => changeWallet(scope, id, () => ({}))),
-  );
-}
+  work: eachInATransaction((scope, id) => changeWallet(scope, id, () => ({}))),
+});

@@ -1,0 +1,57 @@
+import { range } from '../../domain/collections';
+import { followUpsPath } from '../../functions/src/core/followUps';
+import { crowdDueAtSix } from '../support/crowd';
+import { eventually } from '../support/eventually';
+import { privateStage, writeAll } from '../support/scenes';
+import { captureServerLog } from '../support/serverLog';
+import { withLateTriggers } from '../support/triggers';
+
+const stage = privateStage();
+
+async function crowdAtSix(size: number) {
+  await crowdDueAtSix(stage, size);
+  stage.setTime('2027-02-01T18:00Z');
+  const reached: string[] = [];
+  const sender = {
+    async send(token: string) {
+      reached.push(token);
+      return 'sent' as const;
+    },
+  };
+  stage.server.gateways.pushSenders = { ios: sender, android: sender };
+  return reached;
+}
+
+test('of 203 households, the job reminds three and the trigger the others', async () => {
+  const reached = await crowdAtSix(203);
+  const fire = await withLateTriggers(stage, () => stage.runJob('sendReminders'));
+  expect(reached).toHaveLength(3);
+  await fire();
+  expect(reached.sort()).toEqual(
+    range(203)
+      .map((index) => `home-${index}`)
+      .sort(),
+  );
+});
+
+test('a job whose trigger is far behind hands out no more', async () => {
+  await crowdAtSix(200);
+  const shares = range(50).map((index) => ({ id: `share-${index}`, name: 'sendReminders' }));
+  await writeAll(stage, followUpsPath, shares);
+  const log = captureServerLog();
+  await withLateTriggers(stage, () => stage.runJob('sendReminders'));
+  expect(await stage.database.list(followUpsPath)).toHaveLength(50);
+  expect(log).toEqual(['sendReminders is behind']);
+});
+
+test('fifteen iPhones whose service hangs keep no Android phone waiting', async () => {
+  const reached = await crowdAtSix(30);
+  let answer = (_delivery: 'sent') => {};
+  const hanging = new Promise<'sent'>((resolve) => (answer = resolve));
+  stage.server.gateways.pushSenders.ios = { send: () => hanging };
+
+  const running = stage.runJob('sendReminders');
+  await eventually(() => expect(reached).toHaveLength(15));
+  answer('sent');
+  await running;
+});
