@@ -1,5 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
+import { range } from '../../domain/collections';
 import { createApnsSender } from '../../functions/src/gateways/apns';
+import { failingFast } from '../../functions/src/gateways/failFast';
 import { createFcmSender } from '../../functions/src/gateways/fcm';
 import { jsonServer } from '../support/loopbackServer';
 import { apnsServer } from '../support/outside/apnsServer';
@@ -104,5 +106,36 @@ describe('APNs', () => {
     [503, 'ServiceUnavailable'],
   ])('fails on %s without blaming the token', async (status, reason) => {
     await expect(sendThrough(status, reason)).rejects.toThrow(`APNs answered ${status}`);
+  });
+});
+
+describe('a service that keeps failing', () => {
+  async function afterFailures(count: number) {
+    const send = jest.fn().mockRejectedValue(new Error('Timed out'));
+    const sender = failingFast({ send });
+    async function reachingItOf(pushesAtOnce: number) {
+      send.mockClear();
+      await Promise.allSettled(range(pushesAtOnce).map(() => sender.send('device', notification)));
+      return send.mock.calls.length;
+    }
+    await reachingItOf(count);
+    return { send, reachingItOf };
+  }
+
+  test('is still sent every push after nine failures', async () => {
+    const { reachingItOf } = await afterFailures(9);
+    expect(await reachingItOf(5)).toBe(5);
+  });
+
+  test('is sent one push at a time after ten', async () => {
+    const { reachingItOf } = await afterFailures(10);
+    expect(await reachingItOf(5)).toBe(1);
+  });
+
+  test('is sent every push again once it has taken one', async () => {
+    const { send, reachingItOf } = await afterFailures(10);
+    send.mockResolvedValue('sent');
+    await reachingItOf(1);
+    expect(await reachingItOf(5)).toBe(5);
   });
 });

@@ -1,6 +1,7 @@
 import { settings } from '../settings';
 import { createApnsSender } from './apns';
 import { createAppStore } from './appStore';
+import { failingFast } from './failFast';
 import { createFcmSender } from './fcm';
 import type { Gateways } from './gateways';
 import { createSmtpMailer } from './mail';
@@ -63,8 +64,8 @@ export function createRealGateways(vendors: Vendors): Gateways {
     },
     mailer: { send: async (mail) => mailer().send(mail) },
     pushSenders: {
-      android: { send: async (token, notification) => fcm().send(token, notification) },
-      ios: { send: async (token, notification) => apns().send(token, notification) },
+      android: failingFast({ send: (token, notification) => fcm().send(token, notification) }),
+      ios: failingFast({ send: (token, notification) => apns().send(token, notification) }),
     },
     stores: {
       android: { lookUp: async (receipt) => playStore().lookUp(receipt) },

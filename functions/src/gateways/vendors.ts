@@ -1,6 +1,7 @@
 import type { ProviderOptions } from '@parse/node-apn';
 import { JWT } from 'google-auth-library';
 import type { ServiceAccountKey } from '../settings';
+import { GATEWAY_TIMEOUT } from './gateways';
 
 /** How Apple and Google are reached, which is the same for every deployment. */
 export interface Vendors {
@@ -20,7 +21,12 @@ export const vendors: Vendors = {
   playStoreUrl: 'https://androidpublisher.googleapis.com',
   fcmUrl: 'https://fcm.googleapis.com',
   signInToGoogle(key, scope) {
-    const client = new JWT({ email: key.client_email, key: key.private_key, scopes: scope });
+    const client = new JWT({
+      email: key.client_email,
+      key: key.private_key,
+      scopes: scope,
+      transporterOptions: { timeout: GATEWAY_TIMEOUT },
+    });
     return async () => (await client.getAccessToken()).token ?? '';
   },
 };
