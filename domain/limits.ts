@@ -21,6 +21,8 @@ export const limits = {
   eventDays: 60,
   deletedDaysPerEvent: 500,
   dishes: 100,
+  feedChores: 5000,
+  feedEventDays: 1000,
   rewards: 50,
   goalsPerChild: 10,
   waitingRequestsPerMember: 20,

@@ -136,6 +136,7 @@ test.each([
 test.each([
   `${HOME}/pins/child`,
   `${HOME}/receipts/owner_one`,
+  `${HOME}/feedCopies/owner`,
   'calendarTokens/one',
   'codes/one',
   'signInCodes/one',

@@ -135,6 +135,7 @@ export const documents: Record<string, object> = {
   ...chat('unlinked', 'deleted', ['owner', 'unlinkedParent']),
   [`${HOME}/pins/child`]: { hash: 'secret' },
   [`${HOME}/receipts/owner_one`]: { callerId: 'owner' },
+  [`${HOME}/feedCopies/owner`]: { packedContents: 'secret' },
   'calendarTokens/one': { memberId: 'owner' },
   'codes/one': { createdBy: 'owner' },
   'signInCodes/one': { hash: 'secret' },

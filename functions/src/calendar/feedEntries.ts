@@ -1,29 +1,28 @@
 import { ICalEventTransparency, type ICalEventData } from 'ical-generator';
-import type { Occurrence } from '../../../domain/chores/occurrence';
+import { keyOfOccurrence } from '../../../domain/chores/occurrence';
 import { timesOf, type EventDay } from '../../../domain/events/eventDays';
 import { addDays, utcMidnight } from '../../../domain/time/days';
 import { after, MINUTE } from '../../../domain/time/durations';
 import type { Translate } from '../../../domain/words/translator';
+import type { FeedChore } from './feedChore';
 
 const CHORE_LENGTH = 15 * MINUTE;
-
-export const listedStatuses = ['open', 'submitted', 'approved', 'missed', 'taken'] as const;
 
 /** iCalendar text may hold no control character but a tab and an escaped line break. */
 export function asText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
 }
 
-export function choreEntry(occurrence: Occurrence, t: Translate): ICalEventData | null {
-  const { householdId, choreId, plannedFor, title, dueAt } = occurrence;
-  const status = listedStatuses.find((listed) => listed === occurrence.status);
-  if (!status) return null;
+export function choreEntry(chore: FeedChore, householdId: string, t: Translate): ICalEventData {
+  const { isOneOff, title, status } = chore;
+  const { choreId, plannedFor } = keyOfOccurrence(chore.id);
   // A one-off has always gone by this id, which calendars have stored.
-  const id = occurrence.kind === 'oneOff' ? `${choreId}_${plannedFor}` : occurrence.id;
+  const id = isOneOff ? `${choreId}_${plannedFor}` : chore.id;
+  const start = new Date(chore.dueAt);
   return {
     id: `${id}@${householdId}.chorelark`,
-    start: dueAt,
-    end: after(dueAt, CHORE_LENGTH),
+    start,
+    end: after(start, CHORE_LENGTH),
     summary: asText(title),
     description: t(`calendar.statuses.${status}`),
     // A chore should not make anyone look busy.

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { CommandInput } from '../../../domain/commands';
 import { looksAfter } from '../../../domain/family/member';
 import type { Path } from '../../../domain/paths';
@@ -8,10 +8,12 @@ import type { CommandScope, HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
 
 /** Its id is the secret in the feed's URL. */
-interface FeedToken {
+export interface FeedToken {
   id: string;
   householdId: string;
   memberId: string;
+  /** Changes with the household's events. An older token has none until then. */
+  version?: string;
 }
 
 export const feedTokensPath: Path<FeedToken> = 'calendarTokens';
@@ -27,6 +29,12 @@ export function revokeFeed(
   return transaction.deleteMatching(feedTokensPath, { householdId: household.id, memberId });
 }
 
+/** Has each of the household's feeds read its events again. */
+export async function outdateFeeds({ transaction, household }: HouseholdScope): Promise<void> {
+  const tokens = await transaction.list(feedTokensPath, matching({ householdId: household.id }));
+  for (const { id } of tokens) transaction.update(feedTokensPath, id, { version: randomUUID() });
+}
+
 /** A member has no feed until someone first asks for it. */
 export async function getCalendarFeed(
   scope: CommandScope,
@@ -37,7 +45,7 @@ export async function getCalendarFeed(
   const owner = { householdId: household.id, memberId };
   const [existing] = await transaction.list(feedTokensPath, matching(owner));
   const token = existing?.id ?? randomBytes(24).toString('hex');
-  if (!existing) transaction.set(feedTokensPath, { ...owner, id: token });
+  if (!existing) transaction.set(feedTokensPath, { ...owner, id: token, version: randomUUID() });
   return { url: `${gateways.calendarFeedUrl}/${token}.ics` };
 }
 

@@ -1,18 +1,16 @@
-import ical, { type ICalEventData } from 'ical-generator';
-import { DAYS_AHEAD } from '../../../domain/chores/planning/plan';
-import { EVERYONE, isEventFor } from '../../../domain/events/event';
-import { eventDaysIn } from '../../../domain/events/eventDays';
-import { paths } from '../../../domain/paths';
-import { addDays } from '../../../domain/time/days';
-import { inPresentFormat } from '../../../domain/upgrade/format1';
+import ical, { foldLines, ICalEvent, type ICalEventData } from 'ical-generator';
+import { sortBy } from '../../../domain/collections';
+import type { EventRule } from '../../../domain/events/event';
+import { eventDaysIn, lastDayOf, type EventDay } from '../../../domain/events/eventDays';
+import { limits } from '../../../domain/limits';
 import { translatorFor, type Translate } from '../../../domain/words/translator';
 import { localeOf } from '../core/locale';
 import { todayIn, type Run } from '../core/scope';
-import { asText, choreEntry, eventEntry, listedStatuses } from './feedEntries';
-import { feedTokensPath, tokenInPath } from './feedTokens';
+import { feedContents } from './feedCopies';
+import { asText, choreEntry, eventEntry } from './feedEntries';
+import { startFetch, type FeedFetch } from './feedFetch';
 
-const DAYS_BACK = 30;
-/** Each fetch reads every event, so calendars are asked to come back only four times a day. */
+/** How soon a calendar is asked to come back. */
 const REFRESH_SECONDS = 6 * 60 * 60;
 
 /** A calendar must hold at least one component, so an empty one gets this. */
@@ -29,51 +27,39 @@ const UTC_ZONE = [
 
 function calendarText(memberName: string, events: ICalEventData[], t: Translate): string {
   const name = t('calendar.name', { name: asText(memberName).replace(/[\s\\;,]+/g, ' ') });
-  const text = ical({
-    name,
-    prodId: '//Chorelark//Chores//EN',
-    ttl: REFRESH_SECONDS,
-    events,
-  }).toString();
+  const calendar = ical({ name, prodId: '//Chorelark//Chores//EN', ttl: REFRESH_SECONDS });
+  // One at a time, as folding a whole calendar takes twenty times its size in memory.
+  const entries = events.map((event) => foldLines(new ICalEvent(event, calendar).toString()));
   const ending = [...(events.length === 0 ? UTC_ZONE : []), 'END:VCALENDAR', ''];
-  return text.replace(/END:VCALENDAR\s*$/, ending.join('\r\n'));
+  return (
+    calendar.toString().replace(/END:VCALENDAR\s*$/, '') + entries.join('') + ending.join('\r\n')
+  );
+}
+
+/** Past the limit, the days that are over give way, and then those furthest ahead. */
+function listedEventDays(fetch: FeedFetch, events: EventRule[]): EventDay[] {
+  const days = eventDaysIn(events, fetch.from, fetch.through);
+  if (days.length <= limits.feedEventDays) return days;
+  const today = todayIn(fetch);
+  return days.filter((one) => lastDayOf(one) >= today).slice(0, limits.feedEventDays);
 }
 
 /** The feed at this URL path, or null if its token is unknown or has been reset. */
-export async function renderFeed({ database, now }: Run, path: string): Promise<string | null> {
-  const token = tokenInPath(path);
-  const feed = token === null ? null : await database.get(feedTokensPath, token);
-  if (!feed) return null;
-  const [household, member] = await Promise.all([
-    database.get(paths.households, feed.householdId),
-    database.get(paths.members(feed.householdId), feed.memberId),
-  ]);
-  if (!household || !member?.active) return null;
-
-  const today = todayIn({ household, now });
-  const [from, through] = [addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)];
-  const [occurrences, events] = await Promise.all([
-    database.list(paths.occurrences(household.id), (query) =>
-      query
-        .where('assigneeId', '==', member.id)
-        .where('status', 'in', listedStatuses)
-        .where('dueDate', '>=', from)
-        .where('dueDate', '<=', through),
-    ),
-    database.list(paths.events(household.id), (query) =>
-      query
-        .where('audienceIds', 'array-contains-any', [member.id, EVERYONE])
-        .where('endsOn', '>=', from)
-        .where('dueDate', '<=', through)
-        .orderBy('endsOn'),
-    ),
-  ]);
+export async function renderFeed(run: Run, path: string): Promise<string | null> {
+  const fetch = await startFetch(run, path);
+  if (!fetch) return null;
+  const { household, member, through, now } = fetch;
+  const { chores, events } = await feedContents(fetch);
 
   const t = translatorFor(localeOf(member).language);
-  const theirs = events.filter((event) => isEventFor(event, member.id));
+  const listedChores = sortBy(
+    chores.filter(({ dueDate }) => dueDate <= through),
+    ({ dueDate }) => dueDate,
+    ({ id }) => id,
+  );
   const entries = [
-    ...occurrences.flatMap((occurrence) => choreEntry(inPresentFormat(occurrence), t) ?? []),
-    ...eventDaysIn(theirs, from, through).map((one) => eventEntry(one, household.timeZone)),
+    ...listedChores.map((chore) => choreEntry(chore, household.id, t)),
+    ...listedEventDays(fetch, events).map((one) => eventEntry(one, household.timeZone)),
   ];
   return calendarText(
     member.displayName,

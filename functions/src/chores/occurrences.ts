@@ -5,6 +5,7 @@ import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { latestById } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
+import { stampedForFeeds } from '../calendar/feedChore';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { matching, type Narrowing } from '../database/documents';
 
@@ -80,6 +81,6 @@ export function writeOccurrence(
     occurrence.status === 'approved' ? (occurrence.paidIn ?? household.currency) : null;
   transaction.set(
     paths.occurrences(household.id),
-    withLookups({ ...occurrence, paidIn }, household.timeZone, now),
+    stampedForFeeds(withLookups({ ...occurrence, paidIn }, household.timeZone, now), now),
   );
 }

@@ -8,6 +8,7 @@ import { paths } from '../../../domain/paths';
 import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import { nextScheduledDay } from '../../../domain/schedule/calendar';
 import { scheduleFields } from '../../../domain/schedule/schedule';
+import { outdateFeeds } from '../calendar/feedTokens';
 import { requireMembers } from '../core/members';
 import type { CommandScope } from '../core/scope';
 import { storeEvent } from './storeEvent';
@@ -59,6 +60,7 @@ export async function deleteEventDay(
   input: CommandInput<'deleteEventDay'>,
 ): Promise<void> {
   await skipDay(scope, input);
+  await outdateFeeds(scope);
 }
 
 export async function saveEvent(
@@ -79,6 +81,7 @@ export async function saveEvent(
     throw new Refusal('endsBeforeStart', { field: 'lastDay' });
   // A changed day takes over from its series, with any reminder that was waiting.
   storeEvent(scope, event, earlier ?? (replaces && (await skipDay(scope, replaces))));
+  await outdateFeeds(scope);
 }
 
 export async function deleteEvent(
@@ -87,4 +90,5 @@ export async function deleteEvent(
 ): Promise<void> {
   await requireEditableEvent(scope, eventId);
   scope.transaction.delete(paths.events(scope.household.id), eventId);
+  await outdateFeeds(scope);
 }

@@ -3,6 +3,8 @@ import { shownStatuses } from '../../../domain/chores/occurrence';
 import { without } from '../../../domain/collections';
 import type { Member } from '../../../domain/family/member';
 import { paths, type Identified, type Path } from '../../../domain/paths';
+import { stampedForFeeds } from '../calendar/feedChore';
+import { eraseFeedCopies } from '../calendar/feedCopies';
 import { forEachDue } from '../core/forEachDue';
 import { receiptsPath } from '../core/receipts';
 import { transact, transactIn, type Run } from '../core/scope';
@@ -49,11 +51,12 @@ function withReplaced(value: unknown, oldId: string, newId: string): unknown {
   );
 }
 
-async function replaceIdIn(
+async function replaceIdIn<Document extends Identified>(
   run: Run,
-  path: Path<Identified>,
+  path: Path<Document>,
   oldId: string,
   newId: string,
+  finish = (document: Document): Document => document,
 ): Promise<void> {
   for await (const page of pagesOf(run.database.collection(path))) {
     const ids = page
@@ -64,7 +67,7 @@ async function replaceIdIn(
       for (const document of await transaction.getAll(path, ids)) {
         // The id of an occurrence that they gave away holds theirs.
         if (document.id.includes(oldId)) transaction.delete(path, document.id);
-        transaction.set(path, withReplaced(document, oldId, newId) as Identified);
+        transaction.set(path, finish(withReplaced(document, oldId, newId) as Document));
       }
     });
   }
@@ -78,7 +81,11 @@ export async function eraseTraces(run: Run, { id: memberId, householdId }: Membe
   await eraseFromPastEvents(run, householdId, memberId);
   // The same on a second try, so that a ledger entry still leads to its occurrence.
   const nobodysId = digestOf(`erased ${householdId} ${memberId}`).slice(0, 32);
-  for (const path of [paths.chores, paths.occurrences, paths.events, paths.ledger, receiptsPath]) {
-    await replaceIdIn(run, path(householdId), memberId, nobodysId);
+  for (const path of [paths.chores, paths.events, paths.ledger, receiptsPath]) {
+    await replaceIdIn<Identified>(run, path(householdId), memberId, nobodysId);
   }
+  await replaceIdIn(run, paths.occurrences(householdId), memberId, nobodysId, (occurrence) =>
+    stampedForFeeds(occurrence, run.now),
+  );
+  await eraseFeedCopies(run, householdId);
 }

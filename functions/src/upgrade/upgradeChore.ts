@@ -9,6 +9,7 @@ import {
 } from '../../../domain/upgrade/format1';
 import type { Surroundings } from '../../../domain/upgrade/upgrading';
 import { upgradeOfChore } from '../../../domain/upgrade/wholeChore';
+import { stampedForFeeds } from '../calendar/feedChore';
 import type { Database } from '../database/database';
 import { pagesOf } from '../database/pages';
 
@@ -61,14 +62,17 @@ export async function upgradeChore(
       // Read again, as a reminder, an erasure or another upgrade may have come between.
       const current = await transaction.getAll(occurrences, ids);
       for (const one of current.filter(isFormat1Occurrence))
-        transaction.set(occurrences, { ...convert(one), paidIn: paidIn(one) });
+        transaction.set(
+          occurrences,
+          stampedForFeeds({ ...convert(one), paidIn: paidIn(one) }, surroundings.now),
+        );
     });
   }
 
   await database.transact(async (transaction) => {
     const current = await transaction.get(chores, old.id);
     if (!current || !isFormat1Chore(current)) return;
-    for (const skip of skips) transaction.set(occurrences, skip);
+    for (const skip of skips) transaction.set(occurrences, stampedForFeeds(skip, surroundings.now));
     transaction.set(chores, chore);
   });
 }
