@@ -11,7 +11,7 @@ import { deleteAccount } from './accounts/deleteAccount';
 import { reportError } from './accounts/reportError';
 import { requestSignInCode } from './accounts/signInCodes';
 import { forgetPhone, signOutElsewhere } from './accounts/signingOut';
-import { renderFeed } from './calendar/renderFeed';
+import { serveFeed } from './calendar/serveFeed';
 import { announceMessage } from './chats/announceMessage';
 import type { Run, Server, SignIn } from './core/scope';
 import { networkAddressOf, rethrowForApp, signInOf } from './dispatch/callable';
@@ -78,12 +78,7 @@ export function createFunctions(getServer: () => Server) {
     getCharts: forSignedIn(getCharts),
     exportHistory: forSignedIn(exportHistory),
 
-    calendarFeed: onRequest(async (request, response) => {
-      const feed = await renderFeed(startRun(), request.path);
-      response.set('Cache-Control', 'private, no-store');
-      if (feed === null) response.sendStatus(404);
-      else response.type('text/calendar').send(feed);
-    }),
+    calendarFeed: onRequest((request, response) => serveFeed(startRun(), request, response)),
 
     announceMessage: onDocumentCreated(
       {

@@ -29,3 +29,26 @@ test('Android shares the link, and says what to do with it', async () => {
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^http/) });
   expect(phone.shows(/^Google Calendar can only add a link on a computer/)).toBe(true);
 });
+
+describe('a calendar that sends the ETag of its last fetch', () => {
+  async function fetchedOnce() {
+    const jo = await stage.createHome();
+    const choreId = await jo.saveChore([jo]);
+    const { url } = await jo.send('getCalendarFeed', { memberId: jo.id });
+    const headers = { 'If-None-Match': (await fetch(url)).headers.get('ETag')! };
+    return { jo, choreId, nextStatus: async () => (await fetch(url, { headers })).status };
+  }
+
+  test('gets 304 until something changes', async () => {
+    const { jo, choreId, nextStatus } = await fetchedOnce();
+    expect(await nextStatus()).toBe(304);
+    await jo.tick(choreId);
+    expect(await nextStatus()).toBe(200);
+  });
+
+  test('gets 404 once the link is reset', async () => {
+    const { jo, nextStatus } = await fetchedOnce();
+    await jo.send('resetCalendarFeed', { memberId: jo.id });
+    expect(await nextStatus()).toBe(404);
+  });
+});
