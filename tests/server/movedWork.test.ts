@@ -85,3 +85,15 @@ describe('rejected work', () => {
     expect(occurrences).toMatchObject([{ dueDate: '2027-02-14', status: 'open', note: 'Again' }]);
   });
 });
+
+test('Mia’s offline tick of a day that she was given counts, though work done in advance skips it', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const mia = await jo.addChild('Mia');
+  const choreId = await jo.saveChore([sam], { repeat: 'weekly', dueDate: '2027-02-06' });
+  const saturday = sam.occurrence(choreId, '2027-02-06');
+  await jo.send('reassignOccurrence', { ...saturday, assigneeId: mia.id });
+  await jo.send('saveChore', { choreId, dueDate: '2027-02-07' });
+  await sam.tick(choreId, '2027-02-07');
+  await jo.send('saveChore', { choreId, dueDate: '2027-02-06' });
+  expect(await mia.send('tickChore', saturday)).toMatchObject({ status: 'submitted' });
+});

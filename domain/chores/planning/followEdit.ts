@@ -42,9 +42,13 @@ function skipsForWorkDoneAhead(
       one.plannedDay > from &&
       nextScheduledDay(calendar, one.plannedDay) !== one.plannedDay,
   );
-  return stranded.map((one) =>
-    skipped(vacant(planning, { ...slotOf(one), plannedDay, carriedThrough: null }), now),
-  );
+  return stranded.map((one) => {
+    const first = vacant(planning, { ...slotOf(one), plannedDay, carriedThrough: plannedDay });
+    // That day may have been planned before, and someone's tick for it may be waiting on a phone.
+    const { holderIds, doneSteps, rejections } =
+      existing.find(({ id }) => id === first.id) ?? first;
+    return skipped({ ...first, holderIds, doneSteps, rejections }, now);
+  });
 }
 
 /** The few cases in which a new schedule changes what people decided. Planning then does the rest. */
