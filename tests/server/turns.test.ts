@@ -128,3 +128,10 @@ test('Sam’s offline tick counts as the first turn of a chore that has just bec
   await sam.tick(choreId);
   expect(await rotaOf(jo, choreId, 3)).toBe('S M S');
 });
+
+test('a day that both had before the rota is nobody’s turn, whoever does it', async () => {
+  const { jo, sam, choreId } = await samThenMia({ sharing: 'each', dueTime: '08:00' });
+  await sam.tick(choreId);
+  await jo.send('saveChore', { choreId, sharing: 'turns' });
+  expect(await rotaOf(jo, choreId, 4)).toBe('MS S M S');
+});

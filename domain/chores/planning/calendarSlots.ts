@@ -56,9 +56,11 @@ function dealDay(
   return hasChangedHands ? hadIt : union(hadIt, atHome);
 }
 
-/** Whose turn a held day counts as. A race from before the rota is nobody's. */
+/** Whose turn a held day counts as. A day that several had before the rota is nobody's. */
 function heldTurn(held: Occurrence[]): string | undefined {
-  const turns = held.filter(({ sharing }) => sharing !== 'firstCome');
+  const turns = held.filter(
+    ({ sharing }) => sharing === 'turns' || (sharing === 'each' && held.length === 1),
+  );
   return (turns.find(isDone) ?? turns[0])?.plannedFor;
 }
 
