@@ -5,7 +5,7 @@ import type { Schedule } from '../schedule/schedule';
 import { earlierDay, type Day, type Weekday } from '../time/days';
 import type { Time } from '../time/zones';
 import { isZero, sum, toAmount, units, type Amount, type Unit } from '../wallet/amount';
-import { isFinished, type Occurrence, type Slot } from './occurrence';
+import { isDone, isFinished, type Occurrence, type Slot } from './occurrence';
 import type { Step } from './steps';
 
 export const sharings = ['each', 'turns', 'firstCome'] as const;
@@ -114,10 +114,12 @@ export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {
   return repeat === 'afterDone' ? repeat : 'calendar';
 }
 
+/** Whoever has a one-off left to do or, once it is finished, whoever did it. */
 export function placementsOf(occurrences: readonly Occurrence[]): Placement[] {
-  return occurrences
-    .filter((one) => one.kind === 'oneOff' && !isFinished(one))
-    .map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate }));
+  const oneOffs = occurrences.filter(({ kind }) => kind === 'oneOff');
+  const unfinished = oneOffs.filter((one) => !isFinished(one));
+  const placed = unfinished.length > 0 ? unfinished : oneOffs.filter(isDone);
+  return placed.map(({ assigneeId, dueDate }) => ({ assigneeId, dueDate }));
 }
 
 /**

@@ -1,5 +1,13 @@
+import { placementsOf, type Chore } from '../../../domain/chores/chore';
 import { reopened, taken, withdrawn } from '../../../domain/chores/lifecycle';
-import { isDone, isFinished, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
+import {
+  isChangedByHand,
+  isDone,
+  isFinished,
+  isUndone,
+  type Occurrence,
+} from '../../../domain/chores/occurrence';
+import { sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
@@ -46,20 +54,33 @@ async function replanWith(
   for (const occurrence of changed.filter(isUndone)) writeOccurrence(scope, withdrawn(occurrence));
 }
 
-/** Finished work starts its chore's next round, or may be the end of its one-off. */
+async function oneOffStanding(
+  scope: HouseholdScope,
+  chore: Chore,
+): Promise<Pick<Chore, 'archived' | 'placements'>> {
+  const work = sortBy(await trackedOccurrences(scope, chore), ({ plannedFor }) =>
+    chore.assigneeIds.indexOf(plannedFor),
+  );
+  return { archived: work.every(isFinished), placements: placementsOf(work) };
+}
+
+/** Finished work starts its chore's next round, or may be the end of its chore. */
 export async function followFinishedWork(
   scope: HouseholdScope,
   occurrence: Occurrence,
 ): Promise<void> {
   // The commonest tick reads nothing more.
-  if (occurrence.kind === 'calendar' || !isFinished(occurrence)) return;
+  const isAsScheduled = occurrence.kind === 'calendar' && !isChangedByHand(occurrence);
+  if (isAsScheduled || !isFinished(occurrence)) return;
   const chore = await requireChore(scope, occurrence.choreId);
   if (chore.archived) return;
 
   if (chore.repeat === 'afterDone')
-    await planChore(scope, { ...chore, plannedFrom: todayIn(scope) }, { changed: [occurrence] });
-  if (chore.repeat === 'none' && (await trackedOccurrences(scope, chore)).every(isFinished))
-    scope.transaction.update(paths.chores(chore.householdId), chore.id, { archived: true });
+    return planChore(scope, { ...chore, plannedFrom: todayIn(scope) }, { changed: [occurrence] });
+  // A moved day can outlast its series, which the job archives at its next look.
+  const changes =
+    chore.repeat === 'none' ? await oneOffStanding(scope, chore) : { extendAt: scope.now };
+  scope.transaction.update(paths.chores(chore.householdId), chore.id, changes);
 }
 
 /** Stores a member's change of an occurrence's status, with all that follows from it. */
@@ -85,5 +106,5 @@ export async function changeStatus(
   }
 
   if (upsetsPlan) await replanWith(scope, after.choreId, changed);
-  else await followFinishedWork(scope, after);
+  else await followFinishedWork(scope, changed.find(isFinished) ?? after);
 }
