@@ -3,12 +3,10 @@ import { HOME_ZONE, type Person } from '../../../dev/stage/person';
 import type { Stage } from '../../../dev/stage/stage';
 import {
   hasOpened,
-  isDone,
   isUndone,
   isWithdrawn,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
-import { sharesSlot } from '../../../domain/chores/planning/plan';
 import { sortBy } from '../../../domain/collections';
 import type { CommandDraft, CommandName } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
@@ -18,7 +16,7 @@ import { dayAt } from '../../../domain/time/zones';
 import { outcomeOf } from '../outcomes';
 import { waitUntil } from '../scenes';
 import { choreOf, storedIn } from '../stored';
-import { brokenPromises, type Snapshot } from './promises';
+import { brokenPromises, isDoneAlready, type Snapshot } from './promises';
 import type { Form, Life, Name, Step } from './steps';
 
 type Trip = Pick<Extract<Step, { kind: 'saveTrip' }>, 'who' | 'startsIn' | 'nights'>;
@@ -31,7 +29,7 @@ export class ChoreLife {
   /** The kind of each step that the server carried out. */
   readonly carriedOut: string[] = [];
   private readonly choreId = randomUUID();
-  private readonly tickedIds = new Set<string>();
+  private readonly doers = new Map<string, string>();
   /** Occurrences as they were on the phones that ticked them offline. */
   private waitingTicks: Occurrence[] = [];
   private timeZone = HOME_ZONE;
@@ -105,12 +103,12 @@ export class ChoreLife {
         );
       case 'reject':
         return this.withOne(step, isSubmitted, ({ id }) => {
-          this.tickedIds.delete(id);
+          this.doers.delete(id);
           return this.send('reviewChore', { occurrenceId: id, verdict: 'reject' });
         });
       case 'takeBack':
         return this.withOne(step, isSubmitted, ({ id }) => {
-          this.tickedIds.delete(id);
+          this.doers.delete(id);
           return this.send('takeBackTick', { occurrenceId: id });
         });
       case 'wait':
@@ -184,20 +182,15 @@ export class ChoreLife {
       (one) => one.id !== id || one.assigneeId !== assigneeId,
     );
     const doer = Object.values(this.family).find((person) => person.id === assigneeId)!;
-    const outcome = await outcomeOf(doer.send('tickChore', { occurrenceId: id }));
+    const outcome = await outcomeOf(
+      doer.send('tickChore', { occurrenceId: id, doneBy: assigneeId }),
+    );
 
-    if (outcome === 'done') this.tickedIds.add(id);
-    else if (!this.isDoneAlready(id)) throw new Error(`A tick was dropped: ${outcome}`);
-    return outcome;
-  }
-
-  private isDoneAlready(occurrenceId: string) {
     const { occurrences } = this.stored;
-    const ticked = occurrences.find(({ id }) => id === occurrenceId)!;
-    // A one-off that has been a series in between has had more than one planned day.
-    const isRival = (other: Occurrence) =>
-      ![ticked.sharing, other.sharing].includes('each') && sharesSlot(ticked, other);
-    return occurrences.some((other) => isDone(other) && (other === ticked || isRival(other)));
+    const found = occurrences.find((one) => one.id === id)!;
+    if (outcome === 'done') this.doers.set(id, assigneeId);
+    else if (!isDoneAlready(found, occurrences)) throw new Error(`A tick was dropped: ${outcome}`);
+    return outcome;
   }
 
   private async onShow() {
@@ -226,7 +219,7 @@ export class ChoreLife {
         ({ plannedFor }) => memberIds.indexOf(plannedFor),
       ),
       ledger,
-      tickedIds: [...this.tickedIds],
+      doers: this.doers,
       today: this.dayIn(0),
     };
   }

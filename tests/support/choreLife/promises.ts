@@ -15,8 +15,8 @@ export interface Snapshot {
   chore: Chore;
   occurrences: Occurrence[];
   ledger: LedgerEntry[];
-  /** Those whose tick was accepted, and not rejected or taken back since. */
-  tickedIds: string[];
+  /** By occurrence: whose tick was accepted, and not rejected or taken back since. */
+  doers: ReadonlyMap<string, string>;
   today: Day;
 }
 
@@ -27,6 +27,14 @@ export function isSameWork(first: Occurrence, second: Occurrence) {
   if (first.id === second.id) return true;
   if (first.sharing === 'each' || second.sharing === 'each') return false;
   return first.plannedDay === second.plannedDay;
+}
+
+/** Whether a tick comes too late, as the work is done: here, or by a rival for it. */
+export function isDoneAlready(ticked: Occurrence, ofChore: Occurrence[]) {
+  // A one-off that has been a series in between has had more than one planned day.
+  const isRival = (other: Occurrence) =>
+    ![ticked.sharing, other.sharing].includes('each') && sharesSlot(ticked, other);
+  return ofChore.some((other) => isDone(other) && (other.id === ticked.id || isRival(other)));
 }
 
 function canBeFound(occurrence: Occurrence, { chore, today }: Snapshot) {
@@ -52,8 +60,10 @@ function hasWinners({ occurrences }: Snapshot) {
     .every((one) => occurrences.some((other) => isDone(other) && sharesSlot(one, other)));
 }
 
-function keepsTicks({ occurrences, tickedIds }: Snapshot) {
-  return isEqual(idsOf(occurrences.filter(isDone)), [...tickedIds].sort());
+function keepsTicks({ occurrences, doers }: Snapshot) {
+  return occurrences.every(
+    (one) => doers.get(one.id) === (isDone(one) ? one.assigneeId : undefined),
+  );
 }
 
 function hasOneRound(snapshot: Snapshot) {
