@@ -22,6 +22,13 @@ export type ChoreFields = Partial<TypedInput<'saveChore'>>;
 /** A Monday morning in London, where the test households live. */
 const MONDAY_MORNING = '2027-02-01T09:00:00Z';
 
+export async function eraseProject(projectId: string) {
+  await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    { method: 'DELETE' },
+  );
+}
+
 /** For a file of server tests: a project of its own, as a job sees every household. */
 export function privateStage({ keepsData = false } = {}) {
   const projectId = `demo-${randomUUID().slice(0, 8)}`;
@@ -31,10 +38,7 @@ export function privateStage({ keepsData = false } = {}) {
     if (keepsData) return;
     stage.setTime(MONDAY_MORNING);
     stage.server.gateways = createStandIns(stage.database);
-    await fetch(
-      `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-      { method: 'DELETE' },
-    );
+    await eraseProject(projectId);
   });
   afterAll(async () => {
     await stage.close();

@@ -5,9 +5,18 @@ import { addMonths, startOfMonth, startOfWeek } from '../../../domain/time/days'
 import { dayAt } from '../../../domain/time/zones';
 import { exceeds, isZero, units, type Unit } from '../../../domain/wallet/amount';
 import type { SpendRequest } from '../../../domain/wallet/spending';
-import { isAutoPayout, isCorrection, type LedgerEntry } from '../../../domain/wallet/wallet';
+import {
+  isAutoPayout,
+  isCorrection,
+  type LedgerEntry,
+  type Wallet,
+} from '../../../domain/wallet/wallet';
 import { allowanceAmounts } from './pocketMoney';
-import type { WalletState } from './simulation';
+
+/** A wallet as one command or job left it. */
+export interface WalletState extends Wallet {
+  at: Date;
+}
 
 // Each check takes one member's records, oldest first, and does its own sums rather than the app's.
 interface Books {
@@ -24,6 +33,25 @@ function totalSaved({ goals }: WalletState, unit: Unit) {
   return goals
     .filter((goal) => goal.unit === unit)
     .reduce((total, { saved }) => total.plus(saved), new Big(0));
+}
+
+function differsFromLedger({ ledger, states }: Books) {
+  return units.some(
+    (unit) =>
+      !ledger
+        .filter((entry) => entry.unit === unit)
+        .reduce((total, { amount }) => total.plus(amount), new Big(0))
+        .eq(states.at(-1)![unit]),
+  );
+}
+
+function overdraws({ ledger }: Books) {
+  const balances = { money: new Big(0), points: new Big(0) };
+  for (const { kind, unit, amount } of ledger) {
+    balances[unit] = balances[unit].plus(amount);
+    if (kind === 'payout' && balances[unit].lt(0)) return true;
+  }
+  return false;
 }
 
 function savesTooMuch({ states }: Books) {
@@ -118,6 +146,8 @@ function paysWrongInterest({ ledger, states }: Books) {
 }
 
 const checks: Record<string, (books: Books) => boolean> = {
+  'A wallet differs from its ledger': differsFromLedger,
+  'A payout overdrew a wallet': overdraws,
   'More was saved than the balance held': savesTooMuch,
   'A goal held less than nothing, or more than its price': hasImpossibleGoal,
   'A payout touched savings': paysOutSavings,
