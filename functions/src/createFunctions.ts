@@ -45,7 +45,9 @@ export function createFunctions(getServer: () => Server) {
   }
 
   function every(minutes: number, name: JobName): ScheduleFunction {
-    return onSchedule({ schedule: `every ${minutes} minutes`, timeoutSeconds: 540 }, () =>
+    // A run that hangs keeps the next from starting, so only the hourly ones get the longest time.
+    const timeoutSeconds = minutes < 60 ? 540 : 1800;
+    return onSchedule({ schedule: `every ${minutes} minutes`, timeoutSeconds }, () =>
       jobs[name](startRun()),
     );
   }
@@ -93,7 +95,7 @@ export function createFunctions(getServer: () => Server) {
     ),
     // Not retried by Cloud Functions, as `finishFollowUps` does that.
     runFollowUp: onDocumentCreated(
-      { document: 'followUps/{id}', timeoutSeconds: 540 },
+      { document: 'followUps/{id}', timeoutSeconds: 540, concurrency: 40 },
       ({ data }) => data && runFollowUp(startRun(), data),
     ),
 

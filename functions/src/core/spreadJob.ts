@@ -1,12 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
+import { SECOND } from '../../../domain/time/durations';
 import { PAGE_SIZE, pagesOf } from '../database/pages';
 import { followUpsPath, queueFollowUp, type FollowUp } from './followUps';
 import { forEachGroup } from './forEachDue';
 import { transact, transactIn, type HouseholdScope, type Run } from './scope';
 
-/** With this many shares unfinished, a run would mostly hand the same work out again. */
-const BACKLOG = 50;
+/** Enough to keep ten instances busy, and too few for a tick's push to queue behind them. */
+const SHARES_AT_ONCE = 50;
 
 /** A document that was due when the job looked. Whoever gets it has to look again. */
 interface Due {
@@ -26,9 +28,8 @@ export interface SpreadJob {
   followUp: FollowUp<Due[]>;
 }
 
-async function hasBacklog({ database }: Run, name: string): Promise<boolean> {
-  const unfinished = await database.where(followUpsPath, { name }).count().get();
-  return unfinished.data().count >= BACKLOG;
+async function countUnfinished({ database }: Run, name: string): Promise<number> {
+  return (await database.where(followUpsPath, { name }).count().get()).data().count;
 }
 
 /**
@@ -45,14 +46,12 @@ export function spreadJob({ name, findDue, work }: JobParts): SpreadJob {
 
   async function start(run: Run): Promise<void> {
     const found: Due[] = [];
-    let isBehind: boolean | undefined;
     for (const query of findDue(run)) {
       for await (const page of pagesOf(query)) {
         for (const { id, householdId = id } of page.map((snapshot) => snapshot.data()))
           found.push({ householdId, id });
         if (found.length < PAGE_SIZE) continue;
-        isBehind ??= await hasBacklog(run, name);
-        if (isBehind) return logger.warn(`${name} is behind`);
+        while ((await countUnfinished(run, name)) >= SHARES_AT_ONCE) await sleep(SECOND);
         const share = found.splice(0);
         await transact(run, async (scope) => queueFollowUp(scope, followUp, share));
       }
