@@ -215,6 +215,28 @@ test('“Try again” is dropped once the child has tried again', async () => {
   expect(await pushesTo(sam)).toEqual([]);
 });
 
+test('a request’s push is dropped once the request is answered', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await Promise.all([givePhone(jo), jo.credit(sam, '5')]);
+  await jo.send('saveReward', { rewardId: 'film', title: 'Film', amount: '1', unit: 'money' });
+  const request = await whileAppleIsDown(() => sam.send('askForReward', { rewardId: 'film' }));
+  await jo.send('reviewRequest', { ...request, verdict: 'approve' });
+  await runJobsAt('09:02');
+  expect(await pushesTo(jo)).toEqual([]);
+});
+
+test('news that a wish was bought does not follow the news that it is back', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  const wish = { listId: await sam.saveList({ type: 'wish' }), itemId: 'kite' };
+  await Promise.all([givePhone(jo), sam.send('addListItem', { ...wish, text: 'A kite' })]);
+  await jo.send('claimWish', wish);
+  await whileAppleIsDown(() => sam.send('editListItem', { ...wish, done: true }));
+  await sam.send('editListItem', { ...wish, done: false });
+  expect(await pushesTo(jo)).toHaveLength(1);
+  await runJobsAt('09:02');
+  expect(await pushesTo(jo)).toHaveLength(1);
+});
+
 describe('a message’s push that failed', () => {
   async function failed() {
     const { jo, sam } = await parentAndChild(stage);
