@@ -168,6 +168,7 @@ describe('before the job has come to a household', () => {
     const { sam } = await format1Family(stage);
     await givePhone(sam);
     await changeOccurrence(sam, 'shoes-away', '2027-01-08', {
+      reminderOffsetsMin: [600],
       remindAt: new Date('2027-01-08T08:00Z'),
     });
     stage.setTime('2027-01-08T08:00Z');
