@@ -12,6 +12,10 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/households/$(householdId)/members/$(request.auth.uid)).data;
     }
 
+    function namesDevice() {
+      return request.auth.token.get('deviceId', null) != null;
+    }
+
     function isOnRecordedDevice(householdId) {
       return request.auth.uid in get(/databases/$(database)/documents/households/$(householdId)/devices/$(request.auth.token.deviceId)).data.memberIds;
     }
@@ -21,12 +25,15 @@ service cloud.firestore {
       return signedInAt >= person.get('signInsValidFrom', 0);
     }
 
-    // A token outlives a removal or a sign-out, so the stored documents decide who acts.
+    function isAccountOf(member, roles) {
+      return member.active && member.role in roles && member.userId != null && isLaterThanSignOut(member);
+    }
+
+    // A token outlives a removal or a sign-out, so the stored documents decide who acts. A device's
+    // record lists only child profiles that are still members, so one billed look-up is enough.
     function actsAs(householdId, roles) {
-      let member = me(householdId);
-      return member.active
-        && member.role in roles
-        && (member.userId == null ? isOnRecordedDevice(householdId) : isLaterThanSignOut(member));
+      return (namesDevice() && 'child' in roles && isOnRecordedDevice(householdId))
+        || (!namesDevice() && isAccountOf(me(householdId), roles));
     }
 
     function isMember(householdId) {

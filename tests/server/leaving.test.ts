@@ -13,6 +13,7 @@ import {
   ledgerOf,
   memberOf,
   occurrencesOf,
+  storedIn,
 } from '../support/stored';
 
 const stage = privateStage();
@@ -51,6 +52,15 @@ describe('when the owner deletes their account', () => {
     stage.setTime('2027-02-01T09:05Z');
     await stage.runJob('finishFollowUps');
     expect(await tracesOf(stage, jo.householdId, jo.id, sam.id)).toEqual([]);
+  });
+
+  test('no device is left on record, even if the rest of the deletion is cut off', async () => {
+    const { jo } = await parentAndChild(stage);
+    captureServerLog();
+    const outage = jest.spyOn(stage.database, 'deleteAll').mockRejectedValue(new Error('Cut off'));
+    await jo.call(deleteAccount, { householdIdsToDelete: [jo.householdId] });
+    outage.mockRestore();
+    expect(await storedIn(jo, paths.devices)).toEqual([]);
   });
 
   test('a household that they handed over stays', async () => {
@@ -96,6 +106,14 @@ test('a deletion also reaches a household that the person had left', async () =>
   await alex.send('leaveHousehold', {});
   await alex.call(deleteAccount, { householdIdsToDelete: [] });
   expect(await memberOf(alex)).toBeNull();
+});
+
+test('a removed child comes off the record of a phone that a sibling has held too', async () => {
+  const { jo, sam, mia } = await familyOfFour(stage);
+  const phone = stage.database.collection(paths.devices(jo.householdId)).doc(mia.deviceId!);
+  await phone.update({ memberIds: [mia.id, sam.id] });
+  await jo.send('removeMember', { memberId: sam.id });
+  expect(await storedIn(jo, paths.devices)).toMatchObject([{ memberIds: [mia.id] }]);
 });
 
 test('a child profile cannot delete itself', async () => {

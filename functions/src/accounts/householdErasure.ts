@@ -30,6 +30,7 @@ export async function closeHousehold(scope: HouseholdScope): Promise<void> {
   const { transaction, household } = scope;
   const members = await activeMembers(transaction, household.id);
   for (const member of members) await endMembership(scope, member);
+  await transaction.deleteMatching(paths.devices(household.id), {});
   for (const link of await linksOf(scope)) removeLink(scope, link);
   await transaction.deleteMatching(codesPath, { householdId: household.id });
   await transaction.deleteMatching(feedTokensPath, { householdId: household.id });
