@@ -1,8 +1,10 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { HOME_ZONE } from '../../dev/stage/person';
 import { addDays } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
 import { formatRelativeDay } from '../../src/i18n/format';
 import { eventually } from '../support/eventually';
+import { PHONE, withScreenSize } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
 import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
 
@@ -49,6 +51,12 @@ test('on a morning offline, yesterday’s one-off is still to do', async () => {
   await phone.see('Still to do');
 });
 
+function markedDays(phone: Phone) {
+  return phone.screen
+    .queryAllByRole('radio', { value: { text: 'Has undone work' } })
+    .map(({ props }) => props.accessibilityLabel);
+}
+
 test('the strip marks the days with undone work', async () => {
   const { jo, mia, day } = await leftUndone(5);
   stage.setTime(instantOf(day, '09:00', HOME_ZONE));
@@ -56,13 +64,28 @@ test('the strip marks the days with undone work', async () => {
   await jo.saveChore([mia], { dueDate: addDays(day, 2), isOptional: true });
   stage.setTime(null);
   const phone = await Phone.of(jo);
-  const marked = () =>
-    phone.screen
-      .queryAllByRole('radio', { value: { text: 'Has undone work' } })
-      .map(({ props }) => props.accessibilityLabel);
   await eventually(() =>
-    expect(marked()).toEqual([formatRelativeDay(day, stage.today), 'Yesterday']),
+    expect(markedDays(phone)).toEqual([formatRelativeDay(day, stage.today), 'Yesterday']),
   );
+});
+
+describe('on a phone, which shows three past days', () => {
+  withScreenSize(PHONE);
+
+  const daysAgo = (count: number) => formatRelativeDay(addDays(stage.today, -count), stage.today);
+
+  test('an earlier day gets its mark when it is scrolled into view', async () => {
+    const { jo, mia, day } = await leftUndone(7);
+    stage.setTime(instantOf(day, '09:00', HOME_ZONE));
+    await jo.saveChore([mia], { dueDate: addDays(day, 4) });
+    stage.setTime(null);
+    const phone = await Phone.of(jo);
+    await eventually(() => expect(markedDays(phone)).toEqual([daysAgo(3)]));
+    fireEvent.scroll(await phone.control('Yesterday'), {
+      nativeEvent: { contentOffset: { x: 20 }, contentSize: { width: 880 } },
+    });
+    await eventually(() => expect(markedDays(phone)).toEqual([daysAgo(7), daysAgo(3)]));
+  });
 });
 
 test('a child sees the note on work whose chore has ended', async () => {

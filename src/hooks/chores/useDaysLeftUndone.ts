@@ -7,18 +7,15 @@ import { lastUndoneSource } from '../../data/resources/chores';
 
 /**
  * The days from `firstDay` to yesterday on which work is undone, for one member or with null for
- * anyone. Each answer says where to look next, so it takes one read more than there are such days.
+ * anyone. Each answer says where to look next, so it takes at most one read for each day.
  */
 export function useDaysLeftUndone(memberId: string | null, firstDay: Day): Day[] {
   const { household, today } = useFamily();
   const [days, setDays] = useState<Day[]>([]);
-  const { states } = useLiveEach(
-    [today, ...days].map((day) => lastUndoneSource(household.id, memberId, day)),
-  );
+  const asked = [today, ...days].filter((day) => day > firstDay);
+  const { states } = useLiveEach(asked.map((day) => lastUndoneSource(household.id, memberId, day)));
 
-  const answers = new Map(
-    [today, ...days].map((day, index) => [day, states[index]?.data?.[0]?.dueDate]),
-  );
+  const answers = new Map(asked.map((day, index) => [day, states[index]?.data?.[0]?.dueDate]));
   const found: Day[] = [];
   for (let day = answers.get(today); day && day >= firstDay; day = answers.get(day))
     found.push(day);

@@ -1,5 +1,5 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { range } from '../../../domain/collections';
 import { addDays, type Day } from '../../../domain/time/days';
 import { Text } from '../../components/Text';
@@ -11,7 +11,9 @@ import { formatDay, formatDayOfMonth, formatRelativeDay } from '../../i18n/forma
 import { t } from '../../i18n/translate';
 
 const DAYS_EACH_WAY = 7;
+const DAY_COUNT = 2 * DAYS_EACH_WAY + 1;
 const GAP = 6;
+const NARROWEST_DAY = 50;
 const MARGIN = 20;
 
 interface Props {
@@ -21,6 +23,17 @@ interface Props {
   onPick(day: Day): void;
 }
 
+/** How many past days have come into view. Each one's mark costs a read, so the rest wait. */
+function usePastDaysSeen(shownWidth: number): [number, (scroll: NativeScrollEvent) => void] {
+  const [scrolledTo, setScrolledTo] = useState(0);
+  const besideToday = Math.round(shownWidth / 2 / (NARROWEST_DAY + GAP));
+  function noteScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const hidden = Math.floor((DAY_COUNT * contentOffset.x) / contentSize.width);
+    if (DAYS_EACH_WAY - hidden > scrolledTo) setScrolledTo(DAYS_EACH_WAY - hidden);
+  }
+  return [Math.min(Math.max(besideToday, scrolledTo), DAYS_EACH_WAY), noteScroll];
+}
+
 export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const { today } = useFamily();
   const { width, gutter } = useColumn();
@@ -28,8 +41,9 @@ export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const overhang = gutter > 0 ? 0 : MARGIN;
   const shownWidth = width - 2 * (MARGIN - overhang);
   const strip = useRef<ScrollView>(null);
-  const markedDays = useDaysLeftUndone(memberId, addDays(today, -DAYS_EACH_WAY));
-  const days = range(2 * DAYS_EACH_WAY + 1).map((index) => addDays(today, index - DAYS_EACH_WAY));
+  const [pastDaysSeen, noteScroll] = usePastDaysSeen(shownWidth);
+  const markedDays = useDaysLeftUndone(memberId, addDays(today, -pastDaysSeen));
+  const days = range(DAY_COUNT).map((index) => addDays(today, index - DAYS_EACH_WAY));
 
   return (
     <ScrollView
@@ -40,6 +54,7 @@ export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
       onContentSizeChange={(contentWidth) =>
         strip.current?.scrollTo({ x: (contentWidth - shownWidth) / 2, animated: false })
       }
+      onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
       style={{ marginHorizontal: -overhang }}
       contentContainerStyle={{ gap: GAP, paddingHorizontal: overhang }}
     >

@@ -3,6 +3,7 @@ import { HOME_ZONE } from '../../../dev/stage/person';
 import { instantOf } from '../../../domain/time/zones';
 import { Phone } from './phone';
 
+export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
 /** For every device of the tests in this block. */
