@@ -1,7 +1,7 @@
 import type { ChatGroup } from '../../../domain/chats/chat';
 import type { Member } from '../../../domain/family/member';
-import { readLines, sealLines } from '../storage/seal';
-import { decode, encode, KEY_PREFIX, type Storage } from '../storage/storage';
+import { KEY_PREFIX, type Storage } from '../storage/storage';
+import { readList, writeList } from '../storage/storedList';
 
 const PREFIX = `${KEY_PREFIX}/chats/`;
 
@@ -45,14 +45,9 @@ export class ChatRows<Row extends ChatAddress> {
     name: string,
     warn?: (trouble: Trouble) => void,
   ): Promise<ChatRows<Row>> {
-    const lines = await readLines(storage, PREFIX + name);
-    const all = (lines ?? []).filter((line) => line !== null).map((line) => decode<Row>(line));
-    const rows = new ChatRows(storage, PREFIX + name, all, warn);
-    if (all.length !== lines?.length) {
-      if (lines) rows.set(all);
-      warn?.('damaged');
-    }
-    return rows;
+    const { items, isWhole } = await readList<Row>(storage, PREFIX + name);
+    if (!isWhole) warn?.('damaged');
+    return new ChatRows(storage, PREFIX + name, items, warn);
   }
 
   readonly watch = (watcher: () => void): (() => void) => {
@@ -66,9 +61,7 @@ export class ChatRows<Row extends ChatAddress> {
     const hasGrown = all.length > this.all.length;
     this.all = all;
     for (const watcher of [...this.watchers]) watcher();
-    this.storage
-      .setItem(this.key, sealLines(all.map(encode)))
-      .catch(() => hasGrown && this.warn?.('notStored'));
+    writeList(this.storage, this.key, all).catch(() => hasGrown && this.warn?.('notStored'));
   }
 
   remove(isUnwanted: (row: Row) => boolean): void {

@@ -5,8 +5,8 @@ import { Refusal } from '../../../domain/refusal';
 import { ServerFault } from '../../../domain/serverFault';
 import { SECOND } from '../../../domain/time/durations';
 import type { ReportError } from '../../services/errors';
-import { readLines, sealLines } from '../storage/seal';
-import { decode, encode, KEY_PREFIX, type Storage } from '../storage/storage';
+import { KEY_PREFIX, type Storage } from '../storage/storage';
+import { readList, writeList } from '../storage/storedList';
 import {
   FAULTS_ALLOWED,
   isSetAside,
@@ -52,18 +52,10 @@ export class Outbox {
 
   static async open(storage: Storage, uid: string, courier: Courier): Promise<Outbox> {
     const key = `${KEY_PREFIX}/outbox/${uid}`;
-    const lines = await readLines(storage, key);
-    const commands = (lines ?? [])
-      .filter((line) => line !== null)
-      .map((line) => ({ ...decode<QueuedCommand>(line), isHeld: false }));
-
-    const outbox = new Outbox(storage, key, courier, commands);
-    if (commands.length !== lines?.length) {
-      // A row that could not be read is left alone, as it may be readable at the next start.
-      if (lines) outbox.update(commands);
-      courier.report(new Refusal('waitingWorkLost'));
-    }
-    return outbox;
+    const { items, isWhole } = await readList<QueuedCommand>(storage, key);
+    if (!isWhole) courier.report(new Refusal('waitingWorkLost'));
+    const commands = items.map((command) => ({ ...command, isHeld: false }));
+    return new Outbox(storage, key, courier, commands);
   }
 
   add(householdId: string, commands: Queueable[], now: Date): void {
@@ -222,8 +214,8 @@ export class Outbox {
     if (this.isClosed) return;
     this.commands = commands;
     for (const watcher of [...this.watchers]) watcher();
-    this.storage
-      .setItem(this.key, sealLines(commands.map(encode)))
-      .catch(() => this.courier.report(new Refusal('phoneStorageFull')));
+    writeList(this.storage, this.key, commands).catch(() =>
+      this.courier.report(new Refusal('phoneStorageFull')),
+    );
   }
 }

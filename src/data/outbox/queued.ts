@@ -37,6 +37,10 @@ export type QueuedCommand = Queueable & {
   faults: number;
 };
 
+export function isUnsent({ isAnswered }: QueuedCommand): boolean {
+  return !isAnswered;
+}
+
 export const FAULTS_ALLOWED = 5;
 
 export function isSetAside({ faults }: QueuedCommand): boolean {
@@ -59,6 +63,6 @@ function laneOf({ name, input, householdId }: QueuedCommand): string {
 
 /** The first unsent command of each lane, oldest first. */
 export function laneLeaders(commands: readonly QueuedCommand[]): QueuedCommand[] {
-  const unsent = commands.filter(({ isAnswered }) => !isAnswered);
+  const unsent = commands.filter(isUnsent);
   return [...groupBy(unsent, laneOf).values()].flatMap((lane) => lane.slice(0, 1));
 }

@@ -3,6 +3,7 @@ import { confirm } from '../../components/confirm';
 import { useMemberData } from '../../context/MemberDataContext';
 import { usePush } from '../../context/PushContext';
 import { useServices } from '../../context/ServicesContext';
+import { isUnsent } from '../../data/outbox/queued';
 import type { AccountActions } from '../../data/resources/account';
 import { t } from '../../i18n/translate';
 import { useAccountActions } from '../account/useAccountActions';
@@ -13,8 +14,7 @@ function useCleanSwitch(): (change: () => Promise<void>) => Promise<void> {
   const { outbox, chats } = useMemberData();
   return async (change) => {
     await outbox.release();
-    if (outbox.commands.some(({ isAnswered }) => !isAnswered))
-      throw new Refusal('changesStillWaiting');
+    if (outbox.commands.some(isUnsent)) throw new Refusal('changesStillWaiting');
     await change();
     // The next sign-in clears the cache as it opens its own.
     await Promise.all([outbox.wipe(), chats.wipe()]);

@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useHome } from '../../context/HomeContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { useServices } from '../../context/ServicesContext';
-import { isSetAside, type Queueable, type QueuedCommand } from '../../data/outbox/queued';
+import { isSetAside, isUnsent, type Queueable, type QueuedCommand } from '../../data/outbox/queued';
 
 export function useQueuedCommands(): readonly QueuedCommand[] {
   const { outbox } = useMemberData();
@@ -20,7 +20,7 @@ export function useEnqueue(): (...commands: Queueable[]) => void {
 }
 
 export function useUnsentCount(): number {
-  return useQueuedCommands().filter(({ isAnswered }) => !isAnswered).length;
+  return useQueuedCommands().filter(isUnsent).length;
 }
 
 interface SetAside {
