@@ -28,6 +28,7 @@ async function outboxWith(failures: Record<string, Error> = {}, storage = memory
   const tried: string[] = [];
   const told: RefusalDetails[] = [];
   const reportError = jest.fn();
+  const catchUp = jest.fn(async () => undefined);
   const outbox = await Outbox.open(storage, 'sam', {
     async send({ subject }) {
       tried.push(subject);
@@ -35,10 +36,10 @@ async function outboxWith(failures: Record<string, Error> = {}, storage = memory
     },
     report: ({ details }) => told.push(details),
     reportError,
-    catchUp: async () => undefined,
+    catchUp,
   });
   const add = (...commands: Queueable[]) => outbox.add('home', commands, new Date());
-  return { outbox, add, tried, told, reportError, storage, failures };
+  return { outbox, add, tried, told, reportError, catchUp, storage, failures };
 }
 
 test('a command that got no answer is tried again before any later one', async () => {
@@ -54,6 +55,13 @@ test('a command that was answered leaves the outbox', async () => {
   add(tick('dishes'));
   await jest.advanceTimersByTimeAsync(0);
   expect(outbox.commands).toEqual([]);
+});
+
+test('the data is read afresh once, after the whole queue has been sent', async () => {
+  const { add, catchUp } = await outboxWith();
+  add(tick('dishes'), tick('bins'), tick('homework'));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(catchUp).toHaveBeenCalledTimes(1);
 });
 
 test('an hour without an answer sets nothing aside', async () => {

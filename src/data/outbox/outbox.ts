@@ -34,7 +34,8 @@ export class Outbox {
   private readonly watchers = new Set<() => void>();
   private readonly sending = new RetryLoop(
     () => this.sendable().length > 0,
-    () => this.sendRound(),
+    // One look at the server's data then serves a whole queue, and races none of its writes.
+    () => this.sendRound().finally(() => void this.settling.run()),
   );
   private readonly settling = new RetryLoop(
     () => this.answered().length > 0,
@@ -175,7 +176,6 @@ export class Outbox {
     try {
       await this.courier.send(command);
       this.replace(command, { ...command, isAnswered: true });
-      void this.settling.run();
     } catch (error) {
       if (this.isClosed) throw error;
       if (error instanceof ServerFault) return this.countFault(command, error);
