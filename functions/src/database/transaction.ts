@@ -10,6 +10,11 @@ import { converter, matching, type Narrowing } from './documents';
 export type DocumentKey = [path: string, id: string];
 export type Task = () => Promise<unknown>;
 
+/** Firestore takes 10 MiB, index entries included. Stopping here keeps a commit under half that. */
+const FULL_AT_BYTES = 3 * 2 ** 20;
+/** As much as a write to an occurrence changes, which has the most indexes. */
+const INDEX_BYTES_PER_WRITE = 14_000;
+
 /**
  * Firestore wants all reads before the first write. This holds writes back until the end, and
  * remembers what was read and written, so that steps from different areas can follow one another.
@@ -21,6 +26,7 @@ export class Transaction {
   /** Updates of documents that have not been read, to lay over them if they are. */
   private readonly blindUpdates = new Map<string, object>();
   private readonly writes: (() => void)[] = [];
+  private estimatedBytes = 0;
 
   constructor(
     private readonly firestore: Firestore,
@@ -72,7 +78,7 @@ export class Transaction {
   set<Document extends Identified>(path: Path<Document>, document: NoInfer<Document>): void {
     const reference = this.firestore.doc(`${path}/${document.id}`);
     this.known.set(reference.path, document);
-    this.writes.push(() => this.inner.set(reference, document));
+    this.hold(document, () => this.inner.set(reference, document));
   }
 
   update<Document extends Identified>(
@@ -84,7 +90,9 @@ export class Transaction {
     const known = this.known.get(key);
     if (known) this.known.set(key, { ...known, ...changes });
     else this.blindUpdates.set(key, { ...this.blindUpdates.get(key), ...changes });
-    this.writes.push(() => this.inner.update(this.firestore.doc(key), changes as object));
+    this.hold(known ?? changes, () =>
+      this.inner.update(this.firestore.doc(key), changes as object),
+    );
   }
 
   /** Spares reading again what was read outside. The commit fails if that has changed since. */
@@ -92,7 +100,7 @@ export class Transaction {
     { ref, updateTime: lastUpdateTime }: QueryDocumentSnapshot<Document>,
     changes: Partial<NoInfer<Document>>,
   ): void {
-    this.writes.push(() => this.inner.update(ref, changes as object, { lastUpdateTime }));
+    this.hold(changes, () => this.inner.update(ref, changes as object, { lastUpdateTime }));
   }
 
   /** Writes without reading, as increments need. `get` does not see the result. */
@@ -100,15 +108,15 @@ export class Transaction {
     path: Path<Document>,
     document: WithFieldValue<NoInfer<Document>> & Identified,
   ): void {
-    this.writes.push(() =>
+    this.hold(document, () =>
       this.inner.set(this.firestore.doc(`${path}/${document.id}`), document, { merge: true }),
     );
   }
 
   delete(path: string, id: string): void {
     const reference = this.firestore.doc(`${path}/${id}`);
+    this.hold(this.known.get(reference.path) ?? {}, () => this.inner.delete(reference));
     this.known.set(reference.path, null);
-    this.writes.push(() => this.inner.delete(reference));
   }
 
   /** For a few documents. `Database.deleteAll` takes any number. */
@@ -117,6 +125,18 @@ export class Transaction {
     fields: Partial<NoInfer<Document>>,
   ): Promise<void> {
     for (const { id } of await this.list(path, matching(fields))) this.delete(path, id);
+  }
+
+  /** Work that can grow with the household stops here, and goes on in another transaction. */
+  get isFull(): boolean {
+    return this.estimatedBytes >= FULL_AT_BYTES;
+  }
+
+  *whileThereIsRoom<Item>(items: Iterable<Item>): Generator<Item> {
+    for (const item of items) {
+      if (this.isFull) return;
+      yield item;
+    }
   }
 
   /** For what must not repeat when the transaction does. */
@@ -131,6 +151,11 @@ export class Transaction {
 
   flushWrites(): void {
     for (const write of this.writes) write();
+  }
+
+  private hold(document: object, write: () => void): void {
+    this.estimatedBytes += Buffer.byteLength(JSON.stringify(document)) + INDEX_BYTES_PER_WRITE;
+    this.writes.push(write);
   }
 
   private remember<Document>(key: string, stored: Document): Document | null {
