@@ -1,7 +1,9 @@
 import { givenUp } from '../../../domain/chores/lifecycle';
-import { latestById } from '../../../domain/collections';
+import { isUndone } from '../../../domain/chores/occurrence';
+import { latestById, sortBy } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
+import { inInstalments } from '../core/instalments';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
 import {
@@ -10,6 +12,16 @@ import {
   requireEditableChore,
   writeOccurrence,
 } from './occurrences';
+
+export const choreWithdrawal = inInstalments('choreWithdrawal', async (scope, choreId: string) => {
+  const undone = await Promise.all([
+    occurrencesOfChore(scope, choreId, matching({ status: 'open' })),
+    carriedOccurrences(scope, choreId),
+  ]);
+  const nearestFirst = sortBy(latestById(...undone).filter(isUndone), ({ dueDate }) => dueDate);
+  for (const occurrence of scope.transaction.whileThereIsRoom(nearestFirst))
+    writeOccurrence(scope, givenUp(occurrence));
+});
 
 /** History and ledger stay, and submitted work still waits for its review. */
 export async function deleteChore(
@@ -23,10 +35,5 @@ export async function deleteChore(
     deleted: true,
     extendAt: null,
   });
-
-  const undone = await Promise.all([
-    occurrencesOfChore(scope, choreId, matching({ status: 'open' })),
-    carriedOccurrences(scope, choreId),
-  ]);
-  for (const occurrence of latestById(...undone)) writeOccurrence(scope, givenUp(occurrence));
+  await choreWithdrawal.start(scope, choreId);
 }

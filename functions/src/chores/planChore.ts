@@ -5,12 +5,13 @@ import { endsARound } from '../../../domain/chores/planning/afterDoneSlots';
 import { followEdit } from '../../../domain/chores/planning/followEdit';
 import { DAYS_AHEAD, planOccurrences, sharesSlot } from '../../../domain/chores/planning/plan';
 import type { Planning } from '../../../domain/chores/planning/planning';
-import { latestById, sortBy } from '../../../domain/collections';
+import { groupBy, latestById, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { nextScheduledDay, scheduledDays } from '../../../domain/schedule/calendar';
 import { addDays, laterDay, type Day } from '../../../domain/time/days';
 import { instantOf, startOfDay } from '../../../domain/time/zones';
-import { todayIn, type HouseholdScope } from '../core/scope';
+import { startFollowUp, type FollowUp } from '../core/followUps';
+import { todayIn, transactIn, type HouseholdScope } from '../core/scope';
 import {
   carriedOccurrences,
   occurrencesOfChore,
@@ -92,6 +93,35 @@ function nextLookOn(
   return daysLeft.length > 0 ? addDays(daysLeft.reduce(laterDay), 1) : null;
 }
 
+/** Writes what a plan had no room for. A daily chore for 20 people is 1,220 occurrences. */
+export const planCompletion: FollowUp<{ householdId: string; choreId: string }> = {
+  name: 'planCompletion',
+  finish: (run, { householdId, choreId }) =>
+    transactIn(run, householdId, async (scope) => {
+      const chore = await scope.transaction.get(paths.chores(householdId), choreId);
+      if (chore && !chore.deleted) await planChore(scope, chore);
+    }),
+};
+
+/** A later planning arrives at these again. It cannot know of a skip that only the edit called for. */
+function followsFromSchedule({ kind, status }: Occurrence): boolean {
+  return status === 'withdrawn' || (kind === 'calendar' && status === 'open');
+}
+
+/** Whole days at a time, so that no race or turn is half stored, and the nearest first. */
+function writeChanges(scope: HouseholdScope, choreId: string, changes: Occurrence[]): void {
+  const days = sortBy(
+    [...groupBy(changes, ({ plannedDay }) => plannedDay)],
+    ([, occurrences]) => Number(occurrences.every(followsFromSchedule)),
+    ([day]) => day,
+  );
+  for (const [, occurrences] of days) {
+    if (scope.transaction.isFull)
+      return startFollowUp(scope, planCompletion, { householdId: scope.household.id, choreId });
+    for (const occurrence of occurrences) writeOccurrence(scope, occurrence);
+  }
+}
+
 /** Stores the chore, and those of its planned occurrences that differ from the stored ones. */
 export function storePlan(
   scope: HouseholdScope,
@@ -105,9 +135,8 @@ export function storePlan(
     household: { timeZone },
   } = planning;
   const storedById = new Map(stored.map((one) => [one.id, one]));
-  for (const occurrence of planned) {
-    if (!isEqual(occurrence, storedById.get(occurrence.id))) writeOccurrence(scope, occurrence);
-  }
+  const changes = planned.filter((one) => !isEqual(one, storedById.get(one.id)));
+  writeChanges(scope, chore.id, changes);
 
   const today = todayIn(scope);
   const tracked = toTrack(planning, planned, today);

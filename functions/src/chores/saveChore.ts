@@ -35,19 +35,26 @@ async function saveOne(scope: CommandScope, input: ChoreInput): Promise<void> {
   await planChore(scope, chore, { before });
 }
 
-/** Saves all of the chores or, if one is refused, none. */
-export async function addChores(
-  scope: CommandScope,
-  { chores }: CommandInput<'addChores'>,
-): Promise<void> {
+/** Those that are not stored yet, if the caller may add them and the household has room. */
+async function admitNew(scope: CommandScope, chores: ChoreInput[]): Promise<ChoreInput[]> {
   permit(may(scope.caller, 'assignChores'));
   const ids = chores.map(({ choreId }) => choreId);
   if (new Set(ids).size < ids.length) throw new Refusal('invalidInput');
   const existing = await scope.transaction.getAll(paths.chores(scope.household.id), ids);
-  await requireRoomForChores(scope, ids.length - existing.length);
-  for (const chore of chores) await saveOne(scope, chore);
+  const added = chores.filter(({ choreId }) => !existing.some(({ id }) => id === choreId));
+  await requireRoomForChores(scope, added.length);
+  return added;
 }
 
-export function saveChore(scope: CommandScope, chore: ChoreInput): Promise<void> {
-  return addChores(scope, { chores: [chore] });
+/** Adds all of the chores or, if one is refused, none. Any that an earlier try added stay as they are. */
+export async function addChores(
+  scope: CommandScope,
+  { chores }: CommandInput<'addChores'>,
+): Promise<void> {
+  for (const chore of await admitNew(scope, chores)) await saveOne(scope, chore);
+}
+
+export async function saveChore(scope: CommandScope, chore: ChoreInput): Promise<void> {
+  await admitNew(scope, [chore]);
+  await saveOne(scope, chore);
 }
