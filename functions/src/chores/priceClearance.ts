@@ -3,7 +3,7 @@ import { shownStatuses, type Status } from '../../../domain/chores/occurrence';
 import { without } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import type { FollowUp } from '../core/followUps';
-import { transactIn } from '../core/scope';
+import { transactOnEach } from '../core/instalments';
 import { pagesOf } from '../database/pages';
 import { changeAll } from './replanning';
 
@@ -21,12 +21,10 @@ export const priceClearance: FollowUp<{ householdId: string }> = {
 
     const chores = paths.chores(householdId);
     for await (const page of pagesOf(run.database.where(chores, { rewardUnit: 'money' }))) {
-      await transactIn(run, householdId, async ({ transaction }) => {
-        const ids = page.map(({ id }) => id);
-        for (const chore of await transaction.getAll(chores, ids)) {
-          const cleared = atPresentPrice(chore, household);
-          if (cleared !== chore) transaction.set(chores, cleared);
-        }
+      const ids = page.map(({ id }) => id);
+      await transactOnEach(run, householdId, chores, ids, ({ transaction }, chore) => {
+        const cleared = atPresentPrice(chore, household);
+        if (cleared !== chore) transaction.set(chores, cleared);
       });
     }
     await changeAll(

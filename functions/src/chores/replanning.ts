@@ -5,6 +5,7 @@ import { isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { queueFollowUp, startFollowUp, type FollowUp } from '../core/followUps';
 import { forEachDue } from '../core/forEachDue';
+import { transactOnEach } from '../core/instalments';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
 import type { Narrowing } from '../database/documents';
 import { pagesOf } from '../database/pages';
@@ -68,16 +69,11 @@ export async function changeAll(
 ): Promise<void> {
   const path = paths.occurrences(householdId);
   for await (const page of pagesOf(narrow(run.database.collection(path)))) {
-    await transactIn(run, householdId, async (scope) => {
+    const ids = page.map(({ id }) => id);
+    await transactOnEach(run, householdId, path, ids, (scope, occurrence) => {
       requireUpgraded(scope.household);
-      const current = await scope.transaction.getAll(
-        path,
-        page.map(({ id }) => id),
-      );
-      for (const occurrence of current) {
-        const changed = change(occurrence);
-        if (changed !== occurrence) writeOccurrence(scope, changed);
-      }
+      const changed = change(occurrence);
+      if (changed !== occurrence) writeOccurrence(scope, changed);
     });
   }
 }

@@ -6,8 +6,9 @@ import { paths, type Identified, type Path } from '../../../domain/paths';
 import { stampedForFeeds } from '../calendar/feedChore';
 import { eraseFeedCopies } from '../calendar/feedCopies';
 import { forEachDue } from '../core/forEachDue';
+import { transactOnEach } from '../core/instalments';
 import { receiptsPath } from '../core/receipts';
-import { transact, transactIn, type Run } from '../core/scope';
+import { transactIn, type Run } from '../core/scope';
 import { digestOf } from '../core/secrets';
 import { pagesOf } from '../database/pages';
 import { takeOffEvent } from '../events/storeEvent';
@@ -53,8 +54,8 @@ function withReplaced(value: unknown, oldId: string, newId: string): unknown {
 
 async function replaceIdIn<Document extends Identified>(
   run: Run,
+  { id: oldId, householdId }: Member,
   path: Path<Document>,
-  oldId: string,
   newId: string,
   finish = (document: Document): Document => document,
 ): Promise<void> {
@@ -63,18 +64,17 @@ async function replaceIdIn<Document extends Identified>(
       .filter((snapshot) => JSON.stringify(snapshot.data()).includes(oldId))
       .map(({ id }) => id);
     if (ids.length === 0) continue;
-    await transact(run, async ({ transaction }) => {
-      for (const document of await transaction.getAll(path, ids)) {
-        // The id of an occurrence that they gave away holds theirs.
-        if (document.id.includes(oldId)) transaction.delete(path, document.id);
-        transaction.set(path, finish(withReplaced(document, oldId, newId) as Document));
-      }
+    await transactOnEach(run, householdId, path, ids, ({ transaction }, document) => {
+      // The id of an occurrence that they gave away holds theirs.
+      if (document.id.includes(oldId)) transaction.delete(path, document.id);
+      transaction.set(path, finish(withReplaced(document, oldId, newId) as Document));
     });
   }
 }
 
 /** Run once a member's own documents are gone. Other people's keep their shape, and name nobody. */
-export async function eraseTraces(run: Run, { id: memberId, householdId }: Member): Promise<void> {
+export async function eraseTraces(run: Run, member: Member): Promise<void> {
+  const { id: memberId, householdId } = member;
   await forEachDue(run.database.collection(paths.chores(householdId)), (chore) =>
     deleteChoreIfTheirs(run, chore, memberId),
   );
@@ -82,9 +82,9 @@ export async function eraseTraces(run: Run, { id: memberId, householdId }: Membe
   // The same on a second try, so that a ledger entry still leads to its occurrence.
   const nobodysId = digestOf(`erased ${householdId} ${memberId}`).slice(0, 32);
   for (const path of [paths.chores, paths.events, paths.ledger, receiptsPath]) {
-    await replaceIdIn<Identified>(run, path(householdId), memberId, nobodysId);
+    await replaceIdIn<Identified>(run, member, path(householdId), nobodysId);
   }
-  await replaceIdIn(run, paths.occurrences(householdId), memberId, nobodysId, (occurrence) =>
+  await replaceIdIn(run, member, paths.occurrences(householdId), nobodysId, (occurrence) =>
     stampedForFeeds(occurrence, run.now),
   );
   await eraseFeedCopies(run, householdId);
