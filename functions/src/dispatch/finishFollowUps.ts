@@ -6,6 +6,8 @@ import { pastAbsenceClearance } from '../chores/absences';
 import { extendSeries } from '../chores/extendSeries';
 import { markMissed } from '../chores/markMissed';
 import { nudgePush } from '../chores/nudge';
+import { choreWithdrawal } from '../chores/deleteChore';
+import { planCompletion } from '../chores/planChore';
 import { priceClearance } from '../chores/priceClearance';
 import { departureClearance, replanning } from '../chores/replanning';
 import { submissionPush } from '../chores/submissionPush';
@@ -19,10 +21,13 @@ import {
 import { transact, type Run } from '../core/scope';
 import { pagesOf } from '../database/pages';
 import { advanceEvents } from '../events/storeEvent';
+import { eventDeparture, eventRescheduling } from '../events/storeEvent';
 import { mailDelivery } from '../family/announceErasure';
+import { wishPriceClearance } from '../family/leaveCurrency';
 import { personErasure, signInRemoval } from '../family/personErasure';
 import { buyerChange } from '../gifts/claimUpkeep';
 import { unsharing } from '../links/unsharing';
+import { itemDeletion } from '../lists/itemDeletion';
 import { expireChallenges } from '../premium/challenges';
 import { announcementPush } from '../push/notify';
 import { reminderPush } from '../reminders/reminderPush';
@@ -45,13 +50,18 @@ const spreadJobs = [
 const followUps: FollowUp<unknown>[] = [
   announcementPush,
   buyerChange,
+  choreWithdrawal,
   contentsRemoval,
   departureClearance,
+  eventDeparture,
+  eventRescheduling,
   householdErasure,
+  itemDeletion,
   mailDelivery,
   messagePush,
   nudgePush,
   personErasure,
+  planCompletion,
   priceClearance,
   reminderPush,
   replanning,
@@ -60,6 +70,7 @@ const followUps: FollowUp<unknown>[] = [
   submissionPush,
   pastAbsenceClearance,
   unsharing,
+  wishPriceClearance,
   ...spreadJobs.map(({ followUp }) => followUp),
 ];
 

@@ -16,7 +16,7 @@ import { codesPath } from '../core/codes';
 import { startFollowUp } from '../core/followUps';
 import { endMembership } from '../core/members';
 import type { CommandScope, HouseholdScope } from '../core/scope';
-import { recentEvents, takeOffEvent } from '../events/storeEvent';
+import { eventDeparture } from '../events/storeEvent';
 import { endPocketMoney } from '../wallet/endPocketMoney';
 import { takeOffBoards } from './boards';
 import { releaseDevices } from './devices';
@@ -34,7 +34,6 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
   transaction.delete(pinsPath(householdId), memberId);
   await endPocketMoney(scope, memberId);
   releaseFromChores(scope, memberId);
-  for (const event of await recentEvents(scope)) takeOffEvent(scope, event, memberId);
   await Promise.all([
     revokeFeed(scope, memberId),
     releaseDevices(scope, memberId),
@@ -46,6 +45,7 @@ export async function dismissMember(scope: HouseholdScope, member: Member): Prom
   ]);
   if (isParent(member)) await revokeParentAccess(scope, memberId);
   await closeChatsWithoutParent(scope);
+  await eventDeparture.start(scope, memberId);
 }
 
 export async function removeMember(

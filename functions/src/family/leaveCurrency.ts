@@ -7,22 +7,23 @@ import { earlierDay, type Day } from '../../../domain/time/days';
 import { dayAt } from '../../../domain/time/zones';
 import { priceClearance } from '../chores/priceClearance';
 import { startFollowUp } from '../core/followUps';
+import { inInstalments } from '../core/instalments';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
 import { endAllowance } from '../wallet/allowances';
 import { changeWallet } from '../wallet/ledger';
 import { requireMoneySettled } from './requireMoneySettled';
 
-async function clearWishPrices({ transaction, household }: HouseholdScope): Promise<void> {
-  for (const list of await transaction.list(
-    paths.lists(household.id),
-    matching({ type: 'wish' }),
-  )) {
+export const wishPriceClearance = inInstalments('wishPriceClearance', async (scope) => {
+  const { transaction, household } = scope;
+  const lists = await transaction.list(paths.lists(household.id), matching({ type: 'wish' }));
+  for (const list of transaction.whileThereIsRoom(lists)) {
     const items = paths.items(household.id, list.id);
-    for (const { id } of await transaction.list(items, matching({ targetUnit: 'money' })))
+    const priced = await transaction.list(items, matching({ targetUnit: 'money' }));
+    for (const { id } of transaction.whileThereIsRoom(priced))
       transaction.update(items, id, { targetCost: null, targetUnit: null });
   }
-}
+});
 
 async function clearRewardPrices({ transaction, household }: HouseholdScope): Promise<void> {
   const rewards = paths.rewards(household.id);
@@ -55,10 +56,10 @@ function clearChorePrices(scope: HouseholdScope): void {
 /** Everything that has a price in money belongs here. */
 async function clearMoneyPrices(scope: CommandScope): Promise<void> {
   clearChorePrices(scope);
-  await clearWishPrices(scope);
   await clearRewardPrices(scope);
   await clearGoalPrices(scope);
   await stopMoneyAllowances(scope);
+  await wishPriceClearance.start(scope, null);
 }
 
 /** A tally holds one currency, so what was earned earlier on the day stays in the ledger alone. */

@@ -9,7 +9,7 @@ import { dayAt } from '../../../domain/time/zones';
 import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
 import { queueReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
-import { rescheduleEvents } from '../events/storeEvent';
+import { eventRescheduling } from '../events/storeEvent';
 import { copyIntoLinks } from '../links/links';
 import { rescheduleChallenges } from '../premium/challenges';
 import { releaseHeldReminders } from '../reminders/sendReminders';
@@ -26,7 +26,7 @@ async function followTimeZone(scope: HouseholdScope, before: Household): Promise
   await releaseHeldReminders({ ...scope, household: before });
   queueReplanning(scope);
   scheduleAutoPayout(scope, nextPayoutDay(before));
-  await rescheduleEvents(scope);
+  await eventRescheduling.start(scope, null);
   await rescheduleAllowances(scope);
   await rescheduleChallenges(scope);
 }

@@ -10,6 +10,7 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
+import { itemDeletion } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';
 import {
@@ -96,7 +97,7 @@ export async function deleteListItems(
   const unwanted = input.onlyTicked
     ? stillTicked(await scope.transaction.list(items, matching({ done: true })), input.itemIds)
     : await scope.transaction.getAll(items, input.itemIds);
-  for (const { id } of unwanted) scope.transaction.delete(items, id);
-  changeCount(scope, list, -unwanted.length);
   await followWishesDeleted(scope, list, unwanted);
+  const itemIds = unwanted.map(({ id }) => id);
+  await itemDeletion.start(scope, { householdId: list.householdId, listId: list.id, itemIds });
 }

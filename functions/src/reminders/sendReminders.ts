@@ -65,7 +65,9 @@ export async function releaseHeldReminders(scope: HouseholdScope): Promise<void>
   if (heldUntil === null) return;
   for (const kind of Object.values(reminderKinds)) {
     const path = kind.path(household.id);
-    for (const subject of await transaction.list(path, matching({ remindAt: heldUntil }))) {
+    const held = await transaction.list(path, matching({ remindAt: heldUntil }));
+    // Any beyond the first 200 or so go out when they were held until.
+    for (const subject of transaction.whileThereIsRoom(held)) {
       const isDueThenAnyway = isEqual(kind.nextAt(scope, subject), heldUntil);
       if (!isDueThenAnyway) transaction.update(path, subject.id, { remindAt: now });
     }

@@ -1,0 +1,68 @@
+import { Transaction } from '../../functions/src/database/transaction';
+import { parentAndTwoChildren, privateStage, type ChoreFields } from '../support/scenes';
+import { diaryOf } from '../support/stored';
+
+const stage = privateStage();
+
+afterEach(() => jest.restoreAllMocks());
+
+/** So that a small family needs as many commits as the largest. */
+function shrinkCommits() {
+  jest.spyOn(Transaction.prototype, 'isFull', 'get').mockImplementation(function (
+    this: Transaction,
+  ) {
+    return this['writes'].length >= 4;
+  });
+}
+
+/** As if the server stopped after the first commit. */
+function cutOffFollowUp() {
+  jest.spyOn(Transaction.prototype, 'beforeReply').mockReturnValueOnce();
+}
+
+async function catchUp() {
+  stage.setTime('2027-02-01T10:00Z');
+  await stage.runJob('finishFollowUps');
+}
+
+async function diaryAfter(edit: ChoreFields) {
+  const { jo, sam, mia } = await parentAndTwoChildren(stage);
+  const choreId = await jo.saveChore([sam, mia], { repeat: 'weekly', dueDate: '2027-02-07' });
+  await sam.tick(choreId, '2027-02-07');
+  await jo.saveChore([sam, mia], { choreId, ...edit });
+  return diaryOf(jo, choreId);
+}
+
+test.each<[string, ChoreFields]>([
+  ['a rota', { repeat: 'weekly', dueDate: '2027-02-06', sharing: 'turns' }],
+  ['a later series, after work done ahead', { repeat: 'weekly', dueDate: '2027-03-20' }],
+  ['a one-off', { repeat: 'none', dueDate: '2027-03-21' }],
+  ['a round', { repeat: 'afterDone', repeatEvery: 3, dueDate: '2027-03-21', sharing: 'turns' }],
+])('a series becomes %s in many commits as it does in one', async (_name, edit) => {
+  const inOne = await diaryAfter(edit);
+  shrinkCommits();
+  expect(await diaryAfter(edit)).toEqual(inOne);
+});
+
+describe('a plan that is cut off', () => {
+  async function halfPlanned() {
+    const { jo, sam } = await parentAndTwoChildren(stage);
+    shrinkCommits();
+    cutOffFollowUp();
+    return { jo, choreId: await jo.saveChore([sam], { repeat: 'weekly' }) };
+  }
+
+  test('has its nearest days, and gets the rest from the job', async () => {
+    const { jo, choreId } = await halfPlanned();
+    expect((await diaryOf(jo, choreId)).at(-1)).toBe('2027-02-22 Sam open');
+    await catchUp();
+    expect(await diaryOf(jo, choreId)).toHaveLength(9);
+  });
+
+  test('is not finished once its chore is deleted', async () => {
+    const { jo, choreId } = await halfPlanned();
+    await jo.send('deleteChore', { choreId });
+    await catchUp();
+    expect(await diaryOf(jo, choreId)).toEqual([]);
+  });
+});
