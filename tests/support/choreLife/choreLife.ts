@@ -7,7 +7,7 @@ import {
   isWithdrawn,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
-import { sortBy } from '../../../domain/collections';
+import { omit, sortBy } from '../../../domain/collections';
 import type { CommandDraft, CommandName } from '../../../domain/commands';
 import { paths } from '../../../domain/paths';
 import { addDays } from '../../../domain/time/days';
@@ -198,7 +198,9 @@ export class ChoreLife {
     return {
       dueDate: chore.dueDate,
       archived: chore.archived,
-      occurrences: occurrences.filter((one) => !isWithdrawn(one)),
+      occurrences: occurrences
+        .filter((one) => !isWithdrawn(one))
+        .map((one) => omit(one, ['writtenAt'])),
     };
   }
 
