@@ -20,8 +20,7 @@ import {
 } from '../core/followUps';
 import { transact, type Run } from '../core/scope';
 import { pagesOf } from '../database/pages';
-import { advanceEvents } from '../events/storeEvent';
-import { eventDeparture, eventRescheduling } from '../events/storeEvent';
+import { advanceEvents, eventDeparture, eventRescheduling } from '../events/storeEvent';
 import { mailDelivery } from '../family/announceErasure';
 import { wishPriceClearance } from '../family/leaveCurrency';
 import { personErasure, signInRemoval } from '../family/personErasure';
