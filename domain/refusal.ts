@@ -89,6 +89,7 @@ type ChoreReason =
   | 'tooEarlyToTick'
   | 'takenByOther'
   | 'alreadyReviewed'
+  | 'rejectionLimit'
   | 'alreadyDone'
   | 'rewardChanged'
   | 'dayChanged'
@@ -101,7 +102,13 @@ type ChoreReason =
   | 'absenceGone'
   | 'absenceLimit';
 
-type EventReason = 'eventGone' | 'eventDayGone' | 'eventLimit' | 'deletedDaysLimit';
+type EventReason =
+  | 'eventGone'
+  | 'eventDayGone'
+  | 'eventLimit'
+  | 'storedEventLimit'
+  | 'deletedDaysLimit'
+  | 'dinnerTooFar';
 
 type WalletReason =
   | 'balanceTooLow'
@@ -130,6 +137,7 @@ type SharingReason =
   | 'listGone'
   | 'itemGone'
   | 'wishClaimed'
+  | 'claimLimit'
   | 'freeListLimit'
   | 'listLimit'
   | 'itemLimit'

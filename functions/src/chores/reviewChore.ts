@@ -5,8 +5,9 @@ import { isWithdrawn, type Occurrence } from '../../../domain/chores/occurrence'
 import { groupBy } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
+import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import type { DocumentKey } from '../database/transaction';
 import type { Notice } from '../push/notice';
@@ -33,6 +34,7 @@ async function reject(
   occurrence: Occurrence,
   note: string | null,
 ): Promise<Occurrence> {
+  requireRoom(occurrence.rejections.length, limits.rejectionsPerOccurrence, 'rejectionLimit');
   await changeStatus(scope, occurrence, rejected(occurrence, scope.caller.id, note, scope.now));
   const planned = await requireOccurrence(scope, occurrence.id);
   // The note has to be seen, also on work that is no longer wanted or has just come back.

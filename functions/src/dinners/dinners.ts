@@ -3,14 +3,18 @@ import { COOKBOOK_ID, dishNamed } from '../../../domain/dinners/dinner';
 import { may } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
-import { permit } from '../../../domain/refusal';
-import type { CommandScope } from '../core/scope';
+import { permit, Refusal } from '../../../domain/refusal';
+import { daysBetween } from '../../../domain/time/days';
+import { todayIn, type CommandScope } from '../core/scope';
 
 export async function saveDinner(
-  { transaction, household, caller }: CommandScope,
+  { transaction, household, caller, now }: CommandScope,
   { day, title, ingredients }: CommandInput<'saveDinner'>,
 ): Promise<void> {
   permit(may(caller, 'manageLists'));
+  const limit = limits.dinnerDaysFromToday;
+  if (Math.abs(daysBetween(todayIn({ household, now }), day)) > limit)
+    throw new Refusal('dinnerTooFar', { limit });
   transaction.set(paths.dinners(household.id), { id: day, day, title });
 
   const cookbooks = paths.cookbooks(household.id);

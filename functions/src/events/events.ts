@@ -1,7 +1,8 @@
 import { mayEditChore } from '../../../domain/chores/chore';
 import { omit } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
-import type { EventRecord, FamilyEvent } from '../../../domain/events/event';
+import type { EventRecord, EventRule, FamilyEvent } from '../../../domain/events/event';
+import { eventDaysFrom } from '../../../domain/events/eventDays';
 import { isParent } from '../../../domain/family/member';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
@@ -10,7 +11,7 @@ import { nextScheduledDay } from '../../../domain/schedule/calendar';
 import { scheduleFields } from '../../../domain/schedule/schedule';
 import { outdateFeeds } from '../calendar/feedTokens';
 import { requireMembers } from '../core/members';
-import type { CommandScope } from '../core/scope';
+import { todayIn, type CommandScope } from '../core/scope';
 import { storeEvent } from './storeEvent';
 
 async function requireEditableEvent(
@@ -23,15 +24,25 @@ async function requireEditableEvent(
   return event;
 }
 
-async function newRecord(
-  { transaction, household, caller }: CommandScope,
-  id: string,
-): Promise<EventRecord> {
-  requireRoom(
-    await transaction.count(paths.events(household.id), { isOver: false }),
-    limits.comingEvents,
-    'eventLimit',
-  );
+async function requireRoomFor(
+  scope: CommandScope,
+  event: EventRule,
+  earlier: FamilyEvent | null,
+): Promise<void> {
+  const { transaction, household } = scope;
+  const path = paths.events(household.id);
+  if (!earlier)
+    requireRoom(await transaction.count(path, {}), limits.storedEvents, 'storedEventLimit');
+  const [nextDay] = eventDaysFrom(event, todayIn(scope));
+  if (nextDay && (!earlier || earlier.isOver))
+    requireRoom(
+      await transaction.count(path, { isOver: false }),
+      limits.comingEvents,
+      'eventLimit',
+    );
+}
+
+function newRecord({ household, caller }: CommandScope, id: string): EventRecord {
   return {
     id,
     householdId: household.id,
@@ -68,7 +79,7 @@ export async function saveEvent(
   { eventId, replaces, ...fields }: CommandInput<'saveEvent'>,
 ): Promise<void> {
   const earlier = await scope.transaction.get(paths.events(scope.household.id), eventId);
-  const record = earlier ? omit(earlier, scheduleFields) : await newRecord(scope, eventId);
+  const record = earlier ? omit(earlier, scheduleFields) : newRecord(scope, eventId);
   permit(mayEditChore(scope.caller, record));
   await requireMembers(
     scope,
@@ -79,6 +90,7 @@ export async function saveEvent(
   const event = { ...record, ...fields, ...(fields.repeat === 'none' && { skippedDays: [] }) };
   if (nextScheduledDay(event, event.dueDate) === null)
     throw new Refusal('endsBeforeStart', { field: 'lastDay' });
+  await requireRoomFor(scope, event, earlier);
   // A changed day takes over from its series, with any reminder that was waiting.
   storeEvent(scope, event, earlier ?? (replaces && (await skipDay(scope, replaces))));
   await outdateFeeds(scope);

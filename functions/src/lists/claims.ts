@@ -1,8 +1,9 @@
 import type { CommandInput } from '../../../domain/commands';
+import { limits } from '../../../domain/limits';
 import { mayClaimWishes, type WishClaim } from '../../../domain/lists/claim';
 import type { List } from '../../../domain/lists/list';
 import { paths, type Path } from '../../../domain/paths';
-import { permit, Refusal } from '../../../domain/refusal';
+import { permit, Refusal, requireRoom } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { requireList, type ListAddress } from './requireList';
 
@@ -27,6 +28,8 @@ export async function claimWish(
   const earlier = await transaction.get(claims, wish.id);
   if (earlier && earlier.buyerId !== caller.id)
     throw new Refusal('wishClaimed', { name: earlier.buyerName });
+  if (!earlier)
+    requireRoom(await transaction.count(claims, {}), limits.claimsPerList, 'claimLimit');
 
   transaction.set(claims, {
     id: wish.id,
