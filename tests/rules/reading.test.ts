@@ -17,12 +17,31 @@ test.each([
   expect(await whoCanRead(`users/${uid}`)).toEqual(readers);
 });
 
+test('a child profile in no household reads its own user, which is how it learns that', async () => {
+  expect(await whoCanRead('users/removed')).toEqual(['removed']);
+});
+
+test('only its own sign-in learns that a user has no document', async () => {
+  expect(await whoCan((client) => client.doc('users/stranger').get())).toEqual(['stranger']);
+});
+
+test('a board cannot list the members', async () => {
+  expect(await whoCan((client) => client.collection(`${HOME}/members`).get())).toEqual(household);
+});
+
 test.each(['chores/bike', 'occurrences/bike'])('no child reads a parent’s %s', async (path) => {
   expect(await whoCanRead(`${HOME}/${path}`)).toEqual(parents);
 });
 
 test('work that was given away is still read by whoever had it', async () => {
   expect(await whoCanRead(`${HOME}/occurrences/given`)).toEqual(household);
+});
+
+test('a child cannot ask for all the work that they ever had', async () => {
+  const readers = await whoCan((client) =>
+    client.collection(`${HOME}/occurrences`).where('holderIds', 'array-contains', 'child').get(),
+  );
+  expect(readers).toEqual(parents);
 });
 
 test.each([
@@ -164,12 +183,15 @@ test('the parents on both sides read a link', async () => {
 });
 
 describe.each(['', '/items/milk'])('a list%s', (below) => {
-  test('that is shared is also read by the linked parents', async () => {
-    expect(await whoCanRead(`${HOME}/lists/shared${below}`)).toEqual([
-      ...household,
-      ...linkedParents,
-    ]);
-  });
+  test.each(['shared', 'sharedByTheAsker'])(
+    'that is %s is also read by the linked parents',
+    async (id) => {
+      expect(await whoCanRead(`${HOME}/lists/${id}${below}`)).toEqual([
+        ...household,
+        ...linkedParents,
+      ]);
+    },
+  );
 
   test.each(['private', 'pending', 'unlinked', 'foreign'])(
     'that is %s stays in the household',

@@ -53,6 +53,7 @@ describe('a message', () => {
     ['everyone', [...parents, ...theChild]],
     ['surprise', ['owner']],
     ['shared', ['owner', 'linkedParent']],
+    ['sharedByTheAsker', ['owner', 'linkedParent']],
     ['closed', []],
     ['pending', ['owner']],
     ['unlinked', ['owner']],
@@ -78,6 +79,15 @@ describe('a message', () => {
     ['carry another field', { isFromParent: true }],
   ])('cannot %s', async (_name, fields) => {
     expect(await whoCanPost('everyone', fields)).toEqual([]);
+  });
+
+  test.each(['a_b', 'a'.repeat(65)])('cannot have the id %s', async (id) => {
+    const authors = await whoCan((client, uid) =>
+      client
+        .doc(`${HOME}/chatGroups/everyone/messages/${id}`)
+        .set({ authorId: uid, text: 'Hi', sentAt: serverTimestamp() }),
+    );
+    expect(authors).toEqual([]);
   });
 
   test('cannot be changed', async () => {
@@ -113,6 +123,11 @@ describe('a read marker', () => {
     expect(await whoCanMark('everyone', {}, 'coParent')).toEqual(['coParent']);
   });
 
+  test('cannot be deleted', async () => {
+    const marker = `${HOME}/chatGroups/everyone/readMarkers/owner`;
+    expect(await whoCan((client) => client.doc(marker).delete())).toEqual([]);
+  });
+
   test.each([{ readThrough: 'now' }, { id: 'other' }, { extra: 1 }])(
     'cannot hold %j',
     async (fields) => {
@@ -144,6 +159,22 @@ describe('a device token', () => {
 
   test('is replaced by its own member alone', async () => {
     expect(await whoCanRegister({ token: 'new' }, childs)).toEqual(theChild);
+  });
+
+  test.each([{ memberId: 'sibling' }, { platform: 'fax' }])(
+    'cannot be changed to %j',
+    async (fields) => {
+      expect(await whoCanRegister(fields, childs)).toEqual([]);
+    },
+  );
+
+  test.each([
+    [4096, household],
+    [4097, []],
+  ])('of %i characters is added on Android by %j', async (length, members) => {
+    expect(await whoCanRegister({ platform: 'android', token: 'a'.repeat(length) })).toEqual(
+      members,
+    );
   });
 
   test.each([{ platform: 'fax' }, { token: '' }, { endpointId: 'a/b' }, { extra: 1 }])(
