@@ -1,5 +1,12 @@
+import { gunzipSync } from 'node:zlib';
 import type { Stage } from '../../dev/stage/stage';
 import { familyOfFour, givePhone } from './scenes';
+
+function withFeedCopyUnpacked(record: string) {
+  return record.replace(/(?<="packedContents":\{"stringValue":")[^"]+/, (packed) =>
+    gunzipSync(Buffer.from(packed, 'base64')).toString(),
+  );
+}
 
 /** Every document in the project, whatever its collection, and every sign-in. */
 async function everythingStored(stage: Stage) {
@@ -10,7 +17,9 @@ async function everythingStored(stage: Stage) {
     body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
   });
   const { users } = await stage.server.auth.listUsers();
-  return [...(await response.json()), ...users].map((record) => JSON.stringify(record));
+  return [...(await response.json()), ...users].map((record) =>
+    withFeedCopyUnpacked(JSON.stringify(record)),
+  );
 }
 
 export async function tracesOf(stage: Stage, ...needles: (string | null)[]) {

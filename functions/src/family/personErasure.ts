@@ -2,6 +2,7 @@ import { isChildProfile, isParent, type Member } from '../../../domain/family/me
 import { paths } from '../../../domain/paths';
 import { eraseChatIdentity } from '../chats/eraseChatIdentity';
 import { ignoreUnknownUser } from '../core/authUsers';
+import { codesPath } from '../core/codes';
 import type { FollowUp } from '../core/followUps';
 import { transact, transactIn, type Run } from '../core/scope';
 import { tellBuyersOfListEnd } from '../gifts/claimNews';
@@ -57,6 +58,7 @@ export const personErasure: FollowUp<{ uid: string }> = {
     await signInRemoval.finish(run, { uid });
     await eraseChatIdentity(run, uid);
     await run.database.deleteAll(run.database.everywhere('receipts').where('callerId', '==', uid));
+    await run.database.deleteAll(run.database.where(codesPath, { usedBy: uid }));
     const memberships = await run.database
       .everywhere<Member>('members')
       .where('id', '==', uid)
