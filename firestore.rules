@@ -79,12 +79,12 @@ service cloud.firestore {
     }
 
     match /households/{householdId} {
-      function isSelfOrParent(memberId) {
-        return isParent(householdId) || (isUser(memberId) && isMember(householdId));
+      function isSelf(memberId) {
+        return isUser(memberId) && isMember(householdId);
       }
 
       function isOwnOrParent() {
-        return isParent(householdId) || isSelfOrParent(resource.data.memberId);
+        return isParent(householdId) || isSelf(resource.data.memberId);
       }
 
       // A board is no member. Deleting its record ends all that it may read.
@@ -116,7 +116,7 @@ service cloud.firestore {
           && isMember(householdId);
         allow read: if collection == 'dinners' && isBoard();
         allow read: if collection in ['wallets', 'allowances'] && isParent(householdId);
-        allow get: if collection in ['wallets', 'allowances'] && isSelfOrParent(documentId);
+        allow get: if collection in ['wallets', 'allowances'] && isSelf(documentId);
         allow read: if collection in ['ledger', 'tallies', 'challenges', 'spendRequests']
           && isOwnOrParent();
       }

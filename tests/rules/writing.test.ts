@@ -177,12 +177,15 @@ describe('a device token', () => {
     );
   });
 
-  test.each([{ platform: 'fax' }, { token: '' }, { endpointId: 'a/b' }, { extra: 1 }])(
-    'cannot hold %j',
-    async (fields) => {
-      expect(await whoCanRegister(fields)).toEqual([]);
-    },
-  );
+  test.each([
+    { platform: 'fax' },
+    { token: '' },
+    { endpointId: 'a/b' },
+    { endpointId: 5 },
+    { extra: 1 },
+  ])('cannot hold %j', async (fields) => {
+    expect(await whoCanRegister(fields)).toEqual([]);
+  });
 
   test('is deleted by its own member alone', async () => {
     const owners = `${HOME}/deviceTokens/owner_phone`;
