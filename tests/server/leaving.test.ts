@@ -1,3 +1,4 @@
+import { paths } from '../../domain/paths';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { renderFeed } from '../../functions/src/calendar/renderFeed';
 import { joinHousehold } from '../../functions/src/family/admission';
