@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Browser, Locator, Page } from 'playwright-core';
 import serveFiles from 'sirv';
+import { addDays } from '../../domain/time/days';
 import { SECOND } from '../../domain/time/durations';
 import { dayAt, instantOf } from '../../domain/time/zones';
 import { translatorFor } from '../../domain/words/translator';
@@ -20,6 +21,7 @@ import { seedLargeFamily } from './largeFamily';
 import { leaveBoard } from './tours/boardTours';
 import { tourEmails, type Step, type Tour } from './tours/tour';
 import { tours } from './tours/tours';
+import { seedTroubledFamilies } from './troubledFamilies';
 
 // Pictures of every screen on a small phone. `SCREENS` is a pattern for the names that are wanted.
 
@@ -67,7 +69,7 @@ async function follow(page: Page, steps: Step[]): Promise<void> {
 async function takeTour(
   browser: Browser,
   tourName: string,
-  { entry, stops, time, viewport = { width: 360, height: 640 } }: Tour,
+  { entry, stops, time, daysAhead = 0, viewport = { width: 360, height: 640 } }: Tour,
   colorScheme: 'light' | 'dark',
 ): Promise<void> {
   const pictures = Object.entries(stops)
@@ -85,8 +87,8 @@ async function takeTour(
   page.on('pageerror', (error) => console.error(`${tourName}: ${error.message}`));
   // With only loopback a browser says that it is offline, and screens would not show as loading.
   await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: true })");
-  if (time)
-    await page.clock.setSystemTime(instantOf(dayAt(new Date(), HOME_ZONE), time, HOME_ZONE));
+  const day = addDays(dayAt(new Date(), HOME_ZONE), daysAhead);
+  if (time) await page.clock.setSystemTime(instantOf(day, time, HOME_ZONE));
   await follow(page, entry);
   for (const { name, steps } of pictures) {
     await follow(page, steps).catch((error: Error) => {
@@ -116,6 +118,7 @@ async function takeScreenshots(): Promise<void> {
   await seedCrowdedFamily(stage, tourEmails.crowded);
   await seedLargeFamily(stage, tourEmails.large);
   await seedBoardFamily(stage, tourEmails.board);
+  await seedTroubledFamilies(stage);
   await stage.createHome({ email: tourEmails.empty });
   await stage.createAccount(tourEmails.newcomer);
   await stage.server.auth.createUser({ email: tourEmails.unconfirmed, password: PASSWORD });

@@ -26,7 +26,12 @@ export const boardTours: Record<string, Tour> = {
   'board-phone-six': boardTour(360, 640, ['Jo', 'Alex']),
   'board-phone-one': {
     ...boardTour(360, 640, ['Leo', 'Mia', 'Ada']),
-    stops: { day: [], shopping: ['Add to the shopping'], leave: ['Leave the board'] },
+    stops: {
+      day: [],
+      shopping: ['Add to the shopping'],
+      added: ['Add to the shopping', ['Item', 'Jam'], 'Add'],
+      leave: ['Leave the board'],
+    },
   },
 };
 

@@ -11,6 +11,8 @@ export interface Tour {
   viewport?: { width: number; height: number };
   /** What the clock says today, where that matters. */
   time?: Time;
+  /** For a clock that is wrong. */
+  daysAhead?: number;
   /** Each picture's name, and the steps to it from the first screen. */
   stops: Record<string, Step[]>;
 }
@@ -22,6 +24,8 @@ export const tourEmails = {
   crowded: 'crowded@example.com',
   board: 'board@example.com',
   large: 'large@example.com',
+  unknownZone: 'zone@example.com',
+  leftBehind: 'left@example.com',
 };
 
 export const signIn = (email: string): Step[] => [

@@ -104,6 +104,17 @@ export const tours: Record<string, Tour> = {
       'charts-points': ['Charts', 'Points'],
     },
   },
+  unknownzone: { entry: signIn(tourEmails.unknownZone), stops: { notice: [] } },
+  wrongclock: {
+    entry: signIn(tourEmails.empty),
+    time: '09:00',
+    daysAhead: 3,
+    stops: { today: [] },
+  },
+  leftbehind: {
+    entry: signIn(tourEmails.leftBehind),
+    stops: { paywall: ['Lists', 'Wishes', 'New list', ['Name', 'Easter'], 'Save'] },
+  },
   crowdedchild: {
     entry: [...signIn(tourEmails.crowded), ...handTo('Zoë')],
     stops: { today: [], paywall: ['Charts', 'See Premium'] },
