@@ -81,6 +81,14 @@ describe('a wrong clock', () => {
     await phone.seeNo(WARNING);
   });
 
+  test('is noticed at a start, when the sign-in has yet to be restored', async () => {
+    const phone = await Phone.unboxed();
+    await phone.signInAs(await stage.createHome());
+    phone.time = new Date(inHours(72));
+    await phone.reboot();
+    expect(await isClockWrong(phone.services.backend, phone.services.now)).toBe(true);
+  });
+
   test('cannot be told from days offline, so the warning waits for the server', async () => {
     const phone = await Phone.of(await stage.createHome());
     phone.goOffline();

@@ -12,6 +12,8 @@ export async function isClockWrong({ auth }: Backend, now: () => Date): Promise<
     return askedAt - issuedAt >= DAY || issuedAt - now().getTime() >= DAY;
   }
 
+  // The app opens before Auth has restored the sign-in.
+  await auth.authStateReady();
   // The token at hand spares most phones a request. It may just be old, so only a fresh one accuses.
   return (await isFarFromToken({ isFresh: false })) && isFarFromToken({ isFresh: true });
 }
