@@ -213,6 +213,26 @@ describe('with quiet hours from 21:00 to 07:00', () => {
     expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
   });
 
+  test('at 22:00, moving a chore from 08:00 to 08:15 leaves no reminder at its old time', async () => {
+    const { jo, sam } = await quietHome();
+    const morning = { dueDate: '2027-02-02', dueTime: '08:00', reminderOffsetsMin: [24 * 60, 60] };
+    const choreId = await jo.saveChore([sam], morning);
+    await remindAt('22:00');
+    await jo.send('saveChore', { choreId, dueTime: '08:15' });
+    await remindAt('2027-02-02T07:00Z', '2027-02-02T07:15Z');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due today at 8:15']);
+  });
+
+  test('a held reminder outlasts a move, though the next was planned for seven too', async () => {
+    const { jo, sam } = await quietHome();
+    const morning = { dueDate: '2027-02-02', dueTime: '07:00', reminderOffsetsMin: [60, 0] };
+    const choreId = await jo.saveChore([sam], morning);
+    await remindAt('2027-02-02T06:30Z');
+    await jo.send('saveChore', { choreId, dueTime: '07:15' });
+    await remindAt('2027-02-02T07:00Z');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due today at 7:15']);
+  });
+
   test('in a new time zone, a held reminder arrives at that zone’s seven', async () => {
     const { jo, sam } = await quietHome('21:30');
     await remindAt('21:30');

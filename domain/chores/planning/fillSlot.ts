@@ -1,6 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import type { Household } from '../../family/household';
-import { keepingWaiting, latestReminderAt, nextReminderAt } from '../../reminders/timing';
+import {
+  keepingWaiting,
+  latestReminderAt,
+  nextReminderAt,
+  quietUntil,
+} from '../../reminders/timing';
 import { nextScheduledDay } from '../../schedule/calendar';
 import { addDays, earlierDay, laterDay, type Day } from '../../time/days';
 import { after } from '../../time/durations';
@@ -116,7 +121,11 @@ function movedReminderAt(
   moved: Pick<Occurrence, 'dueAt' | 'reminderOffsetsMin'>,
 ): Date | null {
   const next = nextReminderAt(moved, now);
-  if (latestReminderAt(moved, now) === null) return next;
+  const passed = latestReminderAt(moved, now);
+  if (passed === null) return next;
+  const wasStillAhead = isEqual(earlier.remindAt, nextReminderAt(earlier, now));
+  const isPassedOneHeld = (quietUntil(household, passed) ?? passed) > now;
+  if (wasStillAhead && !isPassedOneHeld) return next;
   return keepingWaiting(earlier.remindAt, next, household, now);
 }
 
