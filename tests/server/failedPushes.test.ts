@@ -170,6 +170,18 @@ describe('a reminder that failed', () => {
     expect(await pushesTo(sam)).toEqual(['Feed the cat / Due yesterday at 18:00']);
   });
 
+  test('is not held for a phone that it has reached', async () => {
+    const { jo, sam } = await familyAtSix();
+    const mia = await jo.addChild('Mia');
+    await giveAndroidPhone(mia);
+    await jo.saveChore([mia], { dueTime: '18:01', reminderOffsetsMin: [0] });
+    await keepQuietFrom(jo, '18:02');
+    await whileAppleIsDown(() => runJobsAt('18:01'));
+    await runJobsAt('18:03', '2027-02-02T07:00Z');
+    expect(await pushesTo(sam)).toEqual(['Feed the cat / Due yesterday at 18:00']);
+    expect(await pushesTo(mia, 'android')).toEqual(['Feed the cat / Due today at 18:01']);
+  });
+
   test('is erased with the household', async () => {
     const { jo } = await failed();
     await jo.call(deleteAccount, { householdIdsToDelete: [jo.householdId] });

@@ -23,6 +23,10 @@ export interface News {
   failedIds?: string[];
 }
 
+export function isStillOwed({ failedIds }: News, { id }: DeviceToken): boolean {
+  return failedIds?.includes(id) ?? true;
+}
+
 /** Whether that phone needs no further try. */
 async function pushToPhone(
   { database, gateways }: Server,
@@ -53,7 +57,7 @@ async function send<Input extends News>(
   await Promise.all(
     pushes.flatMap(({ recipient, notice }) =>
       recipient.pushTokens
-        .filter(({ id }) => news.failedIds?.includes(id) ?? true)
+        .filter((pushToken) => isStillOwed(news, pushToken))
         .map(async (pushToken) => {
           const notification = renderNotice(notice, localeOf(recipient));
           if (!(await pushToPhone(server, recipient.householdId, pushToken, notification)))

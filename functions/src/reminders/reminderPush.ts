@@ -6,10 +6,14 @@ import { quietUntil } from '../../../domain/reminders/timing';
 import { activeMembers } from '../core/members';
 import { transactIn, type HouseholdScope, type Run } from '../core/scope';
 import { loadReminded, membersOf, remindedFor, type Recipient } from '../push/audience';
-import { pushFollowUp, pushNow, type News, type Push } from '../push/delivery';
+import { isStillOwed, pushFollowUp, pushNow, type News, type Push } from '../push/delivery';
 import { reminderNotice, type AddressedReminder } from './notices';
 import type { Reminder, ReminderKey } from './reminder';
 import { reminderKinds } from './reminderKinds';
+
+interface ReminderNews extends News {
+  keys: ReminderKey[];
+}
 
 async function membersConcerned(
   { database }: Run,
@@ -47,18 +51,28 @@ async function composePushes(run: Run, householdId: string, due: Reminder[]): Pr
   });
 }
 
-/** Those that still stand. If quiet hours have begun, they join whatever else is held. */
-async function dueAgain(scope: HouseholdScope, keys: ReminderKey[]): Promise<Reminder[]> {
+async function hasReachedAPhone(run: Run, news: News, reminder: Reminder): Promise<boolean> {
+  return (await composePushes(run, news.householdId, [reminder]))
+    .flatMap(({ recipient }) => recipient.pushTokens)
+    .some((pushToken) => !isStillOwed(news, pushToken));
+}
+
+/**
+ * Those that still stand. If quiet hours have begun, those that reached nobody are held. The rest
+ * are dropped, as a held reminder goes to every phone.
+ */
+async function dueAgain(scope: HouseholdScope, news: ReminderNews): Promise<Reminder[]> {
   const { transaction, household, now } = scope;
   const heldUntil = quietUntil(household, now);
   const due: Reminder[] = [];
-  for (const key of keys) {
+  for (const key of news.keys) {
     const kind = reminderKinds[key.kind];
     const path = kind.path(household.id);
     const subject = await transaction.get(path, key.id);
     const reminder = subject && kind.reminderOf(scope, subject);
     // A move gives another key, and so does the chore's next reminder.
     if (!reminder || !isEqual(reminder.key, key)) continue;
+    if (heldUntil && (await hasReachedAPhone(scope, news, reminder))) continue;
     if (!heldUntil) due.push(reminder);
     else if (subject.remindAt === null || subject.remindAt > heldUntil)
       transaction.update(path, key.id, { remindAt: heldUntil });
@@ -66,13 +80,10 @@ async function dueAgain(scope: HouseholdScope, keys: ReminderKey[]): Promise<Rem
   return due;
 }
 
-export const reminderPush = pushFollowUp(
-  'reminderPush',
-  async (run, { householdId, keys }: News & { keys: ReminderKey[] }) => {
-    const due = await transactIn(run, householdId, (scope) => dueAgain(scope, keys));
-    return composePushes(run, householdId, due ?? []);
-  },
-);
+export const reminderPush = pushFollowUp('reminderPush', async (run, news: ReminderNews) => {
+  const due = await transactIn(run, news.householdId, (scope) => dueAgain(scope, news));
+  return composePushes(run, news.householdId, due ?? []);
+});
 
 export function pushReminders(run: Run, householdId: string, due: Reminder[]): Promise<void> {
   const keys = due.map(({ key }) => key);
