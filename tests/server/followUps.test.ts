@@ -45,6 +45,12 @@ describe('a queued follow-up', () => {
     expect((await stage.inbox()).mail).toHaveLength(1);
   });
 
+  test('is run by the job if no trigger ever comes', async () => {
+    await withLateTriggers(stage, report);
+    await withLateTriggers(stage, () => runJobAfter(2));
+    expect((await stage.inbox()).mail).toHaveLength(1);
+  });
+
   test('that keeps failing is tried after pauses that double, up to 16 minutes', async () => {
     captureServerLog();
     const tries: string[] = [];

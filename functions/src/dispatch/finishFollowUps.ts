@@ -18,6 +18,7 @@ import {
   queueAgain,
   type FollowUp,
 } from '../core/followUps';
+import { forEachGroup } from '../core/forEachDue';
 import { transact, type Run } from '../core/scope';
 import { pagesOf } from '../database/pages';
 import { advanceEvents, eventDeparture, eventRescheduling } from '../events/storeEvent';
@@ -78,14 +79,27 @@ export function runFollowUp(run: Run, created: QueryDocumentSnapshot): Promise<v
   return finishQueued(run, created, followUps);
 }
 
-/** Gives the trigger another go at those that failed, were cut off or never reached it. */
-export async function finishFollowUps(run: Run): Promise<void> {
+/** Those that failed or were cut off get another try from the trigger. Yields those it never began. */
+async function* queueFailedAgain(run: Run): AsyncGenerator<QueryDocumentSnapshot[]> {
   // All are read, as an index on `retryAt` would hold the collection to 500 writes a second.
   for await (const page of pagesOf(run.database.collection(followUpsPath))) {
-    const dueIds = page.filter((one) => one.data().retryAt <= run.now).map(({ id }) => id);
+    const overdue = page.filter((one) => one.data().retryAt <= run.now);
+    const failedIds = overdue.filter((one) => !one.data().isQueued).map(({ id }) => id);
     await transact(run, async (scope) => {
-      for (const record of await scope.transaction.getAll(followUpsPath, dueIds))
-        if (record.retryAt <= run.now) queueAgain(scope, record);
+      for (const record of await scope.transaction.getAll(followUpsPath, failedIds))
+        queueAgain(scope, record);
     });
+    yield overdue.filter((one) => one.data().isQueued);
   }
+}
+
+/** Does itself what the trigger has not come to, as queueing that again would send it to the back. */
+export function finishFollowUps(run: Run): Promise<void> {
+  return forEachGroup(
+    queueFailedAgain(run),
+    ({ id }) => id,
+    async (_id, records) => {
+      for (const record of records) await runFollowUp(run, record);
+    },
+  );
 }
