@@ -3,6 +3,7 @@ import { range } from '../../domain/collections';
 import { createApnsSender } from '../../functions/src/gateways/apns';
 import { failingFast } from '../../functions/src/gateways/failFast';
 import { createFcmSender } from '../../functions/src/gateways/fcm';
+import { PushDeclined } from '../../functions/src/gateways/push';
 import { jsonServer } from '../support/loopbackServer';
 import { apnsServer } from '../support/outside/apnsServer';
 
@@ -101,6 +102,10 @@ describe('APNs', () => {
     expect((await sendThrough(410, 'Unregistered')).delivery).toBe('deadToken');
   });
 
+  test('tells a token that it declines from a service that is down', async () => {
+    await expect(sendThrough(400, 'DeviceTokenNotForTopic')).rejects.toThrow(PushDeclined);
+  });
+
   test.each([
     [429, 'TooManyRequests'],
     [503, 'ServiceUnavailable'],
@@ -130,6 +135,16 @@ describe('a service that keeps failing', () => {
   test('is sent one push at a time after ten', async () => {
     const { reachingItOf } = await afterFailures(10);
     expect(await reachingItOf(5)).toBe(1);
+  });
+
+  test('is not taken to be down for turning away ten bad tokens', async () => {
+    const { url, requests } = await jsonServer(() => [400, {}]);
+    const sender = failingFast(
+      createFcmSender({ projectUrl: url, getAccessToken: async () => '' }),
+    );
+    for (const count of [10, 5])
+      await Promise.allSettled(range(count).map(() => sender.send('device', notification)));
+    expect(requests).toHaveLength(15);
   });
 
   test('is sent every push again once it has taken one', async () => {

@@ -1,6 +1,6 @@
 import { Notification, Provider, type ProviderOptions } from '@parse/node-apn';
 import { GATEWAY_TIMEOUT } from './gateways';
-import { lifetimeOf, type PushSender } from './push';
+import { lifetimeOf, PushDeclined, type PushSender } from './push';
 
 const DEAD_TOKEN_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];
 
@@ -26,7 +26,10 @@ export function createApnsSender(
       if (!failure) return 'sent';
       const reason = failure.response?.reason ?? '';
       if (DEAD_TOKEN_REASONS.includes(reason)) return 'deadToken';
-      throw new Error(`APNs answered ${failure.status} ${reason}`, { cause: failure.error });
+      // The library can also give a status of its own, such as "(timeout)".
+      if (typeof failure.status !== 'number')
+        throw new Error('APNs did not answer', { cause: failure.error });
+      throw new PushDeclined(`APNs answered ${failure.status} ${reason}`, { cause: failure.error });
     },
     close: () => provider.shutdown(),
   };

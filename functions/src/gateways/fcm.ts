@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ANDROID_CHANNEL_ID } from '../../../domain/reminders/notification';
 import { GATEWAY_TIMEOUT } from './gateways';
-import { lifetimeOf, type PushSender } from './push';
+import { lifetimeOf, PushDeclined, type PushSender } from './push';
 
 interface FcmOptions {
   projectUrl: string;
@@ -41,7 +41,7 @@ export function createFcmSender({ projectUrl, getAccessToken }: FcmOptions): Pus
       const reply = await response.text();
       if (response.ok) return 'sent';
       if (v.is(v.pipe(v.string(), v.parseJson(), deadTokenReply), reply)) return 'deadToken';
-      throw new Error(`FCM answered ${response.status}`);
+      throw new PushDeclined(`FCM answered ${response.status}`);
     },
   };
 }

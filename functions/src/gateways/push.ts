@@ -1,5 +1,8 @@
 import { isAboutChores, type Notification } from '../../../domain/reminders/notification';
 
+/** The service answered, and did not take the message. */
+export class PushDeclined extends Error {}
+
 export interface PushSender {
   /** Rejects when the service did not take the message, as under a rate limit or in an outage. */
   send(token: string, notification: Notification): Promise<'sent' | 'deadToken'>;
