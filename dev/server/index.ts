@@ -1,10 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { onCall, onRequest } from 'firebase-functions/https';
 import * as v from 'valibot';
+import { SECOND } from '../../domain/time/durations';
+import { followUpsPath } from '../../functions/src/core/followUps';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { jobs, type JobName } from '../../functions/src/dispatch/jobs';
 import { lazyServer } from '../../functions/src/lazyServer';
 import { createStandIns, readInbox } from './standIns';
 import { triggerInProcess } from './triggerInProcess';
+
+const LONGEST_TRIGGER_DELAY = 20 * SECOND;
 
 const getServer = lazyServer(createStandIns);
 
@@ -52,7 +57,17 @@ export const runJob = onRequest(async (request, response) => {
   response.json({ name, now });
 });
 
+/** A command's push or mail goes out after its reply, and so may still be on its way. */
+async function waitForFollowUps(): Promise<void> {
+  const { docs } = await getServer().database.collection(followUpsPath).get();
+  for (const { ref, createTime } of docs) {
+    const deadline = createTime.toMillis() + LONGEST_TRIGGER_DELAY;
+    while (Date.now() < deadline && (await ref.get()).exists) await sleep(SECOND / 20);
+  }
+}
+
 export const inbox = onRequest({ cors: true }, async (_request, response) => {
+  await waitForFollowUps();
   response.json(await readInbox(getServer().database));
 });
 
