@@ -1,6 +1,6 @@
 import type { Absence } from '../chores/absence';
-import type { Day, Weekday } from '../time/days';
-import type { Time } from '../time/zones';
+import { laterDay, type Day, type Weekday } from '../time/days';
+import { dayAt, type Time } from '../time/zones';
 import type { Locale } from '../words/locale';
 import type { CurrencyState } from './currency';
 
@@ -48,6 +48,15 @@ export interface User {
 
 export function isPremium(household: Pick<Household, 'premiumUntil'>, now: Date): boolean {
   return household.premiumUntil !== null && household.premiumUntil > now;
+}
+
+/** Today, unless a new time zone has turned the day back. */
+export function latestDayReached(
+  { timeZone, dayBeforeZoneChange }: Pick<Household, 'timeZone' | 'dayBeforeZoneChange'>,
+  now: Date,
+): Day {
+  const today = dayAt(now, timeZone);
+  return laterDay(today, dayBeforeZoneChange ?? today);
 }
 
 export function newUser(id: string, email: string | null, now: Date): User {

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type { Household } from '../../family/household';
+import { latestDayReached, type Household } from '../../family/household';
 import {
   keepingWaiting,
   latestReminderAt,
@@ -9,7 +9,7 @@ import {
 import { nextScheduledDay } from '../../schedule/calendar';
 import { addDays, earlierDay, laterDay, type Day } from '../../time/days';
 import { after } from '../../time/durations';
-import { dayAt, instantOf } from '../../time/zones';
+import { instantOf } from '../../time/zones';
 import { firstDayHome, isAway } from '../absence';
 import { rewardOf, termsOf, type Chore, type ChoreTerms } from '../chore';
 import { withdrawn } from '../lifecycle';
@@ -92,9 +92,7 @@ function opensOn(
   earlier: Occurrence,
   dueDate: Day,
 ): Day | null {
-  const today = dayAt(now, household.timeZone);
-  if (hasOpened(earlier, laterDay(today, household.dayBeforeZoneChange ?? today)))
-    return earlier.opensOn;
+  if (hasOpened(earlier, latestDayReached(household, now))) return earlier.opensOn;
   return slot.opensOn && earlierDay(slot.opensOn, dueDate);
 }
 

@@ -9,13 +9,13 @@ import {
   type Occurrence,
 } from '../../../domain/chores/occurrence';
 import type { CommandInput, CommandResult } from '../../../domain/commands';
+import { latestDayReached } from '../../../domain/family/household';
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit, Refusal } from '../../../domain/refusal';
-import { laterDay } from '../../../domain/time/days';
 import { queueFollowUp } from '../core/followUps';
 import { requireMember } from '../core/members';
-import { todayIn, type CommandScope } from '../core/scope';
+import type { CommandScope } from '../core/scope';
 import { changeStatus } from './changeStatus';
 import { requireChore, rivalsOf, trackedOccurrences } from './occurrences';
 import { submissionPush } from './submissionPush';
@@ -55,8 +55,7 @@ async function isDoneByOther(scope: CommandScope, occurrence: Occurrence): Promi
 
 export async function requireTickable(scope: CommandScope, occurrence: Occurrence): Promise<void> {
   if (await isDoneByOther(scope, occurrence)) throw new Refusal('takenByOther');
-  const today = todayIn(scope);
-  if (!hasOpened(occurrence, laterDay(today, scope.household.dayBeforeZoneChange ?? today)))
+  if (!hasOpened(occurrence, latestDayReached(scope.household, scope.now)))
     throw new Refusal('tooEarlyToTick');
 }
 
