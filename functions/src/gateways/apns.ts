@@ -1,5 +1,5 @@
 import { Notification, Provider, type ProviderOptions } from '@parse/node-apn';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 import { lifetimeOf, PushDeclined, type PushSender } from './push';
 
 const DEAD_TOKEN_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];

@@ -1,7 +1,7 @@
 import { SignJWT, decodeJwt, importPKCS8 } from 'jose';
 import * as v from 'valibot';
 import { isPlanId } from '../../../domain/premium/purchase';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 import type { Store, Subscription } from './store';
 
 interface AppStoreOptions {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ANDROID_CHANNEL_ID } from '../../../domain/reminders/notification';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 import { lifetimeOf, PushDeclined, type PushSender } from './push';
 
 interface FcmOptions {

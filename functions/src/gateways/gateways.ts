@@ -1,10 +1,7 @@
 import type { Platform } from '../../../domain/reminders/notification';
-import { SECOND } from '../../../domain/time/durations';
 import type { Mailer } from './mail';
 import type { PushSender } from './push';
 import type { Store } from './store';
-
-export const GATEWAY_TIMEOUT = 8 * SECOND;
 
 /** The server's ways out to the world, and the addresses by which the world reaches it. */
 export interface Gateways {

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 
 /** Plain text only, so that nothing a user typed can become markup. */
 export interface Mail {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isPlanId } from '../../../domain/premium/purchase';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 import type { Store } from './store';
 
 interface PlayStoreOptions {

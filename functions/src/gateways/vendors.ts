@@ -1,7 +1,7 @@
 import type { ProviderOptions } from '@parse/node-apn';
 import { JWT } from 'google-auth-library';
 import type { ServiceAccountKey } from '../settings';
-import { GATEWAY_TIMEOUT } from './gateways';
+import { GATEWAY_TIMEOUT } from './timeout';
 
 /** How Apple and Google are reached, which is the same for every deployment. */
 export interface Vendors {
