@@ -38,7 +38,7 @@ export async function loadAccount(reader: Reader, uid: string): Promise<User | n
   return user;
 }
 
-/** The same door as `loadCaller`, for calls outside a household. */
+/** For calls outside a household. Refuses a board, a child profile and a sign-in that has ended. */
 export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<User | null> {
   permit(!signIn.boardOf);
   const user = await loadAccount(reader, signIn.uid);
@@ -46,7 +46,7 @@ export async function loadOwnAccount(reader: Reader, signIn: SignIn): Promise<Us
   return user;
 }
 
-/** The same door, for a board. */
+/** Refuses any sign-in but a board of this household whose record still exists. */
 export async function loadBoard(
   reader: Reader,
   { boardOf, deviceId }: SignIn,
