@@ -5,8 +5,6 @@ import { pagesOf } from '../database/pages';
 
 const GROUPS_AT_ONCE = 10;
 
-type AfterPage = (lastId: string) => Promise<unknown>;
-
 /**
  * Works page by page, a group of documents at a time. A group that fails stops no other. Its work
  * is still due on the next run, and this run ends in an error.
@@ -29,11 +27,11 @@ export async function forEachGroup<Document>(
     throw new AggregateError(failures, `${failures.length} pieces of work failed`);
 }
 
-export function forEachDueGroup<Document>(
+/** Households go side by side, and one household's documents in turn, so as not to share locks. */
+export function forEachDue<Document extends { id: string; householdId?: string }>(
   query: Query<Document>,
-  keyOf: (document: Document) => string,
-  work: (key: string, documents: Document[]) => Promise<void>,
-  afterPage?: AfterPage,
+  work: (document: Document) => Promise<void>,
+  afterPage?: (lastId: string) => Promise<unknown>,
 ): Promise<void> {
   async function* pages(): AsyncGenerator<Document[]> {
     for await (const page of pagesOf(query)) {
@@ -41,21 +39,11 @@ export function forEachDueGroup<Document>(
       for (const { id } of page.slice(-1)) await afterPage?.(id);
     }
   }
-  return forEachGroup(pages(), keyOf, work);
-}
-
-/** Households go side by side, and one household's documents in turn, so as not to share locks. */
-export function forEachDue<Document extends { id: string; householdId?: string }>(
-  query: Query<Document>,
-  work: (document: Document) => Promise<void>,
-  afterPage?: AfterPage,
-): Promise<void> {
-  return forEachDueGroup(
-    query,
+  return forEachGroup(
+    pages(),
     ({ householdId, id }) => householdId ?? id,
     async (_key, documents) => {
       for (const document of documents) await work(document);
     },
-    afterPage,
   );
 }

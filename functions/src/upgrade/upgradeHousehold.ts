@@ -1,9 +1,10 @@
 import { FORMAT, isUpgraded } from '../../../domain/format';
 import { paths } from '../../../domain/paths';
 import { isFormat1Chore } from '../../../domain/upgrade/format1';
-import { forEachDueGroup } from '../core/forEachDue';
+import { forEachGroup } from '../core/forEachDue';
 import { activeMembers } from '../core/members';
 import { transactIn, type Run } from '../core/scope';
+import { pagesOf } from '../database/pages';
 import { copyIntoLinks } from '../links/links';
 import { upgradeAccess } from './upgradeAccess';
 import { upgradeChallenges } from './upgradeChallenges';
@@ -19,11 +20,11 @@ export async function upgradeHousehold(run: Run, householdId: string): Promise<v
   const activeIds = (await activeMembers(database, householdId)).map(({ id }) => id);
 
   // Chores share no documents, so they go side by side. A command may be waiting.
-  await forEachDueGroup(
-    database.collection(storedChoresPath(householdId)),
+  await forEachGroup(
+    pagesOf(database.collection(storedChoresPath(householdId))),
     ({ id }) => id,
     async (_id, chores) => {
-      for (const chore of chores.filter(isFormat1Chore))
+      for (const chore of chores.map((one) => one.data()).filter(isFormat1Chore))
         await upgradeChore(database, { household, activeIds, now }, chore);
     },
   );
