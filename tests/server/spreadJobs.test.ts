@@ -1,8 +1,11 @@
 import { range } from '../../domain/collections';
+import { paths } from '../../domain/paths';
 import { followUpsPath } from '../../functions/src/core/followUps';
+import { payInterest } from '../../functions/src/wallet/interest';
 import { crowdDueAtSix } from '../support/crowd';
 import { eventually } from '../support/eventually';
-import { privateStage, writeAll } from '../support/scenes';
+import { parentAndChild, privateStage, writeAll } from '../support/scenes';
+import { storedIn } from '../support/stored';
 import { withLateTriggers } from '../support/triggers';
 
 const stage = privateStage();
@@ -58,4 +61,11 @@ test('fifteen iPhones whose service hangs keep no Android phone waiting', async 
   await eventually(() => expect(reached).toHaveLength(15));
   answer('sent');
   await running;
+});
+
+test('a share of interest that runs after a child was erased brings no wallet back', async () => {
+  const { jo, sam } = await parentAndChild(stage);
+  await jo.send('removeMember', { memberId: sam.id, eraseHistory: true });
+  await payInterest.followUp.finish(stage.run, [{ householdId: jo.householdId, id: sam.id }]);
+  expect(await storedIn(jo, paths.wallets, { id: sam.id })).toEqual([]);
 });

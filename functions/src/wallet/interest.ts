@@ -1,5 +1,6 @@
 import type { CommandInput } from '../../../domain/commands';
 import { may } from '../../../domain/family/member';
+import { paths } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { eachInATransaction, spreadJob } from '../core/spreadJob';
@@ -22,6 +23,9 @@ export const payInterest = spreadJob({
       .everywhere<{ id: string; householdId: string }>('wallets')
       .where('interestAt', '<=', now),
   ],
-  // Even a change of nothing pays a wallet's interest, and starts its new month.
-  work: eachInATransaction((scope, id) => changeWallet(scope, id, () => ({}))),
+  work: eachInATransaction(async (scope, id) => {
+    const isErased = !(await scope.transaction.get(paths.wallets(scope.household.id), id));
+    // Even a change of nothing pays a wallet's interest, and starts its new month.
+    if (!isErased) await changeWallet(scope, id, () => ({}));
+  }),
 });
