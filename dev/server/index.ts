@@ -48,16 +48,7 @@ const jobRequestSchema = v.object({
   ),
 });
 
-/** `now` is an ISO time or milliseconds, and the present if left out. */
-export const runJob = onRequest(async (request, response) => {
-  const parsed = v.safeParse(jobRequestSchema, request.query);
-  if (!parsed.success) return void response.status(400).json({ error: v.summarize(parsed.issues) });
-  const { name, now = new Date() } = parsed.output;
-  await jobs[name]({ ...getServer(), handToTrigger: triggerInProcess, now });
-  response.json({ name, now });
-});
-
-/** A command's push or mail goes out after its reply, and so may still be on its way. */
+/** A command's pushes, mail and replanning come after its reply, and may still be under way. */
 async function waitForFollowUps(): Promise<void> {
   const { docs } = await getServer().database.collection(followUpsPath).get();
   for (const { ref, createTime } of docs) {
@@ -65,6 +56,16 @@ async function waitForFollowUps(): Promise<void> {
     while (Date.now() < deadline && (await ref.get()).exists) await sleep(SECOND / 20);
   }
 }
+
+/** `now` is an ISO time or milliseconds, and the present if left out. */
+export const runJob = onRequest(async (request, response) => {
+  const parsed = v.safeParse(jobRequestSchema, request.query);
+  if (!parsed.success) return void response.status(400).json({ error: v.summarize(parsed.issues) });
+  const { name, now = new Date() } = parsed.output;
+  await waitForFollowUps();
+  await jobs[name]({ ...getServer(), handToTrigger: triggerInProcess, now });
+  response.json({ name, now });
+});
 
 export const inbox = onRequest({ cors: true }, async (_request, response) => {
   await waitForFollowUps();
