@@ -1,11 +1,9 @@
 import { omit } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
-import type { Household } from '../../../domain/family/household';
+import { latestDayReached, type Household } from '../../../domain/family/household';
 import { isParent } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
-import { laterDay } from '../../../domain/time/days';
-import { dayAt } from '../../../domain/time/zones';
 import { nextPayoutDay } from '../../../domain/wallet/autoPayout';
 import { queueReplanning } from '../chores/replanning';
 import type { CommandScope, HouseholdScope } from '../core/scope';
@@ -18,9 +16,8 @@ import { scheduleAutoPayout } from '../wallet/autoPayout';
 import { leaveCurrency } from './leaveCurrency';
 
 async function followTimeZone(scope: HouseholdScope, before: Household): Promise<void> {
-  const dayThen = dayAt(scope.now, before.timeZone);
   scope.transaction.update(paths.households, before.id, {
-    dayBeforeZoneChange: laterDay(dayThen, before.dayBeforeZoneChange ?? dayThen),
+    dayBeforeZoneChange: latestDayReached(before, scope.now),
   });
   // Quiet hours end at another moment now.
   await releaseHeldReminders({ ...scope, household: before });
