@@ -1,8 +1,10 @@
 import type { Person } from '../../dev/stage/person';
 import { paths } from '../../domain/paths';
 import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
+import { followUpsPath } from '../../functions/src/core/followUps';
 import { tracesOf } from '../support/livedInHome';
 import { allow, familyOfFour, givePhone, parentAndChild, privateStage } from '../support/scenes';
+import { captureServerLog } from '../support/serverLog';
 import { choreOf, occurrencesOf, pushesTo, storedIn } from '../support/stored';
 
 const stage = privateStage();
@@ -81,5 +83,16 @@ describe('when a child in debt deletes their account', () => {
     expect((await stage.inbox()).mail).toMatchObject([
       { to: jo.email, text: expect.stringContaining('-£12.50') },
     ]);
+  });
+
+  test('a mail that cannot be sent for a week is dropped, and the child’s name with it', async () => {
+    captureServerLog();
+    jest
+      .spyOn(stage.server.gateways.mailer, 'send')
+      .mockRejectedValue(new Error('No such mailbox'));
+    await deletedInDebt();
+    stage.setTime('2027-02-08T09:00Z');
+    await stage.runJob('finishFollowUps');
+    expect(await stage.database.list(followUpsPath)).toEqual([]);
   });
 });

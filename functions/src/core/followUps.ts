@@ -20,7 +20,7 @@ export interface FollowUp<Input> {
 interface Expiry {
   deleteAt: Date;
   /** An erasure in this household drops it sooner. */
-  householdId: string;
+  householdId?: string;
 }
 
 /** Version 1.0.0 stored none of the optional fields. */

@@ -1,6 +1,7 @@
 import type { Household } from '../../../domain/family/household';
 import { isParent, type Member } from '../../../domain/family/member';
 import { paths } from '../../../domain/paths';
+import { after, DAY } from '../../../domain/time/durations';
 import { shownUnits, type Wallet } from '../../../domain/wallet/wallet';
 import { queueFollowUp, type FollowUp } from '../core/followUps';
 import { localeOf } from '../core/locale';
@@ -13,10 +14,13 @@ import { notifyAfterCommit } from '../push/notify';
 import { renderNotice } from '../push/renderNotice';
 import { loadWallet } from '../wallet/ledger';
 
+const TRIED_FOR = 7 * DAY;
+
 /** A follow-up, so that the news outlasts a mail outage. */
 export const mailDelivery: FollowUp<Mail> = {
   name: 'mailDelivery',
   finish: ({ gateways }, mail) => gateways.mailer.send(mail),
+  expiryOf: (_mail, now) => ({ deleteAt: after(now, TRIED_FOR) }),
 };
 
 function erasureNotice(child: Member, wallet: Wallet, household: Household): Notice {
