@@ -1,3 +1,4 @@
+import { BulkWriter } from 'firebase-admin/firestore';
 import { costOf } from '../../bench/server/costOf';
 import { omit } from '../../domain/collections';
 import { limits } from '../../domain/limits';
@@ -108,14 +109,45 @@ test('a new link shows what became of the events before it was made', async () =
   expect(await renderFeed(stage.run, url)).not.toContain('Football');
 });
 
-test('a skip shows in a feed of occurrences that were stored without checksums', async () => {
-  const { jo, sam, fetchFeed, fetchAfresh } = await subscribed();
-  const stored = await storedIn(jo, paths.occurrences);
-  const unstamped = stored.map((one) => omit(one, ['feedChecksum', 'writtenAt']));
-  await writeAll(stage, paths.occurrences(jo.householdId), unstamped);
-  expect(eventsIn(await fetchAfresh())).toHaveLength(18);
-  await jo.send('deleteOccurrence', sam.occurrence('cat'));
-  expect(eventsIn(await fetchFeed())).toHaveLength(17);
+test('a first fetch rewrites no checksum that is right', async () => {
+  const update = jest.spyOn(BulkWriter.prototype, 'update');
+  await subscribed();
+  expect(update).not.toHaveBeenCalled();
+});
+
+describe('of occurrences that were stored without checksums', () => {
+  async function fromEarlierRelease() {
+    const scene = await subscribed();
+    const stored = await storedIn(scene.jo, paths.occurrences);
+    const unstamped = stored.map((one) => omit(one, ['feedChecksum', 'writtenAt']));
+    await writeAll(stage, paths.occurrences(scene.jo.householdId), unstamped);
+    return scene;
+  }
+
+  test('a skip shows in the next fetch', async () => {
+    const { jo, sam, fetchFeed, fetchAfresh } = await fromEarlierRelease();
+    expect(eventsIn(await fetchAfresh())).toHaveLength(18);
+    await jo.send('deleteOccurrence', sam.occurrence('cat'));
+    expect(eventsIn(await fetchFeed())).toHaveLength(17);
+  });
+
+  test('only the first fetch reads them all', async () => {
+    const { fetchFeed, fetchAfresh } = await fromEarlierRelease();
+    await fetchAfresh();
+    expect(await costOf(fetchFeed)).toMatchObject({ reads: 5, writes: 0 });
+  });
+
+  test('one that is ticked during the first fetch keeps the checksum of its tick', async () => {
+    const { sam, fetchFeed, fetchAfresh } = await fromEarlierRelease();
+    jest.spyOn(BulkWriter.prototype, 'close').mockImplementationOnce(async function (
+      this: BulkWriter,
+    ) {
+      await sam.tick('cat');
+      return this.close();
+    });
+    const overtaken = await fetchAfresh();
+    expect(await fetchFeed()).not.toBe(overtaken);
+  });
 });
 
 test('a link from format 1 gives the same feed before and after the upgrade', async () => {

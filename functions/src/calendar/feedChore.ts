@@ -19,6 +19,8 @@ export const sourceFields = ['assigneeId', 'kind', 'title', 'status', 'dueDate',
 export interface FeedSource extends Pick<Occurrence, 'id' | (typeof sourceFields)[number]> {
   /** Format 1 has this in place of `kind`. */
   isOneOff?: boolean;
+  /** Earlier releases stored none. */
+  feedChecksum?: number;
 }
 
 /** Null for an occurrence that no feed lists. */

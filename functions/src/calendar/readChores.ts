@@ -1,9 +1,9 @@
-import { AggregateField, type Query } from 'firebase-admin/firestore';
+import { AggregateField, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Occurrence } from '../../../domain/chores/occurrence';
 import { limits } from '../../../domain/limits';
 import { paths } from '../../../domain/paths';
 import { todayIn } from '../core/scope';
-import { converter } from '../database/documents';
+import { converter, isUncontested } from '../database/documents';
 import {
   checksumOf,
   feedChoreOf,
@@ -22,22 +22,39 @@ function listed({ database, member, from }: FeedFetch, firstDay = from): Query<O
     .where('dueDate', '>=', firstDay);
 }
 
-async function read(query: Query<Occurrence>): Promise<FeedSource[]> {
+async function read(query: Query<Occurrence>): Promise<QueryDocumentSnapshot<FeedSource>[]> {
   const { docs } = await query
     .limit(limits.feedChores)
-    .select(...sourceFields, 'isOneOff')
+    .select(...sourceFields, 'isOneOff', 'feedChecksum')
     .withConverter(converter<FeedSource>())
     .get();
-  return docs.map((snapshot) => snapshot.data());
+  return docs;
+}
+
+/** While a checksum is missing or wrong, no sum matches and every fetch reads everything. */
+async function mendChecksums(
+  { database }: FeedFetch,
+  snapshots: QueryDocumentSnapshot<FeedSource>[],
+): Promise<void> {
+  const writer = database.firestore.bulkWriter();
+  const writes = snapshots.map(async (snapshot) => {
+    const { ref, updateTime: lastUpdateTime } = snapshot;
+    const source = snapshot.data();
+    const feedChecksum = checksumOf(feedChoreOf(source));
+    if (feedChecksum !== source.feedChecksum)
+      await isUncontested(writer.update(ref, { feedChecksum }, { lastUpdateTime }));
+  });
+  await Promise.all([...writes, writer.close()]);
 }
 
 /** Past the limit, the days that are over give way, and then those furthest ahead. */
 export async function readAllChores(fetch: FeedFetch): Promise<FeedChore[]> {
   const { count } = (await listed(fetch).count().get()).data();
-  const sources = await read(
+  const snapshots = await read(
     listed(fetch, count > limits.feedChores ? todayIn(fetch) : fetch.from),
   );
-  return sources.flatMap((source) => feedChoreOf(source) ?? []);
+  await mendChecksums(fetch, snapshots);
+  return snapshots.flatMap((snapshot) => feedChoreOf(snapshot.data()) ?? []);
 }
 
 async function withChangesSince(
@@ -55,6 +72,7 @@ async function withChangesSince(
   return [
     ...known.filter(({ id }) => !changedIds.has(id)),
     ...changed
+      .map((snapshot) => snapshot.data())
       .filter(({ assigneeId, dueDate }) => assigneeId === member.id && dueDate >= from)
       .flatMap((source) => feedChoreOf(source) ?? []),
   ];
