@@ -7,11 +7,11 @@ const stage = privateStage();
 afterEach(() => jest.restoreAllMocks());
 
 /** So that a small family needs as many commits as the largest. */
-function shrinkCommits() {
+function shrinkCommits(writes = 4) {
   jest.spyOn(Transaction.prototype, 'isFull', 'get').mockImplementation(function (
     this: Transaction,
   ) {
-    return this['writes'].length >= 4;
+    return this['writes'].length >= writes;
   });
 }
 
@@ -64,5 +64,36 @@ describe('a plan that is cut off', () => {
     await jo.send('deleteChore', { choreId });
     await catchUp();
     expect(await diaryOf(jo, choreId)).toEqual([]);
+  });
+});
+
+describe('a far day that is changed while an edit is half written', () => {
+  /** Sam's chore is on Mondays, and 22 March is skipped. */
+  async function halfRenamed() {
+    const { jo, sam, mia } = await parentAndTwoChildren(stage);
+    await jo.saveChore([sam], { choreId: 'cat', repeat: 'weekly' });
+    await jo.send('deleteOccurrence', sam.occurrence('cat', '2027-03-22'));
+    shrinkCommits(2);
+    cutOffFollowUp();
+    await jo.send('saveChore', { choreId: 'cat', title: 'Feed the dog' });
+    return { jo, sam, mia, lastDay: sam.occurrence('cat', '2027-03-29') };
+  }
+
+  test('is moved', async () => {
+    const { jo, lastDay } = await halfRenamed();
+    await jo.send('rescheduleOccurrence', { ...lastDay, dueDate: '2027-03-30' });
+    expect(await diaryOf(jo, 'cat')).toContain('2027-03-30 Sam open');
+  });
+
+  test('is given away', async () => {
+    const { jo, mia, lastDay } = await halfRenamed();
+    await jo.send('reassignOccurrence', { ...lastDay, assigneeId: mia.id });
+    expect(await diaryOf(jo, 'cat')).toContain('2027-03-29 Mia open');
+  });
+
+  test('is brought back', async () => {
+    const { jo, sam } = await halfRenamed();
+    await jo.send('restoreOccurrence', sam.occurrence('cat', '2027-03-22'));
+    expect(await diaryOf(jo, 'cat')).toContain('2027-03-22 Sam open');
   });
 });

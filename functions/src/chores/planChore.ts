@@ -108,10 +108,19 @@ function followsFromSchedule({ kind, status }: Occurrence): boolean {
   return status === 'withdrawn' || (kind === 'calendar' && status === 'open');
 }
 
-/** Whole days at a time, so that no race or turn is half stored, and the nearest first. */
-function writeChanges(scope: HouseholdScope, choreId: string, changes: Occurrence[]): void {
+/**
+ * Whole days at a time, so that no race or turn is half stored. Those that the follow-up could not
+ * work out go first, and then the nearest.
+ */
+function writeChanges(
+  scope: HouseholdScope,
+  choreId: string,
+  changes: Occurrence[],
+  decidedDays: Day[],
+): void {
   const days = sortBy(
     [...groupBy(changes, ({ plannedDay }) => plannedDay)],
+    ([day]) => Number(!decidedDays.includes(day)),
     ([, occurrences]) => Number(occurrences.every(followsFromSchedule)),
     ([day]) => day,
   );
@@ -128,6 +137,7 @@ export function storePlan(
   planning: Planning,
   stored: readonly Occurrence[],
   planned: Occurrence[],
+  decidedDays: Day[] = [],
 ): void {
   const {
     chore,
@@ -136,7 +146,7 @@ export function storePlan(
   } = planning;
   const storedById = new Map(stored.map((one) => [one.id, one]));
   const changes = planned.filter((one) => !isEqual(one, storedById.get(one.id)));
-  writeChanges(scope, chore.id, changes);
+  writeChanges(scope, chore.id, changes, decidedDays);
 
   const today = todayIn(scope);
   const tracked = toTrack(planning, planned, today);
@@ -189,5 +199,6 @@ export async function planChore(
 
   const stored = latestById(...found);
   const existing = followEdit(planning, before ?? chore, latestById(stored, changed));
-  storePlan(scope, planning, stored, planOccurrences(planning, existing));
+  const decidedDays = changed.map(({ plannedDay }) => plannedDay);
+  storePlan(scope, planning, stored, planOccurrences(planning, existing), decidedDays);
 }
