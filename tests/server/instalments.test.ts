@@ -1,6 +1,6 @@
 import { Transaction } from '../../functions/src/database/transaction';
 import { parentAndTwoChildren, privateStage, type ChoreFields } from '../support/scenes';
-import { diaryOf } from '../support/stored';
+import { diaryOf, itemsOf } from '../support/stored';
 
 const stage = privateStage();
 
@@ -96,4 +96,18 @@ describe('a far day that is changed while an edit is half written', () => {
     await jo.send('restoreOccurrence', sam.occurrence('cat', '2027-03-22'));
     expect(await diaryOf(jo, 'cat')).toContain('2027-03-22 Sam open');
   });
+});
+
+test('Clear ticked, when it is cut off, spares what is wanted again meanwhile', async () => {
+  const { jo } = await parentAndTwoChildren(stage);
+  const listId = await jo.saveList();
+  const itemIds = ['bread', 'eggs', 'milk'];
+  for (const itemId of itemIds)
+    await jo.send('addListItem', { listId, itemId, text: itemId, done: true });
+  shrinkCommits(2);
+  cutOffFollowUp();
+  await jo.send('deleteListItems', { listId, itemIds, onlyTicked: true });
+  await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk' });
+  await catchUp();
+  expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: false }]);
 });

@@ -1,3 +1,4 @@
+import { stillTicked } from '../../../domain/lists/edits';
 import { paths } from '../../../domain/paths';
 import { inInstalments } from '../core/instalments';
 
@@ -6,16 +7,19 @@ interface Unwanted {
   householdId: string;
   listId: string;
   itemIds: string[];
+  onlyTicked: boolean;
 }
 
 export const itemDeletion = inInstalments(
   'itemDeletion',
-  async ({ transaction }, { householdId, listId, itemIds }: Unwanted) => {
+  async ({ transaction }, { householdId, listId, itemIds, onlyTicked }: Unwanted) => {
     const [lists, items] = [paths.lists(householdId), paths.items(householdId, listId)] as const;
     const list = await transaction.get(lists, listId);
     if (!list) return;
+    const left = await transaction.getAll(items, itemIds);
+    const unwanted = onlyTicked ? stillTicked(left, itemIds) : left;
     let { itemCount } = list;
-    for (const { id } of transaction.whileThereIsRoom(await transaction.getAll(items, itemIds))) {
+    for (const { id } of transaction.whileThereIsRoom(unwanted)) {
       transaction.delete(items, id);
       itemCount -= 1;
     }

@@ -98,6 +98,10 @@ export async function deleteListItems(
     ? stillTicked(await scope.transaction.list(items, matching({ done: true })), input.itemIds)
     : await scope.transaction.getAll(items, input.itemIds);
   await followWishesDeleted(scope, list, unwanted);
-  const itemIds = unwanted.map(({ id }) => id);
-  await itemDeletion.start(scope, { householdId: list.householdId, listId: list.id, itemIds });
+  await itemDeletion.start(scope, {
+    householdId: list.householdId,
+    listId: list.id,
+    itemIds: unwanted.map(({ id }) => id),
+    onlyTicked: input.onlyTicked ?? false,
+  });
 }
