@@ -1,6 +1,6 @@
 import { Transaction } from '../../functions/src/database/transaction';
-import { parentAndTwoChildren, privateStage, type ChoreFields } from '../support/scenes';
-import { diaryOf, itemsOf } from '../support/stored';
+import { givePhone, parentAndTwoChildren, privateStage, type ChoreFields } from '../support/scenes';
+import { diaryOf, itemsOf, pushesTo } from '../support/stored';
 
 const stage = privateStage();
 
@@ -110,4 +110,29 @@ test('Clear ticked, when it is cut off, spares what is wanted again meanwhile', 
   await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk' });
   await catchUp();
   expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: false }]);
+});
+
+describe('more reminders than a commit holds', () => {
+  async function threeDue() {
+    const jo = await stage.createHome();
+    await givePhone(jo);
+    for (const title of ['Bins', 'Cat', 'Dishes'])
+      await jo.saveChore([jo], { title, reminderOffsetsMin: [0] });
+    shrinkCommits(2);
+    stage.setTime('2027-02-01T18:00Z');
+    return jo;
+  }
+
+  test('are moved on in several', async () => {
+    await threeDue();
+    const commits = jest.spyOn(Transaction.prototype, 'flushWrites');
+    await stage.runJob('sendReminders');
+    expect(commits.mock.contexts.map((one: Transaction) => one['writes'].length)).toEqual([2, 1]);
+  });
+
+  test('arrive as one message', async () => {
+    const jo = await threeDue();
+    await stage.runJob('sendReminders');
+    expect(await pushesTo(jo)).toEqual([expect.stringContaining('3 chores')]);
+  });
 });

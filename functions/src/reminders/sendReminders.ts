@@ -47,15 +47,21 @@ function moveOn(scope: HouseholdScope, { kind, snapshot }: Found): Reminder | nu
 }
 
 /** Moves each reminder on before it is sent, so that a second run finds nothing to send. */
-async function takeDueReminders(run: Run, householdId: string): Promise<Reminder[]> {
-  const found = await findDueIn(run, householdId);
+async function take(run: Run, householdId: string, found: Found[]): Promise<Reminder[]> {
   if (found.length === 0) return [];
   const taking = transactIn(run, householdId, async (scope) =>
-    found.flatMap((one) => moveOn(scope, one) ?? []),
+    Array.from(scope.transaction.whileThereIsRoom(found), (one) => moveOn(scope, one)),
   );
   // A tick, an edit or another run came in between.
   if (!(await isUncontested(taking))) return takeDueReminders(run, householdId);
-  return (await taking) ?? [];
+  const movedOn = await taking;
+  if (!movedOn) return [];
+  const rest = await take(run, householdId, found.slice(movedOn.length));
+  return [...movedOn.filter((reminder) => reminder !== null), ...rest];
+}
+
+async function takeDueReminders(run: Run, householdId: string): Promise<Reminder[]> {
+  return take(run, householdId, await findDueIn(run, householdId));
 }
 
 /** When quiet hours change, what they were holding is looked at again by the next run. */
