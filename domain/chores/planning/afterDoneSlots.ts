@@ -40,7 +40,10 @@ function isUnderWay(planning: Planning, occurrence: Occurrence): boolean {
   );
 }
 
-/** A day that an earlier schedule left settled has used up its id. */
+/**
+ * Passes over days that are done or skipped, as a round there could take their id. A daily chore's
+ * 3 February is skipped, and it then repeats after it was done, from the 3rd: it starts on the 4th.
+ */
 function firstFreeDay(day: Day, occurrences: readonly Occurrence[]): Day {
   const isUsed = occurrences.some((one) => one.plannedDay === day && isSettled(one));
   return isUsed ? firstFreeDay(addDays(day, 1), occurrences) : day;

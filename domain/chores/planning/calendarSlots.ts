@@ -25,7 +25,10 @@ function holdsItsDay(planning: Planning, occurrence: Occurrence): boolean {
   return isDecided && planning.activeIds.includes(givenTo ?? plannedFor);
 }
 
-/** Whoever was away does not come back to a race that is over. */
+/**
+ * The occurrences that hold their day, less those withdrawn from a race that is over. Mia is away
+ * on 1 February, and Sam wins that day's race. Cancelling her trip gives her nothing to do.
+ */
 export function holdersOf(planning: Planning, occurrences: readonly Occurrence[]): Occurrence[] {
   const isOut = (one: Occurrence): boolean =>
     isWithdrawn(one) &&
@@ -56,7 +59,10 @@ function dealDay(
   return hasChangedHands ? hadIt : union(hadIt, atHome);
 }
 
-/** Whose turn a held day counts as. A day that several had before the rota is nobody's. */
+/**
+ * Who goes to the back of the queue for a day that is not dealt again. A chore becomes a rota on
+ * the evening of 1 February. If only Sam had that day, it was his turn. If Mia had it too, nobody's.
+ */
 function heldTurn(held: Occurrence[]): string | undefined {
   const turns = held.filter(
     ({ sharing }) => sharing === 'turns' || (sharing === 'each' && held.length === 1),

@@ -75,13 +75,17 @@ function dayAtHome(
   return isAway(household.absences, assigneeId, day) ? null : day;
 }
 
-/** A repeat is worth doing until its next is due. */
+/**
+ * The last day on which it is worth doing: the eve of its next repeat, or a week on if it has none.
+ * Monday 1 February's is carried through Sunday the 7th. If the series moves to Thursdays on the
+ * 2nd, that becomes Wednesday the 3rd.
+ */
 function carriedThrough(chore: Chore, occurrence: Occurrence, dueDate: Day): Day | null {
   if (occurrence.kind !== 'calendar' || chore.repeat === 'afterDone') return FOR_EVER;
   const next = nextScheduledDay(chore, laterDay(addDays(dueDate, 1), chore.plannedFrom));
   const lastDay = next ? addDays(next, -1) : addDays(dueDate, DAYS_OF_GRACE);
   if (dueDate >= chore.plannedFrom) return lastDay;
-  // A new schedule brings back no miss that the old one had replaced.
+  // A new schedule can only shorten this, so going from daily to weekly brings back no old miss.
   return occurrence.carriedThrough && earlierDay(occurrence.carriedThrough, lastDay);
 }
 

@@ -6,7 +6,11 @@ import { isDone, isSettled, isUndone, isWithdrawn, type Occurrence } from '../oc
 import { holdersOf } from './calendarSlots';
 import { isRaceOver, raceMovedTo, slotOf, type Planning, type WantedSlot } from './planning';
 
-/** Everyone's occurrence has the day that it was first planned for, whatever its date is now. */
+/**
+ * The day in its occurrences' ids, which no edit changes. Sam's one-off for 1 February is put off
+ * to the 5th, and Mia is added: both are planned for the 1st, and due on the 5th. Where format 1
+ * left several such days, the latest counts.
+ */
 function plannedDayOf({ dueDate }: Chore, oneOffs: Occurrence[]): Day {
   return oneOffs.length > 0
     ? oneOffs.map(({ plannedDay }) => plannedDay).reduce(laterDay)
