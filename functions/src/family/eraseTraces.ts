@@ -63,7 +63,6 @@ async function replaceIdIn<Document extends Identified>(
     const ids = page
       .filter((snapshot) => JSON.stringify(snapshot.data()).includes(oldId))
       .map(({ id }) => id);
-    if (ids.length === 0) continue;
     await transactOnEach(run, householdId, path, ids, ({ transaction }, document) => {
       // The id of an occurrence that they gave away holds theirs.
       if (document.id.includes(oldId)) transaction.delete(path, document.id);

@@ -29,12 +29,6 @@ async function openList(
   return { list, items: paths.items(list.householdId, list.id) };
 }
 
-function changeCount({ transaction }: CommandScope, list: List, change: number): void {
-  transaction.update(paths.lists(list.householdId), list.id, {
-    itemCount: list.itemCount + change,
-  });
-}
-
 export async function addListItem(
   scope: CommandScope,
   input: CommandInput<'addListItem'>,
@@ -54,7 +48,7 @@ export async function addListItem(
   const fields = withoutVoidPrice(scope, input);
   const item = newItem({ ...fields, aisle: input.aisle ?? usualAisle }, last?.position ?? null);
   transaction.set(items, item);
-  changeCount(scope, list, 1);
+  transaction.update(paths.lists(list.householdId), list.id, { itemCount: list.itemCount + 1 });
   await rememberItem(transaction, list, item);
   if (input.restoresId) await followWishRestored(scope, list, input.restoresId, item);
 }
