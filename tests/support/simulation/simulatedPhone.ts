@@ -14,16 +14,12 @@ import type { World } from './world';
 /** As a board holds, or a phone on which the week has been opened. */
 const DAYS_HELD = 7;
 
-/**
- * A phone or a board, with the real outbox. It gets through only while it is being used, so no
- * timer upsets a seeded run.
- */
+/** A phone or a board, with the real outbox. It sends only while it is being used. */
 export class SimulatedPhone {
   private readonly storage = memoryStorage();
   private readonly queuedIds = new Set<string>();
   private outbox!: Outbox;
   private outage: { until: Date; lastSeen: Occurrence[] } | null = null;
-  private isInUse = false;
   private serverFault: unknown;
 
   constructor(
@@ -41,11 +37,11 @@ export class SimulatedPhone {
   }
 
   async use(...commands: Queueable[]) {
-    this.isInUse = true;
     this.outbox.add(this.signedIn.householdId, commands, this.world.stage.now);
     for (const { clientId } of this.outbox.commands) this.queuedIds.add(clientId);
     await this.outbox.flush();
-    this.isInUse = false;
+    // A retry on the real clock would count as a failed try, and change which command goes first.
+    clearTimeout(this.outbox['sending']['timer']);
     if (this.serverFault) throw this.serverFault;
     this.checkNothingVanished();
   }
@@ -101,7 +97,7 @@ export class SimulatedPhone {
   }
 
   private async send(command: QueuedCommand) {
-    if (this.outage || !this.isInUse) throw new Error('No connection');
+    if (this.outage) throw new Error('No connection');
     const { journal, stage } = this.world;
     const outcome = await this.world.deliver(this.signedIn, command).catch((error) => {
       // The outbox would take it for a bad connection.
