@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { range } from '../../../domain/collections';
 import { addDays, type Day } from '../../../domain/time/days';
@@ -34,7 +34,7 @@ function usePastDaysSeen(shownWidth: number): [number, (scroll: NativeScrollEven
   return [Math.min(Math.max(besideToday, scrolledTo), DAYS_EACH_WAY), noteScroll];
 }
 
-export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
+export const DayStrip = memo(function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const { today } = useFamily();
   const { width, gutter } = useColumn();
   // On a phone the strip runs off the screen's edges. On a tablet it ends where the cards do.
@@ -91,4 +91,4 @@ export function DayStrip({ day, memberId, onPick }: Props): ReactNode {
       })}
     </ScrollView>
   );
-}
+});

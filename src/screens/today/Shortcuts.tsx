@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { ROW_FRAME } from '../../components/Row';
@@ -9,7 +9,7 @@ import { Touch } from '../../components/Touch';
 import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n/translate';
 
-export function Shortcuts(): ReactNode {
+export const Shortcuts = memo(function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   const { hasPremium } = useFamily();
   const shortcuts = [
@@ -36,4 +36,4 @@ export function Shortcuts(): ReactNode {
       ))}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isChildProfile, isParent, maySwitchTo } from '../../../domain/family/member';
 import { Avatar } from '../../components/Avatar';
@@ -11,7 +11,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n/translate';
 
-export function TodayHeader(): ReactNode {
+export const TodayHeader = memo(function TodayHeader(): ReactNode {
   const navigation = useNavigation();
   const { me, household, members, today } = useFamily();
   const { handedOverBy } = useAccount();
@@ -50,4 +50,4 @@ export function TodayHeader(): ReactNode {
       />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { isDone, isUndone } from '../../../domain/chores/occurrence';
 import { routineDueNext } from '../../../domain/chores/steps';
 import { isParent, may } from '../../../domain/family/member';
@@ -45,7 +45,8 @@ import { useFolding } from './useFolding';
 function useChosenDay(): [Day, (day: Day) => void] {
   const { today } = useFamily();
   const [choice, setChoice] = useState({ day: today, madeOn: today });
-  return [choice.madeOn === today ? choice.day : today, (day) => setChoice({ day, madeOn: today })];
+  const choose = useCallback((day: Day) => setChoice({ day, madeOn: today }), [today]);
+  return [choice.madeOn === today ? choice.day : today, choose];
 }
 
 export function TodayScreen(): ReactNode {
