@@ -5,7 +5,7 @@ import { AccessibilityInfo, Alert, AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { Person } from '../../../dev/stage/person';
 import { eventually } from '../eventually';
-import { startApp, stopApp } from './desk';
+import { renders, startApp, stopApp } from './desk';
 import { Device } from './device';
 import { Wire } from './wire';
 
@@ -15,6 +15,15 @@ afterEach(() => {
   alerts.mockClear();
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 });
+
+/** Searching the tree is slow, so this looks again only once something has been drawn. */
+function oncePerDrawing<Found>(search: () => Found) {
+  let last = { drawing: renders.count, found: search() };
+  return () => {
+    if (last.drawing !== renders.count) last = { drawing: renders.count, found: search() };
+    return last.found;
+  };
+}
 
 /** The whole app on a device, used as a person would: by what the screen says. */
 export class Phone extends Device {
@@ -80,7 +89,8 @@ export class Phone extends Device {
 
   /** The emulator can lose a write that races a listener's start, so tests wait for this. */
   loaded() {
-    return eventually(() => expect(this.screen.queryAllByLabelText('Loading').length).toBe(0));
+    const hasLoaded = oncePerDrawing(() => !this.offers('Loading'));
+    return this.waitUntil(hasLoaded, 'The screen did not load');
   }
 
   /** Every text on show, from top to bottom. */
@@ -97,7 +107,8 @@ export class Phone extends Device {
   }
 
   see(text: string | RegExp, timeout?: number) {
-    return this.waitUntil(() => this.shows(text), `“${text}” did not appear`, timeout);
+    const isShown = oncePerDrawing(() => this.shows(text));
+    return this.waitUntil(isShown, `“${text}” did not appear`, timeout);
   }
 
   /** For what is announced to a screen reader, such as the lark's cheer. */
@@ -108,13 +119,15 @@ export class Phone extends Device {
   }
 
   seeNo(text: string | RegExp) {
-    return this.waitUntil(() => !this.shows(text), `“${text}” did not go away`);
+    const isGone = oncePerDrawing(() => !this.shows(text));
+    return this.waitUntil(isGone, `“${text}” did not go away`);
   }
 
   /** The last match, as that is in the topmost sheet. */
   async control(label: string | RegExp) {
-    await this.waitUntil(() => this.offers(label), `No control is labelled “${label}”`);
-    return this.screen.getAllByLabelText(label).at(-1)!;
+    const find = oncePerDrawing(() => this.screen.queryAllByLabelText(label).at(-1));
+    await this.waitUntil(() => find() !== undefined, `No control is labelled “${label}”`);
+    return find()!;
   }
 
   async isChecked(label: string) {
@@ -123,10 +136,12 @@ export class Phone extends Device {
 
   async press(...labels: (string | RegExp)[]) {
     for (const label of labels) {
-      await eventually(async () =>
-        expect((await this.control(label)).props.accessibilityState?.busy).toBeFalsy(),
-      );
-      fireEvent.press(await this.control(label), { nativeEvent: { pageX: 0, pageY: 0 } });
+      const idle = await eventually(async () => {
+        const control = await this.control(label);
+        expect(control.props.accessibilityState?.busy).toBeFalsy();
+        return control;
+      });
+      fireEvent.press(idle, { nativeEvent: { pageX: 0, pageY: 0 } });
     }
   }
 

@@ -1,5 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 import { format } from 'node:util';
+import { Platform } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,6 +17,12 @@ jest.mock('expo-localization', () => require('./localization'));
 
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+// React records a stack for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
+// NativeWind reads this for each element. Its getter is a `require`, which is slow under Jest.
+Object.defineProperty(require('react-native'), 'Platform', { value: Platform });
 
 // Firestore logs each connection that a test cuts.
 setLogLevel('silent');
