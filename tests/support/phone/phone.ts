@@ -7,6 +7,7 @@ import { Person } from '../../../dev/stage/person';
 import { eventually } from '../eventually';
 import { renders, startApp, stopApp } from './desk';
 import { Device } from './device';
+import { listenersStarted } from './listeners';
 import { Wire } from './wire';
 
 const alerts = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
@@ -87,10 +88,10 @@ export class Phone extends Device {
     this.openApp();
   }
 
-  /** The emulator can lose a write that races a listener's start, so tests wait for this. */
-  loaded() {
+  async loaded() {
     const hasLoaded = oncePerDrawing(() => !this.offers('Loading'));
-    return this.waitUntil(hasLoaded, 'The screen did not load');
+    await this.waitUntil(hasLoaded, 'The screen did not load');
+    await this.listening();
   }
 
   /** Every text on show, from top to bottom. */
@@ -136,6 +137,7 @@ export class Phone extends Device {
 
   async press(...labels: (string | RegExp)[]) {
     for (const label of labels) {
+      await this.listening();
       const idle = await eventually(async () => {
         const control = await this.control(label);
         expect(control.props.accessibilityState?.busy).toBeFalsy();
@@ -160,6 +162,11 @@ export class Phone extends Device {
     const [title, message, buttons] = alerts.mock.calls.pop()!;
     buttons!.find(({ text }) => text === buttonText)!.onPress!();
     return `${title} ${message ?? ''}`.trim();
+  }
+
+  /** The emulator can lose a write that races a listener's start, so a test never starts one then. */
+  private async listening() {
+    if (this.wire.state === 'up') await listenersStarted(this.services);
   }
 
   private waitUntil(holds: () => boolean, complaint: string, timeout?: number) {

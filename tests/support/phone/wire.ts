@@ -9,7 +9,7 @@ export class Wire {
   readonly address = { host: localEmulators.host, ports: { ...localEmulators.ports } };
   /** How many of the next callable replies are lost after the server has acted. */
   repliesToLose = 0;
-  private state: 'up' | 'down' | 'silent' = 'up';
+  state: 'up' | 'down' | 'silent' = 'up';
   private readonly servers: Server[] = [];
   private readonly sockets = new Set<Socket>();
 
