@@ -1,3 +1,4 @@
+import { upgradeHousehold } from '../../functions/src/upgrade/upgradeHousehold';
 import { restoreFamily } from '../support/format1';
 import { Phone } from '../support/phone/phone';
 import { sharedStage } from '../support/scenes';
@@ -10,7 +11,9 @@ const stage = sharedStage();
 async function updatedPhone(holder: 'jo' | 'sam') {
   const family = await restoreFamily(stage);
   stage.setTime(family.capturedAt);
-  await stage.runJob('upgradeData');
+  // Not the job, which would also go over the households of other files' tests.
+  for (const { householdId } of [family.jo, family.nana])
+    await upgradeHousehold(stage.run, householdId);
 
   const phone = await Phone.unboxed();
   phone.time = family.capturedAt;
