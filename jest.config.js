@@ -2,7 +2,8 @@ const { androidProject, nodeProject, phoneProject } = require('./tests/support/j
 
 module.exports = {
   testTimeout: 90_000,
-  maxWorkers: 2,
+  // More than two cores have, as each worker spends about half its time waiting for an emulator.
+  maxWorkers: 3,
   projects: [
     {
       ...nodeProject,
