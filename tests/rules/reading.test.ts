@@ -72,7 +72,8 @@ test.each([
 test('of every path, a board reads only what it shows', async () => {
   const readable = [];
   for (const path of Object.keys(documents))
-    if ((await whoCanRead(path)).includes('board')) readable.push(path.replace(HOME, ''));
+    if ((await whoCanRead(path, ['board'])).includes('board'))
+      readable.push(path.replace(HOME, ''));
   expect(readable).toEqual([
     '',
     '/members/child',

@@ -174,9 +174,13 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-/** Has every kind of caller try, and names those who were let through. */
-export async function whoCan(attempt: (client: Client, uid: string) => Promise<unknown>) {
-  const outcomes = clients.map(({ name, uid, client }) =>
+/** Has every kind of caller try, or only some, and names those who were let through. */
+export async function whoCan(
+  attempt: (client: Client, uid: string) => Promise<unknown>,
+  among = Object.keys(callers),
+) {
+  const trying = clients.filter(({ name }) => among.includes(name));
+  const outcomes = trying.map(({ name, uid, client }) =>
     attempt(client, uid).then(
       () => [name],
       (error) => {
@@ -188,7 +192,7 @@ export async function whoCan(attempt: (client: Client, uid: string) => Promise<u
   return (await Promise.all(outcomes)).flat();
 }
 
-export function whoCanRead(path: string) {
+export function whoCanRead(path: string, among?: string[]) {
   expect(Object.keys(documents)).toContain(path);
-  return whoCan((client) => client.doc(path).get({ source: 'server' }));
+  return whoCan((client) => client.doc(path).get({ source: 'server' }), among);
 }
