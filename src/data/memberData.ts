@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Refusal } from '../../domain/refusal';
 import type { ReportError } from '../services/errors';
@@ -43,6 +44,7 @@ export async function openMemberData(
   const cache = await Cache.open(storage, uid);
   const live = new ListenerPool(backend, cache, () => report(new Refusal('notUpToDate')));
   const outbox = await Outbox.open(storage, uid, {
+    newId: randomUUID,
     report,
     reportError,
     async send(command) {

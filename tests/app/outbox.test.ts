@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal, type RefusalDetails } from '../../domain/refusal';
 import { ServerFault } from '../../domain/serverFault';
 import { HOUR, MINUTE, SECOND } from '../../domain/time/durations';
@@ -30,6 +31,7 @@ async function outboxWith(failures: Record<string, Error> = {}, storage = memory
   const reportError = jest.fn();
   const catchUp = jest.fn(async () => undefined);
   const outbox = await Outbox.open(storage, 'sam', {
+    newId: randomUUID,
     async send({ subject }) {
       tried.push(subject);
       if (failures[subject]) throw failures[subject];

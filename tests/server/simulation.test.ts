@@ -11,8 +11,6 @@ import { familyOfFour, privateStage } from '../support/scenes';
 import { countByKind, type Journal } from '../support/simulation/journal';
 import { Simulation } from '../support/simulation/simulation';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
-
 const stage = privateStage();
 
 afterEach(() => jest.restoreAllMocks());

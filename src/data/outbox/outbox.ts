@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { sortBy } from '../../../domain/collections';
 import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
@@ -20,6 +19,7 @@ import { Setbacks } from './setbacks';
 const TIME_TO_UNDO = 4 * SECOND;
 
 export interface Courier {
+  newId(): string;
   send(command: QueuedCommand): Promise<unknown>;
   /** Resolves once the data on the phone includes what these commands did. */
   catchUp(commands: QueuedCommand[]): Promise<void>;
@@ -65,7 +65,7 @@ export class Outbox {
     }
     const queued = commands.map((command) => ({
       ...command,
-      clientId: randomUUID(),
+      clientId: this.courier.newId(),
       householdId,
       queuedAt: now,
       isAnswered: false,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Person } from '../../../dev/stage/person';
 import { isStillToDo } from '../../../domain/chores/lookups';
 import type { Occurrence } from '../../../domain/chores/occurrence';
@@ -50,6 +51,7 @@ export class SimulatedPhone {
   async start() {
     this.outbox?.close();
     this.outbox = await Outbox.open(this.storage, this.signedIn.id, {
+      newId: randomUUID,
       send: (command) => this.send(command),
       catchUp: async () => undefined,
       report: () => undefined,
