@@ -12,7 +12,9 @@ export const language = v.parse(languageSchema, locale.slice(0, 2));
 const english = textsOf(catalogues.en);
 const translations = [...textsOf(catalogues[language])].flatMap(([key, { other = '' }]) => {
   const names = other.match(/%\{\w+\}/g) ?? [];
-  const fixedParts = other.split(/%\{\w+\}/).map((part) => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
+  const fixedParts = other
+    .split(/%\{\w+\}/)
+    .map((part) => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
   return {
     names: [...names],
     pattern: new RegExp(`^${fixedParts.join('(.+)')}$`, 'u'),
