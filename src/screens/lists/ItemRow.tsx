@@ -2,6 +2,7 @@ import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import useLatestCallback from 'use-latest-callback';
 import type { ListItem } from '../../../domain/lists/list';
 import type { ListLayout } from '../../../domain/lists/sections';
 import { Icon } from '../../components/Icon';
@@ -25,16 +26,16 @@ interface Props extends PropsWithChildren {
   onOpen(item: ListItem): void;
 }
 
-export const ItemRow = memo(function ItemRow({
+const RowContent = memo(function RowContent({
   item,
   layout,
   outcome,
   editor,
   onOpen,
+  startDrag,
   children,
-}: Props): ReactNode {
+}: Props & { startDrag(): void }): ReactNode {
   const { id, text, done, aisle } = item;
-  const startDrag = useReorderableDrag();
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(done ? 0.85 : 1) }));
 
   return (
@@ -82,3 +83,8 @@ export const ItemRow = memo(function ItemRow({
     </Swipe>
   );
 });
+
+/** Kept apart, as the drag hook redraws its caller whenever a ticked item above it sinks. */
+export function ItemRow(props: Props): ReactNode {
+  return <RowContent {...props} startDrag={useLatestCallback(useReorderableDrag())} />;
+}
