@@ -2,6 +2,7 @@ import { FlatList } from 'react-native';
 import { FAMILY_CHAT_ID, type Message } from '../../domain/chats/chat';
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
+import { receiptsPath } from '../../functions/src/core/receipts';
 import { sendMessage } from '../../src/data/resources/chats';
 import { eventually } from '../support/eventually';
 import { openChat, writeMessage } from '../support/phone/chat';
@@ -56,6 +57,12 @@ test('a retry of a message that did arrive leaves one message', async () => {
 
 test('a long thread pages back, and a new message opens no gap', async () => {
   const jo = await stage.createHome();
+  // As announced long ago, or 33 triggers would race for the chat's document and hold up its readers.
+  await writeAll(
+    stage,
+    receiptsPath(jo.householdId),
+    range(33).map((index) => ({ id: `message_${FAMILY_CHAT_ID}_old-${index}` })),
+  );
   await writeAll(
     stage,
     paths.messages(jo.householdId, FAMILY_CHAT_ID),
@@ -72,7 +79,7 @@ test('a long thread pages back, and a new message opens no gap', async () => {
       .UNSAFE_getAllByType(FlatList)
       .at(-1)!
       .props.data.map(({ text }: Message) => text);
-  expect(loadedTexts()).toHaveLength(30);
+  await eventually(() => expect(loadedTexts()).toHaveLength(30));
   await phone.press('Show older');
   await phone.seeNo('Show older');
   await jo.say('33');
