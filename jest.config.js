@@ -1,4 +1,4 @@
-const { androidProject, nodeProject, phoneProject } = require('./tests/support/jestProjects');
+const { androidProject, nodeProject, phoneProject } = require('./tests/support/jest/projects');
 
 module.exports = {
   testTimeout: 90_000,

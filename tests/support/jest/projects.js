@@ -1,7 +1,8 @@
 const path = require('node:path');
 
 const shared = {
-  rootDir: path.resolve(__dirname, '../..'),
+  rootDir: path.resolve(__dirname, '../../..'),
+  testEnvironment: '<rootDir>/tests/support/jest/environment.js',
   modulePathIgnorePatterns: ['<rootDir>/(functions|dev/server)/lib'],
 };
 
