@@ -21,10 +21,15 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!fractional-indexing|jose/dist/webapi)'],
 };
 
+const compiledFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/jest/phoneTransformer.js', { platform }] },
+});
+
 /** The native component tree, with Firebase's Node builds so that it can reach the emulators. */
 const phoneProject = {
   ...shared,
-  preset: 'jest-expo/ios',
+  ...compiledFor('ios'),
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   resolver: '<rootDir>/tests/support/phone/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -32,12 +37,13 @@ const phoneProject = {
   moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/phone/noStyles.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!@?(react-native|expo)|@react-navigation|@gorhom|nativewind|fractional-indexing|make-plural|react-error-boundary|standard-navigation)',
+    '/node_modules/react-native-(screens|svg)/lib/commonjs/',
   ],
 };
 
 const androidProject = {
   ...phoneProject,
-  preset: 'jest-expo/android',
+  ...compiledFor('android'),
   setupFilesAfterEnv: [
     ...phoneProject.setupFilesAfterEnv,
     '<rootDir>/tests/support/phone/setUpAndroid.ts',
