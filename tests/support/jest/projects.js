@@ -3,6 +3,7 @@ const path = require('node:path');
 const shared = {
   rootDir: path.resolve(__dirname, '../../..'),
   testEnvironment: '<rootDir>/tests/support/jest/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUp.ts'],
   modulePathIgnorePatterns: ['<rootDir>/(functions|dev/server)/lib'],
 };
 
@@ -33,7 +34,7 @@ const phoneProject = {
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   resolver: '<rootDir>/tests/support/phone/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
+  setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/support/phone/setUp.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/phone/noStyles.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!@?(react-native|expo)|@react-navigation|@gorhom|nativewind|fractional-indexing|make-plural|react-error-boundary|standard-navigation)',

@@ -1,12 +1,8 @@
-import { createSecureServer, type Http2Session, type IncomingHttpHeaders } from 'node:http2';
+import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { generate } from 'selfsigned';
+import { afterThisTest } from '../afterThisTest';
 import { listenOnLoopback } from '../loopbackServer';
-
-const sessions: Http2Session[] = [];
-
-// A sender keeps its connection open, which would keep Jest from exiting.
-afterEach(() => sessions.splice(0).forEach((session) => session.close()));
 
 export async function apnsServer(status = 200, reason?: string) {
   const certificate = await generate([{ name: 'commonName', value: 'localhost' }], {
@@ -21,6 +17,8 @@ export async function apnsServer(status = 200, reason?: string) {
       requests.push({ headers: request.headers, body: await json(request) });
       response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
     },
-  ).on('session', (session) => sessions.push(session));
+  );
+  // A sender keeps its connection open, which would keep Jest from exiting.
+  server.on('session', (session) => afterThisTest(() => session.close()));
   return { connection: { port: await listenOnLoopback(server), ca: [certificate.cert] }, requests };
 }

@@ -7,15 +7,10 @@ import type { Services } from '../../../src/context/ServicesContext';
 import { signInWithToken } from '../../../src/data/server/auth';
 import { createBackend } from '../../../src/data/server/backend';
 import type { Mishap } from '../../../src/services/errors';
+import { afterThisTest } from '../afterThisTest';
 import { eventually } from '../eventually';
 import { memoryStorage } from './memoryStorage';
 import { Wire } from './wire';
-
-const devices: Device[] = [];
-
-afterEach(async () => {
-  for (const device of devices.splice(0)) await device.switchOff();
-});
 
 /** A phone without a screen: what lasts across restarts, and the services of the running app. */
 export class Device {
@@ -30,7 +25,7 @@ export class Device {
   private readonly networkListeners = new Set<(isOnline: boolean) => void>();
 
   constructor(readonly wire: Wire) {
-    devices.push(this);
+    afterThisTest(() => this.switchOff());
     this.boot();
   }
 

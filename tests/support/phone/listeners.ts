@@ -3,8 +3,6 @@ import * as memberData from '../../../src/data/memberData';
 
 const opened = jest.spyOn(memberData, 'openMemberData');
 
-afterEach(() => void opened.mockClear());
-
 /** Waits for the first answer to each of this app's listeners, also those that show no spinner. */
 export async function listenersStarted({ backend }: Services) {
   const latest = opened.mock.calls.findLastIndex(([services]) => services.backend === backend);

@@ -12,11 +12,6 @@ import { Wire } from './wire';
 
 const alerts = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
 
-afterEach(() => {
-  alerts.mockClear();
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-});
-
 /** Searching the tree is slow, so this looks again only once something has been drawn. */
 function oncePerDrawing<Found>(search: () => Found) {
   let last = { drawing: renders.count, found: search() };

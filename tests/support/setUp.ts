@@ -1,0 +1,6 @@
+import { cleanUp } from './afterThisTest';
+
+afterEach(async () => {
+  await cleanUp();
+  jest.clearAllMocks();
+});
