@@ -1,6 +1,5 @@
 import { setLogLevel } from 'firebase/firestore';
 import { format } from 'node:util';
-import { Platform } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -18,11 +17,13 @@ jest.mock('expo-localization', () => require('./localization'));
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
-// React records a stack for each element that it makes, and Jest asks for 100 frames.
-Error.stackTraceLimit = 10;
+// These are read for nearly every element. Each getter is a `require`, which is slow under Jest.
+const reactNative = require('react-native');
+for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View', 'useWindowDimensions'])
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
 
-// NativeWind reads this for each element. Its getter is a `require`, which is slow under Jest.
-Object.defineProperty(require('react-native'), 'Platform', { value: Platform });
+// React Native's preset makes this a mock, which would remember each of React's millions of calls.
+performance.now = Date.now;
 
 // Firestore logs each connection that a test cuts.
 setLogLevel('silent');
