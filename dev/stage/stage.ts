@@ -25,20 +25,20 @@ export interface HomeOptions extends Partial<HouseholdSettings> {
 /** The real server in this process, on the emulators, with stand-ins and a clock that can be set. */
 export class Stage {
   readonly server: Server;
-  private readonly app: App;
+  private readonly apps: App[] = [];
   private fixedTime: Date | null = null;
 
-  constructor(readonly projectId = PROJECT_ID) {
+  constructor(
+    readonly projectId = PROJECT_ID,
+    accountsProjectId = projectId,
+  ) {
     const hasEmulators =
       process.env.FIRESTORE_EMULATOR_HOST && process.env.FIREBASE_AUTH_EMULATOR_HOST;
     if (!hasEmulators) throw new Error('Run this through `npm run with-emulators`.');
-    // A busy test can reuse an idle connection before it sees that the Auth emulator has closed it.
-    const httpAgent = new Agent({ keepAlive: false });
-    this.app = initializeApp({ projectId, httpAgent }, randomUUID());
-    const database = new Database(getFirestore(this.app));
+    const database = new Database(getFirestore(this.connectTo(projectId)));
     this.server = {
       database,
-      auth: getAuth(this.app),
+      auth: getAuth(this.connectTo(accountsProjectId)),
       gateways: createStandIns(database),
       handToTrigger: triggerInProcess,
     };
@@ -90,6 +90,14 @@ export class Stage {
 
   async close(): Promise<void> {
     await this.database.firestore.terminate();
-    await deleteApp(this.app);
+    await Promise.all(this.apps.map(deleteApp));
+  }
+
+  private connectTo(projectId: string): App {
+    // A busy test can reuse an idle connection before it sees that the Auth emulator has closed it.
+    const httpAgent = new Agent({ keepAlive: false });
+    const app = initializeApp({ projectId, httpAgent }, randomUUID());
+    this.apps.push(app);
+    return app;
   }
 }

@@ -23,7 +23,7 @@ test('a co-parent opens an invite link, signs up by code, joins and approves a c
     .mockResolvedValueOnce(`chorelark://join/${await shownCode(owners)}`);
 
   const email = `${randomUUID()}@example.com`;
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.see(/^You have an invite/);
   await phone.restart();
   await phone.press('E-mail me a code instead');
@@ -43,7 +43,7 @@ test('a child pairs a phone and ticks a chore', async () => {
   await jo.saveChore([sam]);
   const parents = await Phone.of(jo);
   await parents.press('Family', 'Sam', 'Set up their phone', 'Make a code');
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.press('This is a child’s phone');
   await phone.fill({ 'Pairing code': await shownCode(parents), 'The child’s PIN': '1234' });
   await phone.press('Continue', 'Feed the cat, for Sam');

@@ -2,7 +2,7 @@ import { HOME_ZONE, Person } from '../../dev/stage/person';
 import { paths } from '../../domain/paths';
 import { addDays, daysBetween, weekdayOf } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
-import { shareCsv } from '../../src/services/shareFile';
+import * as sharing from '../../src/services/shareFile';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { familyOfFour, givePhone, parentAndChild, sharedStage } from '../support/scenes';
@@ -15,7 +15,7 @@ import {
   storedIn,
 } from '../support/stored';
 
-jest.mock('../../src/services/shareFile', () => ({ shareCsv: jest.fn() }));
+const shareCsv = jest.spyOn(sharing, 'shareCsv').mockResolvedValue();
 
 const stage = sharedStage();
 

@@ -15,7 +15,7 @@ async function updatedPhone(holder: 'jo' | 'sam') {
   for (const { householdId } of [family.jo, family.nana])
     await upgradeHousehold(stage.run, householdId);
 
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   phone.time = family.capturedAt;
   await family.restorePhone(phone.storage, holder === 'jo' ? 'parentPhone' : 'childPhone');
   await phone.signInAs(family[holder]);

@@ -18,7 +18,7 @@ afterEach(() => setPhoneLocales());
 test('a German family goes from sign-up to wallet', async () => {
   setPhoneLocales(german);
   const email = `${randomUUID()}@example.com`;
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.press(de('accounts.newHere'));
   await phone.fill({ 'E-Mail': email, Passwort: PASSWORD });
   await phone.press(de('accounts.signUp'));
@@ -50,7 +50,7 @@ test('a stored amount is edited with the region’s decimal comma', async () => 
 
 test('a phone speaks the first of its languages that the app knows', async () => {
   setPhoneLocales({ ...german, languageCode: 'tr' }, german);
-  await (await Phone.signedOut()).see('Passwort');
+  await (await Phone.signedOut(stage)).see('Passwort');
 });
 
 test('a language chosen in Settings holds offline and on the board, and leaves titles as typed', async () => {

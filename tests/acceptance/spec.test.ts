@@ -15,7 +15,7 @@ const stage = sharedStage();
 
 test('1. Empty start', async () => {
   const email = `${randomUUID()}@example.com`;
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.press('I am new here');
   await phone.fill({ 'E-mail': email, Password: 'a good password' });
   await phone.press('Create account');

@@ -1,12 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
-
-afterEach(() => exitApp.mockClear());
 
 function pressBack() {
   DeviceEventEmitter.emit('hardwareBackPress');

@@ -3,10 +3,10 @@ import { paths } from '../../domain/paths';
 import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function phoneInChoreEditor() {
   const jo = await stage.createHome();

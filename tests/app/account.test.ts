@@ -3,14 +3,14 @@ import { signInWithPassword } from '../../src/data/server/auth';
 import { eventually } from '../support/eventually';
 import { outcomeOf } from '../support/outcomes';
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 import { codeMailedTo, householdOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function afterWrongPassword() {
   const { email } = await stage.createHome();
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.fill({ 'E-mail': ` ${email!.toUpperCase()} `, Password: 'not this one' });
   await phone.press('Sign in');
   return phone;
@@ -34,7 +34,7 @@ test('a sign-in at the second try survives a restart', async () => {
 
 test('a sign-in that hangs spins, and then offers to try again', async () => {
   const { email } = await stage.createHome();
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   phone.wire.set('silent');
   await phone.fill({ 'E-mail': email!, Password: PASSWORD });
   await phone.press('Sign in');
@@ -49,7 +49,7 @@ test('a sign-in that hangs spins, and then offers to try again', async () => {
 
 test('a forgotten password is reset by code', async () => {
   const email = (await stage.createHome()).email!;
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.fill({ 'E-mail': email });
   await phone.press('I forgot my password', 'Send code');
   await phone.fill({
@@ -59,7 +59,7 @@ test('a forgotten password is reset by code', async () => {
   await phone.press('Continue');
   await phone.see('Hi, Jo!');
 
-  const { backend } = (await Phone.unboxed()).services;
+  const { backend } = (await Phone.unboxed(stage)).services;
   const attempt = (password: string) => outcomeOf(signInWithPassword(backend, { email, password }));
   expect(await attempt(PASSWORD)).toBe('wrongPassword');
   expect(await attempt('a better password')).toBe('done');

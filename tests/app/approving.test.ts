@@ -1,10 +1,10 @@
 import type { Person } from '../../dev/stage/person';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { allow, familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
+import { allow, familyOfFour, parentAndChild, phoneStage } from '../support/scenes';
 import { balanceOf, ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function submit(parent: Person, child: Person, titles: string[]) {
   for (const title of titles)

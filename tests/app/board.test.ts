@@ -4,10 +4,10 @@ import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { setClock, TABLET, turnIntoBoard, withScreenSize } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage, stepsNamed } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage, stepsNamed } from '../support/scenes';
 import { ledgerOf, occurrenceOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** It is breakfast time, and Sam has a morning, a bedtime and a cat to feed. */
 async function atBreakfast() {
@@ -165,7 +165,7 @@ describe('on a tablet', () => {
   test('it is paired by a code', async () => {
     const { jo, sam } = await parentAndChild(stage);
     await jo.saveChore([sam]);
-    const [phone, tablet] = [await Phone.of(jo), await Phone.signedOut()];
+    const [phone, tablet] = [await Phone.of(jo), await Phone.signedOut(stage)];
     await phone.press('Family', 'Family board', 'Pair another device', 'Make a code');
     await phone.see('Works once, for 10 minutes.');
     await tablet.press('This is a family board');

@@ -3,10 +3,10 @@ import { addDays } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
 import * as premiumResources from '../../src/data/resources/premium';
 import { Phone } from '../support/phone/phone';
-import { parentAndTwoChildren, sharedStage } from '../support/scenes';
+import { parentAndTwoChildren, phoneStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const MY_WIN = 'You won your challenge, and a bonus of £5.00!';
 const SAMS_WIN = 'Sam won a challenge, and a bonus of £5.00!';

@@ -2,9 +2,9 @@ import { HOME_ZONE, Person } from '../../dev/stage/person';
 import { addDays } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** Every child does the same chores: two last week and one today, for 1.10 each. */
 async function equalChildren(names: string[]) {

@@ -10,10 +10,10 @@ import { Timeout } from '../../src/data/server/timing';
 import { eventually } from '../support/eventually';
 import { openChat, writeMessage } from '../support/phone/chat';
 import { Phone } from '../support/phone/phone';
-import { linkedFamilies, parentAndChild, sharedStage } from '../support/scenes';
+import { linkedFamilies, parentAndChild, phoneStage } from '../support/scenes';
 import { messagesOf, storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 const RETRY = 'Not sent – retry';
 
 async function withUnsentMessage(person: Person, chatName?: string) {

@@ -3,10 +3,10 @@ import { addDays } from '../../domain/time/days';
 import { formatRelativeDay } from '../../src/i18n/format';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const inDays = (days: number) => formatRelativeDay(addDays(stage.today, days), stage.today);
 

@@ -1,11 +1,11 @@
-import { shareCsv } from '../../src/services/shareFile';
+import * as sharing from '../../src/services/shareFile';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage, stepsNamed } from '../support/scenes';
+import { parentAndChild, phoneStage, stepsNamed } from '../support/scenes';
 
-jest.mock('../../src/services/shareFile', () => ({ shareCsv: jest.fn() }));
+const shareCsv = jest.spyOn(sharing, 'shareCsv').mockResolvedValue();
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 test('the chore history that a parent shares has each rejection with its note', async () => {
   const { jo, sam } = await parentAndChild(stage);
@@ -33,9 +33,7 @@ test('a routine is one line of the chore history', async () => {
     await sam.send('tickStep', { ...sam.occurrence(choreId), stepId, done: true });
   await (await Phone.of(jo)).press('Family', 'Settings', 'Export', 'Share chore history');
   await eventually(() =>
-    expect(jest.mocked(shareCsv).mock.lastCall?.[1].match(/"Bedtime","\w+"/g)).toEqual([
-      '"Bedtime","approved"',
-    ]),
+    expect(shareCsv.mock.lastCall?.[1].match(/"Bedtime","\w+"/g)).toEqual(['"Bedtime","approved"']),
   );
 });
 

@@ -8,10 +8,10 @@ import { endOfDay } from '../../domain/time/zones';
 import { translatorFor } from '../../domain/words/translator';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage } from '../support/scenes';
 import { choreOf, storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 test('a chore takes three taps and a title, and is paid once it is approved', async () => {
   const { jo, sam } = await familyOfFour(stage);

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { withoutCharacterAt } from '../support/damage';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** Sam has ticked offline. Then a character is cut from the middle of each row whose key matches. */
 async function restartedWithDamage(key: RegExp) {
@@ -44,7 +44,7 @@ test('with damage to the outbox, Today opens and says that work was lost', async
 
 test('with damage to every row of format 1, the phone is still signed in', async () => {
   const jo = await stage.createHome();
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   await phone.signInAs(jo);
   for (const key of ['phone', `outbox/${jo.id}`, `cache/${jo.id}/users/${jo.id}`])
     phone.storage.rows.set(`chorelark/v1/${key}`, '1 {"cut":');

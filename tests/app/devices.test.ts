@@ -45,7 +45,7 @@ describe('after a change of password, the ID token of an old phone', () => {
   // Captured, as the Auth emulator would give a refreshed one the time of the latest sign-in.
   async function oldPhone() {
     const jo = await stage.createHome();
-    const old = await Phone.unboxed();
+    const old = await Phone.unboxed(stage);
     await signInWithPassword(old.services.backend, { email: jo.email!, password: PASSWORD });
     const headers = {
       Authorization: `Bearer ${await old.services.backend.auth.currentUser!.getIdToken()}`,
@@ -94,7 +94,7 @@ test('a deleted account’s second phone is signed out', async () => {
 
 test('pairing whose reply was lost works on Try again', async () => {
   const { jo, sam } = await parentAndChild(stage);
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.press('This is a child’s phone');
   await phone.fill({
     'Pairing code': (await jo.send('createPairingCode', { memberId: sam.id })).code,

@@ -1,7 +1,7 @@
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const larksOn = (phone: Phone) =>
   phone.screen.queryAllByTestId('lark', { includeHiddenElements: true }).length;

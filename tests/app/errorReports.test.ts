@@ -9,9 +9,9 @@ import * as calls from '../../src/data/server/calls';
 import { reportUncaughtErrors } from '../../src/services/errors';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage, writeAll } from '../support/scenes';
+import { parentAndChild, phoneStage, writeAll } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 describe('the reporter', () => {
   let call: jest.SpyInstance;
@@ -45,7 +45,7 @@ describe('the reporter', () => {
 
 test('a screen that crashes is reported', async () => {
   const { jo, sam } = await parentAndChild(stage);
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   await phone.signInAs(sam);
   const reactLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await writeAll(stage, paths.wallets(jo.householdId), [

@@ -3,10 +3,10 @@ import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { setClock, turnIntoBoard } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, parentAndTwoChildren, sharedStage } from '../support/scenes';
+import { parentAndChild, parentAndTwoChildren, phoneStage } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 test('a weekly event takes five taps and a title, and shows on the child’s Today', async () => {
   const { jo, sam } = await parentAndTwoChildren(stage);

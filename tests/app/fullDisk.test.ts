@@ -4,9 +4,9 @@ import { upgradePhone } from '../../src/data/upgrade/upgradePhone';
 import { restoreFamily } from '../support/format1';
 import { memoryStorage } from '../support/phone/memoryStorage';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const diskFull = () => Promise.reject(new Error('Disk full'));
 

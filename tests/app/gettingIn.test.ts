@@ -3,10 +3,10 @@ import { PASSWORD } from '../../dev/stage/stage';
 import { signInWithPassword } from '../../src/data/server/auth';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 import { codeMailedTo } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 let email: string;
 beforeEach(() => {
@@ -17,7 +17,7 @@ const mailedCode = () => eventually(() => codeMailedTo(stage, email));
 
 async function phoneOfUnconfirmedAccount() {
   await stage.server.auth.createUser({ email, password: PASSWORD });
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.fill({ 'E-mail': email, Password: PASSWORD });
   return phone;
 }
@@ -57,7 +57,7 @@ describe('an account that is not confirmed', () => {
 });
 
 test('a forgotten password for an unknown address makes an account only on request', async () => {
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await phone.fill({ 'E-mail': email });
   await phone.press('I forgot my password', 'Send code');
   await phone.fill({ Code: await mailedCode(), 'New password': PASSWORD });

@@ -5,12 +5,12 @@ import { Phone } from '../support/phone/phone';
 import {
   parentAndChild,
   parentAndTwoChildren,
-  sharedStage,
+  phoneStage,
   type ChoreFields,
 } from '../support/scenes';
 import { choreOf, householdOf, itemsOf, ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 describe('changing from yen to pounds', () => {
   async function familyInJapan(fields: ChoreFields = {}) {

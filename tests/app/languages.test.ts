@@ -1,7 +1,7 @@
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 test('a language chosen on another phone waits until the open form is done', async () => {
   const { jo } = await parentAndChild(stage);

@@ -5,10 +5,10 @@ import { receiptsPath } from '../../functions/src/core/receipts';
 import { itemsSource } from '../../src/data/resources/lists';
 import { eventually } from '../support/eventually';
 import { HeadlessPhone } from '../support/phone/headlessPhone';
-import { familyOfFour, sharedStage } from '../support/scenes';
+import { familyOfFour, phoneStage } from '../support/scenes';
 import { itemsOf, storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const step = fc.record({
   phone: fc.nat(1),

@@ -3,10 +3,10 @@ import { FlatList } from 'react-native';
 import { eventually } from '../support/eventually';
 import { turnIntoBoard } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { itemsOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function openList(items: string[]) {
   const jo = await stage.createHome();

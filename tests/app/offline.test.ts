@@ -1,10 +1,10 @@
 import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage } from '../support/scenes';
 import { balanceOf, ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function childWithChore() {
   const { jo, sam } = await parentAndChild(stage);

@@ -2,10 +2,10 @@ import { addDays } from '../../domain/time/days';
 import { formatRelativeDay } from '../../src/i18n/format';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, sharedStage } from '../support/scenes';
+import { familyOfFour, phoneStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const inDays = (days: number) => formatRelativeDay(addDays(stage.today, days), stage.today);
 

@@ -2,10 +2,10 @@ import { HOME_ZONE } from '../../dev/stage/person';
 import { addDays, weekdayOf } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
 import { Phone } from '../support/phone/phone';
-import { parentAndTwoChildren, sharedStage } from '../support/scenes';
+import { parentAndTwoChildren, phoneStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** The week began three days ago. Sam fed the cat on its first day only, and has put 1.00 aside. */
 async function weekSoFar() {

@@ -27,7 +27,7 @@ describe('with a zone that the phone does not know', () => {
   test('a parent changes the zone, and is back on Today', async () => {
     const jo = await stage.createHome();
     await moveToTokyo(jo);
-    const phone = await Phone.unboxed();
+    const phone = await Phone.unboxed(stage);
     await phone.signInAs(jo);
     phone.openApp();
     await phone.see(/does not know Asia\/Tokyo/);
@@ -82,7 +82,7 @@ describe('a wrong clock', () => {
   });
 
   test('is noticed at a start, when the sign-in has yet to be restored', async () => {
-    const phone = await Phone.unboxed();
+    const phone = await Phone.unboxed(stage);
     await phone.signInAs(await stage.createHome());
     phone.time = new Date(inHours(72));
     await phone.reboot();

@@ -3,10 +3,10 @@ import { isPremium } from '../../domain/family/household';
 import { paths } from '../../domain/paths';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, fillWithChores, parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, fillWithChores, parentAndChild, phoneStage } from '../support/scenes';
 import { householdOf, storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function openPaywall(person: Person) {
   const phone = await Phone.of(person);

@@ -1,9 +1,9 @@
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { memberOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 test('a child picks an animal, which takes the place of their initial', async () => {
   const { sam } = await parentAndChild(stage);

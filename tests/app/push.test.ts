@@ -49,7 +49,7 @@ test('a tap that starts the app opens its chore, in the right household', async 
   const jo = await stage.createHome();
   const atCabin = await jo.createHome({ name: 'The cabin' });
   const choreId = await atCabin.saveChore([atCabin], { notes: 'The axe is in the shed' });
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   await phone.signInAs(jo);
   phone.push.deliver({
     title: '',

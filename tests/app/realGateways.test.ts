@@ -12,11 +12,9 @@ import * as system from '../../src/services/platform';
 import { createStoreBilling } from '../../src/services/storeBilling';
 import { eventually } from '../support/eventually';
 import { FIRST_LINE_OF_KEY, realGateways } from '../support/outside/realGateways';
-import { serveCallables } from '../support/outside/serveCallables';
 import { StoreAccount } from '../support/outside/storeAccount';
 import { Phone } from '../support/phone/phone';
-import { Wire } from '../support/phone/wire';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { productId } from '../support/storeAnswers';
 import { householdOf, storedIn } from '../support/stored';
 
@@ -35,7 +33,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 
-const stage = sharedStage();
+const stage = phoneStage();
 let outside: Awaited<ReturnType<typeof realGateways>>;
 
 async function deploy(changedSettings?: Record<string, string>) {
@@ -46,9 +44,7 @@ async function deploy(changedSettings?: Record<string, string>) {
 beforeEach(() => deploy());
 
 async function phoneOf(person: Person | null, services: Partial<Services> = {}) {
-  const wire = await Wire.open();
-  wire.address.ports.functions = await serveCallables(stage);
-  const phone = new Phone(wire);
+  const phone = await Phone.unboxed(stage);
   Object.assign(phone.services, services);
   if (person) await phone.signInAs(person);
   phone.openApp();

@@ -1,10 +1,10 @@
 import { paths } from '../../domain/paths';
 import { translatorFor } from '../../domain/words/translator';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function newReward() {
   const jo = await stage.createHome({ rewardMode: 'both' });

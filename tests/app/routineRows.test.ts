@@ -2,10 +2,10 @@ import { HOME_ZONE, Person } from '../../dev/stage/person';
 import { instantOf } from '../../domain/time/zones';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage, stepsNamed } from '../support/scenes';
+import { parentAndChild, phoneStage, stepsNamed } from '../support/scenes';
 import { occurrenceOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function twoRoutines() {
   const { jo, sam } = await parentAndChild(stage);

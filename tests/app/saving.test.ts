@@ -1,9 +1,9 @@
 import { before, DAY } from '../../domain/time/durations';
 import { Phone } from '../support/phone/phone';
-import { linkedFamilies, parentAndChild, sharedStage } from '../support/scenes';
+import { linkedFamilies, parentAndChild, phoneStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function samWith(amount: string) {
   const family = await parentAndChild(stage);

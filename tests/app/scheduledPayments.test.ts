@@ -4,10 +4,10 @@ import { addDays, weekdayOf } from '../../domain/time/days';
 import { before, DAY } from '../../domain/time/durations';
 import { formatDay, formatWeekday } from '../../src/i18n/format';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 const inDays = (count: number) => formatDay(addDays(stage.today, count), 'short');
 

@@ -2,13 +2,15 @@ import { paths } from '../../domain/paths';
 import { emptyWallet } from '../../domain/wallet/wallet';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage, writeAll } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage, writeAll } from '../support/scenes';
+import { captureServerLog } from '../support/serverLog';
 import { balanceOf, itemsOf, ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** The server fails whenever it adds to Mia's wallet, until that is mended. */
 async function withBrokenWallet() {
+  captureServerLog();
   const { jo, sam, mia } = await familyOfFour(stage);
   await jo.saveChore([mia], { title: 'Homework' });
   await jo.saveChore([sam]);

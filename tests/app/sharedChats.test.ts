@@ -1,10 +1,10 @@
 import { without } from '../../domain/collections';
 import { paths } from '../../domain/paths';
 import { openChat } from '../support/phone/chat';
-import { linkedFamilies, sharedStage } from '../support/scenes';
+import { linkedFamilies, phoneStage } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function withSharedChat() {
   const { jo, nana, linkId } = await linkedFamilies(stage);

@@ -4,18 +4,16 @@ import * as inviteLinks from '../../src/navigation/useInviteLinks';
 import { eventually } from '../support/eventually';
 import { turnIntoBoard } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
-const stage = sharedStage();
-
-beforeEach(() => jest.mocked(hide).mockClear());
+const stage = phoneStage();
 
 const splashLifts = () => eventually(() => expect(hide).toHaveBeenCalled());
 
 test('the splash stays until the first screen is drawn', async () => {
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   phone.openApp();
   expect(preventAutoHideAsync).toHaveBeenCalled();
   expect(hide).not.toHaveBeenCalled();
@@ -25,7 +23,7 @@ test('the splash stays until the first screen is drawn', async () => {
 });
 
 test('the splash lifts offline, with no household on the phone yet', async () => {
-  const phone = await Phone.unboxed();
+  const phone = await Phone.unboxed(stage);
   await phone.signInAs(await stage.createHome());
   phone.goOffline();
   phone.openApp();
@@ -48,7 +46,7 @@ test('the splash lifts when the app crashes before its first screen', async () =
   const fault = jest.spyOn(inviteLinks, 'useInviteLinks').mockImplementation(() => {
     throw new Error('A fault at the start');
   });
-  const phone = await Phone.signedOut();
+  const phone = await Phone.signedOut(stage);
   await splashLifts();
   fault.mockRestore();
   reactLog.mockRestore();

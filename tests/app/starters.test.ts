@@ -9,12 +9,12 @@ import {
   fillWithChores,
   parentAndChild,
   parentAndTwoChildren,
-  sharedStage,
+  phoneStage,
   stepsNamed,
 } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function choresSavedOn(phone: Phone, parent: Person) {
   await phone.press('Save');

@@ -3,10 +3,10 @@ import { stepsLeft } from '../../domain/chores/steps';
 import { range } from '../../domain/collections';
 import { paths } from '../../domain/paths';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage, stepsNamed } from '../support/scenes';
+import { parentAndChild, phoneStage, stepsNamed } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function openEditor(parent: Person, ...way: string[]) {
   const phone = await Phone.of(parent);

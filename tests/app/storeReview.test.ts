@@ -3,9 +3,9 @@ import { eventually } from '../support/eventually';
 import { outcomeOf } from '../support/outcomes';
 import { openChat } from '../support/phone/chat';
 import { Phone } from '../support/phone/phone';
-import { allow, parentAndChild, sharedStage } from '../support/scenes';
+import { allow, parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 describe('the safety reminder', () => {
   test('comes before a child can write, and only once', async () => {
@@ -63,7 +63,7 @@ test('Settings starts a mail to support', async () => {
 test.each(['I am new here', 'E-mail me a code instead'])(
   '“%s” says that continuing accepts the terms',
   async (way) => {
-    const phone = await Phone.signedOut();
+    const phone = await Phone.signedOut(stage);
     await phone.press(way);
     await phone.see('By continuing, you accept Chorelark’s terms.');
     expect(phone.offers('Terms')).toBe(true);

@@ -8,9 +8,9 @@ import { SECOND } from '../../domain/time/durations';
 import { eventually } from '../support/eventually';
 import { turnIntoBoard } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 const PUSHED = /Home soon/;
 const HEIGHT = 90;
 

@@ -6,9 +6,9 @@ import { formatRelativeDay } from '../../src/i18n/format';
 import { eventually } from '../support/eventually';
 import { PHONE, withScreenSize } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, parentAndChild, sharedStage } from '../support/scenes';
+import { familyOfFour, parentAndChild, phoneStage } from '../support/scenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function leftUndone(daysAgo: number) {
   stage.setTime(instantOf(addDays(stage.today, -daysAgo), '09:00', HOME_ZONE));

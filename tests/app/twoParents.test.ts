@@ -2,11 +2,11 @@ import { paths } from '../../domain/paths';
 import { addDays } from '../../domain/time/days';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { familyOfFour, linkedFamilies, sharedStage } from '../support/scenes';
+import { familyOfFour, linkedFamilies, phoneStage } from '../support/scenes';
 import { choreOf, householdOf, itemsOf, memberOf, storedIn } from '../support/stored';
 
 // In each test Jo has a sheet open while Alex changes another field of the same thing.
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function save(phone: Phone) {
   await phone.press('Save');

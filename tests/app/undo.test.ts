@@ -1,10 +1,10 @@
 import { HOUR, SECOND } from '../../domain/time/durations';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { ledgerOf, occurrenceOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function justTicked(ticker: 'sam' | 'jo' = 'sam') {
   const family = await parentAndChild(stage);

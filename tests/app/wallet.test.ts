@@ -1,8 +1,8 @@
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { balanceOf, ledgerOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function samsWalletWith(amount: string) {
   const { jo, sam } = await parentAndChild(stage);

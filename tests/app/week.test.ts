@@ -2,10 +2,10 @@ import { HOME_ZONE } from '../../dev/stage/person';
 import { addDays, weekdayOf } from '../../domain/time/days';
 import { instantOf } from '../../domain/time/zones';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sendAway, sharedStage } from '../support/scenes';
+import { parentAndChild, sendAway, phoneStage } from '../support/scenes';
 import { itemsOf } from '../support/stored';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** The week began two days ago. Sam fed the cat on its first day only, and is away tomorrow. */
 async function weekSoFar() {

@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
 import { Person } from '../../dev/stage/person';
 import { Phone } from '../support/phone/phone';
-import { parentAndChild, sharedStage } from '../support/scenes';
+import { parentAndChild, phoneStage } from '../support/scenes';
 import { itemsOf } from '../support/stored';
 import { sharedWish } from '../support/wishScenes';
 
-const stage = sharedStage();
+const stage = phoneStage();
 
 async function openWishes(person: Person) {
   const phone = await Phone.of(person);

@@ -29,38 +29,47 @@ export async function eraseProject(projectId: string) {
   );
 }
 
+const newProjectId = () => `demo-${randomUUID().slice(0, 8)}`;
+
+function forThisFile(stage: Stage) {
+  afterAll(async () => {
+    await stage.close();
+    await requireDeclaredIndexes(stage.projectId);
+  });
+  return stage;
+}
+
 /** For a file of server tests: a project of its own, as a job sees every household. */
 export function privateStage({ keepsData = false } = {}) {
-  const projectId = `demo-${randomUUID().slice(0, 8)}`;
-  const stage = new Stage(projectId);
+  const stage = forThisFile(new Stage(newProjectId()));
   stage.setTime(MONDAY_MORNING);
   beforeEach(async () => {
     if (keepsData) return;
     stage.setTime(MONDAY_MORNING);
     stage.server.gateways = createStandIns(stage.database);
-    await eraseProject(projectId);
-  });
-  afterAll(async () => {
-    await stage.close();
-    await requireDeclaredIndexes(projectId);
+    await eraseProject(stage.projectId);
   });
   return stage;
 }
 
-/** For tests with phones: the project that the Functions emulator serves, on the real clock. */
-export function sharedStage() {
-  const stage = new Stage();
+function onTheRealClock(stage: Stage) {
   beforeEach(async () => {
     stage.setTime(null);
     // "Today" must not change in the middle of a test.
     const untilMidnight = endOfDay(stage.today, HOME_ZONE).getTime() - Date.now();
     if (untilMidnight < MINUTE) await sleep(untilMidnight + SECOND);
   });
-  afterAll(async () => {
-    await stage.close();
-    await requireDeclaredIndexes(PROJECT_ID);
-  });
   return stage;
+}
+
+/** For tests with phones. Their data is in a project of its own, but a phone signs in only to one. */
+export function phoneStage() {
+  return onTheRealClock(forThisFile(new Stage(newProjectId(), PROJECT_ID)));
+}
+
+/** For tests whose phones go through the Functions emulator, with its triggers. */
+export function sharedStage() {
+  return onTheRealClock(forThisFile(new Stage()));
 }
 
 export async function parentAndChild(stage: Stage, options?: HomeOptions) {

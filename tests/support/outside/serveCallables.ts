@@ -1,24 +1,30 @@
 import type { CallableFunction, CallableRequest, HttpsError } from 'firebase-functions/https';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { Stage } from '../../../dev/stage/stage';
 import { createFunctions } from '../../../functions/src/createFunctions';
+import { afterThisTest } from '../afterThisTest';
 import { listenOnLoopback } from '../loopbackServer';
 
-/** Answers a phone's calls with the stage's gateways, as the emulator has only the stand-ins. */
+/** The Auth emulator does not sign its tokens. */
+function callerOf({ headers }: IncomingMessage) {
+  const claims = headers.authorization?.split('.')[1];
+  const token = claims && JSON.parse(Buffer.from(claims, 'base64url').toString());
+  return token && { uid: token.sub, token };
+}
+
+/** Answers a phone's calls with the stage's own project and gateways, and returns the port. */
 export function serveCallables(stage: Stage) {
   const functions: Record<string, unknown> = createFunctions(() => stage.server);
-  const server = createServer(async (request, response) => {
+
+  async function answer(request: IncomingMessage, response: ServerResponse) {
     const callable = functions[request.url!.split('/').at(-1)!] as CallableFunction<
       unknown,
       Promise<unknown>
     >;
-    const { data } = (await json(request)) as { data: unknown };
-    const idToken = request.headers.authorization?.replace('Bearer ', '');
-    const token = idToken && (await stage.server.auth.verifyIdToken(idToken));
     const call = {
-      data,
-      auth: token && { uid: token.uid, token },
+      ...((await json(request)) as { data: unknown }),
+      auth: callerOf(request),
       rawRequest: { header: (name: string) => request.headers[name] },
     };
     const { status, body } = await callable.run(call as CallableRequest).then(
@@ -26,6 +32,15 @@ export function serveCallables(stage: Stage) {
       (error: HttpsError) => ({ status: error.httpErrorCode.status, body: { error } }),
     );
     response.writeHead(status, { Connection: 'close' }).end(JSON.stringify(body));
+  }
+
+  const calls: Promise<unknown>[] = [];
+  const server = createServer((request, response) => {
+    calls.push(answer(request, response).catch(() => response.writeHead(500).end()));
+  });
+  afterThisTest(() => {
+    server.close();
+    return Promise.all(calls);
   });
   return listenOnLoopback(server);
 }

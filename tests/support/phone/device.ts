@@ -63,6 +63,7 @@ export class Device {
 
   private boot() {
     const { storage, push, billing } = this;
+    const { address, projectId } = this.wire;
     const watch = (listener: (isOnline: boolean) => void) => {
       this.networkListeners.add(listener);
       listener(this.isOnline);
@@ -70,8 +71,8 @@ export class Device {
     };
     this.services = {
       backend: connectEmulators(
-        createBackend(demoOptions, storage, `phone-${this.wire.address.ports.auth}`),
-        this.wire.address,
+        createBackend({ ...demoOptions, projectId }, storage, `phone-${address.ports.auth}`),
+        address,
       ),
       storage,
       push,

@@ -18,7 +18,7 @@ export class HeadlessPhone extends Device {
   private person!: Person;
 
   static async of(person: Person) {
-    const phone = new HeadlessPhone(await Wire.open());
+    const phone = new HeadlessPhone(await Wire.open(person.stage));
     phone.person = person;
     await phone.signInAs(person);
     await phone.open();

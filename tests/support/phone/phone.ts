@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo, Alert, AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { Person } from '../../../dev/stage/person';
+import type { Stage } from '../../../dev/stage/stage';
 import { eventually } from '../eventually';
 import { renders, startApp, stopApp } from './desk';
 import { Device } from './device';
@@ -27,18 +28,18 @@ export class Phone extends Device {
   private root!: ReactTestInstance;
 
   /** With the app not yet open. */
-  static async unboxed() {
-    return new Phone(await Wire.open());
+  static async unboxed(stage: Stage) {
+    return new Phone(await Wire.open(stage));
   }
 
-  static async signedOut() {
-    const phone = await Phone.unboxed();
+  static async signedOut(stage: Stage) {
+    const phone = await Phone.unboxed(stage);
     phone.openApp();
     return phone;
   }
 
   static async of(person: Person) {
-    const phone = await Phone.unboxed();
+    const phone = await Phone.unboxed(person.stage);
     await phone.signInAs(person);
     phone.openApp();
     await phone.see(person.householdId ? /^Hi, / : 'Your households');

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { localEmulators, type EmulatorAddress } from '../../../dev/emulators';
+import { localEmulators, PROJECT_ID, type EmulatorAddress } from '../../../dev/emulators';
+import type { Stage } from '../../../dev/stage/stage';
+import { serveCallables } from '../outside/serveCallables';
 
 type Service = keyof EmulatorAddress['ports'];
 
@@ -13,8 +15,17 @@ export class Wire {
   private readonly servers: Server[] = [];
   private readonly sockets = new Set<Socket>();
 
-  static async open() {
-    const wire = new Wire();
+  private constructor(
+    readonly projectId: string,
+    private readonly serverPorts: EmulatorAddress['ports'],
+  ) {}
+
+  static async open(stage: Stage) {
+    const { ports } = localEmulators;
+    // The Functions emulator serves only one project.
+    const functions =
+      stage.projectId === PROJECT_ID ? ports.functions : await serveCallables(stage);
+    const wire = new Wire(stage.projectId, { ...ports, functions });
     for (const service of ['auth', 'firestore', 'functions'] as const) {
       const server = createServer({ noDelay: true }, (socket) => wire.relay(service, socket));
       await once(server.listen(0, localEmulators.host), 'listening');
@@ -40,7 +51,7 @@ export class Wire {
     if (this.state !== 'up') return;
 
     const emulator = this.track(
-      connect({ host: localEmulators.host, port: localEmulators.ports[service], noDelay: true }),
+      connect({ host: localEmulators.host, port: this.serverPorts[service], noDelay: true }),
     );
     phone.on('close', () => emulator.destroy()).pipe(emulator);
     emulator.on('close', () => phone.end());
