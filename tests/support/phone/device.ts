@@ -57,7 +57,7 @@ export class Device {
   }
 
   async switchOff() {
-    this.wire.close();
+    this.wire.set('down');
     await deleteApp(this.services.backend.auth.app);
   }
 

@@ -1,10 +1,16 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { createServer as createHttp2Server } from 'node:http2';
+import { connect, createServer, type Socket } from 'node:net';
 import { localEmulators, PROJECT_ID, type EmulatorAddress } from '../../../dev/emulators';
 import type { Stage } from '../../../dev/stage/stage';
+import { listenOnLoopback } from '../loopbackServer';
 import { serveCallables } from '../outside/serveCallables';
 
 type Service = keyof EmulatorAddress['ports'];
+
+// Under Node, Firestore speaks gRPC. If a connection fails, gRPC avoids that port for up to two
+// minutes, in every client of the process. No phone does that. So a wire that is down fails each
+// call instead, and no wire gives up its ports for another test to get.
+const firestoreOutage = createHttp2Server((_request, response) => response.writeHead(503).end());
 
 /** One phone's own way to the emulators, which a test can cut. `silent` accepts and never answers. */
 export class Wire {
@@ -12,7 +18,6 @@ export class Wire {
   /** How many of the next callable replies are lost after the server has acted. */
   repliesToLose = 0;
   state: 'up' | 'down' | 'silent' = 'up';
-  private readonly servers: Server[] = [];
   private readonly sockets = new Set<Socket>();
 
   private constructor(
@@ -28,9 +33,7 @@ export class Wire {
     const wire = new Wire(stage.projectId, { ...ports, functions });
     for (const service of ['auth', 'firestore', 'functions'] as const) {
       const server = createServer({ noDelay: true }, (socket) => wire.relay(service, socket));
-      await once(server.listen(0, localEmulators.host), 'listening');
-      wire.servers.push(server);
-      wire.address.ports[service] = (server.address() as AddressInfo).port;
+      wire.address.ports[service] = await listenOnLoopback(server);
     }
     return wire;
   }
@@ -40,16 +43,15 @@ export class Wire {
     this.sockets.forEach((socket) => socket.destroy());
   }
 
-  close() {
-    this.set('down');
-    this.servers.forEach((server) => server.close());
-  }
-
   private relay(service: Service, phone: Socket) {
     this.track(phone);
-    if (this.state === 'down') phone.destroy();
-    if (this.state !== 'up') return;
+    if (this.state === 'up') return this.passOn(service, phone);
+    if (this.state === 'silent') return;
+    if (service === 'firestore') firestoreOutage.emit('connection', phone.unref());
+    else phone.destroy();
+  }
 
+  private passOn(service: Service, phone: Socket) {
     const emulator = this.track(
       connect({ host: localEmulators.host, port: this.serverPorts[service], noDelay: true }),
     );
