@@ -3,7 +3,7 @@ const { androidProject, nodeProject, phoneProject } = require('./tests/support/j
 module.exports = {
   testTimeout: 90_000,
   // More than two cores have, as each worker spends about half its time waiting for an emulator.
-  maxWorkers: 3,
+  maxWorkers: 4,
   projects: [
     {
       ...nodeProject,

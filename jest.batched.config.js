@@ -1,0 +1,23 @@
+const os = require('node:os');
+const fileByFile = require('./jest.config');
+const { writeBatches } = require('./tests/support/jest/batches');
+
+writeBatches();
+
+// The emulators go first, or a function's cold start can outlast the app's patience.
+os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
+// For the workers, which leave no core idle: collect garbage less often, and without helper threads.
+process.execArgv.push(
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--single-threaded-gc',
+);
+
+module.exports = {
+  ...fileByFile,
+  testSequencer: '<rootDir>/tests/support/jest/inOrderOfName.js',
+  projects: fileByFile.projects.map((project) => ({
+    ...project,
+    testMatch: [`<rootDir>/tests/lib/*.${project.displayName}.js`],
+  })),
+};
