@@ -48,21 +48,13 @@ export class ListenerPool {
     };
   }
 
-  /** Watches a source until its status is a wanted one. Rejects if that takes too long. */
-  async waitFor(
-    source: Source<unknown>,
-    isWanted: (status: LiveStatus) => boolean,
-    timeout?: number,
-  ): Promise<void> {
-    let stopWatching = (): void => undefined;
-    const reached = new Promise<void>((resolve) => {
-      const check = (): void => {
-        if (isWanted(this.read(source).status)) resolve();
-      };
-      stopWatching = this.watch(source, check);
-      check();
-    });
-    await withTimeout(reached, timeout).finally(stopWatching);
+  /**
+   * Waits for the server's word on a source, when the server has just been heard from. A listener
+   * that still counts as offline is stuck, and is started again.
+   */
+  confirm(source: Source<unknown>): Promise<void> {
+    if (this.read(source).status === 'offline') this.retry(source);
+    return this.waitFor(source, (status) => status === 'fresh' || status === 'denied');
   }
 
   watchedSources(): Source<unknown>[] {
@@ -105,6 +97,23 @@ export class ListenerPool {
   close(): void {
     this.isClosed = true;
     for (const key of [...this.listeners.keys()]) this.drop(key);
+  }
+
+  /** Watches a source until its status is a wanted one. Rejects if that takes too long. */
+  private async waitFor(
+    source: Source<unknown>,
+    isWanted: (status: LiveStatus) => boolean,
+    timeout?: number,
+  ): Promise<void> {
+    let stopWatching = (): void => undefined;
+    const reached = new Promise<void>((resolve) => {
+      const check = (): void => {
+        if (isWanted(this.read(source).status)) resolve();
+      };
+      stopWatching = this.watch(source, check);
+      check();
+    });
+    await withTimeout(reached, timeout).finally(stopWatching);
   }
 
   private isWatched(key: string): boolean {

@@ -19,6 +19,8 @@ export interface Source<Data> {
   /** Sources that share one start from each other's last data, as yesterday's does for today's. */
   cacheKey?: string;
   access: Access;
+  /** The collection that a live one listens to. */
+  path?: string;
   /** False for one that answers once, and has to be asked again for news. */
   isLive: boolean;
   listen(backend: Backend, observer: Observer<Data>): () => void;
@@ -69,6 +71,7 @@ export function documentSource<Document>(
   return {
     key: `${path}/${id}`,
     access,
+    path,
     isLive: true,
     listen: (backend, observer) =>
       firestore.onSnapshot(
@@ -88,6 +91,7 @@ export function querySource<Document>(query: Query<Document>): Source<Document[]
   return {
     key: JSON.stringify(wanted),
     access,
+    path: query.path,
     isLive: true,
     listen(backend, observer) {
       // An unchanged document stays the same object, so its row is not drawn again.

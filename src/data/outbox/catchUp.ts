@@ -6,25 +6,15 @@ import { daySource } from '../resources/chores';
 import { membersSource } from '../resources/family';
 import { itemsSource } from '../resources/lists';
 import type { Backend } from '../server/backend';
+import { withTimeout } from '../server/timing';
 import type { QueuedCommand } from './queued';
 
-/** A document that a command changed, and the source in which the member sees it. */
+/** A document that a command changed. */
 interface Effect {
-  documentPath: string;
-  /** Null on a board, which always watches all that it shows. */
-  source: Source<unknown> | null;
-}
-
-function effectOnItem(
-  householdId: string,
-  listId: string,
-  itemId: string | undefined,
-): Effect | null {
-  if (itemId === undefined) return null;
-  return {
-    documentPath: `${paths.items(householdId, listId)}/${itemId}`,
-    source: itemsSource(householdId, listId),
-  };
+  path: string;
+  id: string;
+  /** What has to cache it, even if its screen is closed by now. A board closes no day. */
+  source: Source<unknown> | undefined;
 }
 
 function effectOf(live: ListenerPool, uid: string, command: QueuedCommand): Effect | null {
@@ -34,28 +24,29 @@ function effectOf(live: ListenerPool, uid: string, command: QueuedCommand): Effe
     case 'tickStep':
     case 'takeBackTick': {
       const me = live.read(membersSource(householdId)).data?.find(({ id }) => id === uid);
-      const source = me ? daySource(me, command.shownOn) : null;
-      return { documentPath: `${paths.occurrences(householdId)}/${input.occurrenceId}`, source };
+      const source = me && daySource(me, command.shownOn);
+      return { path: paths.occurrences(householdId), id: input.occurrenceId, source };
     }
     case 'addListItem':
     case 'editListItem':
-      return effectOnItem(input.listHouseholdId ?? householdId, input.listId, input.itemId);
-    case 'deleteListItems':
-      return effectOnItem(input.listHouseholdId ?? householdId, input.listId, input.itemIds[0]);
+    case 'deleteListItems': {
+      const list = [input.listHouseholdId ?? householdId, input.listId] as const;
+      const id = name === 'deleteListItems' ? input.itemIds[0] : input.itemId;
+      return id ? { path: paths.items(...list), id, source: itemsSource(...list) } : null;
+    }
   }
 }
 
 async function readAfresh(
   backend: Backend,
   live: ListenerPool,
-  { documentPath, source }: Effect,
+  { path, id, source }: Effect,
 ): Promise<void> {
   try {
-    // All of a client's listeners move forward together, so none is older than this read.
-    await getDocFromServer(doc(backend.firestore, documentPath));
-    // This starts the listener if its screen is closed, or the cache would lack the change.
-    for (const shown of source ? [source] : live.watchedSources())
-      await live.waitFor(shown, (status) => status === 'fresh');
+    // The listeners that are confirmed move forward together, so none is older than this read.
+    await withTimeout(getDocFromServer(doc(backend.firestore, path, id)));
+    const onShow = live.watchedSources().filter((watched) => watched.path === path);
+    await Promise.all(onShow.concat(source ?? []).map((one) => live.confirm(one)));
   } catch (error) {
     if (!isDenial(error)) throw error;
   }
