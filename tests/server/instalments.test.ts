@@ -98,7 +98,10 @@ describe('a far day that is changed while an edit is half written', () => {
   });
 });
 
-test('Clear ticked, when it is cut off, spares what is wanted again meanwhile', async () => {
+test.each([
+  ['added again', { done: false }],
+  ['brought back by Undo', { done: true, restoresId: 'milk' }],
+])('Clear ticked, when it is cut off, spares what is %s meanwhile', async (_how, fields) => {
   const { jo } = await parentAndTwoChildren(stage);
   const listId = await jo.saveList();
   const itemIds = ['bread', 'eggs', 'milk'];
@@ -107,9 +110,9 @@ test('Clear ticked, when it is cut off, spares what is wanted again meanwhile', 
   shrinkCommits(2);
   cutOffFollowUp();
   await jo.send('deleteListItems', { listId, itemIds, onlyTicked: true });
-  await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk' });
+  await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk', ...fields });
   await catchUp();
-  expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: false }]);
+  expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: fields.done }]);
 });
 
 describe('more reminders than a commit holds', () => {

@@ -60,6 +60,14 @@ test('undoing Clear ticked does not double what it spared', async () => {
   expect(await itemsOf(jo, listId)).toMatchObject([{ id: 'milk', done: false }]);
 });
 
+test('an edit after such an Undo reaches the item that was spared', async () => {
+  const { jo, listId, add } = await listWithMilk('task');
+  await jo.send('deleteListItems', { listId, itemIds: ['milk'], onlyTicked: true });
+  await add({ itemId: 'milk-again', restoresId: 'milk', done: true });
+  await jo.send('editListItem', { listId, itemId: 'milk-again', text: 'Oat milk' });
+  expect(await itemsOf(jo, listId)).toMatchObject([{ id: 'milk', text: 'Oat milk' }]);
+});
+
 test('an aisle is remembered on the household’s other lists', async () => {
   const { jo, milk } = await listWithMilk();
   await jo.send('editListItem', { ...milk, aisle: 'dairy' });

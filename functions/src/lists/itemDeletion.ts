@@ -1,4 +1,5 @@
 import { stillTicked } from '../../../domain/lists/edits';
+import type { ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { inInstalments } from '../core/instalments';
 
@@ -7,16 +8,23 @@ interface Unwanted {
   householdId: string;
   listId: string;
   itemIds: string[];
+  latestIds: string[];
   onlyTicked: boolean;
+}
+
+/** The id under which it was last added. It changes when someone wants the item again. */
+export function latestIdOf({ id, otherIds }: ListItem): string {
+  return otherIds?.at(-1) ?? id;
 }
 
 export const itemDeletion = inInstalments(
   'itemDeletion',
-  async ({ transaction }, { householdId, listId, itemIds, onlyTicked }: Unwanted) => {
+  async ({ transaction }, { householdId, listId, itemIds, latestIds, onlyTicked }: Unwanted) => {
     const [lists, items] = [paths.lists(householdId), paths.items(householdId, listId)] as const;
     const list = await transaction.get(lists, listId);
     if (!list) return;
-    const left = await transaction.getAll(items, itemIds);
+    const stored = await transaction.getAll(items, itemIds);
+    const left = stored.filter((item) => latestIds.includes(latestIdOf(item)));
     const unwanted = onlyTicked ? stillTicked(left, itemIds) : left;
     let { itemCount } = list;
     for (const { id } of transaction.whileThereIsRoom(unwanted)) {

@@ -10,7 +10,7 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { itemDeletion } from './itemDeletion';
+import { itemDeletion, latestIdOf } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';
 import {
@@ -35,11 +35,12 @@ export async function addListItem(
 ): Promise<void> {
   const { transaction } = scope;
   const { list, items } = await openList(scope, input);
-  // An Undo has nothing to bring back if "Clear ticked" spared the item.
-  const ownIds = input.restoresId ? [input.itemId, input.restoresId] : [input.itemId];
-  if ((await transaction.getAll(items, ownIds)).length > 0) return;
+  if (await transaction.get(items, input.itemId)) return;
+  // What an Undo wants back is still there if "Clear ticked" spared it, or has not come to it.
+  const spared = input.restoresId ? await transaction.get(items, input.restoresId) : null;
   const { sameItem, usualAisle } = await recall(transaction, list, input.text);
-  if (sameItem) return transaction.set(items, addedAgain(sameItem, input));
+  const present = spared ?? sameItem;
+  if (present) return transaction.set(items, addedAgain(present, input));
   requireRoomForItems(list.itemCount, 1);
 
   const [last] = input.position
@@ -96,6 +97,7 @@ export async function deleteListItems(
     householdId: list.householdId,
     listId: list.id,
     itemIds: unwanted.map(({ id }) => id),
+    latestIds: unwanted.map(latestIdOf),
     onlyTicked: input.onlyTicked ?? false,
   });
 }

@@ -89,9 +89,10 @@ function withAdded(
   input: CommandInput<'addListItem'>,
   type: ListType,
 ): readonly ListItem[] {
-  if (items.some((item) => isKnownAs(item, input.itemId) || item.id === input.restoresId))
-    return items;
-  const sameItem = type === 'shopping' && findByText(items, input.text);
+  if (items.some((item) => isKnownAs(item, input.itemId))) return items;
+  const sameItem =
+    items.find(({ id }) => id === input.restoresId) ??
+    (type === 'shopping' && findByText(items, input.text));
   if (!sameItem) return [...items, newItem(input, null)];
   return items.map((item) => (item === sameItem ? addedAgain(item, input) : item));
 }
