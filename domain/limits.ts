@@ -1,6 +1,6 @@
 /**
  * Past most of these the server refuses, and the message names the limit. Of phones, push tokens,
- * remembered items and dishes, the oldest gives way.
+ * codes, remembered items and dishes, the oldest gives way.
  */
 export const limits = {
   members: 20,
@@ -8,6 +8,7 @@ export const limits = {
   devicesPerMember: 10,
   boards: 10,
   pushTokensPerMember: 10,
+  codesPerParent: 100,
   freeChores: 15,
   premiumChores: 1000,
   freeListsPerType: 3,

@@ -64,3 +64,13 @@ test('work that was sent back too often can still have its tick taken back', asy
   await expect(reject()).rejects.toMatchObject(refusal('rejectionLimit'));
   expect(await outcomeOf(jo.send('takeBackTick', work))).toBe('done');
 });
+
+test('a parent’s oldest code gives way to a new one', async () => {
+  lowerToOne('codesPerParent');
+  const jo = await stage.createHome();
+  const nana = await stage.createHome();
+  const older = await jo.send('createLinkCode', {});
+  const newer = await jo.send('createLinkCode', {});
+  expect(await outcomeOf(nana.send('requestLink', older))).toBe('codeWrong');
+  expect(await outcomeOf(nana.send('requestLink', newer))).toBe('done');
+});

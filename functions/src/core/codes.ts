@@ -1,3 +1,4 @@
+import { sortBy } from '../../../domain/collections';
 import { CODE_ALPHABET, CODE_LENGTH } from '../../../domain/family/codes';
 import type { GrantableRole } from '../../../domain/family/commands';
 import { limits } from '../../../domain/limits';
@@ -5,6 +6,7 @@ import { paths, type Path } from '../../../domain/paths';
 import type { Reason } from '../../../domain/refusal';
 import { after, DAY, HOUR, MINUTE } from '../../../domain/time/durations';
 import { CountedRefusal } from '../database/database';
+import { matching } from '../database/documents';
 import { checkRateLimits } from './rateLimit';
 import type { CommandScope, HouseholdScope, TransactionScope } from './scope';
 import { digestOf, randomText } from './secrets';
@@ -38,16 +40,22 @@ const lifetimes: Record<Kind, number> = {
 /** An old code is kept for a while, so that its holder hears "expired" and not "wrong". */
 const KEPT_FOR = 30 * DAY;
 
-export function issueCode(
+/** Past the limit, the caller's oldest gives way, as one commit has to end all that they made. */
+export async function issueCode(
   { transaction, household, caller, now }: CommandScope,
   grant: Grant,
-): { code: string } {
+): Promise<{ code: string }> {
+  const maker = { householdId: household.id, createdBy: caller.id };
+  const earlier = await transaction.list(codesPath, matching(maker));
+  const newestFirst = sortBy(earlier, ({ deleteAt }) => -deleteAt.getTime());
+  for (const { id } of newestFirst.slice(limits.codesPerParent - 1))
+    transaction.delete(codesPath, id);
+
   const code = randomText(CODE_ALPHABET, CODE_LENGTH);
   transaction.set(codesPath, {
     ...grant,
+    ...maker,
     id: digestOf(`${grant.kind} ${code}`),
-    householdId: household.id,
-    createdBy: caller.id,
     usedBy: null,
     expiresAt: after(now, lifetimes[grant.kind]),
     deleteAt: after(now, KEPT_FOR),

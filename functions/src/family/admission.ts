@@ -108,7 +108,7 @@ export async function addChild(
 export function createInvite(
   scope: CommandScope,
   { role }: CommandInput<'createInvite'>,
-): { code: string } {
+): Promise<{ code: string }> {
   permit(isParent(scope.caller));
   return issueCode(scope, { kind: 'invite', role });
 }

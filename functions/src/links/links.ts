@@ -47,7 +47,7 @@ export async function isParentAcross(
   return overThere !== null && overThere.active && isParent(overThere);
 }
 
-export function createLinkCode(scope: CommandScope): { code: string } {
+export function createLinkCode(scope: CommandScope): Promise<{ code: string }> {
   permit(isParent(scope.caller));
   return issueCode(scope, { kind: 'link' });
 }
