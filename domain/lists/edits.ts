@@ -15,10 +15,12 @@ export function editedItem(item: ListItem, edit: CommandInput<'editListItem'>): 
     aisle = item.aisle ?? null,
     url = item.url ?? null,
     target,
+    priceVersion = 0,
   } = edit;
   const edited = { ...item, text, textKey: folded(text), done, position, aisle, url };
   if (target === undefined) return edited;
-  return { ...edited, targetCost: target?.amount ?? null, targetUnit: target?.unit ?? null };
+  if (target === null) return { ...edited, targetCost: null, targetUnit: null };
+  return { ...edited, targetCost: target.amount, targetUnit: target.unit, priceVersion };
 }
 
 /** An item that is given no position goes after the last. */

@@ -31,6 +31,8 @@ export interface ListItem {
   position: string;
   targetCost: Amount | null;
   targetUnit: Unit | null;
+  /** The household's, when the price was set. */
+  priceVersion?: number;
   aisle?: Aisle | null;
   /** A wish's web link. */
   url?: string | null;

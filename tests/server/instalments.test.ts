@@ -1,5 +1,13 @@
+import type { Person } from '../../dev/stage/person';
 import { Transaction } from '../../functions/src/database/transaction';
-import { givePhone, parentAndTwoChildren, privateStage, type ChoreFields } from '../support/scenes';
+import { outcomeOf } from '../support/outcomes';
+import {
+  givePhone,
+  parentAndChild,
+  parentAndTwoChildren,
+  privateStage,
+  type ChoreFields,
+} from '../support/scenes';
 import { diaryOf, itemsOf, pushesTo } from '../support/stored';
 
 const stage = privateStage();
@@ -113,6 +121,58 @@ test.each([
   await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk', ...fields });
   await catchUp();
   expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: fields.done }]);
+});
+
+describe('a wish that a cut-off change of currency has not come to', () => {
+  const kite = { listId: 'wishes', itemId: 'kite' };
+  const priced = (amount: string) => ({ ...kite, target: { amount, unit: 'money' } }) as const;
+  const priceFor = async (child: Person) => (await itemsOf(child, kite.listId))[0].targetCost;
+
+  async function stillInYen() {
+    const { jo, sam } = await parentAndChild(stage, { currency: 'JPY' });
+    await sam.saveList({ listId: kite.listId, type: 'wish', ownerMemberId: sam.id });
+    await sam.send('addListItem', { ...priced('900'), text: 'Kite' });
+    await sam.send('saveForWish', kite);
+    const isFull = jest.spyOn(Transaction.prototype, 'isFull', 'get').mockReturnValue(true);
+    cutOffFollowUp();
+    cutOffFollowUp();
+    await jo.send('updateHousehold', { currency: 'GBP' });
+    isFull.mockRestore();
+    expect(await priceFor(sam)).toBe('900.00');
+    return { jo, sam };
+  }
+
+  test('cannot be asked for at its old number', async () => {
+    const { jo, sam } = await stillInYen();
+    await jo.credit(sam, '900');
+    expect(await outcomeOf(sam.send('askForWish', kite))).toBe('itemGone');
+  });
+
+  test('loses its price when it is renamed', async () => {
+    const { sam } = await stillInYen();
+    await sam.send('editListItem', { ...kite, text: 'Red kite' });
+    expect(await priceFor(sam)).toBeNull();
+  });
+
+  test('loses its price to the job', async () => {
+    const { sam } = await stillInYen();
+    await catchUp();
+    expect(await priceFor(sam)).toBeNull();
+  });
+
+  test('keeps a price that was set meanwhile', async () => {
+    const { sam } = await stillInYen();
+    await sam.send('editListItem', priced('5'));
+    await catchUp();
+    expect(await priceFor(sam)).toBe('5.00');
+  });
+
+  test('keeps a price that its goal was given meanwhile', async () => {
+    const { sam } = await stillInYen();
+    await sam.saveGoal(null, { goalId: kite.itemId, amount: '5' });
+    await catchUp();
+    expect(await priceFor(sam)).toBe('5.00');
+  });
 });
 
 describe('more reminders than a commit holds', () => {

@@ -12,6 +12,7 @@ import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
 import { endAllowance } from '../wallet/allowances';
 import { changeWallet } from '../wallet/ledger';
+import { wishAtPresentPrice } from '../wallet/wishItems';
 import { requireMoneySettled } from './requireMoneySettled';
 
 export const wishPriceClearance = inInstalments('wishPriceClearance', async (scope) => {
@@ -20,8 +21,10 @@ export const wishPriceClearance = inInstalments('wishPriceClearance', async (sco
   for (const list of transaction.whileThereIsRoom(lists)) {
     const items = paths.items(household.id, list.id);
     const priced = await transaction.list(items, matching({ targetUnit: 'money' }));
-    for (const { id } of transaction.whileThereIsRoom(priced))
-      transaction.update(items, id, { targetCost: null, targetUnit: null });
+    for (const wish of transaction.whileThereIsRoom(priced)) {
+      const cleared = wishAtPresentPrice(wish, household);
+      if (cleared !== wish) transaction.set(items, cleared);
+    }
   }
 });
 
@@ -45,21 +48,20 @@ async function stopMoneyAllowances(scope: HouseholdScope): Promise<void> {
 }
 
 /** There are too many for one transaction, so they are made void now and rewritten afterwards. */
-function clearChorePrices(scope: HouseholdScope): void {
-  const { id, priceVersion = 0 } = scope.household;
-  scope.transaction.update(paths.households, id, {
-    priceVersion: priceVersion + 1,
-  });
-  startFollowUp(scope, priceClearance, { householdId: id });
+async function clearChoreAndWishPrices(scope: HouseholdScope): Promise<void> {
+  const { transaction, household } = scope;
+  const priceVersion = (household.priceVersion ?? 0) + 1;
+  transaction.update(paths.households, household.id, { priceVersion });
+  startFollowUp(scope, priceClearance, { householdId: household.id });
+  await wishPriceClearance.start({ ...scope, household: { ...household, priceVersion } }, null);
 }
 
 /** Everything that has a price in money belongs here. */
 async function clearMoneyPrices(scope: CommandScope): Promise<void> {
-  clearChorePrices(scope);
   await clearRewardPrices(scope);
   await clearGoalPrices(scope);
   await stopMoneyAllowances(scope);
-  await wishPriceClearance.start(scope, null);
+  await clearChoreAndWishPrices(scope);
 }
 
 /** A tally holds one currency, so what was earned earlier on the day stays in the ledger alone. */

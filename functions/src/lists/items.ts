@@ -10,6 +10,7 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
+import { wishAtPresentPrice } from '../wallet/wishItems';
 import { itemDeletion, latestIdOf } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';
@@ -73,8 +74,9 @@ export async function editListItem(
   edit: CommandInput<'editListItem'>,
 ): Promise<void> {
   const { list, items } = await openList(scope, edit);
-  const item = await findItem(scope, items, edit.itemId);
-  if (!item) return;
+  const stored = await findItem(scope, items, edit.itemId);
+  if (!stored) return;
+  const item = wishAtPresentPrice(stored, scope.household);
   const recalled = edit.text ? await recall(scope.transaction, list, edit.text) : null;
   const aisle = recalled?.usualAisle ?? item.aisle;
   const edited = editedItem({ ...item, aisle }, withoutVoidPrice(scope, edit));

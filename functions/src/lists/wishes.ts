@@ -80,6 +80,7 @@ export function withoutVoidPrice<Edit extends CommandInput<'editListItem'>>(
   { household: { priceVersion = 0 } }: CommandScope,
   edit: Edit,
 ): Edit {
-  if (edit.target?.unit !== 'money' || edit.priceVersion === undefined) return edit;
-  return edit.priceVersion < priceVersion ? { ...edit, target: undefined } : edit;
+  const isVoid =
+    edit.target?.unit === 'money' && (edit.priceVersion ?? priceVersion) < priceVersion;
+  return isVoid ? { ...edit, target: undefined } : { ...edit, priceVersion };
 }

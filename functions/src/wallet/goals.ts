@@ -32,7 +32,14 @@ export async function saveGoal(
   if (amount !== found.goal.amount || unit !== found.goal.unit) await requireUnlocked(scope, found);
   await storeGoal(scope, memberId, { ...repriced(found.goal, fields), ...fields });
   const wish = wishOf(found.goal);
-  if (wish) await changeWish(scope, wish, { text: title, targetCost: amount, targetUnit: unit });
+  if (!wish) return;
+  const { priceVersion = 0 } = scope.household;
+  await changeWish(scope, wish, {
+    text: title,
+    targetCost: amount,
+    targetUnit: unit,
+    priceVersion,
+  });
 }
 
 export async function saveForWish(

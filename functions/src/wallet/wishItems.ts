@@ -1,3 +1,4 @@
+import type { CurrencyState } from '../../../domain/family/currency';
 import { targetOf, type ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
@@ -8,13 +9,19 @@ import type { HouseholdScope } from '../core/scope';
 type Wish = NonNullable<SpendRequest['wish']>;
 type PricedWish = Pick<SpendRequest, 'memberId' | 'title' | 'amount' | 'unit'>;
 
+/** Clears a price that a change of currency has made void. Other items come back as they are. */
+export function wishAtPresentPrice(item: ListItem, { priceVersion = 0 }: CurrencyState): ListItem {
+  const isVoid = item.targetUnit === 'money' && (item.priceVersion ?? 0) < priceVersion;
+  return isVoid ? { ...item, targetCost: null, targetUnit: null } : item;
+}
+
 export async function requirePricedWish(
   { transaction, household }: HouseholdScope,
   { listId, itemId }: Wish,
 ): Promise<PricedWish> {
   const list = await transaction.get(paths.lists(household.id), listId);
   const item = await transaction.get(paths.items(household.id, listId), itemId);
-  const price = item && targetOf(item);
+  const price = item && targetOf(wishAtPresentPrice(item, household));
   if (!list?.ownerMemberId || !price || item.done) throw new Refusal('itemGone');
   return { ...price, memberId: list.ownerMemberId, title: item.text };
 }
