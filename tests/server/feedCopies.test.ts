@@ -23,7 +23,10 @@ async function subscribed() {
   const { url } = await sam.send('getCalendarFeed', { memberId: sam.id });
   const fetchFeed = async () => (await renderFeed(stage.run, url))!;
   async function fetchAfresh() {
-    await stage.database.deleteAll(stage.database.collection(feedCopiesPath(sam.householdId)));
+    for (const copy of await stage.database
+      .collection(feedCopiesPath(sam.householdId))
+      .listDocuments())
+      await copy.delete();
     return fetchFeed();
   }
   stage.setTime('2027-02-01T10:00Z');

@@ -49,11 +49,11 @@ export class Database {
     return docs.map((snapshot) => snapshot.data());
   }
 
+  /** Each in a commit of its own, as a page of the largest documents is too much for one. */
   async deleteAll<Document>(query: Query<Document>): Promise<void> {
     for await (const page of pagesOf(query)) {
-      const batch = this.firestore.batch();
-      for (const { ref } of page) batch.delete(ref);
-      await batch.commit();
+      const writer = this.firestore.bulkWriter();
+      await Promise.all([...page.map(({ ref }) => writer.delete(ref)), writer.close()]);
     }
   }
 
