@@ -95,6 +95,8 @@ export interface Occurrence extends ChoreTerms, Slot, Lookups {
   /** The household's currency when it was approved. Until then it follows the household's. */
   paidIn: string | null;
   takenBy: string | null;
+  /** The rivals that its tick closed as taken. Format 1 did not store them. */
+  closedIds?: string[];
   /** When the next reminder goes out. Null unless the occurrence is open. */
   remindAt: Date | null;
 }

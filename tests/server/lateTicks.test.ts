@@ -176,3 +176,19 @@ test('a late tick for a one-off that a sibling did is refused, also after it bec
   await jo.send('saveChore', { choreId, repeat: 'weekly' });
   expect(await outcomeOf(sam.tick(choreId))).toBe('takenByOther');
 });
+
+test('taking a late tick back frees what it closed, although the repeat has changed since', async () => {
+  const { jo, mia } = await parentAndTwoChildren(stage);
+  const race = { sharing: 'firstCome', requiresApproval: true, dueDate: '2027-02-02' } as const;
+  const choreId = await jo.saveChore([mia], race);
+  const repeatFromToday = (repeat: ChoreFields['repeat']) =>
+    jo.saveChore([mia], { ...race, choreId, repeat, repeatEvery: 1, dueDate: stage.today });
+  await repeatFromToday('weekly');
+  await repeatFromToday('none');
+  await mia.tick(choreId, race.dueDate);
+  expect((await occurrenceOf(mia, choreId)).status).toBe('taken');
+
+  await repeatFromToday('afterDone');
+  await mia.send('takeBackTick', mia.occurrence(choreId, race.dueDate));
+  expect(await diaryOf(jo, choreId)).toEqual(['2027-02-01 Mia open']);
+});

@@ -7,7 +7,7 @@ import {
   isUndone,
   type Occurrence,
 } from '../../../domain/chores/occurrence';
-import { sortBy } from '../../../domain/collections';
+import { omit, sortBy } from '../../../domain/collections';
 import { paths } from '../../../domain/paths';
 import { isZero } from '../../../domain/wallet/amount';
 import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
@@ -17,12 +17,22 @@ import { appendLedgerEntry } from '../wallet/ledger';
 import { requireChore, rivalsOf, trackedOccurrences, writeOccurrence } from './occurrences';
 import { planChore } from './planChore';
 
-/** One tick closes the work to its rivals, and undoing that tick opens it again. */
-async function rivalsAfter(scope: HouseholdScope, occurrence: Occurrence): Promise<Occurrence[]> {
-  const rivals = await rivalsOf(scope, occurrence);
-  return isDone(occurrence)
-    ? rivals.filter(isUndone).map((rival) => taken(rival, occurrence.assigneeId))
-    : rivals.filter(({ status }) => status === 'taken').map((rival) => reopened(rival, scope.now));
+/**
+ * One tick closes the work to its rivals, and undoing that tick opens it again. The tick remembers
+ * them, as after a new schedule they may no longer look like the same work.
+ */
+async function withRivals(scope: HouseholdScope, occurrence: Occurrence): Promise<Occurrence[]> {
+  const { householdId, assigneeId, closedIds } = occurrence;
+  if (isDone(occurrence)) {
+    const open = (await rivalsOf(scope, occurrence)).filter(isUndone);
+    const winner = { ...occurrence, closedIds: open.map(({ id }) => id) };
+    return [winner, ...open.map((rival) => taken(rival, assigneeId))];
+  }
+  const rivals = closedIds
+    ? await scope.transaction.getAll(paths.occurrences(householdId), closedIds)
+    : await rivalsOf(scope, occurrence);
+  const closed = rivals.filter(({ status }) => status === 'taken');
+  return [omit(occurrence, ['closedIds']), ...closed.map((rival) => reopened(rival, scope.now))];
 }
 
 function countAsDone(scope: HouseholdScope, occurrence: Occurrence, done: 1 | -1): void {
@@ -95,7 +105,7 @@ export async function changeStatus(
   const upsetsPlan = isUnticked || (isTicked && after.changedMeanwhile !== null);
   const concernsRivals = upsetsPlan || (isTicked && after.sharing === 'firstCome');
 
-  const changed = [after, ...(concernsRivals ? await rivalsAfter(scope, after) : [])];
+  const changed = concernsRivals ? await withRivals(scope, after) : [after];
   for (const occurrence of changed) writeOccurrence(scope, occurrence);
 
   if (isTicked) countAsDone(scope, after, 1);

@@ -55,9 +55,12 @@ function keepsOneOff(snapshot: Snapshot) {
 }
 
 function hasWinners({ occurrences }: Snapshot) {
+  // A new schedule can part two one-offs that were the same work when one of them was ticked.
+  const hasClosed = (winner: Occurrence, one: Occurrence) =>
+    sharesSlot(one, winner) || winner.closedIds?.includes(one.id);
   return occurrences
     .filter(({ status }) => status === 'taken')
-    .every((one) => occurrences.some((other) => isDone(other) && sharesSlot(one, other)));
+    .every((one) => occurrences.some((other) => isDone(other) && hasClosed(other, one)));
 }
 
 function keepsTicks({ occurrences, doers }: Snapshot) {
