@@ -1,5 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 import { format } from 'node:util';
+import { reconnectGarbledStreams } from './garbledStreams';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -25,8 +26,8 @@ for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View', 'useW
 // React Native's preset makes this a mock, which would remember each of React's millions of calls.
 performance.now = Date.now;
 
-// Firestore logs each connection that a test cuts.
-setLogLevel('silent');
+setLogLevel('error');
+reconnectGarbledStreams();
 
 // A call that a test cuts off leaves its time-out running, which must not keep Jest from exiting.
 const startTimer = setTimeout;
@@ -38,8 +39,8 @@ const complaints: string[] = [];
 
 function complain(...parts: unknown[]) {
   const text = format(...parts);
-  // The sheet looks for a native view, and the test renderer makes none.
-  if (!text.includes('scrollable node handle')) complaints.push(text);
+  // The sheet looks for a native view, which no test has. Firestore logs each connection that is cut.
+  if (!/scrollable node handle|@firebase\/firestore:/.test(text)) complaints.push(text);
 }
 
 Object.assign(console, { warn: complain, error: complain });
