@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import fc from 'fast-check';
-import { setLogLevel } from 'firebase/firestore';
 import { SECOND } from '../../domain/time/durations';
 import { CoParent, keyKinds } from '../support/formerParent/coParent';
 import { Doors } from '../support/formerParent/doors';
 import { fullStory, linkedFromHome, stepKinds, stories } from '../support/formerParent/steps';
+import { loadRules } from '../support/rules';
 import { privateStage } from '../support/scenes';
 import { familyWithPins } from '../support/signIns';
 
@@ -18,11 +17,7 @@ const numRuns = Number(process.env.STORIES ?? 6);
 let rules: RulesTestEnvironment;
 
 beforeAll(async () => {
-  setLogLevel('silent');
-  rules = await initializeTestEnvironment({
-    projectId: stage.projectId,
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
+  rules = await loadRules(stage.projectId);
 });
 
 afterAll(() => rules.cleanup());

@@ -7,23 +7,13 @@ import { paths } from '../../../domain/paths';
 import type { SignIn } from '../../../functions/src/core/scope';
 import { runCommand } from '../../../functions/src/dispatch/runCommand';
 import { exportHistory } from '../../../functions/src/export/exportHistory';
-import type { Client } from '../../rules/world';
 import { outcomeOf } from '../outcomes';
+import { rulesAllow, type Client } from '../rules';
 import { actAs } from '../signIns';
 import { storedIn } from '../stored';
 
 export async function succeeds(work: Promise<unknown>) {
   return (await outcomeOf(work)) === 'done';
-}
-
-function rulesAllow(request: Promise<unknown>) {
-  return request.then(
-    () => true,
-    (error) => {
-      expect(error.code).toBe('permission-denied');
-      return false;
-    },
-  );
 }
 
 /** Each list and chat has readers of its own. Elsewhere one document stands for its collection. */
