@@ -4,10 +4,13 @@ import {
   household,
   linkedParents,
   parents,
+  setUpWorld,
   theChild,
   whoCan,
   whoCanRead,
 } from './world';
+
+setUpWorld();
 
 test.each([
   ['owner', ['owner']],

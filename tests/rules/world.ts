@@ -142,26 +142,32 @@ export const documents: Record<string, object> = {
   'followUps/one': { name: 'replanning' },
 };
 
-let environment: RulesTestEnvironment;
 let clients: { name: string; uid: string; client: Client }[];
 
-beforeAll(async () => {
-  environment = await loadRules(`demo-${randomUUID().slice(0, 8)}`);
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const client = context.firestore();
-    await Promise.all(Object.entries(documents).map(([path, data]) => client.doc(path).set(data)));
-  });
-  clients = Object.entries(callers).map(([name, token]) => ({
-    name,
-    uid: token?.[0] ?? 'nobody',
-    client: (token
-      ? environment.authenticatedContext(...token)
-      : environment.unauthenticatedContext()
-    ).firestore(),
-  }));
-});
+/** Each test file calls this, as a batch loads this module only once. */
+export function setUpWorld() {
+  let environment: RulesTestEnvironment;
 
-afterAll(() => environment.cleanup());
+  beforeAll(async () => {
+    environment = await loadRules(`demo-${randomUUID().slice(0, 8)}`);
+    await environment.withSecurityRulesDisabled(async (context) => {
+      const client = context.firestore();
+      await Promise.all(
+        Object.entries(documents).map(([path, data]) => client.doc(path).set(data)),
+      );
+    });
+    clients = Object.entries(callers).map(([name, token]) => ({
+      name,
+      uid: token?.[0] ?? 'nobody',
+      client: (token
+        ? environment.authenticatedContext(...token)
+        : environment.unauthenticatedContext()
+      ).firestore(),
+    }));
+  });
+
+  afterAll(() => environment.cleanup());
+}
 
 /** Has every kind of caller try, or only some, and names those who were let through. */
 export async function whoCan(

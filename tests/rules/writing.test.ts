@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { serverTimestamp } from 'firebase/firestore';
-import { HOME, documents, household, parents, theChild, whoCan } from './world';
+import { HOME, documents, household, parents, setUpWorld, theChild, whoCan } from './world';
+
+setUpWorld();
 
 const collectionOf = (path: string) => path.split('/').at(-2)!;
 const oneOfEachKind = [
