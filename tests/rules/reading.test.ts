@@ -7,6 +7,7 @@ import {
   setUpWorld,
   theChild,
   whoCan,
+  whoCanList,
   whoCanRead,
 } from './world';
 
@@ -29,7 +30,7 @@ test('only its own sign-in learns that a user has no document', async () => {
 });
 
 test('a board cannot list the members', async () => {
-  expect(await whoCan((client) => client.collection(`${HOME}/members`).get())).toEqual(household);
+  expect(await whoCanList(`${HOME}/members`)).toEqual(household);
 });
 
 test.each(['chores/bike', 'occurrences/bike'])('no child reads a parent’s %s', async (path) => {
@@ -41,9 +42,7 @@ test('work that was given away is still read by whoever had it', async () => {
 });
 
 test('a child cannot ask for all the work that they ever had', async () => {
-  const readers = await whoCan((client) =>
-    client.collection(`${HOME}/occurrences`).where('holderIds', 'array-contains', 'child').get(),
-  );
+  const readers = await whoCanList(`${HOME}/occurrences`, ['holderIds', 'array-contains', 'child']);
   expect(readers).toEqual(parents);
 });
 
@@ -55,9 +54,7 @@ test.each([
 ] as const)(
   'a child can ask for their own %s, and a board if it shows them',
   async (name, field, operator, boards) => {
-    const readers = await whoCan((client) =>
-      client.collection(`${HOME}/${name}`).where(field, operator, 'child').get(),
-    );
+    const readers = await whoCanList(`${HOME}/${name}`, [field, operator, 'child']);
     expect(readers).toEqual([...parents, ...theChild, ...boards]);
   },
 );
@@ -66,9 +63,7 @@ test.each([
   ['occurrences', 'assigneeId'],
   ['tallies', 'memberId'],
 ])('a board cannot ask for the %s of someone who is not on it', async (name, field) => {
-  const readers = await whoCan((client) =>
-    client.collection(`${HOME}/${name}`).where(field, '==', 'sibling').get(),
-  );
+  const readers = await whoCanList(`${HOME}/${name}`, [field, '==', 'sibling']);
   expect(readers).toEqual([...parents, 'sibling']);
 });
 
@@ -101,12 +96,11 @@ test.each([
 });
 
 test('a child and their board can ask for their events together with everyone’s', async () => {
-  const readers = await whoCan((client) =>
-    client
-      .collection(`${HOME}/events`)
-      .where('audienceIds', 'array-contains-any', ['child', 'everyone'])
-      .get(),
-  );
+  const readers = await whoCanList(`${HOME}/events`, [
+    'audienceIds',
+    'array-contains-any',
+    ['child', 'everyone'],
+  ]);
   expect(readers).toEqual([...parents, ...theChild, 'board']);
 });
 
@@ -153,7 +147,7 @@ test.each([
   'challenges',
   'spendRequests',
 ])('only parents list everyone’s %s', async (name) => {
-  expect(await whoCan((client) => client.collection(`${HOME}/${name}`).get())).toEqual(parents);
+  expect(await whoCanList(`${HOME}/${name}`)).toEqual(parents);
 });
 
 test.each([
@@ -226,7 +220,7 @@ describe.each([
   const claims = `${HOME}/lists/${id}/claims`;
 
   test('are listed only by the adults who see the list and do not own it', async () => {
-    expect(await whoCan((client) => client.collection(claims).get())).toEqual(readers);
+    expect(await whoCanList(claims)).toEqual(readers);
   });
 
   test.each(['milk', 'unclaimed'])('do not show anyone else whether %s has one', async (itemId) => {
@@ -239,20 +233,16 @@ test('nobody lists all claims', async () => {
 });
 
 test('a board can ask for the shopping lists', async () => {
-  const readers = await whoCan((client) =>
-    client.collection(`${HOME}/lists`).where('type', '==', 'shopping').get(),
-  );
+  const readers = await whoCanList(`${HOME}/lists`, ['type', '==', 'shopping']);
   expect(readers).toEqual([...household, 'board']);
 });
 
 test('linked parents cannot ask for all lists', async () => {
-  expect(await whoCan((client) => client.collection(`${HOME}/lists`).get())).toEqual(household);
+  expect(await whoCanList(`${HOME}/lists`)).toEqual(household);
 });
 
 test('linked parents can ask for the lists of their link', async () => {
-  const readers = await whoCan((client) =>
-    client.collection(`${HOME}/lists`).where('sharedWithLinkId', '==', 'active').get(),
-  );
+  const readers = await whoCanList(`${HOME}/lists`, ['sharedWithLinkId', '==', 'active']);
   expect(readers).toEqual([...household, ...linkedParents]);
 });
 
@@ -270,11 +260,7 @@ describe.each(['', '/messages/hello', '/readMarkers/owner'])('a chat%s', (below)
 
 describe('a chat with no parent left', () => {
   test('can be found by the parents', async () => {
-    expect(
-      await whoCan((client) =>
-        client.collection(`${HOME}/chatGroups`).where('isClosed', '==', true).get(),
-      ),
-    ).toEqual(parents);
+    expect(await whoCanList(`${HOME}/chatGroups`, ['isClosed', '==', true])).toEqual(parents);
   });
 
   test('has its messages read by its members alone', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { WhereFilterOp } from 'firebase/firestore';
 import { loadRules, rulesAllow, type Client } from '../support/rules';
 
 export const HOME = 'households/home';
@@ -184,4 +185,11 @@ export async function whoCan(
 export function whoCanRead(path: string, among?: string[]) {
   expect(Object.keys(documents)).toContain(path);
   return whoCan((client) => client.doc(path).get({ source: 'server' }), among);
+}
+
+export function whoCanList(path: string, filter?: [string, WhereFilterOp, unknown]) {
+  return whoCan((client) => {
+    const all = client.collection(path);
+    return (filter ? all.where(...filter) : all).get();
+  });
 }
