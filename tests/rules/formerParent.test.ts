@@ -1,8 +1,9 @@
 import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import fc from 'fast-check';
 import { SECOND } from '../../domain/time/durations';
-import { CoParent, keyKinds } from '../support/formerParent/coParent';
+import { CoParent } from '../support/formerParent/coParent';
 import { Doors } from '../support/formerParent/doors';
+import { keyKinds } from '../support/formerParent/keyring';
 import { fullStory, linkedFromHome, stepKinds, stories } from '../support/formerParent/steps';
 import { loadRules } from '../support/rules';
 import { privateStage } from '../support/scenes';
@@ -44,10 +45,10 @@ test(
         const { jo, alex, coParent } = await familyWithCoParent();
         await coParent.live(steps);
         carriedOut.push(...coParent.carriedOut);
-        workedUntilRemoval.push(...(await coParent.workingKeys()));
+        workedUntilRemoval.push(...(await coParent.keyring.workingKeys()));
 
         await jo.send('removeMember', { memberId: alex.id });
-        expect(await coParent.waysIn()).toEqual([]);
+        expect(await coParent.keyring.waysIn()).toEqual([]);
       }),
       { seed, numRuns, unbiased: true, examples: [[fullStory], [linkedFromHome]] },
     );

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CHILD_PIN, type Person } from '../../../dev/stage/person';
 import type { Stage } from '../../../dev/stage/stage';
-import { FAMILY_CHAT_ID } from '../../../domain/chats/chat';
 import { paths } from '../../../domain/paths';
 import { deviceTokenId } from '../../../domain/reminders/notification';
 import { SECOND, after } from '../../../domain/time/durations';
@@ -14,33 +13,10 @@ import { pairPhone } from '../../../functions/src/family/pairing';
 import { signInFrom, switchTo, type familyWithPins } from '../signIns';
 import { memberOf } from '../stored';
 import { succeeds, type Doors } from './doors';
+import { Keyring, type KeyKind } from './keyring';
 import type { Step } from './steps';
 
 const PARENT_PIN = '9999';
-
-export const keyKinds = [
-  'own sign-in',
-  'paired sign-in',
-  'handed-over sign-in',
-  'invite code',
-  'link code',
-  'pairing code',
-  'link by the code from home',
-  'link by the code from flat',
-  'shared list',
-  'shared chat',
-  'own feed',
-  'child’s feed',
-  'feed fetched as a child',
-  'own push token',
-  'child’s push token',
-] as const;
-
-/** Something that Alex came to hold. Asking whether it works does not use it up. */
-interface Key {
-  kind: (typeof keyKinds)[number];
-  works(): Promise<boolean>;
-}
 
 interface Phone {
   /** Also its push token. */
@@ -50,13 +26,10 @@ interface Phone {
 
 type Family = Awaited<ReturnType<typeof familyWithPins>> & { teen: Person };
 
-/** Alex, who also owns a flat, and keeps every sign-in, code, link and address that comes their way. */
+/** Alex, who also owns a flat, takes a story's steps and keeps every key that they yield. */
 export class CoParent {
   readonly carriedOut: Step['kind'][] = [];
-  private readonly keys: Key[] = [];
-  private readonly signIns: SignIn[] = [];
-  /** Uses that would spend what they try, and so wait for the removal. */
-  private readonly lastResorts: [string, () => Promise<unknown>][] = [];
+  readonly keyring: Keyring;
   private own: SignIn;
   /** Those that are signed in, newest first. */
   private phones: Phone[] = [];
@@ -68,6 +41,7 @@ export class CoParent {
     private readonly family: Family,
     private readonly flatId: string,
   ) {
+    this.keyring = new Keyring(doors, family.jo.householdId, flatId);
     this.own = family.alex.signIn;
   }
 
@@ -78,22 +52,6 @@ export class CoParent {
       const work = this.start(step);
       if (work && (await succeeds(work))) this.carriedOut.push(step.kind);
     }
-  }
-
-  async workingKeys() {
-    const working: string[] = [];
-    for (const { kind, works } of this.keys) if (await works()) working.push(kind);
-    return working;
-  }
-
-  /** Tries all that Alex ever held in every way, and names what worked. */
-  async waysIn() {
-    const ways = [
-      ...(await this.workingKeys()),
-      ...(await this.doors.openTo(this.signIns, this.flatId)),
-    ];
-    for (const [what, attempt] of this.lastResorts) if (await succeeds(attempt())) ways.push(what);
-    return ways;
   }
 
   /** Gives nothing if the step has no phone or link to work on. */
@@ -157,26 +115,10 @@ export class CoParent {
     }
   }
 
-  private async keep(kind: Key['kind'], works: Key['works']) {
-    if (!(await works())) throw new Error(`A new ${kind} does not work`);
-    this.keys.push({ kind, works });
-  }
-
-  private keepSignIn(signIn: SignIn) {
-    const { doors, family } = this;
-    const familyChat = `${paths.chatGroups(family.jo.householdId)}/${FAMILY_CHAT_ID}`;
-    const childs = signIn.handedOverBy === null ? 'paired' : 'handed-over';
-    this.signIns.push(signIn);
-    return this.keep(
-      `${signIn.deviceId === null ? 'own' : childs} sign-in`,
-      async () => (await doors.reads(signIn, familyChat)) && doors.acts(signIn),
-    );
-  }
-
   private async addPhone(signIn: SignIn) {
     const phone = { endpointId: randomUUID(), signIn };
     this.phones.unshift(phone);
-    if (!this.signIns.includes(signIn)) await this.keepSignIn(signIn);
+    await this.keyring.keepSignIn(signIn);
     return phone;
   }
 
@@ -192,7 +134,7 @@ export class CoParent {
   private async pairSparePhone(child: Person) {
     const { code } = await this.pairingCode(child);
     await this.addPhone(await this.pair(code));
-    this.lastResorts.push(['pairs the same phone again', () => this.pair(code)]);
+    this.keyring.keepLastResort('pairs the same phone again', () => this.pair(code));
   }
 
   private async handOver(child: Person) {
@@ -204,11 +146,10 @@ export class CoParent {
     const { alex, sam } = this.family;
     const signIn = await switchTo(phone.signIn, to, pin, phone.endpointId);
     phone.signIn = signIn;
-    await this.keepSignIn(signIn);
-    this.lastResorts.push([
-      'switches profile',
-      () => (to === alex ? switchTo(signIn, sam, CHILD_PIN) : switchTo(signIn, alex, PARENT_PIN)),
-    ]);
+    await this.keyring.keepSignIn(signIn);
+    this.keyring.keepLastResort('switches profile', () =>
+      to === alex ? switchTo(signIn, sam, CHILD_PIN) : switchTo(signIn, alex, PARENT_PIN),
+    );
   }
 
   private async keepCode(
@@ -217,10 +158,10 @@ export class CoParent {
     redeem: (code: string) => Promise<unknown>,
   ) {
     const { code } = await making;
-    await this.keep(`${kind} code`, () =>
+    await this.keyring.keep(`${kind} code`, () =>
       succeeds(transact(this.stage.run, (scope) => checkCode(scope, kind, code, randomUUID()))),
     );
-    this.lastResorts.push([`uses the ${kind} code`, () => redeem(code)]);
+    this.keyring.keepLastResort(`uses the ${kind} code`, () => redeem(code));
   }
 
   private async linkTheFlat(codeFrom: 'home' | 'flat', isAccepted: boolean) {
@@ -233,10 +174,10 @@ export class CoParent {
     const accept = () =>
       doors.send(codeFrom === 'home' ? jo.signIn : this.own, 'acceptLink', { linkId }, giver);
 
-    await this.keep(`link by the code from ${codeFrom}`, () =>
+    await this.keyring.keep(`link by the code from ${codeFrom}`, () =>
       doors.reads(this.own, `${paths.familyLinks}/${linkId}`),
     );
-    this.lastResorts.push(['has the link accepted', accept]);
+    this.keyring.keepLastResort('has the link accepted', accept);
     if (!isAccepted) return;
     await accept();
     this.linkId = linkId;
@@ -252,7 +193,7 @@ export class CoParent {
       name: 'Ours',
       sharedWithLinkId,
     });
-    await this.keep(
+    await this.keyring.keep(
       'shared list',
       async () =>
         (await doors.reads(this.own, path)) && doors.addsItemFrom(flatId, this.own, listId),
@@ -263,12 +204,12 @@ export class CoParent {
     const groupId = randomUUID();
     await this.doors.send(this.own, 'saveChatGroup', { groupId, name: 'Ours', memberIds, linkId });
     await this.family.alex.say('Hello', groupId);
-    await this.keep('shared chat', () => this.doors.marksRead(this.own, groupId));
+    await this.keyring.keep('shared chat', () => this.doors.marksRead(this.own, groupId));
   }
 
-  private async fetchFeed(kind: Key['kind'], signIn: SignIn, memberId: string) {
+  private async fetchFeed(kind: KeyKind, signIn: SignIn, memberId: string) {
     const { url } = await this.doors.send(signIn, 'getCalendarFeed', { memberId });
-    await this.keep(kind, async () => (await renderFeed(this.stage.run, url)) !== null);
+    await this.keyring.keep(kind, async () => (await renderFeed(this.stage.run, url)) !== null);
   }
 
   /** In each of the holder's households, as the app does. Format 1's app names no device. */
@@ -289,7 +230,7 @@ export class CoParent {
           ...(namesDevice && { deviceId }),
         });
     }
-    await this.keep(isOwn ? 'own push token' : 'child’s push token', async () =>
+    await this.keyring.keep(isOwn ? 'own push token' : 'child’s push token', async () =>
       (await doors.tokensThatHear()).includes(endpointId),
     );
   }
