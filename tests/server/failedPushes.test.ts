@@ -5,6 +5,7 @@ import { deleteAccount } from '../../functions/src/accounts/deleteAccount';
 import { followUpsPath } from '../../functions/src/core/followUps';
 import { eventually } from '../support/eventually';
 import { tracesOf } from '../support/livedInHome';
+import { DUE_AT_SIX, keepQuiet, runnerOf } from '../support/reminderScenes';
 import { givePhone, parentAndChild, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
 import { switchTo } from '../support/signIns';
@@ -14,15 +15,8 @@ import { withLateTriggers } from '../support/triggers';
 const stage = privateStage();
 
 const SUBMITTED = 'Sam finished a chore / Feed the cat is waiting for your approval';
-const DUE_AT_SIX = 'Feed the cat / Due today at 18:00';
 
-async function runJobsAt(...times: string[]) {
-  for (const time of times) {
-    stage.setTime(time.length === 5 ? `2027-02-01T${time}Z` : time);
-    await stage.runJob('sendReminders');
-    await stage.runJob('finishFollowUps');
-  }
-}
+const runJobsAt = runnerOf(stage, ['sendReminders', 'finishFollowUps']);
 
 async function whileAppleIsDown<Result>(act: () => Promise<Result>) {
   const { pushSenders } = stage.server.gateways;
@@ -49,11 +43,6 @@ async function familyAtSix() {
   const choreId = await jo.saveChore([sam], { requiresApproval: true, reminderOffsetsMin: [0] });
   stage.setTime('2027-02-01T18:00Z');
   return { jo, sam, choreId, endpointId, work: sam.occurrence(choreId) };
-}
-
-async function keepQuietFrom(parent: Person, quietStart: string) {
-  await parent.buyPremium();
-  await parent.send('savePreferences', { quietStart, quietEnd: '07:00' });
 }
 
 test('a service that hangs holds up neither the reply nor the other platform', async () => {
@@ -163,7 +152,7 @@ describe('a reminder that failed', () => {
 
   test('waits out quiet hours that have begun', async () => {
     const { jo, sam } = await failed();
-    await keepQuietFrom(jo, '18:01');
+    await keepQuiet(jo, '18:01', '07:00');
     await runJobsAt('18:02', '2027-02-02T06:59Z');
     expect(await pushesTo(sam)).toEqual([]);
     await runJobsAt('2027-02-02T07:00Z');
@@ -175,7 +164,7 @@ describe('a reminder that failed', () => {
     const mia = await jo.addChild('Mia');
     await giveAndroidPhone(mia);
     await jo.saveChore([mia], { dueTime: '18:01', reminderOffsetsMin: [0] });
-    await keepQuietFrom(jo, '18:02');
+    await keepQuiet(jo, '18:02', '07:00');
     await whileAppleIsDown(() => runJobsAt('18:01'));
     await runJobsAt('18:03', '2027-02-02T07:00Z');
     expect(await pushesTo(sam)).toEqual(['Feed the cat / Due yesterday at 18:00']);
@@ -212,7 +201,7 @@ describe('a nudge that failed', () => {
 
   test('is dropped once quiet hours have begun', async () => {
     const { jo, sam } = await failed();
-    await keepQuietFrom(jo, '18:01');
+    await keepQuiet(jo, '18:01', '07:00');
     await runJobsAt('18:02');
     expect(await pushesTo(sam)).toEqual([DUE_AT_SIX]);
   });

@@ -2,6 +2,7 @@ import { logger } from 'firebase-functions/logger';
 import { paths } from '../../domain/paths';
 import { standardPreferences } from '../../domain/premium/preferences';
 import { race } from '../support/outcomes';
+import { DUE_AT_SIX, keepQuiet, runnerOf } from '../support/reminderScenes';
 import { familyOfFour, givePhone, parentAndChild, privateStage } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
 import { pushesTo, storedIn } from '../support/stored';
@@ -9,14 +10,7 @@ import { withLateTriggers } from '../support/triggers';
 
 const stage = privateStage();
 
-const DUE_AT_SIX = 'Feed the cat / Due today at 18:00';
-
-async function remindAt(...times: string[]) {
-  for (const time of times) {
-    stage.setTime(time.length === 5 ? `2027-02-01T${time}Z` : time);
-    await stage.runJob('sendReminders');
-  }
-}
+const remindAt = runnerOf(stage, ['sendReminders']);
 
 async function childWithPhone(reminderOffsetsMin = [60, 10]) {
   const { jo, sam } = await parentAndChild(stage);
@@ -156,12 +150,7 @@ describe('a dead token', () => {
 describe('with quiet hours from 21:00 to 07:00', () => {
   async function quietHome(...dueTimes: string[]) {
     const { jo, sam } = await childWithPhone([]);
-    await jo.buyPremium();
-    await jo.send('savePreferences', {
-      ...standardPreferences,
-      quietStart: '21:00',
-      quietEnd: '07:00',
-    });
+    await keepQuiet(jo, '21:00', '07:00');
     const choreIds = [];
     for (const dueTime of dueTimes) {
       const dueDate = dueTime < '12:00' ? '2027-02-02' : '2027-02-01';
