@@ -9,6 +9,8 @@ import { switchProfile } from '../../functions/src/family/switchProfile';
 import { outcomeOf } from './outcomes';
 import { familyOfFour } from './scenes';
 
+export const PARENT_PIN = '9999';
+
 export function signInFrom({ token }: { token: string }): SignIn {
   const { uid, claims = {} } = decodeJwt<{ uid: string; claims?: object }>(token);
   return { uid, ...claimsOf(claims) };
@@ -28,7 +30,7 @@ export async function switchTo(
 export async function familyWithPins(stage: Stage) {
   const family = await familyOfFour(stage);
   for (const parent of [family.jo, family.alex])
-    await parent.send('setPin', { memberId: parent.id, pin: '9999' });
+    await parent.send('setPin', { memberId: parent.id, pin: PARENT_PIN });
   return family;
 }
 

@@ -10,13 +10,11 @@ import { checkCode } from '../../../functions/src/core/codes';
 import { transact, type SignIn } from '../../../functions/src/core/scope';
 import { joinHousehold } from '../../../functions/src/family/admission';
 import { pairPhone } from '../../../functions/src/family/pairing';
-import { signInFrom, switchTo, type familyWithPins } from '../signIns';
+import { PARENT_PIN, signInFrom, switchTo, type familyWithPins } from '../signIns';
 import { memberOf } from '../stored';
 import { succeeds, type Doors } from './doors';
 import { Keyring, type KeyKind } from './keyring';
 import type { Step } from './steps';
-
-const PARENT_PIN = '9999';
 
 interface Phone {
   /** Also its push token. */
