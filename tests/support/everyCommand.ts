@@ -8,7 +8,7 @@ import { addDays } from '../../domain/time/days';
 import { givePhone, stepsNamed } from './scenes';
 import { choreOf, storedIn } from './stored';
 
-export type Right = Permission | 'member' | 'parent' | 'owner' | 'self';
+type Right = Permission | 'member' | 'parent' | 'owner' | 'self';
 
 type Samples = { [Name in CommandName]: { needs: Right; input: CommandDraft<Name>; by?: Person } };
 

@@ -23,7 +23,7 @@ export interface Snapshot {
 const idsOf = (occurrences: Occurrence[]) => occurrences.map(({ id }) => id).sort();
 
 /** Whether doing one of them leaves nothing to do of the other. */
-export function isSameWork(first: Occurrence, second: Occurrence) {
+function isSameWork(first: Occurrence, second: Occurrence) {
   if (first.id === second.id) return true;
   if (first.sharing === 'each' || second.sharing === 'each') return false;
   return first.plannedDay === second.plannedDay;
