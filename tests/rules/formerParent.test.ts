@@ -24,7 +24,7 @@ beforeAll(async () => {
 afterAll(() => rules.cleanup());
 
 async function familyWithCoParent() {
-  // Signing out elsewhere waits for the next whole second.
+  // Signing out elsewhere sleeps until the next whole second, which is then 1 ms away.
   stage.setTime('2027-02-01T09:00:00.999Z');
   const family = await familyWithPins(stage);
   const { jo, alex, sam } = family;

@@ -167,7 +167,7 @@ export class ChoreLife {
   }
 
   private async tryTrip(trip: Trip) {
-    // Any replanning reaches 60 days ahead, so the job must not be behind.
+    // If the job last ran on 1 February, a trip saved on the 3rd would also plan 3 and 4 April.
     await this.stage.runJob('extendSeries');
     const before = await this.onShow();
     await this.saveTrip('mistake', trip);

@@ -31,7 +31,8 @@ function isSameWork(first: Occurrence, second: Occurrence) {
 
 /** Whether a tick comes too late, as the work is done: here, or by a rival for it. */
 export function isDoneAlready(ticked: Occurrence, ofChore: Occurrence[]) {
-  // A one-off that has been a series in between has had more than one planned day.
+  // A one-off for 2 February is made weekly from the 1st, and then a one-off again. It now has two
+  // planned days for the same work.
   const isRival = (other: Occurrence) =>
     ![ticked.sharing, other.sharing].includes('each') && sharesSlot(ticked, other);
   return ofChore.some((other) => isDone(other) && (other.id === ticked.id || isRival(other)));
@@ -55,7 +56,8 @@ function keepsOneOff(snapshot: Snapshot) {
 }
 
 function hasWinners({ occurrences }: Snapshot) {
-  // A new schedule can part two one-offs that were the same work when one of them was ticked.
+  // A late tick of a one-off's old day, 2 February, closes its new day, the 1st. If the chore is then
+  // made to repeat, the two no longer share a slot.
   const hasClosed = (winner: Occurrence, one: Occurrence) =>
     sharesSlot(one, winner) || winner.closedIds?.includes(one.id);
   return occurrences
@@ -76,7 +78,8 @@ function hasOneRound(snapshot: Snapshot) {
   const submitted = occurrences.filter(
     (one) => one.kind === 'afterDone' && one.status === 'submitted',
   );
-  // Late ticks are left aside, as is work that still waits from before a spell as another repeat.
+  // While Sam's tick of 1 February waits for approval, no round is open. One may be if that day had
+  // been skipped, withdrawn or given away before the tick came, or the chore has been daily since.
   const onTime = submitted.filter(
     ({ id, changedMeanwhile }) => changedMeanwhile === null && chore.trackedIds.includes(id),
   );

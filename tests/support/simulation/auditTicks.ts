@@ -112,7 +112,7 @@ export class TickAudit implements Watcher {
       this.world.journal.fault('A step was lost', id);
   }
 
-  /** Or else a tick that waits on a phone could become too early. */
+  /** Sam's offline tick of 2 February would be refused if an edit had the work open on the 5th. */
   private checkNothingClosed() {
     const { stored, stage, journal } = this.world;
     for (const occurrence of stored.occurrences.changed()) {

@@ -97,7 +97,10 @@ function chargesWrongly({ ledger, requests }: Books) {
   return charged.sort().join() !== approved.sort().join();
 }
 
-/** A month may follow weeks that lie in it, as the parent picks that payday. The reverse may not. */
+/**
+ * After a weekly payment on 6 February, a parent may pick a monthly one on the 20th. After a monthly
+ * one on the 6th, no weekly one may come before March.
+ */
 function paysAllowanceTwice({ ledger }: Books) {
   const paid = new Set<string>();
   for (const { refId: payday, amount } of ledger.filter(({ kind }) => kind === 'allowance')) {
