@@ -1,18 +1,11 @@
-import { Person } from '../../dev/stage/person';
 import type { TypedInput } from '../../domain/commands';
 import { paths } from '../../domain/paths';
+import { keepQuiet, runnerOf } from '../support/reminderScenes';
 import { givePhone, parentAndChild, parentAndTwoChildren, privateStage } from '../support/scenes';
 import { pushesTo, storedIn } from '../support/stored';
 
 const stage = privateStage();
-
-async function runAt(...times: string[]) {
-  for (const time of times) {
-    stage.setTime(time);
-    await stage.runJob('advanceEvents');
-    await stage.runJob('sendReminders');
-  }
-}
+const runAt = runnerOf(stage, ['advanceEvents', 'sendReminders']);
 
 /** Sam has football on Mondays at 17:00, and no phone. */
 async function football(fields: Partial<TypedInput<'saveEvent'>> = {}) {
@@ -23,11 +16,6 @@ async function football(fields: Partial<TypedInput<'saveEvent'>> = {}) {
     sam,
     event: await jo.saveEvent([sam], { repeat: 'weekly', reminderMinutes: 60, ...fields }),
   };
-}
-
-async function keepQuiet(parent: Person, quietStart: string, quietEnd: string) {
-  await parent.buyPremium();
-  await parent.send('savePreferences', { quietStart, quietEnd });
 }
 
 test('each day of a series is reminded of once, with its place', async () => {
