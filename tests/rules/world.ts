@@ -6,7 +6,7 @@ import { loadRules, rulesAllow, type Client } from '../support/rules';
 export const HOME = 'households/home';
 
 /** Each kind of caller: their uid, and their token's claims. */
-const callers: Record<string, [string, object?] | null> = {
+export const callers: Record<string, [string, object?] | null> = {
   owner: ['owner'],
   // Has signed out everywhere else, at second 100.
   coParent: ['coParent', { auth_time: 100 }],

@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { serverTimestamp } from 'firebase/firestore';
-import { HOME, documents, household, parents, setUpWorld, theChild, whoCan } from './world';
+import { without } from '../../domain/collections';
+import {
+  HOME,
+  callers,
+  documents,
+  household,
+  parents,
+  setUpWorld,
+  theChild,
+  whoCan,
+} from './world';
 
 setUpWorld();
 
@@ -192,6 +202,10 @@ describe('a device token', () => {
   test('is deleted by its own member alone', async () => {
     const owners = `${HOME}/deviceTokens/owner_phone`;
     await whoCanRegister({ memberId: 'owner' }, owners);
-    expect(await whoCan((client) => client.doc(owners).delete())).toEqual(['owner']);
+    const whoCanDelete = (among: string[]) =>
+      whoCan((client) => client.doc(owners).delete(), among);
+    // The owner goes last, or the others could be denied only because it is gone.
+    expect(await whoCanDelete(without(Object.keys(callers), 'owner'))).toEqual([]);
+    expect(await whoCanDelete(['owner'])).toEqual(['owner']);
   });
 });

@@ -123,5 +123,6 @@ export async function largestCommitOf({ database }: Stage, work: () => Promise<u
   } finally {
     spy.mockRestore();
   }
+  expect(sizes).not.toEqual([]);
   return Math.max(...sizes) / 2 ** 20;
 }

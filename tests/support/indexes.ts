@@ -37,6 +37,7 @@ export async function requireDeclaredIndexes(projectId: string) {
   const response = await fetch(
     `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
   );
+  expect(response.status).toBe(200);
   const { reports = [] } = await response.json();
   const undeclared = [];
   for (const { index } of reports) {
