@@ -41,12 +41,23 @@ export function timeAt(instant: Date, timeZone: string): Time {
   return wallClock(instant, timeZone).slice(11, 16);
 }
 
+/** Each takes several slow calls to Intl, and a plan asks for the same ones for every assignee. */
+const recentInstants = new Map<string, number>();
+const INSTANTS_KEPT = 5000;
+
+function firstReading(wallTime: string, zone: IANAZone): number {
+  const readings = DateTime.fromISO(wallTime, { zone }).getPossibleOffsets();
+  return Math.min(...readings.map((reading) => reading.toMillis()));
+}
+
 /** A time that a clock change skips moves forward by the gap. One that it repeats is the first. */
 export function instantOf(day: Day, time: Time, timeZone: string): Date {
-  const readings = DateTime.fromISO(`${day}T${time}`, {
-    zone: zoneNamed(timeZone),
-  }).getPossibleOffsets();
-  return new Date(Math.min(...readings.map((reading) => reading.toMillis())));
+  const zone = zoneNamed(timeZone);
+  const key = `${day} ${time} ${zone.name}`;
+  const instant = recentInstants.get(key) ?? firstReading(`${day}T${time}`, zone);
+  if (recentInstants.size >= INSTANTS_KEPT) recentInstants.clear();
+  recentInstants.set(key, instant);
+  return new Date(instant);
 }
 
 export function startOfDay(day: Day, timeZone: string): Date {
