@@ -105,6 +105,20 @@ test('an edit that is sent while its list is closed is still there when the list
   expect(phone.shownItems(...list)).toMatchObject([{ text: 'Milk' }]);
 });
 
+test('a waiting Undo does not double an item that an earlier Undo found still there', async () => {
+  const jo = await stage.createHome();
+  const listId = await jo.saveList({ type: 'task' });
+  const milk = { listId, text: 'Milk' };
+  await jo.send('addListItem', { ...milk, itemId: 'first' });
+  await jo.send('addListItem', { ...milk, itemId: 'second', restoresId: 'first' });
+  const phone = await HeadlessPhone.of(jo);
+  await phone.watch(itemsSource(jo.householdId, listId));
+  phone.goOffline();
+  const input = { ...milk, itemId: 'third', restoresId: 'second' };
+  phone.enqueue({ name: 'addListItem', input, subject: 'Milk' });
+  expect(phone.shownItems(jo.householdId, listId, 'task')).toMatchObject([{ id: 'first' }]);
+});
+
 describe('after two phones were offline', () => {
   async function twoOfflinePhones(texts: string[]) {
     const jo = await stage.createHome();

@@ -68,6 +68,14 @@ test('an edit after such an Undo reaches the item that was spared', async () => 
   expect(await itemsOf(jo, listId)).toMatchObject([{ id: 'milk', text: 'Oat milk' }]);
 });
 
+test('a second Clear ticked and Undo does not double it either', async () => {
+  const { jo, listId, add } = await listWithMilk('task');
+  await add({ itemId: 'second', restoresId: 'milk', done: true });
+  await jo.send('deleteListItems', { listId, itemIds: ['second'], onlyTicked: true });
+  await add({ itemId: 'third', restoresId: 'second', done: true });
+  expect(await itemsOf(jo, listId)).toMatchObject([{ id: 'milk', done: false }]);
+});
+
 test('an aisle is remembered on the household’s other lists', async () => {
   const { jo, milk } = await listWithMilk();
   await jo.send('editListItem', { ...milk, aisle: 'dairy' });

@@ -38,7 +38,7 @@ export async function addListItem(
   const { list, items } = await openList(scope, input);
   if (await transaction.get(items, input.itemId)) return;
   // What an Undo wants back is still there if "Clear ticked" spared it, or has not come to it.
-  const spared = input.restoresId ? await transaction.get(items, input.restoresId) : null;
+  const spared = input.restoresId ? await findItem(scope, items, input.restoresId) : null;
   const { sameItem, usualAisle } = await recall(transaction, list, input.text);
   const present = spared ?? sameItem;
   if (present) return transaction.set(items, addedAgain(present, input));

@@ -89,10 +89,11 @@ function withAdded(
   input: CommandInput<'addListItem'>,
   type: ListType,
 ): readonly ListItem[] {
-  if (items.some((item) => isKnownAs(item, input.itemId))) return items;
+  const { itemId, restoresId = itemId, text } = input;
+  if (items.some((item) => isKnownAs(item, itemId))) return items;
   const sameItem =
-    items.find(({ id }) => id === input.restoresId) ??
-    (type === 'shopping' && findByText(items, input.text));
+    items.find((item) => isKnownAs(item, restoresId)) ??
+    (type === 'shopping' && findByText(items, text));
   if (!sameItem) return [...items, newItem(input, null)];
   return items.map((item) => (item === sameItem ? addedAgain(item, input) : item));
 }
