@@ -1,4 +1,5 @@
 import type { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
 import { Transaction } from '../../functions/src/database/transaction';
 import { outcomeOf } from '../support/outcomes';
 import {
@@ -9,6 +10,7 @@ import {
   type ChoreFields,
 } from '../support/scenes';
 import { diaryOf, itemsOf, pushesTo } from '../support/stored';
+import { sharedWish } from '../support/wishScenes';
 
 const stage = privateStage();
 
@@ -121,6 +123,40 @@ test.each([
   await jo.send('addListItem', { listId, itemId: 'more-milk', text: 'milk', ...fields });
   await catchUp();
   expect(await itemsOf(jo, listId)).toMatchObject([{ text: 'milk', done: fields.done }]);
+});
+
+describe('a claimed wish that a cut-off Clear ticked has not come to', () => {
+  async function stillListed() {
+    const { jo, sam, nana, listId, kite } = await sharedWish(stage);
+    await nana.send('claimWish', kite);
+    await sam.send('editListItem', { ...kite, done: true });
+    const isFull = jest.spyOn(Transaction.prototype, 'isFull', 'get').mockReturnValue(true);
+    cutOffFollowUp();
+    await sam.send('deleteListItems', { listId, itemIds: ['kite'], onlyTicked: true });
+    isFull.mockRestore();
+    return { sam, kite, claims: () => stage.database.list(paths.claims(jo.householdId, listId)) };
+  }
+
+  test('keeps its claim if Undo brings it back', async () => {
+    const { sam, kite, claims } = await stillListed();
+    const undo = { itemId: 'again', restoresId: 'kite', text: 'Kite', done: true };
+    await sam.send('addListItem', { ...kite, ...undo });
+    await catchUp();
+    expect(await claims()).toMatchObject([{ id: 'kite', deletedWish: null, deleteAt: null }]);
+  });
+
+  test('keeps its claim if it is unticked', async () => {
+    const { sam, kite, claims } = await stillListed();
+    await sam.send('editListItem', { ...kite, done: false });
+    await catchUp();
+    expect(await claims()).toMatchObject([{ id: 'kite', deletedWish: null, deleteAt: null }]);
+  });
+
+  test('shows its buyer that the job has deleted it', async () => {
+    const { claims } = await stillListed();
+    await catchUp();
+    expect(await claims()).toMatchObject([{ deletedWish: 'Kite' }]);
+  });
 });
 
 describe('a wish that a cut-off change of currency has not come to', () => {

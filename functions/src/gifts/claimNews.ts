@@ -56,11 +56,13 @@ export async function tellBuyerOfTick(
 
 /** For wishes that have just been deleted. Clearing away one that was bought is no news. */
 export async function suspendClaims(
-  scope: CommandScope,
+  scope: TransactionScope,
   list: List,
   wishes: ListItem[],
+  causedBy: string,
 ): Promise<void> {
-  const { transaction, caller, now } = scope;
+  if (list.type !== 'wish') return;
+  const { transaction, now } = scope;
   const claims = paths.claims(list.householdId, list.id);
   for (const claim of await transaction.list(claims)) {
     const wish = wishes.find(({ id }) => id === claim.id);
@@ -73,7 +75,7 @@ export async function suspendClaims(
       await tellBuyer(scope, claim, {
         kind: 'deleted',
         wishText: wish.text,
-        causedBy: caller.id,
+        causedBy,
         onlyWhile: fact(claims, claim.id, { deletedWish: wish.text }),
       });
   }

@@ -2,6 +2,7 @@ import { stillTicked } from '../../../domain/lists/edits';
 import type { ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { inInstalments } from '../core/instalments';
+import { suspendClaims } from '../gifts/claimNews';
 
 interface Unwanted {
   /** The list's, which may be a linked family's. */
@@ -10,6 +11,7 @@ interface Unwanted {
   itemIds: string[];
   latestIds: string[];
   onlyTicked: boolean;
+  deletedBy: string;
 }
 
 /** The id under which it was last added. It changes when someone wants the item again. */
@@ -19,18 +21,20 @@ export function latestIdOf({ id, otherIds }: ListItem): string {
 
 export const itemDeletion = inInstalments(
   'itemDeletion',
-  async ({ transaction }, { householdId, listId, itemIds, latestIds, onlyTicked }: Unwanted) => {
+  async (scope, { householdId, listId, itemIds, latestIds, onlyTicked, deletedBy }: Unwanted) => {
+    const { transaction } = scope;
     const [lists, items] = [paths.lists(householdId), paths.items(householdId, listId)] as const;
     const list = await transaction.get(lists, listId);
     if (!list) return;
     const stored = await transaction.getAll(items, itemIds);
     const left = stored.filter((item) => latestIds.includes(latestIdOf(item)));
     const unwanted = onlyTicked ? stillTicked(left, itemIds) : left;
-    let { itemCount } = list;
-    for (const { id } of transaction.whileThereIsRoom(unwanted)) {
-      transaction.delete(items, id);
-      itemCount -= 1;
+    const deleted: ListItem[] = [];
+    for (const item of transaction.whileThereIsRoom(unwanted)) {
+      transaction.delete(items, item.id);
+      deleted.push(item);
     }
-    transaction.update(lists, listId, { itemCount });
+    transaction.update(lists, listId, { itemCount: list.itemCount - deleted.length });
+    await suspendClaims(scope, list, deleted, deletedBy);
   },
 );

@@ -14,12 +14,7 @@ import { wishAtPresentPrice } from '../wallet/wishItems';
 import { itemDeletion, latestIdOf } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';
-import {
-  followWishEdit,
-  followWishesDeleted,
-  followWishRestored,
-  withoutVoidPrice,
-} from './wishes';
+import { followWishEdit, followWishRestored, withdrawWishes, withoutVoidPrice } from './wishes';
 
 async function openList(
   scope: CommandScope,
@@ -94,12 +89,14 @@ export async function deleteListItems(
   const unwanted = input.onlyTicked
     ? stillTicked(await scope.transaction.list(items, matching({ done: true })), input.itemIds)
     : await scope.transaction.getAll(items, input.itemIds);
-  await followWishesDeleted(scope, list, unwanted);
+  const itemIds = unwanted.map(({ id }) => id);
+  await withdrawWishes(scope, list, itemIds);
   await itemDeletion.start(scope, {
     householdId: list.householdId,
     listId: list.id,
-    itemIds: unwanted.map(({ id }) => id),
+    itemIds,
     latestIds: unwanted.map(latestIdOf),
     onlyTicked: input.onlyTicked ?? false,
+    deletedBy: scope.caller.id,
   });
 }

@@ -2,7 +2,7 @@ import type { CommandInput } from '../../../domain/commands';
 import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { repriced } from '../../../domain/wallet/goal';
 import type { CommandScope } from '../core/scope';
-import { restoreClaim, suspendClaims, tellBuyerOfTick } from '../gifts/claimNews';
+import { restoreClaim, tellBuyerOfTick } from '../gifts/claimNews';
 import { findGoal, storeGoal } from '../wallet/goalStore';
 import { changeWallet } from '../wallet/ledger';
 import { withdrawRequests } from '../wallet/settleRequest';
@@ -42,20 +42,6 @@ export async function followWishEdit(
   if (isRepriced || isTicked) await withdrawWishes(scope, list, [after.id]);
   if (isRepriced || after.text !== before.text) await updateGoal(scope, list, after);
   if (after.done !== before.done) await tellBuyerOfTick(scope, after);
-}
-
-export async function followWishesDeleted(
-  scope: CommandScope,
-  list: List,
-  wishes: ListItem[],
-): Promise<void> {
-  if (list.type !== 'wish') return;
-  await withdrawWishes(
-    scope,
-    list,
-    wishes.map(({ id }) => id),
-  );
-  await suspendClaims(scope, list, wishes);
 }
 
 /** A goal and a claim have their wish's id, and a wish comes back under a new one. */
