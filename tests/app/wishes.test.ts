@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { Person } from '../../dev/stage/person';
+import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { parentAndChild, phoneStage } from '../support/scenes';
 import { itemsOf } from '../support/stored';
@@ -67,6 +68,22 @@ test('a buyer sees that the wish was deleted, and has it again after an Undo', a
   await grandparent.see('“Kite” has been deleted. You were going to get it.');
   await child.press('Undo');
   await grandparent.see('You are getting this');
+});
+
+test('Undo brings back no price that a change of currency has cleared', async () => {
+  const { jo, sam, listId } = await sharedWish(stage);
+  const phone = await openWishes(sam);
+  await eventually(() => expect(phone.storage.dump()).toContain('Kite'));
+  // The list is closed from here on, so its copy on the phone keeps the old price.
+  await phone.restart();
+  await phone.loaded();
+  await jo.send('updateHousehold', { currency: 'EUR' });
+  await phone.see('€0.00');
+  phone.goOffline();
+  await phone.press('Lists', 'Wishes', 'Birthday', 'Edit Kite', 'Delete item', 'Undo');
+  phone.goOnline();
+  await phone.synced();
+  expect(await itemsOf(sam, listId)).toMatchObject([{ text: 'Kite', targetCost: null }]);
 });
 
 test('a wish takes its price as it is added', async () => {

@@ -116,7 +116,7 @@ export function createListEditor(
 
   /** Under a new id, so that another phone's late delete of the old one cannot remove it again. */
   function restoring(item: ListItem): Queueable {
-    const { id, text, done, position, aisle, url } = item;
+    const { id, text, done, position, aisle, url, priceVersion = 0 } = item;
     return adding({
       itemId: randomUUID(),
       restoresId: id,
@@ -126,6 +126,7 @@ export function createListEditor(
       aisle,
       url,
       target: targetOf(item),
+      priceVersion,
     });
   }
 
