@@ -51,6 +51,12 @@ test('sizes agree with the example in Firestore’s documentation', () => {
   );
 });
 
+test('the rivals that a tick closed add no index entries', () => {
+  const path = `${paths.occurrences('home')}/race`;
+  const won = { closedIds: range(limits.members - 1).map(longId) };
+  expect(sizeOfWrite(path, {}, won)).toBe(sizeOfWrite(path, won, won));
+});
+
 test('the largest daily routine is saved for 20 members', async () => {
   const members = await householdOfSize(limits.members);
   await expectSmallCommits(() =>
