@@ -46,7 +46,9 @@ test('a tick does not wait for a listener that cannot show it', async () => {
 
 test('a tick does not wait for the day of someone whom the device may no longer see', async () => {
   const { sam, me, phone, show, tick } = await phoneWithAChore();
-  show(daySource({ ...me, id: 'taken-off-the-board' }, stage.today));
+  const theirDay = daySource({ ...me, id: 'taken-off-the-board' }, stage.today);
+  show(theirDay);
+  await eventually(() => expect(phone.data.live.read(theirDay).status).toBe('denied'));
   tick();
   await phone.synced();
   expect(await ledgerOf(sam)).toEqual(['reward 1.00']);

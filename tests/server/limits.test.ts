@@ -66,11 +66,13 @@ test('work that was sent back too often can still have its tick taken back', asy
 });
 
 test('a parent’s oldest code gives way to a new one', async () => {
-  lowerToOne('codesPerParent');
+  jest.replaceProperty(limits as Record<'codesPerParent', number>, 'codesPerParent', 2);
   const jo = await stage.createHome();
   const nana = await stage.createHome();
-  const older = await jo.send('createLinkCode', {});
+  const oldest = await jo.send('createLinkCode', {});
+  stage.setTime('2027-02-01T10:00Z');
   const newer = await jo.send('createLinkCode', {});
-  expect(await outcomeOf(nana.send('requestLink', older))).toBe('codeWrong');
+  await jo.send('createLinkCode', {});
+  expect(await outcomeOf(nana.send('requestLink', oldest))).toBe('codeWrong');
   expect(await outcomeOf(nana.send('requestLink', newer))).toBe('done');
 });
