@@ -54,6 +54,21 @@ test('a tick does not wait for the day of someone whom the device may no longer 
   expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
 });
 
+test('a tick does not wait for a listener that the server keeps failing', async () => {
+  const { sam, me, phone, show, tick } = await phoneWithAChore();
+  await phone.watch(membersSource(me.householdId));
+  show({
+    ...stillToDoSource(me, stage.today),
+    listen(_backend, observer) {
+      observer.error(new Error('The query requires an index that is still being built.'));
+      return () => undefined;
+    },
+  });
+  tick();
+  await phone.synced();
+  expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
+});
+
 test('a tick stays applied until Still to do has caught up too', async () => {
   const { me, phone, show, tick } = await phoneWithAChore();
   const { live, outbox } = phone.data;
