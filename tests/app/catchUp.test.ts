@@ -12,6 +12,11 @@ const stage = phoneStage();
 
 const neverAnswers = () => () => undefined;
 
+const keepsFailing: Source<unknown>['listen'] = (_backend, observer) => {
+  observer.error(new Error('The query requires an index that is still being built.'));
+  return () => undefined;
+};
+
 /** Like a board, it does not watch the members unless a test has it do so. */
 async function phoneWithAChore() {
   const { jo, sam } = await parentAndChild(stage);
@@ -54,19 +59,24 @@ test('a tick does not wait for the day of someone whom the device may no longer 
   expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
 });
 
-test('a tick does not wait for a listener that the server keeps failing', async () => {
+test('a tick does not wait for another listener that the server keeps failing', async () => {
   const { sam, me, phone, show, tick } = await phoneWithAChore();
   await phone.watch(membersSource(me.householdId));
-  show({
-    ...stillToDoSource(me, stage.today),
-    listen(_backend, observer) {
-      observer.error(new Error('The query requires an index that is still being built.'));
-      return () => undefined;
-    },
-  });
+  show({ ...stillToDoSource(me, stage.today), listen: keepsFailing });
   tick();
   await phone.synced();
   expect(await ledgerOf(sam)).toEqual(['reward 1.00']);
+});
+
+test('a tick stays applied while the listener of its own day keeps failing', async () => {
+  const { me, phone, show, tick } = await phoneWithAChore();
+  const { outbox } = phone.data;
+  await phone.watch(membersSource(me.householdId));
+  show({ ...daySource(me, stage.today), listen: keepsFailing });
+  tick();
+  await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
+  await sleep(1000);
+  expect(outbox.commands).toHaveLength(1);
 });
 
 test('a tick stays applied until Still to do has caught up too', async () => {

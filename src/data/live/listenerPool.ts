@@ -49,12 +49,12 @@ export class ListenerPool {
   }
 
   /**
-   * Waits for a source's data or its error, when the server has just been heard from. A listener
+   * Waits for the server's word on a source, when the server has just been heard from. A listener
    * that still counts as offline is stuck, and is started again.
    */
   confirm(source: Source<unknown>): Promise<void> {
     if (this.read(source).status === 'offline') this.retry(source);
-    return this.waitFor(source, (status) => status !== 'loading' && status !== 'offline');
+    return this.waitFor(source, (status) => status === 'fresh' || status === 'denied');
   }
 
   watchedSources(): Source<unknown>[] {

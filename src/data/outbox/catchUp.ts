@@ -45,7 +45,10 @@ async function readAfresh(
   try {
     // The listeners that are confirmed move forward together, so none is older than this read.
     await withTimeout(getDocFromServer(doc(backend.firestore, path, id)));
-    const onShow = live.watchedSources().filter((watched) => watched.path === path);
+    // One that keeps failing says that it is stale, and must not hold up all that follows.
+    const onShow = live
+      .watchedSources()
+      .filter((watched) => watched.path === path && live.read(watched).status !== 'failed');
     await Promise.all(onShow.concat(source ?? []).map((one) => live.confirm(one)));
   } catch (error) {
     if (!isDenial(error)) throw error;
