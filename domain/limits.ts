@@ -8,7 +8,7 @@ export const limits = {
   devicesPerMember: 10,
   boards: 10,
   pushTokensPerMember: 10,
-  codesPerParent: 100,
+  codes: 100,
   freeChores: 15,
   premiumChores: 1000,
   freeListsPerType: 3,

@@ -65,8 +65,8 @@ test('work that was sent back too often can still have its tick taken back', asy
   expect(await outcomeOf(jo.send('takeBackTick', work))).toBe('done');
 });
 
-test('a parent’s oldest code gives way to a new one', async () => {
-  jest.replaceProperty(limits as Record<'codesPerParent', number>, 'codesPerParent', 2);
+test('a household’s oldest code gives way to a new one', async () => {
+  jest.replaceProperty(limits as Record<'codes', number>, 'codes', 2);
   const jo = await stage.createHome();
   const nana = await stage.createHome();
   const oldest = await jo.send('createLinkCode', {});

@@ -40,22 +40,21 @@ const lifetimes: Record<Kind, number> = {
 /** An old code is kept for a while, so that its holder hears "expired" and not "wrong". */
 const KEPT_FOR = 30 * DAY;
 
-/** Past the limit, the caller's oldest gives way, as one commit has to end all that they made. */
+/** Past the limit, the household's oldest gives way, as one commit may have to end them all. */
 export async function issueCode(
   { transaction, household, caller, now }: CommandScope,
   grant: Grant,
 ): Promise<{ code: string }> {
-  const maker = { householdId: household.id, createdBy: caller.id };
-  const earlier = await transaction.list(codesPath, matching(maker));
+  const earlier = await transaction.list(codesPath, matching({ householdId: household.id }));
   const newestFirst = sortBy(earlier, ({ deleteAt }) => -deleteAt.getTime());
-  for (const { id } of newestFirst.slice(limits.codesPerParent - 1))
-    transaction.delete(codesPath, id);
+  for (const { id } of newestFirst.slice(limits.codes - 1)) transaction.delete(codesPath, id);
 
   const code = randomText(CODE_ALPHABET, CODE_LENGTH);
   transaction.set(codesPath, {
     ...grant,
-    ...maker,
     id: digestOf(`${grant.kind} ${code}`),
+    householdId: household.id,
+    createdBy: caller.id,
     usedBy: null,
     expiresAt: after(now, lifetimes[grant.kind]),
     deleteAt: after(now, KEPT_FOR),
