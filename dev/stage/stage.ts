@@ -26,7 +26,7 @@ export interface HomeOptions extends Partial<HouseholdSettings> {
 export class Stage {
   readonly server: Server;
   private readonly apps: App[] = [];
-  private fixedTime: Date | null = null;
+  fixedTime: Date | null = null;
 
   constructor(
     readonly projectId = PROJECT_ID,

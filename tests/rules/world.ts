@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import type { WhereFilterOp } from 'firebase/firestore';
+import { newProjectId } from '../support/emulatorProjects';
 import { loadRules, rulesAllow, type Client } from '../support/rules';
 
 export const HOME = 'households/home';
@@ -150,7 +150,7 @@ export function setUpWorld() {
   let environment: RulesTestEnvironment;
 
   beforeAll(async () => {
-    environment = await loadRules(`demo-${randomUUID().slice(0, 8)}`);
+    environment = await loadRules(newProjectId());
     await environment.withSecurityRulesDisabled(async (context) => {
       const client = context.firestore();
       await Promise.all(

@@ -1,5 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import type { Stage } from '../../dev/stage/stage';
+import { allDocumentsIn } from './emulatorProjects';
 import { familyOfFour, givePhone } from './scenes';
 
 function withFeedCopyUnpacked(record: string) {
@@ -10,14 +11,8 @@ function withFeedCopyUnpacked(record: string) {
 
 /** Every document in the project, whatever its collection, and every sign-in. */
 async function everythingStored(stage: Stage) {
-  const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${stage.projectId}/databases/(default)/documents`;
-  const response = await fetch(`${documentsUrl}:runQuery`, {
-    method: 'POST',
-    headers: { Authorization: 'Bearer owner' },
-    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
-  });
   const { users } = await stage.server.auth.listUsers();
-  return [...(await response.json()), ...users].map((record) =>
+  return [...(await allDocumentsIn(stage.projectId)), ...users].map((record) =>
     withFeedCopyUnpacked(JSON.stringify(record)),
   );
 }

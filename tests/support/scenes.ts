@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PROJECT_ID } from '../../dev/emulators';
 import { createStandIns } from '../../dev/server/standIns';
 import { HOME_ZONE, Person } from '../../dev/stage/person';
-import { Stage, type HomeOptions } from '../../dev/stage/stage';
+import { Stage } from '../../dev/stage/stage';
 import { range } from '../../domain/collections';
 import type { TypedInput } from '../../domain/commands';
 import type { Permission } from '../../domain/family/member';
@@ -14,6 +13,8 @@ import { MINUTE, SECOND } from '../../domain/time/durations';
 import { endOfDay } from '../../domain/time/zones';
 import { negated } from '../../domain/wallet/amount';
 import type { LedgerEntry } from '../../domain/wallet/wallet';
+import { copiedScene } from './copiedScene';
+import { eraseProject, newProjectId } from './emulatorProjects';
 import { requireDeclaredIndexes } from './indexes';
 import { storedIn } from './stored';
 
@@ -21,15 +22,6 @@ export type ChoreFields = Partial<TypedInput<'saveChore'>>;
 
 /** A Monday morning in London, where the test households live. */
 const MONDAY_MORNING = '2027-02-01T09:00:00Z';
-
-export async function eraseProject(projectId: string) {
-  await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-}
-
-const newProjectId = () => `demo-${randomUUID().slice(0, 8)}`;
 
 function forThisFile(stage: Stage) {
   afterAll(async () => {
@@ -72,20 +64,20 @@ export function sharedStage() {
   return onTheRealClock(forThisFile(new Stage()));
 }
 
-export async function parentAndChild(stage: Stage, options?: HomeOptions) {
+export const parentAndChild = copiedScene(async (stage, options) => {
   const jo = await stage.createHome(options);
   return { jo, sam: await jo.addChild('Sam') };
-}
+});
 
-export async function parentAndTwoChildren(stage: Stage, options?: HomeOptions) {
+export const parentAndTwoChildren = copiedScene(async (stage, options) => {
   const family = await parentAndChild(stage, options);
   return { ...family, mia: await family.jo.addChild('Mia') };
-}
+});
 
-export async function familyOfFour(stage: Stage, options?: HomeOptions) {
+export const familyOfFour = copiedScene(async (stage, options) => {
   const family = await parentAndTwoChildren(stage, options);
   return { ...family, alex: await family.jo.invite('parent', 'Alex') };
-}
+});
 
 export async function linkedFamilies(stage: Stage) {
   const { jo, sam } = await parentAndChild(stage);
