@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native/pure';
 import { Profiler, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ReactTestRendererNode } from 'react-test-renderer';
 import { App } from '../../../App';
 import type { Services } from '../../../src/context/ServicesContext';
 
@@ -30,6 +31,21 @@ export function startApp(id: string, services: Services) {
     </View>,
   );
   return draw().getByTestId(id);
+}
+
+const withoutSpaces = (text: string) => text.replace(/\s/g, '');
+
+/** A quick look at all apps' texts and labels. If it says no, Testing Library's slow search would too. */
+export function mayBeOnShow(wanted: string | RegExp) {
+  let [texts, labels] = ['', ''];
+  function read(node: ReactTestRendererNode) {
+    if (typeof node === 'string') return void (texts += node);
+    labels += node.props['aria-label'] ?? node.props.accessibilityLabel ?? '';
+    node.children?.forEach(read);
+  }
+  if (wanted instanceof RegExp) return true;
+  read(tree!.toJSON() as ReactTestRendererNode);
+  return withoutSpaces(texts + labels).includes(withoutSpaces(wanted));
 }
 
 export function stopApp(id: string) {

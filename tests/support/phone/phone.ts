@@ -6,7 +6,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { Person } from '../../../dev/stage/person';
 import type { Stage } from '../../../dev/stage/stage';
 import { eventually } from '../eventually';
-import { renders, startApp, stopApp } from './desk';
+import { mayBeOnShow, renders, startApp, stopApp } from './desk';
 import { Device } from './device';
 import { listenersStarted } from './listeners';
 import { Wire } from './wire';
@@ -96,11 +96,11 @@ export class Phone extends Device {
   }
 
   shows(text: string | RegExp) {
-    return this.screen.queryAllByText(text).length > 0;
+    return mayBeOnShow(text) && this.screen.queryAllByText(text).length > 0;
   }
 
   offers(label: string | RegExp) {
-    return this.screen.queryAllByLabelText(label).length > 0;
+    return this.labelled(label).length > 0;
   }
 
   see(text: string | RegExp, timeout?: number) {
@@ -122,7 +122,7 @@ export class Phone extends Device {
 
   /** The last match, as that is in the topmost sheet. */
   async control(label: string | RegExp) {
-    const find = oncePerDrawing(() => this.screen.queryAllByLabelText(label).at(-1));
+    const find = oncePerDrawing(() => this.labelled(label).at(-1));
     await this.waitUntil(() => find() !== undefined, `No control is labelled “${label}”`);
     return find()!;
   }
@@ -158,6 +158,10 @@ export class Phone extends Device {
     const [title, message, buttons] = alerts.mock.calls.pop()!;
     buttons!.find(({ text }) => text === buttonText)!.onPress!();
     return `${title} ${message ?? ''}`.trim();
+  }
+
+  private labelled(label: string | RegExp) {
+    return mayBeOnShow(label) ? this.screen.queryAllByLabelText(label) : [];
   }
 
   /** The emulator can lose a write that races a listener's start, so a test never starts one then. */
