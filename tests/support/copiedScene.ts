@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { Person } from '../../dev/stage/person';
 import { PASSWORD, Stage, type HomeOptions } from '../../dev/stage/stage';
-import { allDocumentsIn, newProjectId, storeDocuments } from './emulatorProjects';
+import { allDocumentsIn, eraseProject, newProjectId, storeDocuments } from './emulatorProjects';
 
 type People = Record<string, Person>;
+
+const spareProjectIds: string[] = [];
 
 async function rehearse<Cast extends People>(
   time: Date | null,
   setScene: (stage: Stage) => Promise<Cast>,
 ) {
-  const stage = new Stage(newProjectId());
+  const projectId = spareProjectIds.pop() ?? newProjectId();
+  const stage = new Stage(projectId);
   stage.setTime(time);
   const people = await setScene(stage);
   await stage.close();
-  const { projectId } = stage;
-  return { people, projectId, documents: JSON.stringify(await allDocumentsIn(projectId)) };
+  const documents = JSON.stringify(await allDocumentsIn(projectId));
+  await eraseProject(projectId);
+  spareProjectIds.push(projectId);
+  return { people, projectId, documents };
 }
 
 async function copyOnto(stage: Stage, original: Awaited<ReturnType<typeof rehearse>>) {
