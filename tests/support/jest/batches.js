@@ -27,16 +27,21 @@ function planBatches() {
   const [mocking, phone] = splitBy(/jest\.mock\(/, filesIn('acceptance', 'app'));
   // The emulator's locks span households, so tests that share a project had better take turns.
   const [sharing, apart] = splitBy(/sharedStage\(/, phone);
-  const server = deal(filesIn('domain', 'rules', 'server'), 9).map((files) => ['node', files]);
+  const middle = Math.ceil(apart.length / 2);
+  // A batch takes ten seconds to warm up, so there are only as many as keep four workers busy.
+  const [early, alsoEarly, late, alsoLate, ...most] = deal(filesIn('domain', 'rules', 'server'), 9);
   return [
     // This one compiles the app for all that follow, while the other workers test the server.
     ['phone', sharing],
-    ...server.slice(0, 3),
-    ...deal(apart, 3).map((files) => ['phone', files]),
-    ...mocking.map((file) => ['phone', [file]]),
+    ['node', most.flat()],
+    ['node', early],
+    ['node', alsoEarly],
+    ['phone', apart.slice(0, middle)],
+    ['phone', apart.slice(middle)],
+    ['node', late],
+    ['node', alsoLate],
     ['android', [...filesIn('android'), 'acceptance/spec.test.ts']],
-    // These are short and seldom wait, so they keep every core busy to the end.
-    ...server.slice(3),
+    ...mocking.map((file) => ['phone', [file]]),
   ];
 }
 
