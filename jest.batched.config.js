@@ -4,6 +4,7 @@ const { writeBatches } = require('./tests/support/jest/batches');
 
 writeBatches();
 
+process.env.STACK_FRAMES ??= '1';
 // The emulators go first, or a function's cold start can outlast the app's patience.
 os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
 // For the workers, which leave no core idle: collect garbage less often, and without helper threads.

@@ -14,7 +14,8 @@ jest.mock('../../functions/src/core/secrets', () => {
 });
 
 // React records a stack for each element, and Firestore for each call. Jest asks for 100 frames.
-beforeAll(() => void (Error.stackTraceLimit = 5));
+// Expo's preset finds its mocks by the stack, so this waits until the modules are loaded.
+beforeAll(() => void (Error.stackTraceLimit = Number(process.env.STACK_FRAMES ?? 10)));
 
 afterEach(async () => {
   await cleanUp();
