@@ -1,11 +1,11 @@
 import { upgradeHousehold } from '../../functions/src/upgrade/upgradeHousehold';
 import { restoreFamily } from '../support/format1';
 import { Phone } from '../support/phone/phone';
-import { sharedStage } from '../support/scenes';
+import { phoneStage } from '../support/scenes';
 import { balanceOf, itemsOf } from '../support/stored';
 
 // What the first release stored has to open whole in every later one.
-const stage = sharedStage();
+const stage = phoneStage();
 
 /** The family after the server's upgrade, and one of its phones on its first start, still offline. */
 async function updatedPhone(holder: 'jo' | 'sam') {
