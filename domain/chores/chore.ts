@@ -1,5 +1,5 @@
 import { union } from '../collections';
-import type { CurrencyState } from '../family/currency';
+import { isVoidPrice, type CurrencyState } from '../family/currency';
 import { isParent, may, type Member } from '../family/member';
 import type { Schedule } from '../schedule/schedule';
 import { earlierDay, type Day, type Weekday } from '../time/days';
@@ -101,12 +101,11 @@ export function pays({ rewardAmount, rewardUnit }: ChoreReward, unit: Unit): boo
 export type Priced = ChoreTerms & Partial<Pick<Occurrence, 'paidIn' | 'status'>>;
 
 /** Clears an unpaid price that a change of currency has made void. Other work comes back as it is. */
-export function atPresentPrice<Work extends Priced>(
-  work: Work,
-  { priceVersion = 0 }: CurrencyState,
-): Work {
-  const isVoid = work.priceVersion < priceVersion && pays(work, 'money') && !work.paidIn;
-  return isVoid ? { ...work, rewardAmount: toAmount(0, 'money') } : work;
+export function atPresentPrice<Work extends Priced>(work: Work, household: CurrencyState): Work {
+  const isOwed = !isZero(work.rewardAmount) && !work.paidIn;
+  return isOwed && isVoidPrice(work.rewardUnit, work.priceVersion, household)
+    ? { ...work, rewardAmount: toAmount(0, 'money') }
+    : work;
 }
 
 export function kindOf({ repeat }: Pick<Schedule, 'repeat'>): Slot['kind'] {

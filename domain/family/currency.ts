@@ -1,12 +1,22 @@
 import type { Day } from '../time/days';
+import type { Unit } from '../wallet/amount';
 
 /** A household's currency, and what its changes have left behind. Most have never made one. */
 export interface CurrencyState {
   currency: string;
   /** Oldest first. After a change from yen to pounds on 3 February, yen has `endedOn` the 3rd. */
   formerCurrencies?: { currency: string; endedOn: Day }[];
-  /** Goes up with each change that clears the prices. A price that was set before it is void. */
+  /** Goes up with each change that clears the prices. */
   priceVersion?: number;
+}
+
+/** Whether a price is in money, and was set before the prices were last cleared. */
+export function isVoidPrice(
+  unit: Unit | null | undefined,
+  setInVersion: number,
+  { priceVersion = 0 }: CurrencyState,
+): boolean {
+  return unit === 'money' && setInVersion < priceVersion;
 }
 
 /** The day of a change belongs to the new currency. */

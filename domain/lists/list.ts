@@ -1,3 +1,4 @@
+import { isVoidPrice, type CurrencyState } from '../family/currency';
 import { isParent, may, type Member } from '../family/member';
 import { limits } from '../limits';
 import { Refusal } from '../refusal';
@@ -49,6 +50,13 @@ export function targetOf({
   return targetCost === null || targetUnit === null
     ? null
     : { amount: targetCost, unit: targetUnit };
+}
+
+/** Clears a price that a change of currency has made void. Other items come back as they are. */
+export function wishAtPresentPrice(item: ListItem, household: CurrencyState): ListItem {
+  return isVoidPrice(item.targetUnit, item.priceVersion ?? 0, household)
+    ? { ...item, targetCost: null, targetUnit: null }
+    : item;
 }
 
 type ListAccess = Pick<List, 'householdId' | 'type' | 'ownerMemberId'>;

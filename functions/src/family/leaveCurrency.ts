@@ -1,6 +1,7 @@
 import type { CommandInput } from '../../../domain/commands';
 import { withCurrencyEnded } from '../../../domain/family/currency';
 import { may } from '../../../domain/family/member';
+import { wishAtPresentPrice } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import { earlierDay, type Day } from '../../../domain/time/days';
@@ -12,7 +13,6 @@ import { todayIn, type CommandScope, type HouseholdScope } from '../core/scope';
 import { matching } from '../database/documents';
 import { endAllowance } from '../wallet/allowances';
 import { changeWallet } from '../wallet/ledger';
-import { wishAtPresentPrice } from '../wallet/wishItems';
 import { requireMoneySettled } from './requireMoneySettled';
 
 export const wishPriceClearance = inInstalments('wishPriceClearance', async (scope) => {

@@ -3,6 +3,7 @@ import { addedAgain, editedItem, newItem, stillTicked } from '../../../domain/li
 import {
   mayEditItems,
   requireRoomForItems,
+  wishAtPresentPrice,
   type List,
   type ListItem,
 } from '../../../domain/lists/list';
@@ -10,7 +11,6 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { wishAtPresentPrice } from '../wallet/wishItems';
 import { itemDeletion, latestIdOf } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';

@@ -1,4 +1,5 @@
 import type { CommandInput } from '../../../domain/commands';
+import { isVoidPrice } from '../../../domain/family/currency';
 import { targetOf, type List, type ListItem } from '../../../domain/lists/list';
 import { repriced } from '../../../domain/wallet/goal';
 import type { CommandScope } from '../core/scope';
@@ -63,10 +64,11 @@ export async function followWishRestored(
 
 /** Leaves out a price that was on its way while a change of currency cleared the others. */
 export function withoutVoidPrice<Edit extends CommandInput<'editListItem'>>(
-  { household: { priceVersion = 0 } }: CommandScope,
+  { household }: CommandScope,
   edit: Edit,
 ): Edit {
-  const isVoid =
-    edit.target?.unit === 'money' && (edit.priceVersion ?? priceVersion) < priceVersion;
-  return isVoid ? { ...edit, target: undefined } : { ...edit, priceVersion };
+  const { priceVersion = 0 } = household;
+  return isVoidPrice(edit.target?.unit, edit.priceVersion ?? priceVersion, household)
+    ? { ...edit, target: undefined }
+    : { ...edit, priceVersion };
 }

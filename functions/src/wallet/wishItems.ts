@@ -1,5 +1,4 @@
-import type { CurrencyState } from '../../../domain/family/currency';
-import { targetOf, type ListItem } from '../../../domain/lists/list';
+import { targetOf, wishAtPresentPrice, type ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { Refusal } from '../../../domain/refusal';
 import type { Goal } from '../../../domain/wallet/goal';
@@ -8,12 +7,6 @@ import type { HouseholdScope } from '../core/scope';
 
 type Wish = NonNullable<SpendRequest['wish']>;
 type PricedWish = Pick<SpendRequest, 'memberId' | 'title' | 'amount' | 'unit'>;
-
-/** Clears a price that a change of currency has made void. Other items come back as they are. */
-export function wishAtPresentPrice(item: ListItem, { priceVersion = 0 }: CurrencyState): ListItem {
-  const isVoid = item.targetUnit === 'money' && (item.priceVersion ?? 0) < priceVersion;
-  return isVoid ? { ...item, targetCost: null, targetUnit: null } : item;
-}
 
 export async function requirePricedWish(
   { transaction, household }: HouseholdScope,
