@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { Person } from '../../dev/stage/person';
+import { paths } from '../../domain/paths';
 import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { parentAndChild, phoneStage } from '../support/scenes';
@@ -21,6 +22,22 @@ test('a shared wish’s price has its own family’s currency', async () => {
   await phone.see('£12.50');
   await jo.send('updateHousehold', { currency: 'EUR', keepNumbers: true });
   await phone.see('€12.50');
+});
+
+test('a wish’s old price is hidden until a change of currency has come to it', async () => {
+  const { jo } = await sharedWish(stage);
+  const phone = await openWishes(jo);
+  await phone.see('£12.50');
+  const household = stage.database.collection(paths.households).doc(jo.householdId);
+  await household.update({ currency: 'EUR', priceVersion: 1 });
+  await phone.seeNo(/12\.50/);
+});
+
+test('a linked family’s change of currency hides no price of ours', async () => {
+  const { nana } = await sharedWish(stage);
+  await nana.send('updateHousehold', { currency: 'EUR' });
+  const phone = await openWishes(nana);
+  await phone.see('£12.50');
 });
 
 test('a former member’s wish list is marked, and the Paywall offers to delete it', async () => {

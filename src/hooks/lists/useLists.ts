@@ -1,9 +1,15 @@
 import { useCallback, useMemo } from 'react';
 import { mayClaimWishes, type WishClaim } from '../../../domain/lists/claim';
-import type { List, ListIdentity, ListItem } from '../../../domain/lists/list';
+import {
+  wishAtPresentPrice,
+  type List,
+  type ListIdentity,
+  type ListItem,
+} from '../../../domain/lists/list';
 import type { ListLayout } from '../../../domain/lists/sections';
 import type { RememberedItem } from '../../../domain/lists/shoppingMemory';
 import { useFamily } from '../../context/FamilyContext';
+import { useHome } from '../../context/HomeContext';
 import { useMemberData } from '../../context/MemberDataContext';
 import { usePhoneState } from '../../context/PhoneStateContext';
 import { useToaster } from '../../context/ToastContext';
@@ -33,10 +39,13 @@ export function useListItems(
 ): Live<ListItem[]> {
   const live = useLive(isWanted ? itemsSource(householdId, id) : null);
   const commands = useQueuedCommands();
-  const data = useMemo(
-    () => live.data && withQueuedEdits({ id, type }, live.data, commands),
-    [id, type, live.data, commands],
-  );
+  const { household } = useHome();
+  const data = useMemo(() => {
+    const items = live.data && withQueuedEdits({ id, type }, live.data, commands);
+    // A linked family's household cannot be read, so their prices wait for the server.
+    if (householdId !== household.id) return items;
+    return items?.map((item) => wishAtPresentPrice(item, household));
+  }, [id, type, live.data, commands, householdId, household]);
   return { ...live, data };
 }
 
