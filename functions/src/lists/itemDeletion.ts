@@ -1,4 +1,3 @@
-import { stillTicked } from '../../../domain/lists/edits';
 import type { ListItem } from '../../../domain/lists/list';
 import { paths } from '../../../domain/paths';
 import { inInstalments } from '../core/instalments';
@@ -9,26 +8,25 @@ interface Unwanted {
   householdId: string;
   listId: string;
   itemIds: string[];
-  latestIds: string[];
-  onlyTicked: boolean;
+  /** An item whose standing is no longer among these is spared. */
+  standings: string[];
   deletedBy: string;
 }
 
-/** The id under which it was last added. It changes when someone wants the item again. */
-export function latestIdOf({ id, otherIds }: ListItem): string {
-  return otherIds?.at(-1) ?? id;
+/** It changes when someone wants the item again, and unticks it or adds it anew. */
+export function standingOf({ id, otherIds, done }: ListItem): string {
+  return `${otherIds?.at(-1) ?? id} ${done}`;
 }
 
 export const itemDeletion = inInstalments(
   'itemDeletion',
-  async (scope, { householdId, listId, itemIds, latestIds, onlyTicked, deletedBy }: Unwanted) => {
+  async (scope, { householdId, listId, itemIds, standings, deletedBy }: Unwanted) => {
     const { transaction } = scope;
     const [lists, items] = [paths.lists(householdId), paths.items(householdId, listId)] as const;
     const list = await transaction.get(lists, listId);
     if (!list) return;
     const stored = await transaction.getAll(items, itemIds);
-    const left = stored.filter((item) => latestIds.includes(latestIdOf(item)));
-    const unwanted = onlyTicked ? stillTicked(left, itemIds) : left;
+    const unwanted = stored.filter((item) => standings.includes(standingOf(item)));
     const deleted: ListItem[] = [];
     for (const item of transaction.whileThereIsRoom(unwanted)) {
       transaction.delete(items, item.id);

@@ -11,7 +11,7 @@ import { paths, type Path } from '../../../domain/paths';
 import { permit } from '../../../domain/refusal';
 import type { CommandScope } from '../core/scope';
 import { matching } from '../database/documents';
-import { itemDeletion, latestIdOf } from './itemDeletion';
+import { itemDeletion, standingOf } from './itemDeletion';
 import { requireList, type ListAddress } from './requireList';
 import { recall, rememberItem } from './shopping';
 import { followWishEdit, followWishRestored, withdrawWishes, withoutVoidPrice } from './wishes';
@@ -95,8 +95,7 @@ export async function deleteListItems(
     householdId: list.householdId,
     listId: list.id,
     itemIds,
-    latestIds: unwanted.map(latestIdOf),
-    onlyTicked: input.onlyTicked ?? false,
+    standings: unwanted.map(standingOf),
     deletedBy: scope.caller.id,
   });
 }
