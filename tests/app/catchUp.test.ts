@@ -43,7 +43,12 @@ test('a listener that stays silent while the server answers is started again', a
 
 test('a tick does not wait for a listener that cannot show it', async () => {
   const { sam, phone, show, tick } = await phoneWithAChore();
-  show({ key: 'other', access: forMembers(sam.householdId), isLive: true, listen: neverAnswers });
+  show({
+    key: 'other',
+    access: forMembers(sam.householdId),
+    livePath: 'other',
+    listen: neverAnswers,
+  });
   tick();
   await phone.synced();
   expect(await ledgerOf(sam)).toEqual(['reward 1.00']);

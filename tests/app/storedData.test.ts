@@ -63,7 +63,7 @@ describe('a listener that keeps failing', () => {
     const onStale = jest.fn();
     const listener = new SharedListener(
       {} as Backend,
-      { key: 'chores', isLive: true, listen },
+      { key: 'chores', livePath: 'chores', listen },
       { status: 'loading', data: 'cached' },
       { onData: jest.fn(), onDenied: jest.fn(), onStale },
     );

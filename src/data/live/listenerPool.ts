@@ -39,7 +39,7 @@ export class ListenerPool {
       listener.watchers.delete(watcher);
       if (listener.watchers.size > 0 || this.listeners.get(source.key) !== listener) return;
       // One that shares its cache row has a successor, whose data it must not write over.
-      if (source.isLive && !source.cacheKey)
+      if (source.livePath && !source.cacheKey)
         this.lingering.set(
           source.key,
           setTimeout(() => this.drop(source.key), LINGER),
@@ -60,7 +60,7 @@ export class ListenerPool {
   watchedSources(): Source<unknown>[] {
     return [...this.listeners.values()]
       .map(({ source }) => source)
-      .filter(({ key, isLive }) => isLive && this.isWatched(key));
+      .filter(({ key, livePath }) => livePath && this.isWatched(key));
   }
 
   /** Gives the listeners that are starting a moment to get their first answer. */

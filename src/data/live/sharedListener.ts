@@ -32,7 +32,7 @@ export class SharedListener<Data> {
   start(): void {
     if (this.stopListening) return;
     // One that answers once has a time-out of its own, and may be waiting for a cold function.
-    if (this.source.isLive) this.awaitAnswer();
+    if (this.source.livePath) this.awaitAnswer();
     this.stopListening = this.source.listen(this.backend, {
       next: (data) => {
         clearTimeout(this.timer);
@@ -70,7 +70,7 @@ export class SharedListener<Data> {
     this.failures += 1;
     const { status, data } = this.state;
     if (!isDenial(error)) {
-      if (this.failures === 1 && this.source.isLive && data !== undefined) this.owner.onStale();
+      if (this.failures === 1 && this.source.livePath && data !== undefined) this.owner.onStale();
       return this.setStatus(status === 'offline' ? status : 'failed');
     }
     if (status === 'denied' || isChangingSignIn(this.backend)) return;

@@ -19,10 +19,8 @@ export interface Source<Data> {
   /** Sources that share one start from each other's last data, as yesterday's does for today's. */
   cacheKey?: string;
   access: Access;
-  /** The collection that a live one listens to. */
-  path?: string;
-  /** False for one that answers once, and has to be asked again for news. */
-  isLive: boolean;
+  /** The collection that it listens to. Null if it answers once, and has to be asked for news. */
+  livePath: string | null;
   listen(backend: Backend, observer: Observer<Data>): () => void;
 }
 
@@ -71,8 +69,7 @@ export function documentSource<Document>(
   return {
     key: `${path}/${id}`,
     access,
-    path,
-    isLive: true,
+    livePath: path,
     listen: (backend, observer) =>
       firestore.onSnapshot(
         firestore.doc(backend.firestore, path, id),
@@ -91,8 +88,7 @@ export function querySource<Document>(query: Query<Document>): Source<Document[]
   return {
     key: JSON.stringify(wanted),
     access,
-    path: query.path,
-    isLive: true,
+    livePath: query.path,
     listen(backend, observer) {
       // An unchanged document stays the same object, so its row is not drawn again.
       const documents: Document[] = [];
@@ -130,7 +126,7 @@ export function oneTimeSource<Data>(
   return {
     key,
     access,
-    isLive: false,
+    livePath: null,
     listen(backend, observer) {
       let isWanted = true;
       withTimeout(load(backend)).then(

@@ -48,7 +48,7 @@ async function readAfresh(
     // One that keeps failing says that it is stale, and must not hold up all that follows.
     const onShow = live
       .watchedSources()
-      .filter((watched) => watched.path === path && live.read(watched).status !== 'failed');
+      .filter((watched) => watched.livePath === path && live.read(watched).status !== 'failed');
     await Promise.all(onShow.concat(source ?? []).map((one) => live.confirm(one)));
   } catch (error) {
     if (!isDenial(error)) throw error;
