@@ -26,6 +26,15 @@ export function sortBy<Item>(
   });
 }
 
+/** The oldest items, which have to go for one more to fit within the limit. */
+export function crowdedOut<Item>(
+  items: readonly Item[],
+  limit: number,
+  dateOf: (item: Item) => Date,
+): Item[] {
+  return sortBy(items, (item) => -dateOf(item).getTime()).slice(limit - 1);
+}
+
 export function without<Item>(items: readonly Item[], unwanted: Item): Item[] {
   return items.filter((item) => item !== unwanted);
 }

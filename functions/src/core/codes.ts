@@ -1,4 +1,4 @@
-import { sortBy } from '../../../domain/collections';
+import { crowdedOut } from '../../../domain/collections';
 import { CODE_ALPHABET, CODE_LENGTH } from '../../../domain/family/codes';
 import type { GrantableRole } from '../../../domain/family/commands';
 import { limits } from '../../../domain/limits';
@@ -46,8 +46,8 @@ export async function issueCode(
   grant: Grant,
 ): Promise<{ code: string }> {
   const earlier = await transaction.list(codesPath, matching({ householdId: household.id }));
-  const newestFirst = sortBy(earlier, ({ deleteAt }) => -deleteAt.getTime());
-  for (const { id } of newestFirst.slice(limits.codes - 1)) transaction.delete(codesPath, id);
+  for (const { id } of crowdedOut(earlier, limits.codes, ({ deleteAt }) => deleteAt))
+    transaction.delete(codesPath, id);
 
   const code = randomText(CODE_ALPHABET, CODE_LENGTH);
   transaction.set(codesPath, {

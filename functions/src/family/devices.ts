@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sortBy, union, without } from '../../../domain/collections';
+import { crowdedOut, union, without } from '../../../domain/collections';
 import type { CommandInput } from '../../../domain/commands';
 import type { Device } from '../../../domain/devices/device';
 import { isChildProfile, isParent } from '../../../domain/family/member';
@@ -52,8 +52,8 @@ export async function admitDevice(
   memberId: string,
 ): Promise<void> {
   const others = (await devicesOf(scope, memberId)).filter(({ id }) => id !== device.id);
-  const newestFirst = sortBy(others, ({ setUpAt }) => -setUpAt.getTime());
-  for (const old of newestFirst.slice(limits.devicesPerMember - 1)) await endDevice(scope, old);
+  for (const old of crowdedOut(others, limits.devicesPerMember, ({ setUpAt }) => setUpAt))
+    await endDevice(scope, old);
   scope.transaction.set(paths.devices(device.householdId), {
     ...device,
     memberIds: union(device.memberIds, [memberId]),
