@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { Person } from '../../dev/stage/person';
-import { PASSWORD, Stage, type HomeOptions } from '../../dev/stage/stage';
+import type { Person } from '../../dev/stage/person';
+import { Stage, type HomeOptions } from '../../dev/stage/stage';
 import { allDocumentsIn, eraseProject, newProjectId, storeDocuments } from './emulatorProjects';
+import { bringOnStage, renaming } from './newIdentities';
 
 type People = Record<string, Person>;
 
@@ -23,29 +23,10 @@ async function rehearse<Cast extends People>(
 }
 
 async function copyOnto(stage: Stage, original: Awaited<ReturnType<typeof rehearse>>) {
-  const renamed = new Map([[original.projectId, stage.projectId]]);
-  for (const { id, householdId, email } of Object.values(original.people)) {
-    renamed.set(id, randomUUID()).set(householdId, randomUUID());
-    if (email) renamed.set(email, `${randomUUID()}@example.com`);
-  }
-  const rename = (text: string) =>
-    [...renamed].reduce((result, [old, fresh]) => result.replaceAll(old, fresh), text);
-
-  const people: People = {};
-  for (const [name, { id, email, householdId, deviceId }] of Object.entries(original.people))
-    people[name] = new Person(
-      stage,
-      rename(id),
-      email && rename(email),
-      rename(householdId),
-      deviceId,
-    );
-
-  await storeDocuments(stage.projectId, JSON.parse(rename(original.documents)));
-  for (const { id: uid, email } of Object.values(people))
-    if (email)
-      await stage.server.auth.createUser({ uid, email, emailVerified: true, password: PASSWORD });
-  return people;
+  const rename = renaming(original.people);
+  const documents = rename(original.documents).replaceAll(original.projectId, stage.projectId);
+  await storeDocuments(stage.projectId, JSON.parse(documents));
+  return bringOnStage(stage, original.people, rename);
 }
 
 /**
