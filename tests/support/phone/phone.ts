@@ -5,6 +5,8 @@ import { AccessibilityInfo, Alert, AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { Person } from '../../../dev/stage/person';
 import type { Stage } from '../../../dev/stage/stage';
+import { watchAccount, type Account } from '../../../src/data/server/auth';
+import { loadPhoneState, savePhoneState } from '../../../src/data/storage/phoneState';
 import { eventually } from '../eventually';
 import { mayBeOnShow, renders, startApp, stopApp } from './desk';
 import { Device } from './device';
@@ -41,6 +43,7 @@ export class Phone extends Device {
   static async of(person: Person) {
     const phone = await Phone.unboxed(person.stage);
     await phone.signInAs(person);
+    await phone.rememberAccount();
     phone.openApp();
     await phone.see(person.householdId ? /^Hi, / : 'Your households');
     await phone.loaded();
@@ -158,6 +161,16 @@ export class Phone extends Device {
     const [title, message, buttons] = alerts.mock.calls.pop()!;
     buttons!.find(({ text }) => text === buttonText)!.onPress!();
     return `${title} ${message ?? ''}`.trim();
+  }
+
+  /** As the app does after a sign-in, so that its next start skips the welcome screen. */
+  private async rememberAccount() {
+    let stopWatching!: () => void;
+    const account = await new Promise<Account | null>((resolve) => {
+      stopWatching = watchAccount(this.services.backend, resolve);
+    });
+    stopWatching();
+    await savePhoneState(this.storage, { ...(await loadPhoneState(this.storage)), account });
   }
 
   private labelled(label: string | RegExp) {
