@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ChangePasswordScreen } from '../screens/accounts/ChangePasswordScreen';
 import { AwayScreen } from '../screens/away/AwayScreen';
 import { ThreadScreen } from '../screens/chats/ThreadScreen';
@@ -24,7 +24,7 @@ import { sheetRoutes } from './sheetRoutes';
 import { Route, Stack } from './Stack';
 import { Tabs } from './Tabs';
 
-export function FamilyStack(): ReactNode {
+export const FamilyStack = memo(function FamilyStack(): ReactNode {
   return (
     <Stack>
       <Route name="Tabs" component={Tabs} />
@@ -65,4 +65,4 @@ export function FamilyStack(): ReactNode {
       {sheetRoutes}
     </Stack>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { may } from '../../domain/family/member';
@@ -29,10 +29,15 @@ interface TabProps {
   name: TabName;
   count: number;
   isActive: boolean;
-  onPress(): void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({ name, count, isActive, onPress }: TabProps): ReactNode {
+const TabButton = memo(function TabButton({
+  name,
+  count,
+  isActive,
+  navigation,
+}: TabProps): ReactNode {
   const label = t(`common.tabs.${name}`);
   const color = isActive ? 'accent' : 'soft';
   return (
@@ -41,7 +46,7 @@ function TabButton({ name, count, isActive, onPress }: TabProps): ReactNode {
       label={label}
       aria-selected={isActive}
       aria-valuetext={count > 0 ? t('common.newCount', { count }) : undefined}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       className="flex-1 items-center justify-center"
     >
       <View
@@ -62,7 +67,7 @@ function TabButton({ name, count, isActive, onPress }: TabProps): ReactNode {
       <View className={`mt-0.5 h-1 w-1 rounded-full ${isActive ? 'bg-accent' : 'bg-card'}`} />
     </Touch>
   );
-}
+});
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { shade } = usePalette();
@@ -91,7 +96,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           name={name}
           count={badges[name]}
           isActive={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -1,11 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useLanguageInStep } from '../hooks/account/useLanguage';
-import { useWaitingInvite } from '../hooks/account/useWaitingInvite';
-import { useChatUpkeep } from '../hooks/chats/useChatUpkeep';
-import { useKeepShoppingFresh } from '../hooks/lists/useShoppingTarget';
-import { useUnfinishedPurchases } from '../hooks/premium/usePurchases';
-import { useForgetLostAccess } from '../hooks/sync/useForgetLostAccess';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -13,26 +7,24 @@ import type { ScreenProps, TabRoutes } from '../screens/routes';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { TabBar } from './TabBar';
-import { usePushMessages } from './usePushMessages';
+import { Upkeep } from './Upkeep';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
-  usePushMessages(navigation);
-  useWaitingInvite();
-  useUnfinishedPurchases();
-  useForgetLostAccess();
-  useChatUpkeep();
-  useLanguageInStep();
-  useKeepShoppingFresh();
-
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Wallet" component={WalletScreen} />
-      <Tab.Screen name="Lists" component={ListsScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} />
-      <Tab.Screen name="Family" component={FamilyScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Wallet" component={WalletScreen} />
+        <Tab.Screen name="Lists" component={ListsScreen} />
+        <Tab.Screen name="Chats" component={ChatsScreen} />
+        <Tab.Screen name="Family" component={FamilyScreen} />
+      </Tab.Navigator>
+      <Upkeep navigation={navigation} />
+    </>
   );
 }

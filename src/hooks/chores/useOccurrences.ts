@@ -54,7 +54,7 @@ function useShown(source: Source<Occurrence[]>): Live<ShownOccurrence[]> {
     () => live.data && inDueOrder(live.data.map(show)).filter((one) => !hasLapsed(one)),
     [live.data, show],
   );
-  return { ...live, data };
+  return useMemo(() => ({ ...live, data }), [live, data]);
 }
 
 /** Undone one-offs, work that was sent back, and a repeat's latest miss. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isAway } from '../../../domain/chores/absence';
 import { isParent } from '../../../domain/family/member';
@@ -24,7 +24,13 @@ interface Props {
 }
 
 /** What follows a day's chores, or stands in their place. */
-export function DayFooter({ day, count, live, isBehind, onAddChore }: Props): ReactNode {
+export const DayFooter = memo(function DayFooter({
+  day,
+  count,
+  live,
+  isBehind,
+  onAddChore,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { me, household, members } = useFamily();
   const away = (isParent(me) ? members : [me]).filter(({ id }) =>
@@ -76,4 +82,4 @@ export function DayFooter({ day, count, live, isBehind, onAddChore }: Props): Re
       <Shortcuts />
     </>
   );
-}
+});

@@ -34,6 +34,47 @@ function usePastDaysSeen(shownWidth: number): [number, (scroll: NativeScrollEven
   return [Math.min(Math.max(besideToday, scrolledTo), DAYS_EACH_WAY), noteScroll];
 }
 
+interface DayProps extends Pick<Props, 'day' | 'onPick'> {
+  today: Day;
+  isChosen: boolean;
+  isMarked: boolean;
+}
+
+const DayButton = memo(function DayButton({
+  day,
+  today,
+  isChosen,
+  isMarked,
+  onPick,
+}: DayProps): ReactNode {
+  return (
+    <Touch
+      role="radio"
+      label={formatRelativeDay(day, today)}
+      aria-checked={isChosen}
+      aria-valuetext={isMarked ? t('today.undoneDay') : undefined}
+      onPress={() => onPick(day)}
+      className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${day === today ? 'border-fill' : 'border-edge'}`}
+    >
+      <Text
+        variant="tag"
+        color={isChosen ? 'white' : 'soft'}
+        className="min-w-12 px-1.5 text-center"
+      >
+        {day === today ? t('common.today') : formatDay(day, 'shortWeekday')}
+      </Text>
+      <Text variant="strong" color={isChosen ? 'white' : 'ink'}>
+        {formatDayOfMonth(day)}
+      </Text>
+      {isMarked && (
+        <View
+          className={`absolute bottom-0.5 h-1.5 w-1.5 rounded-full ${isChosen ? 'bg-white' : 'bg-warning'}`}
+        />
+      )}
+    </Touch>
+  );
+});
+
 export const DayStrip = memo(function DayStrip({ day, memberId, onPick }: Props): ReactNode {
   const { today } = useFamily();
   const { width, gutter } = useColumn();
@@ -58,37 +99,16 @@ export const DayStrip = memo(function DayStrip({ day, memberId, onPick }: Props)
       style={{ marginHorizontal: -overhang }}
       contentContainerStyle={{ gap: GAP, paddingHorizontal: overhang }}
     >
-      {days.map((one) => {
-        const isChosen = one === day;
-        const isMarked = markedDays.includes(one);
-        return (
-          <Touch
-            key={one}
-            role="radio"
-            label={formatRelativeDay(one, today)}
-            aria-checked={isChosen}
-            aria-valuetext={isMarked ? t('today.undoneDay') : undefined}
-            onPress={() => onPick(one)}
-            className={`items-center rounded-field border py-1.5 ${isChosen ? 'bg-fill' : 'bg-card'} ${one === today ? 'border-fill' : 'border-edge'}`}
-          >
-            <Text
-              variant="tag"
-              color={isChosen ? 'white' : 'soft'}
-              className="min-w-12 px-1.5 text-center"
-            >
-              {one === today ? t('common.today') : formatDay(one, 'shortWeekday')}
-            </Text>
-            <Text variant="strong" color={isChosen ? 'white' : 'ink'}>
-              {formatDayOfMonth(one)}
-            </Text>
-            {isMarked && (
-              <View
-                className={`absolute bottom-0.5 h-1.5 w-1.5 rounded-full ${isChosen ? 'bg-white' : 'bg-warning'}`}
-              />
-            )}
-          </Touch>
-        );
-      })}
+      {days.map((one) => (
+        <DayButton
+          key={one}
+          day={one}
+          today={today}
+          isChosen={one === day}
+          isMarked={markedDays.includes(one)}
+          onPick={onPick}
+        />
+      ))}
     </ScrollView>
   );
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isDone, isUndone, type Occurrence } from '../../../domain/chores/occurrence';
 import { isParent } from '../../../domain/family/member';
@@ -43,7 +43,9 @@ function BalanceChip(): ReactNode {
 }
 
 /** A child's shows their balance, and a parent's shows how everyone is getting on. */
-export function GreetingCard(filter: ComponentProps<typeof MemberProgress>): ReactNode {
+export const GreetingCard = memo(function GreetingCard(
+  filter: ComponentProps<typeof MemberProgress>,
+): ReactNode {
   const { me, members, today } = useFamily();
   const { data: todays } = useDay(today);
   const stillToDo = useStillToDo();
@@ -72,4 +74,4 @@ export function GreetingCard(filter: ComponentProps<typeof MemberProgress>): Rea
       <BalanceChip />
     </Gradient>
   );
-}
+});

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { isDone, isUndone } from '../../../domain/chores/occurrence';
 import { routineDueNext } from '../../../domain/chores/steps';
 import { isParent, may } from '../../../domain/family/member';
-import { addDays, type Day } from '../../../domain/time/days';
+import type { Day } from '../../../domain/time/days';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollList } from '../../components/Scroll';
@@ -62,8 +62,6 @@ export function TodayScreen(): ReactNode {
     occurrences.filter(({ assigneeId }) => onlyId === null || assigneeId === onlyId);
 
   const live = useDay(day);
-  // Loaded ahead, so that tomorrow morning works without a connection.
-  useDay(addDays(today, 1));
   const chores = narrowed(live.data ?? []);
   const { folded, unfold } = useFolding(day === today ? chores : []);
   const dueNext = routineDueNext(
@@ -84,9 +82,11 @@ export function TodayScreen(): ReactNode {
     ...stillToDoLines(carried),
     ...dayLines(everyone, chores, folded),
   ];
-  const addChore = may(me, 'assignChores')
-    ? () => navigation.navigate('ChoreEditor', { day })
-    : null;
+  const openEditor = useCallback(
+    () => navigation.navigate('ChoreEditor', { day }),
+    [navigation, day],
+  );
+  const addChore = may(me, 'assignChores') ? openEditor : null;
 
   function renderLine(line: Line): ReactElement {
     switch (line.kind) {
