@@ -3,15 +3,6 @@ import { readBuildSettings } from '../../src/services/buildSettings';
 import { createDevicePush } from '../../src/services/devicePush';
 import { createStoreBilling } from '../../src/services/storeBilling';
 
-jest.mock('expo-notifications', () => ({
-  PermissionStatus: { DENIED: 'denied' },
-  getPermissionsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationReceivedListener: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
-
 test('a missing setting stops the real app with its name', () => {
   expect(readBuildSettings).toThrow('The setting EXPO_PUBLIC_FIREBASE_API_KEY is missing');
 });
@@ -21,7 +12,7 @@ test.each([
   [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
 ])('the phone’s permission %j is %s', async (status, permission) => {
-  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(status as never);
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce(status as never);
   expect(await createDevicePush().getPermission()).toBe(permission);
 });
 
@@ -30,10 +21,9 @@ describe('the tap that started the app', () => {
 
   function startedByTap() {
     const content = { title: 'Hello', body: null, data: { ...destination, 'google.ttl': 600 } };
-    jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
     jest
       .mocked(Notifications.getLastNotificationResponse)
-      .mockReturnValue({ notification: { request: { content } } } as never);
+      .mockReturnValueOnce({ notification: { request: { content } } } as never);
     return createDevicePush();
   }
 

@@ -18,21 +18,6 @@ import { parentAndChild, phoneStage } from '../support/scenes';
 import { productId } from '../support/storeAnswers';
 import { householdOf, storedIn } from '../support/stored';
 
-// It comes only as ES modules, which Node can load and Jest cannot.
-jest.mock('jose', () => process.getBuiltinModule('node:module').createRequire(__filename)('jose'));
-
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ granted: true }),
-  getDevicePushTokenAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
-  addPushTokenListener: () => ({ remove() {} }),
-  addNotificationReceivedListener: () => ({ remove() {} }),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-}));
-
 const stage = phoneStage();
 let outside: Awaited<ReturnType<typeof realGateways>>;
 

@@ -1,12 +1,10 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { PARENT_PIN } from '../../dev/demo/logins';
 import * as inviteLinks from '../../src/navigation/useInviteLinks';
 import { eventually } from '../support/eventually';
 import { turnIntoBoard } from '../support/phone/board';
 import { Phone } from '../support/phone/phone';
+import { hide, isHeld } from '../support/phone/splashScreen';
 import { parentAndChild, phoneStage } from '../support/scenes';
-
-jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
 const stage = phoneStage();
 
@@ -15,7 +13,7 @@ const splashLifts = () => eventually(() => expect(hide).toHaveBeenCalled());
 test('the splash stays until the first screen is drawn', async () => {
   const phone = await Phone.unboxed(stage);
   phone.openApp();
-  expect(preventAutoHideAsync).toHaveBeenCalled();
+  expect(isHeld).toBe(true);
   expect(hide).not.toHaveBeenCalled();
 
   await splashLifts();
@@ -35,7 +33,7 @@ test('the splash lifts on a board', async () => {
   const { jo } = await parentAndChild(stage);
   await jo.send('setPin', { memberId: jo.id, pin: PARENT_PIN });
   const board = await turnIntoBoard(await Phone.of(jo));
-  jest.mocked(hide).mockClear();
+  hide.mockClear();
   await board.restart();
   await board.control('Leave the board');
   await eventually(() => expect(hide).toHaveBeenCalled());

@@ -14,6 +14,10 @@ jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => require('./localization'));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-splash-screen', () => require('./splashScreen'));
+// It comes only as ES modules, which Node can load and Jest cannot.
+jest.mock('jose', () => process.getBuiltinModule('node:module').createRequire(__filename)('jose'));
 
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
