@@ -88,6 +88,7 @@ export class Phone extends Device {
   }
 
   async loaded() {
+    await this.listening();
     const hasLoaded = oncePerDrawing(() => !this.offers('Loading'));
     await this.waitUntil(hasLoaded, 'The screen did not load');
     await this.listening();

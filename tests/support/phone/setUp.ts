@@ -19,6 +19,17 @@ jest.mock('expo-splash-screen', () => require('./splashScreen'));
 // It comes only as ES modules, which Node can load and Jest cannot.
 jest.mock('jose', () => process.getBuiltinModule('node:module').createRequire(__filename)('jose'));
 
+// Under Node, each Firestore client would compile the same gRPC messages afresh.
+jest.mock('@grpc/proto-loader', () => {
+  const loader = jest.requireActual('@grpc/proto-loader');
+  const compiled = new WeakMap();
+  function fromJSON(messages: object, options: object) {
+    if (!compiled.has(messages)) compiled.set(messages, loader.fromJSON(messages, options));
+    return compiled.get(messages);
+  }
+  return { ...loader, fromJSON };
+});
+
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
