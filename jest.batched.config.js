@@ -2,7 +2,7 @@ const os = require('node:os');
 const fileByFile = require('./jest.config');
 const { writeBatches } = require('./tests/support/jest/batches');
 
-writeBatches();
+writeBatches(fileByFile.projects);
 
 process.env.STACK_FRAMES ??= '1';
 // The emulators go first, or a function's cold start can outlast the app's patience.
