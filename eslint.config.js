@@ -155,6 +155,18 @@ module.exports = defineConfig(
     ignores: ['src/data/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['firebase*'] }] },
   },
+  {
+    files: ['functions/src/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'batch',
+          message: 'A batch can outgrow a commit. Use `transactOnEach` or `deleteAll`.',
+        },
+      ],
+    },
+  },
   oneIdeaATest,
   // A Jest mock's factory cannot use imports.
   { files: ['tests/**', 'bench/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
