@@ -44,13 +44,20 @@ export class ChoreLife {
     // An end could come before the first day, which is refused.
     await this.take({ kind: 'edit', ...first, schedule: { ...first.schedule, endsIn: null } });
     for (const step of steps) await this.take(step);
-    if (endsDeleted) await this.send('deleteChore', { choreId: this.choreId });
+    if (endsDeleted) {
+      await this.family.jo.send('deleteChore', { choreId: this.choreId });
+      await this.checkPromises();
+    }
     while (this.waitingTicks.length > 0) await this.take({ kind: 'reconnect' });
   }
 
   private async take(step: Step) {
     if ((await this.carryOut(step)) !== 'done') return;
     this.carriedOut.push(step.kind);
+    await this.checkPromises();
+  }
+
+  private async checkPromises() {
     this.stored = await this.snapshot();
     const [broken] = brokenPromises(this.stored);
     if (broken) throw new Error(`Broken: ${broken}`);
