@@ -9,22 +9,17 @@ const shared = {
 
 const nodeProject = {
   ...shared,
-  transform: {
-    '\\.[jt]s$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
-      },
-    ],
-  },
+  transform: { '\\.[jt]s$': '@sucrase/jest-plugin' },
   transformIgnorePatterns: ['/node_modules/(?!fractional-indexing|jose/dist/webapi)'],
 };
 
 const compiledFor = (platform) => ({
   preset: `jest-expo/${platform}`,
-  transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/jest/phoneTransformer.js', { platform }] },
+  transform: {
+    // These have no styles or worklets, so they need none of Babel's slow work.
+    '/(functions/src|@react-navigation)/.+\\.[jt]s$': '@sucrase/jest-plugin',
+    '\\.[jt]sx?$': ['<rootDir>/tests/support/jest/phoneTransformer.js', { platform }],
+  },
 });
 
 /** The native component tree, with Firebase's Node builds so that it can reach the emulators. */
