@@ -18,26 +18,29 @@ function splitBy(pattern, files) {
   return [files.filter(matches), files.filter((file) => !matches(file))];
 }
 
-const deal = (files, count) =>
-  Array.from({ length: count }, (_, hand) => files.filter((_, index) => index % count === hand));
+/** `deal(files, 3, 2)` gives three of every five files to one batch, and two to another. */
+function deal(files, ...shares) {
+  const turns = shares.flatMap((share, batch) => Array(share).fill(batch));
+  return shares.map((_, batch) =>
+    files.filter((_, index) => turns[index % turns.length] === batch),
+  );
+}
 
-/** In the order in which they start. */
+/**
+ * In the order in which they start. A batch takes ten seconds to warm up, so there are only as many
+ * as let four workers finish together.
+ */
 function arrange({ node, phone, ...others }) {
   // The emulator's locks span households, so tests that share a project had better take turns.
   const [sharing, apart] = splitBy(/sharedStage\(/, phone);
-  const middle = Math.ceil(apart.length / 2);
-  // A batch takes ten seconds to warm up, so there are only as many as keep four workers busy.
-  const [early, alsoEarly, late, alsoLate, ...most] = deal(node, 9);
+  const [firstPhones, morePhones, lastPhones] = deal(apart, 1, 6, 4);
+  const [staged, unstaged] = splitBy(/privateStage\(/, node);
   return [
     // This one compiles the app for all that follow, while the other workers test the server.
-    ['phone', sharing],
-    ['node', most.flat()],
-    ['node', early],
-    ['node', alsoEarly],
-    ['phone', apart.slice(0, middle)],
-    ['phone', apart.slice(middle)],
-    ['node', late],
-    ['node', alsoLate],
+    ['phone', [...sharing, ...firstPhones]],
+    ...[...deal(staged, 3, 2), unstaged].map((files) => ['node', files]),
+    ['phone', morePhones],
+    ['phone', lastPhones],
     ...Object.entries(others),
   ];
 }
