@@ -1,15 +1,13 @@
 import { cleanUp } from './afterThisTest';
 
-// Hashing is slow on purpose, and nearly every scene has children with the same PIN.
+// Hashing is slow on purpose, and nearly every scene uses the same few PINs.
 jest.mock('../../functions/src/core/secrets', () => {
+  const { remembered } = require('./remembered');
   const secrets = jest.requireActual('../../functions/src/core/secrets');
-  let usual: unknown;
   return {
     ...secrets,
-    hashSecret: (secret: string) =>
-      secret === require('../../dev/stage/person').CHILD_PIN
-        ? (usual ??= secrets.hashSecret(secret))
-        : secrets.hashSecret(secret),
+    hashSecret: remembered(secrets.hashSecret),
+    matchesSecret: remembered(secrets.matchesSecret),
   };
 });
 

@@ -22,12 +22,7 @@ jest.mock('jose', () => process.getBuiltinModule('node:module').createRequire(__
 // Under Node, each Firestore client would compile the same gRPC messages afresh.
 jest.mock('@grpc/proto-loader', () => {
   const loader = jest.requireActual('@grpc/proto-loader');
-  const compiled = new WeakMap();
-  function fromJSON(messages: object, options: object) {
-    if (!compiled.has(messages)) compiled.set(messages, loader.fromJSON(messages, options));
-    return compiled.get(messages);
-  }
-  return { ...loader, fromJSON };
+  return { ...loader, fromJSON: require('../remembered').remembered(loader.fromJSON) };
 });
 
 // Updates come from real listeners at their own pace, so they cannot be wrapped in `act`.
