@@ -16,6 +16,8 @@ process.execArgv.push(
 
 module.exports = {
   ...fileByFile,
+  // A worker starts afresh after a batch, which leaves it too much to free in the time Jest allows.
+  workerIdleMemoryLimit: '150MB',
   testSequencer: '<rootDir>/tests/support/jest/inOrderOfName.js',
   projects: fileByFile.projects.map((project) => ({
     ...project,
