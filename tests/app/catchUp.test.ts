@@ -84,6 +84,16 @@ test('a tick stays applied while the listener of its own day keeps failing', asy
   expect(outbox.commands).toHaveLength(1);
 });
 
+test('a list edit does not wait for a tick whose day keeps failing', async () => {
+  const { sam, me, phone, show, tick } = await phoneWithAChore();
+  const input = { listId: await sam.saveList({ type: 'wish' }), itemId: 'kite', text: 'Kite' };
+  await phone.watch(membersSource(me.householdId));
+  show({ ...daySource(me, stage.today), listen: keepsFailing });
+  tick();
+  phone.enqueue({ name: 'addListItem', input, subject: '' });
+  await eventually(() => expect(phone.data.outbox.commands).toMatchObject([{ name: 'tickChore' }]));
+});
+
 test('a tick stays applied until Still to do has caught up too', async () => {
   const { me, phone, show, tick } = await phoneWithAChore();
   const { live, outbox } = phone.data;

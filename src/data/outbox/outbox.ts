@@ -1,4 +1,4 @@
-import { sortBy } from '../../../domain/collections';
+import { groupBy, sortBy } from '../../../domain/collections';
 import { limits } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
 import { ServerFault } from '../../../domain/serverFault';
@@ -200,9 +200,16 @@ export class Outbox {
 
   /** A command stays applied to the view until the data has caught up, so nothing flickers. */
   private async settle(): Promise<void> {
-    const answered = this.answered();
-    await this.courier.catchUp(answered);
-    this.discard(answered);
+    // Each list by itself, and each household's ticks, so that a failing one holds up no other.
+    const groups = groupBy(this.answered(), ({ input, householdId }) =>
+      'listId' in input ? input.listId : householdId,
+    );
+    await Promise.all(
+      [...groups.values()].map(async (commands) => {
+        await this.courier.catchUp(commands);
+        this.discard(commands);
+      }),
+    );
   }
 
   private replace(earlier: QueuedCommand, later: QueuedCommand): void {
