@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { forMembers } from '../../src/data/live/access';
 import type { Source } from '../../src/data/live/source';
+import { boardWeekSource } from '../../src/data/resources/board';
 import { daySource, stillToDoSource } from '../../src/data/resources/chores';
 import { membersSource } from '../../src/data/resources/family';
 import { eventually } from '../support/eventually';
@@ -78,6 +79,16 @@ test('a tick stays applied while the listener of its own day keeps failing', asy
   const { outbox } = phone.data;
   await phone.watch(membersSource(me.householdId));
   show({ ...daySource(me, stage.today), listen: keepsFailing });
+  tick();
+  await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
+  await sleep(1000);
+  expect(outbox.commands).toHaveLength(1);
+});
+
+test('a board’s tick stays applied while the listener of its week keeps failing', async () => {
+  const { me, phone, show, tick } = await phoneWithAChore();
+  const { outbox } = phone.data;
+  show({ ...boardWeekSource(me, stage.today), listen: keepsFailing });
   tick();
   await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
   await sleep(1000);

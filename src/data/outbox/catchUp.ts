@@ -45,11 +45,10 @@ async function readAfresh(
   try {
     // The listeners that are confirmed move forward together, so none is older than this read.
     await withTimeout(getDocFromServer(doc(backend.firestore, path, id)));
-    // One that keeps failing says that it is stale, and must not hold up all that follows.
-    const onShow = live
-      .watchedSources()
-      .filter((watched) => watched.livePath === path && live.read(watched).status !== 'failed');
-    await Promise.all(onShow.concat(source ?? []).map((one) => live.confirm(one)));
+    const onShow = live.watchedSources().filter(({ livePath }) => livePath === path);
+    // One that has failed is waited for only if it is the command's own. On a board, any may be.
+    const working = onShow.filter((one) => live.read(one).status !== 'failed');
+    await Promise.all((source ? [source, ...working] : onShow).map((one) => live.confirm(one)));
   } catch (error) {
     if (!isDenial(error)) throw error;
   }
