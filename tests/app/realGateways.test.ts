@@ -10,6 +10,7 @@ import type { Services } from '../../src/context/ServicesContext';
 import { createDevicePush } from '../../src/services/devicePush';
 import * as system from '../../src/services/platform';
 import { createStoreBilling } from '../../src/services/storeBilling';
+import { afterThisTest } from '../support/afterThisTest';
 import { eventually } from '../support/eventually';
 import { FIRST_LINE_OF_KEY, realGateways } from '../support/outside/realGateways';
 import { StoreAccount } from '../support/outside/storeAccount';
@@ -55,7 +56,10 @@ test.each([
 });
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
-  beforeEach(() => void jest.replaceProperty(system, 'platform', platform));
+  beforeEach(() => {
+    const replaced = jest.replaceProperty(system, 'platform', platform);
+    afterThisTest(() => replaced.restore());
+  });
 
   async function ownerAtStore() {
     return {
