@@ -1,7 +1,6 @@
 import { Linking } from 'react-native';
 import { Person } from '../../dev/stage/person';
 import { paths } from '../../domain/paths';
-import { eventually } from '../support/eventually';
 import { Phone } from '../support/phone/phone';
 import { parentAndChild, phoneStage } from '../support/scenes';
 import { itemsOf } from '../support/stored';

@@ -13,7 +13,7 @@ interface Unwanted {
   deletedBy: string;
 }
 
-/** It changes when someone wants the item again, and unticks it or adds it anew. */
+/** It changes when the item is ticked, unticked or added again. */
 export function standingOf({ id, otherIds, done }: ListItem): string {
   return `${otherIds?.at(-1) ?? id} ${done}`;
 }

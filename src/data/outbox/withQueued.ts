@@ -89,10 +89,10 @@ function withAdded(
   input: CommandInput<'addListItem'>,
   type: ListType,
 ): readonly ListItem[] {
-  const { itemId, restoresId = itemId, text } = input;
+  const { itemId, restoresId, text } = input;
   if (items.some((item) => isKnownAs(item, itemId))) return items;
   const sameItem =
-    items.find((item) => isKnownAs(item, restoresId)) ??
+    (restoresId && items.find((item) => isKnownAs(item, restoresId))) ||
     (type === 'shopping' && findByText(items, text));
   if (!sameItem) return [...items, newItem(input, null)];
   return items.map((item) => (item === sameItem ? addedAgain(item, input) : item));
