@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native/pure';
+import { getDefaultNormalizer, render } from '@testing-library/react-native/pure';
 import { Profiler, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ReactTestRendererNode } from 'react-test-renderer';
@@ -33,19 +33,23 @@ export function startApp(id: string, services: Services) {
   return draw().getByTestId(id);
 }
 
-const withoutSpaces = (text: string) => text.replace(/\s/g, '');
+const normalized = getDefaultNormalizer();
 
 /** A quick look at all apps' texts and labels. If it says no, Testing Library's slow search would too. */
 export function mayBeOnShow(wanted: string | RegExp) {
-  let [texts, labels] = ['', ''];
-  function read(node: ReactTestRendererNode) {
-    if (typeof node === 'string') return void (texts += node);
-    labels += node.props['aria-label'] ?? node.props.accessibilityLabel ?? '';
-    node.children?.forEach(read);
+  const words: string[] = [];
+  function read(node: ReactTestRendererNode): string {
+    if (typeof node === 'string') return node;
+    const text = node.children?.map(read).join('') ?? '';
+    const label = node.props['aria-label'] ?? node.props.accessibilityLabel;
+    if (node.type.endsWith('Text')) words.push(text);
+    if (label) words.push(label);
+    return text;
   }
-  if (wanted instanceof RegExp) return true;
   read(tree!.toJSON() as ReactTestRendererNode);
-  return withoutSpaces(texts + labels).includes(withoutSpaces(wanted));
+  return words
+    .map(normalized)
+    .some((one) => (typeof wanted === 'string' ? one === normalized(wanted) : one.match(wanted)));
 }
 
 export function stopApp(id: string) {
