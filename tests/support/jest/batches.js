@@ -33,12 +33,12 @@ function deal(files, ...shares) {
 function arrange({ node, phone, ...others }) {
   // The emulator's locks span households, so tests that share a project had better take turns.
   const [sharing, apart] = splitBy(/sharedStage\(/, phone);
-  const [firstPhones, morePhones, lastPhones] = deal(apart, 1, 6, 4);
+  const [firstPhones, morePhones, lastPhones] = deal(apart, 2, 5, 3);
   const [staged, unstaged] = splitBy(/privateStage\(/, node);
   return [
     // This one compiles the app for all that follow, while the other workers test the server.
     ['phone', [...sharing, ...firstPhones]],
-    ...[...deal(staged, 3, 2), unstaged].map((files) => ['node', files]),
+    ...[...deal(staged, 4, 3), unstaged].map((files) => ['node', files]),
     ['phone', morePhones],
     ['phone', lastPhones],
     ...Object.entries(others),
