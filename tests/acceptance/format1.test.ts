@@ -1,5 +1,5 @@
 import { upgradeHousehold } from '../../functions/src/upgrade/upgradeHousehold';
-import { restoreFamily } from '../support/format1';
+import { CAPTURED_AT, restoreFamily } from '../support/format1';
 import { Phone } from '../support/phone/phone';
 import { phoneStage } from '../support/scenes';
 import { balanceOf, itemsOf } from '../support/stored';
@@ -10,13 +10,13 @@ const stage = phoneStage();
 /** The family after the server's upgrade, and one of its phones on its first start, still offline. */
 async function updatedPhone(holder: 'jo' | 'sam') {
   const family = await restoreFamily(stage);
-  stage.setTime(family.capturedAt);
+  stage.setTime(CAPTURED_AT);
   // Not the job, which would also go over the households of other files' tests.
   for (const { householdId } of [family.jo, family.nana])
     await upgradeHousehold(stage.run, householdId);
 
   const phone = await Phone.unboxed(stage);
-  phone.time = family.capturedAt;
+  phone.time = CAPTURED_AT;
   await family.restorePhone(phone.storage, holder === 'jo' ? 'parentPhone' : 'childPhone');
   await phone.signInAs(family[holder]);
   // Format 1 left the sign-in as Firebase writes it.

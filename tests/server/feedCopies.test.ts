@@ -6,7 +6,7 @@ import { paths } from '../../domain/paths';
 import { feedCopiesPath } from '../../functions/src/calendar/feedCopies';
 import { renderFeed } from '../../functions/src/calendar/renderFeed';
 import { eventsIn } from '../support/calendar';
-import { restoreFamily } from '../support/format1';
+import { CAPTURED_AT, restoreFamily } from '../support/format1';
 import { parentAndChild, privateStage, sendAway, waitUntil, writeAll } from '../support/scenes';
 import { storedIn } from '../support/stored';
 
@@ -154,8 +154,8 @@ describe('of occurrences that were stored without checksums', () => {
 });
 
 test('a link from format 1 gives the same feed before and after the upgrade', async () => {
-  const { capturedAt } = await restoreFamily(stage);
-  stage.setTime(capturedAt);
+  await restoreFamily(stage);
+  stage.setTime(CAPTURED_AT);
   const [{ id }] = await stage.database.firestore.collection('calendarTokens').listDocuments();
   const before = await renderFeed(stage.run, `/${id}.ics`);
   expect(before).toContain('Sweep the porch');

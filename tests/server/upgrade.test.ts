@@ -6,7 +6,12 @@ import { outcomeOf, race } from '../support/outcomes';
 import { givePhone, privateStage, writeAll } from '../support/scenes';
 import { captureServerLog } from '../support/serverLog';
 import { balanceOf, diaryOf, householdOf, pushesTo, storedIn } from '../support/stored';
-import { changeOccurrence, format1Family, upgradedFamily } from '../support/upgradeScenes';
+import {
+  changeOccurrence,
+  format1Family,
+  freshlyUpgraded,
+  upgradedFamily,
+} from '../support/upgradeScenes';
 
 const stage = privateStage();
 
@@ -36,7 +41,7 @@ test('money and lists stay exactly as they were', async () => {
 });
 
 test('a household that is upgraded twice ends up the same', async () => {
-  const { jo } = await upgradedFamily(stage);
+  const { jo } = await freshlyUpgraded(stage);
   const converted = () => contentsOf(jo, ['members', 'chores', 'occurrences', 'chatGroups']);
   const once = await converted();
   await upgradeHousehold(stage.run, jo.householdId);

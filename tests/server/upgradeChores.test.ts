@@ -10,10 +10,11 @@ import {
   changeChore,
   changeOccurrence,
   format1Family,
+  freshlyUpgraded,
   upgradedFamily,
 } from '../support/upgradeScenes';
 
-const stage = privateStage();
+// Each block has a stage of its own, as a project slows with every family that it has held.
 
 const fieldsOf = (document: object) => Object.keys(document).sort().join(' ');
 const replanEverything = (parent: Person) =>
@@ -25,6 +26,8 @@ const replanEverything = (parent: Person) =>
   });
 
 describe('what is stored', () => {
+  const stage = privateStage();
+
   test('every occurrence has exactly the fields of a new one', async () => {
     const { jo, sam } = await upgradedFamily(stage);
     const upgraded = await storedIn(jo, paths.occurrences);
@@ -53,7 +56,7 @@ describe('what is stored', () => {
   });
 
   test('replanning changes nothing, but for the turns after days away', async () => {
-    const { jo } = await upgradedFamily(stage);
+    const { jo } = await freshlyUpgraded(stage);
     const work = async () =>
       (await storedIn(jo, paths.occurrences))
         .filter(({ sharing, dueDate }) => sharing !== 'turns' || dueDate < '2027-01-22')
@@ -73,7 +76,7 @@ describe('what is stored', () => {
   });
 
   test('a history of several pages is converted to its end', async () => {
-    const { jo } = await upgradedFamily(stage, async ({ sam }) => {
+    const { jo } = await freshlyUpgraded(stage, async ({ sam }) => {
       const done = await occurrenceOf(sam, 'feed-cat', '2026-12-29');
       const history = range(450)
         .map((days) => addDays('2025-01-01', days))
@@ -89,21 +92,21 @@ describe('what is stored', () => {
   });
 
   test('weekdays left over from an earlier repeat do not join a fortnightly chore', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'walk-dog', { repeat: 'everyFewWeeks', repeatDays: [1, 3] }),
     );
     expect(await choreOf(jo, 'walk-dog')).toMatchObject({ repeatEvery: 2, repeatDays: [] });
   });
 
   test('a chore on chosen days keeps them', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'walk-dog', { repeat: 'chosenDays', repeatDays: [1, 4] }),
     );
     expect(await choreOf(jo, 'walk-dog')).toMatchObject({ repeatDays: [1, 4] });
   });
 
   test('a chore’s week starts when the household’s does', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       stage.database.collection(paths.households).doc(jo.householdId).update({ weekStart: 6 }),
     );
     expect((await choreOf(jo, 'walk-dog')).weekStart).toBe(6);
@@ -125,6 +128,8 @@ describe('what is stored', () => {
 });
 
 describe('a deleted day', () => {
+  const stage = privateStage();
+
   test('is skipped', async () => {
     const { sam } = await upgradedFamily(stage);
     expect((await occurrenceOf(sam, 'feed-cat', '2027-01-11')).status).toBe('skipped');
@@ -145,14 +150,14 @@ describe('a deleted day', () => {
   });
 
   test('never replaces work that was done', async () => {
-    const { sam } = await upgradedFamily(stage, ({ jo }) =>
+    const { sam } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'feed-cat', { deletedDays: [{ day: '2027-01-04', assigneeId: null }] }),
     );
     expect((await occurrenceOf(sam, 'feed-cat', '2027-01-04')).status).toBe('approved');
   });
 
   test('of a deleted series leaves nothing to show', async () => {
-    const { mia } = await upgradedFamily(stage, ({ jo }) =>
+    const { mia } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'piano', { deletedDays: [{ day: '2027-01-10', assigneeId: null }] }),
     );
     expect(await occurrenceOf(mia, 'piano', '2027-01-10')).toBeNull();
@@ -160,6 +165,8 @@ describe('a deleted day', () => {
 });
 
 describe('undone work', () => {
+  const stage = privateStage();
+
   const LIBRARY_BOOKS = '2026-12-31 Sam missed';
   const UNTIDY_ROOM = '2027-01-06 Sam missed';
 
@@ -174,21 +181,21 @@ describe('undone work', () => {
   });
 
   test('the latest miss of a deleted series is history', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'tidy-room', { deleted: true, archived: true }),
     );
     expect(await stillToDoIn(jo)).not.toContain(UNTIDY_ROOM);
   });
 
   test('an earlier miss is history, although its series has been moved to a later start', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'feed-cat', { dueDate: '2027-01-20' }),
     );
     expect(await stillToDoIn(jo)).not.toContain('2027-01-03 Sam missed');
   });
 
   test('a one-off that was missed 30 days ago is active again', async () => {
-    const { jo } = await upgradedFamily(stage, () => stage.setTime('2027-01-30T09:00Z'));
+    const { jo } = await freshlyUpgraded(stage, () => stage.setTime('2027-01-30T09:00Z'));
     expect((await choreOf(jo, 'library-books')).archived).toBe(false);
   });
 
@@ -208,25 +215,25 @@ describe('undone work', () => {
     ],
   ])('a one-off that %s', (_case, prepare) => {
     test('stays archived', async () => {
-      const { jo } = await upgradedFamily(stage, ({ sam }) => prepare(sam));
+      const { jo } = await freshlyUpgraded(stage, ({ sam }) => prepare(sam));
       expect((await choreOf(jo, 'library-books')).archived).toBe(true);
     });
 
     test('is not to do', async () => {
-      const { jo } = await upgradedFamily(stage, ({ sam }) => prepare(sam));
+      const { jo } = await freshlyUpgraded(stage, ({ sam }) => prepare(sam));
       expect(await stillToDoIn(jo)).not.toContain(LIBRARY_BOOKS);
     });
   });
 
   test('Sam’s tick of the missed library books goes to a parent', async () => {
-    const { sam } = await upgradedFamily(stage, ({ sam }) =>
+    const { sam } = await freshlyUpgraded(stage, ({ sam }) =>
       changeOccurrence(sam, 'library-books', '2026-12-31', { requiresApproval: false }),
     );
     expect((await sam.tick('library-books', '2026-12-31')).status).toBe('submitted');
   });
 
   test('work that was ticked two days late is known to have been missed', async () => {
-    const { mia } = await upgradedFamily(stage, ({ mia }) =>
+    const { mia } = await freshlyUpgraded(stage, ({ mia }) =>
       changeOccurrence(mia, 'piano', '2027-01-02', { completedAt: new Date('2027-01-04T18:00Z') }),
     );
     expect((await occurrenceOf(mia, 'piano', '2027-01-02')).wasMissed).toBe(true);

@@ -2,7 +2,7 @@ import type { Person } from '../../dev/stage/person';
 import { paths } from '../../domain/paths';
 import { privateStage, waitUntil } from '../support/scenes';
 import { diaryOf, occurrenceOf, occurrencesOf } from '../support/stored';
-import { changeChore, upgradedFamily } from '../support/upgradeScenes';
+import { changeChore, freshlyUpgraded, upgradedFamily } from '../support/upgradeScenes';
 
 const stage = privateStage();
 
@@ -62,13 +62,13 @@ describe('the next edit', () => {
   });
 
   test('leaves Mia the next turn that she was shown, although she had the last', async () => {
-    const { jo } = await upgradedFamily(stage, () => stage.setTime('2027-01-24T09:00Z'));
+    const { jo } = await freshlyUpgraded(stage, () => stage.setTime('2027-01-24T09:00Z'));
     await rename(jo);
     expect(await tableRota(jo, '2027-01-19', '2027-01-28')).toBe('M M S');
   });
 
   test('keeps a new rota that starts with whoever was picked second', async () => {
-    const { jo } = await upgradedFamily(stage, async ({ jo }) => {
+    const { jo } = await freshlyUpgraded(stage, async ({ jo }) => {
       await eraseTurns(jo, '2026-12-29', '2027-01-07');
       await changeChore(jo, 'lay-table', { deletedDays: [] });
       stage.setTime('2027-01-11T09:00Z');
@@ -78,7 +78,7 @@ describe('the next edit', () => {
   });
 
   test('takes no turn for a deleted day that the schedule has since left', async () => {
-    const { jo } = await upgradedFamily(stage, ({ jo }) =>
+    const { jo } = await freshlyUpgraded(stage, ({ jo }) =>
       changeChore(jo, 'lay-table', {
         deletedDays: [
           { day: '2027-01-10', assigneeId: null },

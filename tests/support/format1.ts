@@ -12,7 +12,6 @@ type Name = 'jo' | 'alex' | 'sam' | 'mia' | 'nana' | 'leo';
 
 interface Family {
   capturedAt: string;
-  today: string;
   people: Record<Name, Identity>;
   documents: Record<string, object>;
 }
@@ -21,6 +20,10 @@ function readFixture<Content>(name: string, rename = (text: string) => text): Co
   const text = rename(readFileSync(join(__dirname, '../fixtures/format1', `${name}.json`), 'utf8'));
   return JSON.parse(text, (_key, value) => (value?.$date ? new Date(value.$date) : value));
 }
+
+const { people, capturedAt } = readFixture<Family>('family');
+
+export const CAPTURED_AT = new Date(capturedAt);
 
 async function writeDocuments({ database: { firestore } }: Stage, { documents }: Family) {
   const entries = Object.entries(documents);
@@ -34,7 +37,6 @@ async function writeDocuments({ database: { firestore } }: Stage, { documents }:
 
 /** Its people and households get new ids. It sets no clock. */
 export async function restoreFamily(stage: Stage) {
-  const { people, today, capturedAt } = readFixture<Family>('family');
   const rename = renaming(people);
   await writeDocuments(stage, readFixture<Family>('family', rename));
   const persons = await bringOnStage(stage, people, rename);
@@ -45,5 +47,5 @@ export async function restoreFamily(stage: Stage) {
       await storage.setItem(key, row);
   }
 
-  return { ...persons, today, capturedAt: new Date(capturedAt), restorePhone };
+  return { ...persons, restorePhone };
 }

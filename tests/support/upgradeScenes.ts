@@ -1,24 +1,34 @@
 import type { Person } from '../../dev/stage/person';
 import type { Stage } from '../../dev/stage/stage';
+import { omit } from '../../domain/collections';
 import { paths } from '../../domain/paths';
-import { restoreFamily } from './format1';
+import { copiedScene } from './copiedScene';
+import { CAPTURED_AT, restoreFamily } from './format1';
 
 type Family = Awaited<ReturnType<typeof restoreFamily>>;
 
 /** The fixture's family, at the time of its capture, with the children's phones paired again. */
 export async function format1Family(stage: Stage) {
   const family = await restoreFamily(stage);
-  stage.setTime(family.capturedAt);
+  stage.setTime(CAPTURED_AT);
   const { jo, sam, mia } = family;
   return { ...family, sam: await jo.setUpPhoneFor(sam.id), mia: await jo.setUpPhoneFor(mia.id) };
 }
 
 /** `prepare` runs on format 1, for a case that the fixture does not hold. */
-export async function upgradedFamily(stage: Stage, prepare?: (family: Family) => unknown) {
+export async function freshlyUpgraded(stage: Stage, prepare?: (family: Family) => unknown) {
   const family = await format1Family(stage);
   await prepare?.(family);
   await stage.runJob('upgradeData');
-  return family;
+  return omit(family, ['restorePhone']);
+}
+
+const copyOfUpgraded = copiedScene((stage) => freshlyUpgraded(stage));
+
+/** A copy, so its feed checksums are those of other ids, and change at the next write. */
+export function upgradedFamily(stage: Stage) {
+  stage.setTime(CAPTURED_AT);
+  return copyOfUpgraded(stage);
 }
 
 export function changeChore({ stage, householdId }: Person, choreId: string, fields: object) {
