@@ -2,6 +2,7 @@ import type { Person } from '../../dev/stage/person';
 import { Stage, type HomeOptions } from '../../dev/stage/stage';
 import { allDocumentsIn, eraseProject, newProjectId, storeDocuments } from './emulatorProjects';
 import { bringOnStage, renaming } from './newIdentities';
+import { remembered } from './remembered';
 
 type People = Record<string, Person>;
 
@@ -36,14 +37,10 @@ async function copyOnto(stage: Stage, original: Awaited<ReturnType<typeof rehear
 export function copiedScene<Cast extends People>(
   setScene: (stage: Stage, options?: HomeOptions) => Promise<Cast>,
 ) {
-  const originals = new Map<string, ReturnType<typeof rehearse>>();
-  return async (stage: Stage, options?: Omit<HomeOptions, 'email'>) => {
-    const key = JSON.stringify([stage.fixedTime ?? stage.today, options]);
-    if (!originals.has(key))
-      originals.set(
-        key,
-        rehearse(stage.fixedTime, (empty) => setScene(empty, options)),
-      );
-    return (await copyOnto(stage, await originals.get(key)!)) as Cast;
-  };
+  // The day is passed so that a scene on the real clock is set again after midnight.
+  const originalAt = remembered((time: Date | null, _day: string, options?: HomeOptions) =>
+    rehearse(time, (empty) => setScene(empty, options)),
+  );
+  return async (stage: Stage, options?: Omit<HomeOptions, 'email'>) =>
+    (await copyOnto(stage, await originalAt(stage.fixedTime, stage.today, options))) as Cast;
 }
