@@ -32,6 +32,12 @@ async function phoneWithAChore() {
   };
 }
 
+async function expectTickToStayApplied({ data: { outbox } }: HeadlessPhone) {
+  await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
+  await sleep(1000);
+  expect(outbox.commands).toHaveLength(1);
+}
+
 test('a listener that stays silent while the server answers is started again', async () => {
   const { me, phone, show, tick } = await phoneWithAChore();
   const day = daySource(me, stage.today);
@@ -76,23 +82,17 @@ test('a tick does not wait for another listener that the server keeps failing', 
 
 test('a tick stays applied while the listener of its own day keeps failing', async () => {
   const { me, phone, show, tick } = await phoneWithAChore();
-  const { outbox } = phone.data;
   await phone.watch(membersSource(me.householdId));
   show({ ...daySource(me, stage.today), listen: keepsFailing });
   tick();
-  await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
-  await sleep(1000);
-  expect(outbox.commands).toHaveLength(1);
+  await expectTickToStayApplied(phone);
 });
 
 test('a board’s tick stays applied while the listener of its week keeps failing', async () => {
   const { me, phone, show, tick } = await phoneWithAChore();
-  const { outbox } = phone.data;
   show({ ...boardWeekSource(me, stage.today), listen: keepsFailing });
   tick();
-  await eventually(() => expect(outbox.commands).toMatchObject([{ isAnswered: true }]));
-  await sleep(1000);
-  expect(outbox.commands).toHaveLength(1);
+  await expectTickToStayApplied(phone);
 });
 
 test('a list edit does not wait for a tick whose day keeps failing', async () => {
