@@ -11,7 +11,7 @@ const stage = phoneStage();
 async function updatedPhone(holder: 'jo' | 'sam') {
   const family = await restoreFamily(stage);
   stage.setTime(CAPTURED_AT);
-  // Not the job, which would also go over the households of other files' tests.
+  // Not the job, which would also go over the households of earlier tests.
   for (const { householdId } of [family.jo, family.nana])
     await upgradeHousehold(stage.run, householdId);
 

@@ -88,6 +88,7 @@ export class Phone extends Device {
   }
 
   async loaded() {
+    // First too, which spares a search of the screen at each answer.
     await this.listening();
     const hasLoaded = oncePerDrawing(() => !this.offers('Loading'));
     await this.waitUntil(hasLoaded, 'The screen did not load');
